@@ -1,0 +1,6 @@
+// SKELETON (owner: scan). Must stay callable without arguments.
+import type { VisionModel } from '../../src/models/vision-model';
+
+export function createFakeVisionModel(): VisionModel {
+  return {};
+}

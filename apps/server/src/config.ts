@@ -1,0 +1,102 @@
+import { languageSchema, type Language } from '@companion/contracts/language';
+import { z } from 'zod';
+import { StartupError } from './startup-error';
+
+export type Environment = Record<string, string | undefined>;
+export type ModelPrefix = 'CHAT' | 'VISION' | 'IMAGE' | 'TRANSCRIPTION' | 'SPEECH';
+
+export interface ModelConfig {
+  baseUrl: string;
+  name: string;
+  apiKey: string;
+}
+
+export interface ServerConfig {
+  databaseUrl: string;
+  corpusDirectory: string;
+  host: string;
+  port: number;
+  logLevel: string;
+  /** Addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  trustedProxies: string[];
+  hashSecret: string | undefined;
+  voiceName: string;
+  voiceLanguages: Language[];
+}
+
+const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+const serverVariablesSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  CORPUS_DIRECTORY: z.string(),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  TRUSTED_PROXIES: listSchema
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+    .default([]),
+  HASH_SECRET: z.string().min(32).optional(),
+  VOICE_NAME: z.string().default('onyx'),
+  VOICE_LANGUAGES: listSchema.pipe(z.array(languageSchema)).default(['en', 'ur', 'ms', 'fr']),
+});
+
+/** Throws a StartupError that names each missing or invalid variable. Empty means unset. */
+export function parseVariables<Output>(
+  schema: z.ZodType<Output>,
+  environment: Environment,
+): Output {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return name in variables ? `${name} is invalid: ${message}` : `${name} is required`;
+  });
+  throw new StartupError(problems.join('\n'));
+}
+
+export function parseServerConfig(environment: Environment): ServerConfig {
+  const variables = parseVariables(serverVariablesSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    corpusDirectory: variables.CORPUS_DIRECTORY,
+    host: variables.HOST,
+    port: variables.PORT,
+    logLevel: variables.LOG_LEVEL,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    hashSecret: variables.HASH_SECRET,
+    voiceName: variables.VOICE_NAME,
+    voiceLanguages: variables.VOICE_LANGUAGES,
+  };
+}
+
+export function parseVariable<Output>(
+  name: string,
+  schema: z.ZodType<Output>,
+  environment: Environment,
+): Output {
+  return parseVariables(z.object({ [name]: schema }), environment)[name] as Output;
+}
+
+export function parseModelConfig(prefix: ModelPrefix, environment: Environment): ModelConfig {
+  return {
+    baseUrl: parseVariable(
+      `${prefix}_MODEL_BASE_URL`,
+      z.url({ protocol: /^https?$/ }),
+      environment,
+    ),
+    name: parseVariable(`${prefix}_MODEL_NAME`, z.string(), environment),
+    apiKey: parseVariable(`${prefix}_MODEL_API_KEY`, z.string(), environment),
+  };
+}
+
+/** MODEL_PROVIDER_NAME, or else the host names that receive users' requests. */
+export function getModelProviderName(environment: Environment): string {
+  const hostNames = Object.entries(environment).flatMap(([name, value]) =>
+    /^(CHAT|VISION|IMAGE|TRANSCRIPTION|SPEECH)_MODEL_BASE_URL$/.test(name) && value
+      ? [new URL(value).hostname]
+      : [],
+  );
+  const schema = z.string().default([...new Set(hostNames)].join(', '));
+  return parseVariable('MODEL_PROVIDER_NAME', schema, environment);
+}

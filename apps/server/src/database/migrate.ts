@@ -1,0 +1,21 @@
+import { Migrator } from 'kysely';
+import type { Database } from './database';
+import { coreMigration } from './migrations/001-core';
+import { corpusMigration } from './migrations/002-corpus';
+import { purchasesMigration } from './migrations/003-purchases';
+
+const MIGRATIONS = {
+  '001-core': coreMigration,
+  '002-corpus': corpusMigration,
+  '003-purchases': purchasesMigration,
+};
+
+/** Safe when replicas start together: the migrator holds an advisory lock. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error('database migration failed', { cause: error });
+}

@@ -1,0 +1,8 @@
+// SKELETON (owner: wallet). Parse your variables with parseVariables from ../../config.
+import type { Environment } from '../../config';
+
+export type PurchaseVerifiers = object;
+
+export function createPurchaseVerifiers(_environment: Environment): PurchaseVerifiers {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SKELETON (owner: wallet). Register full paths (/v1/...). May be async.
+import type { Server, ServerContext } from '../../server-context';
+
+export function registerPurchaseRoutes(_server: Server, _context: ServerContext): void {}

@@ -1,0 +1,26 @@
+import OpenAI, { APIConnectionTimeoutError, RateLimitError } from 'openai';
+import type { ModelConfig } from '../config';
+import { ApiError } from '../http/api-error';
+
+const PROVIDER_RETRY_AFTER_SECONDS = 10;
+
+/** The client's timeout does not cover a stalled stream, so pass a signal with every request. */
+export function createOpenAiClient({ baseUrl, apiKey }: ModelConfig): OpenAI {
+  // `logLevel` overrides OPENAI_LOG, which would print request bodies.
+  return new OpenAI({ baseURL: baseUrl, apiKey, maxRetries: 1, logLevel: 'off' });
+}
+
+/** Replaces a model client's error, whose message may echo the user's input. */
+export function toModelError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof RateLimitError) {
+    return new ApiError('rate_limited', 'model provider rate limit exceeded', {
+      cause: error,
+      retryAfterSeconds: PROVIDER_RETRY_AFTER_SECONDS,
+    });
+  }
+  if (error instanceof APIConnectionTimeoutError) {
+    return new ApiError('timeout', 'model request timed out', { cause: error });
+  }
+  return new ApiError('model_error', 'model request failed', { cause: error });
+}

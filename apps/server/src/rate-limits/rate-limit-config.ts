@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { parseVariable, type Environment } from '../config';
+
+interface RateLimit {
+  installPerHour: number;
+  /** Generous, because a mobile carrier puts many phones behind one address. */
+  ipPerHour: number;
+  /** Requests from all clients together in one UTC day. */
+  dailyBudget: number;
+}
+
+const DEFAULT_RATE_LIMITS = {
+  chat: { installPerHour: 60, ipPerHour: 1200, dailyBudget: 100_000 },
+  vision: { installPerHour: 60, ipPerHour: 600, dailyBudget: 30_000 },
+  image: { installPerHour: 12, ipPerHour: 120, dailyBudget: 3000 },
+  call: { installPerHour: 10, ipPerHour: 100, dailyBudget: 3000 },
+  call_turn: { installPerHour: 200, ipPerHour: 2000, dailyBudget: 50_000 },
+  narration: { installPerHour: 200, ipPerHour: 2000, dailyBudget: 50_000 },
+  purchase: { installPerHour: 60, ipPerHour: 600, dailyBudget: 200_000 },
+  report: { installPerHour: 20, ipPerHour: 200, dailyBudget: 20_000 },
+} satisfies Record<string, RateLimit>;
+
+export type Capability = keyof typeof DEFAULT_RATE_LIMITS;
+export type RateLimits = Record<Capability, RateLimit>;
+
+/** Reads <CAPABILITY>_INSTALL_LIMIT, <CAPABILITY>_IP_LIMIT and <CAPABILITY>_DAILY_BUDGET. */
+export function parseRateLimits(environment: Environment): RateLimits {
+  const entries = Object.entries(DEFAULT_RATE_LIMITS).map(([capability, defaults]) => {
+    const parseLimit = (suffix: string, defaultValue: number): number =>
+      parseVariable(
+        `${capability.toUpperCase()}_${suffix}`,
+        z.coerce.number().int().min(0).max(1_000_000_000).default(defaultValue),
+        environment,
+      );
+    const rateLimit: RateLimit = {
+      installPerHour: parseLimit('INSTALL_LIMIT', defaults.installPerHour),
+      ipPerHour: parseLimit('IP_LIMIT', defaults.ipPerHour),
+      dailyBudget: parseLimit('DAILY_BUDGET', defaults.dailyBudget),
+    };
+    return [capability, rateLimit];
+  });
+  return Object.fromEntries(entries) as RateLimits;
+}

@@ -1,0 +1,66 @@
+import { createDevModels } from '../dev/create-dev-models';
+import { createFakePurchaseVerifiers } from '../dev/fakes/purchase-verifiers';
+import { parseServerConfig, type Environment } from '../src/config';
+import { createServer } from '../src/create-server';
+import type { Database } from '../src/database/database';
+import { parseRateLimits } from '../src/rate-limits/rate-limit-config';
+import type { Models, Server, ServerContext } from '../src/server-context';
+import { postJson, type PostOptions } from './http-client';
+import { createTestDatabase, EMPTY_CORPUS_DIRECTORY, openSharedCorpus } from './test-database';
+
+interface TestServerOptions extends Partial<Pick<ServerContext, 'corpus' | 'purchaseVerifiers'>> {
+  /** As in production, such as `{ CHAT_INSTALL_LIMIT: '1' }`. Unconfigured models are fakes. */
+  environment?: Environment;
+  models?: Partial<Models>;
+}
+
+export interface TestServer {
+  server: Server;
+  /** http://127.0.0.1:PORT */
+  url: string;
+  database: Database;
+  logLines: string[];
+  /** Posts JSON with a new install ID, unless `options.headers` has one. */
+  post: (path: string, body: unknown, options?: PostOptions) => Promise<Response>;
+  close: () => Promise<void>;
+}
+
+/** The real routes on a loopback port, with a database of their own. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const [testDatabase, sharedCorpus] = await Promise.all([
+    createTestDatabase(),
+    openSharedCorpus(),
+  ]);
+  const { database, pool } = testDatabase;
+  const environment = {
+    DATABASE_URL: testDatabase.url,
+    CORPUS_DIRECTORY: EMPTY_CORPUS_DIRECTORY,
+    ...options.environment,
+  };
+  const logLines: string[] = [];
+  const server = await createServer({
+    config: parseServerConfig(environment),
+    rateLimits: parseRateLimits(environment),
+    database,
+    pool,
+    corpus: options.corpus ?? sharedCorpus.corpus,
+    models: { ...createDevModels(environment), ...options.models },
+    modelProviderName: 'Test provider',
+    purchaseVerifiers: options.purchaseVerifiers ?? createFakePurchaseVerifiers(),
+    logStream: { write: (line) => logLines.push(line) },
+  });
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  return {
+    server,
+    url,
+    database,
+    logLines,
+    post: (path, body, postOptions) => postJson(`${url}${path}`, body, postOptions),
+    async close() {
+      const closing = server.close();
+      server.server.closeAllConnections();
+      await closing;
+      await Promise.all([testDatabase.close(), sharedCorpus.close()]);
+    },
+  };
+}
