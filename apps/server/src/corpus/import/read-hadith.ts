@@ -1,0 +1,93 @@
+import type { HadithEvidence } from '@companion/contracts/evidence';
+import { gradeHadith } from '@companion/scripture/hadith-grading';
+import {
+  getHadithSummaryEvidence,
+  listSummarizedRefs,
+} from '@companion/scripture/hadith-summaries';
+import {
+  HADITH_COLLECTIONS,
+  parseHadithRef,
+  type HadithCollection,
+} from '@companion/scripture/source-ref';
+import { z } from 'zod';
+import { listMissingFiles, readCorpusFile } from './corpus-files';
+
+/** A hadith as its collection has it, before the admission rule. */
+export interface HadithRow extends Pick<HadithEvidence, 'ref' | 'text' | 'arabicText' | 'grades'> {
+  collection: HadithCollection;
+  bookTitle: string;
+}
+
+export interface AdmittedHadith {
+  evidence: HadithEvidence;
+  bookTitle: string;
+}
+
+const entrySchema = z.object({
+  hadithnumber: z.number(),
+  arabicnumber: z.union([z.string(), z.number()]).nullish(),
+  text: z.string().trim(),
+  grades: z.array(z.object({ name: z.string(), grade: z.string() })),
+  reference: z.object({ book: z.number() }),
+});
+
+const editionSchema = z.object({
+  metadata: z.object({ sections: z.record(z.string(), z.string()) }),
+  hadiths: z.array(entrySchema),
+});
+
+const NARRATION_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+
+export function getHadithFiles(collection: HadithCollection): [english: string, arabic: string] {
+  return [`hadith/eng-${collection}.min.json`, `hadith/ara-${collection}.min.json`];
+}
+
+/** Muslim's standard number is `arabicnumber`, where "376.03" means 376c. */
+function getStandardNumber(
+  collection: HadithCollection,
+  entry: z.infer<typeof entrySchema>,
+): string {
+  if (collection !== 'muslim') return String(entry.hadithnumber);
+  const [number, narrationNumber] = String(entry.arabicnumber ?? '').split('.');
+  return `${number}${NARRATION_LETTERS[Number(narrationNumber) - 1] ?? ''}`;
+}
+
+/** Skips entries without English text or a citable number; an inserted entry, as 402.2, has none. */
+export function readHadithRows(corpusDirectory: string, collection: HadithCollection): HadithRow[] {
+  const [englishFile, arabicFile] = getHadithFiles(collection);
+  const english = readCorpusFile(corpusDirectory, englishFile, editionSchema);
+  const arabic = readCorpusFile(corpusDirectory, arabicFile, editionSchema);
+  const arabicTexts = new Map(arabic.hadiths.map(({ hadithnumber, text }) => [hadithnumber, text]));
+
+  return english.hadiths
+    .map((entry) => ({
+      ref: `${collection}:${getStandardNumber(collection, entry)}`,
+      collection,
+      text: entry.text,
+      arabicText: arabicTexts.get(entry.hadithnumber) ?? '',
+      grades: entry.grades.map(({ name, grade }) => ({ grader: name, grade })),
+      bookTitle: english.metadata.sections[entry.reference.book] ?? '',
+    }))
+    .filter(({ ref, text }) => text !== '' && parseHadithRef(ref));
+}
+
+function admitHadith({ collection, bookTitle, grades, ...texts }: HadithRow): AdmittedHadith[] {
+  const grading = gradeHadith(collection, grades);
+  return grading ? [{ evidence: { ...texts, ...grading, isSummary: false }, bookTitle }] : [];
+}
+
+function listSummaries(collection: HadithCollection): AdmittedHadith[] {
+  return listSummarizedRefs()
+    .filter((ref) => parseHadithRef(ref)?.collection === collection)
+    .flatMap((ref) => getHadithSummaryEvidence(ref) ?? [])
+    .map((evidence) => ({ evidence, bookTitle: '' }));
+}
+
+/** A collection whose files are missing is represented by our summaries of it. */
+export function readAdmittedHadith(corpusDirectory: string): AdmittedHadith[] {
+  return HADITH_COLLECTIONS.flatMap((collection) =>
+    listMissingFiles(corpusDirectory, getHadithFiles(collection)).length > 0
+      ? listSummaries(collection)
+      : readHadithRows(corpusDirectory, collection).flatMap(admitHadith),
+  );
+}

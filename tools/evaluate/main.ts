@@ -1,0 +1,66 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { computePercentile } from '../benchmark/timing';
+import { importNamedExport, listModuleNames } from '../module-directory';
+import { runCommand } from '../run-command';
+import { runSuite, type EvaluationSuite, type TimedResult } from './evaluation-suite';
+
+type Suite = EvaluationSuite<unknown, object>;
+type Result = TimedResult<unknown, object>;
+
+const SUITES_DIRECTORY = path.join(import.meta.dirname, 'suites');
+
+/** npm runs scripts in the repository root and records the caller's directory in INIT_CWD. */
+function resolveArgumentPath(filePath: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', filePath);
+}
+
+function summarizeResults(suite: Suite, results: Result[]): Record<string, number> {
+  const scores = {
+    records: results.length,
+    ...suite.computeScores(results),
+    'p95 ms': computePercentile(
+      results.map(({ durationMs }) => durationMs),
+      95,
+    ),
+  };
+  return Object.fromEntries(
+    Object.entries(scores).map(([name, score]) => [name, Number(score.toFixed(3))]),
+  );
+}
+
+function formatOutputLine({ id, durationMs, prediction }: Result): string {
+  return `${JSON.stringify({ id, durationMs, ...prediction })}\n`;
+}
+
+await runCommand(async () => {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { output: { type: 'string' } },
+  });
+  const [suiteName = '', inputPath] = positionals;
+  const suiteNames = listModuleNames(SUITES_DIRECTORY);
+  if (!suiteNames.includes(suiteName) || !inputPath) {
+    throw new Error(
+      `Usage: npm run evaluate -- <${suiteNames.join('|')}> <input.jsonl> [--output <predictions.jsonl>]`,
+    );
+  }
+
+  const suite = await importNamedExport<Suite>(SUITES_DIRECTORY, suiteName, 'suite');
+  const results = await runSuite(suite, readFileSync(resolveArgumentPath(inputPath), 'utf8'));
+  if (values.output)
+    writeFileSync(resolveArgumentPath(values.output), results.map(formatOutputLine).join(''));
+
+  console.table({
+    'all lines': summarizeResults(suite, results),
+    'odd lines (tuning)': summarizeResults(
+      suite,
+      results.filter(({ lineNumber }) => lineNumber % 2 === 1),
+    ),
+    'even lines (held out)': summarizeResults(
+      suite,
+      results.filter(({ lineNumber }) => lineNumber % 2 === 0),
+    ),
+  });
+});

@@ -1,0 +1,66 @@
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+
+/** File contents by path relative to the step's `outputDirectory`. */
+export type GeneratedFiles = Record<string, string>;
+
+/** Each module in steps/ exports one of these as `step`. */
+export interface GenerateStep {
+  /** Absolute path of a git-ignored directory that no other step writes to. */
+  outputDirectory: string;
+  /** Absolute paths of the files and directories that the output depends on. They may be absent. */
+  inputPaths: string[];
+  createFiles(): GeneratedFiles | Promise<GeneratedFiles>;
+}
+
+const FINGERPRINT_FILE_NAME = '.fingerprint';
+
+function describeFiles(filePath: string): string[] {
+  const stats = statSync(filePath, { throwIfNoEntry: false });
+  if (!stats) return [];
+  if (stats.isFile()) return [`${filePath} ${stats.size} ${stats.mtimeMs}`];
+  return readdirSync(filePath)
+    .filter((name) => !name.startsWith('.'))
+    .flatMap((name) => describeFiles(path.join(filePath, name)));
+}
+
+function computeFingerprint(filePaths: string[]): string {
+  return createHash('sha256').update(filePaths.flatMap(describeFiles).join('\n')).digest('hex');
+}
+
+function hasContent(filePath: string, content: string): boolean {
+  return existsSync(filePath) && readFileSync(filePath, 'utf8') === content;
+}
+
+/** The rename is atomic, so a bundler or a concurrent run never reads a partial file. */
+function writeChangedFile(filePath: string, content: string): void {
+  if (hasContent(filePath, content)) return;
+  const directory = path.dirname(filePath);
+  const temporaryPath = path.join(directory, `.${process.pid}.tmp`);
+  mkdirSync(directory, { recursive: true });
+  writeFileSync(temporaryPath, content);
+  renameSync(temporaryPath, filePath);
+}
+
+/** Skips the step when neither its inputs nor its outputs changed since its last run. */
+export async function runStep(step: GenerateStep): Promise<void> {
+  const fingerprintPath = path.join(step.outputDirectory, FINGERPRINT_FILE_NAME);
+  const inputFingerprint = computeFingerprint(step.inputPaths);
+  const getFingerprint = (): string =>
+    inputFingerprint + computeFingerprint([step.outputDirectory]);
+  if (hasContent(fingerprintPath, getFingerprint())) return;
+
+  for (const [relativePath, content] of Object.entries(await step.createFiles())) {
+    writeChangedFile(path.join(step.outputDirectory, relativePath), content);
+  }
+  writeChangedFile(fingerprintPath, getFingerprint());
+}

@@ -1,0 +1,20 @@
+import { resolveRepositoryPath } from '../../repository-paths';
+import type { GenerateStep } from '../generate-step';
+import { HADITH_SUMMARY_DIRECTORY, readHadithSummaryRecords } from '../hadith-summary-files';
+
+export const step: GenerateStep = {
+  outputDirectory: resolveRepositoryPath('packages/scripture/generated/hadith-summaries'),
+  inputPaths: [HADITH_SUMMARY_DIRECTORY],
+  createFiles() {
+    // The last entry of a repeated ref wins, so translated summaries sort last.
+    const entries = readHadithSummaryRecords()
+      .sort((left, right) => Object.keys(left.summary).length - Object.keys(right.summary).length)
+      .map(({ ref, grades, summary }) => [ref, { grades, summary }]);
+    return {
+      'summaries.json': JSON.stringify(Object.fromEntries(entries)),
+      'load-summaries.cjs': "module.exports = () => require('./summaries.json');\n",
+      'load-summaries.d.cts':
+        'declare function loadSummaries(): unknown;\nexport = loadSummaries;\n',
+    };
+  },
+};
