@@ -1,0 +1,18 @@
+export type PhotoSource = 'camera' | 'library';
+
+/** A cropped JPEG without EXIF data, at most MAX_IMAGE_SIDE pixels on its longest side. */
+export interface Photo {
+  base64: string;
+  width: number;
+  height: number;
+}
+
+export type PhotoSelection =
+  { status: 'selected'; photo: Photo } | { status: 'cancelled' } | { status: 'denied' };
+
+export interface Photos {
+  /** Opens the camera or the library, then the cropper. Rejects when the file is unreadable. */
+  selectPhoto(source: PhotoSource): Promise<PhotoSelection>;
+  /** Deletes every file that the picker has written. */
+  deleteTemporaryFiles(): Promise<void>;
+}

@@ -1,0 +1,34 @@
+import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+
+/** Formulas of respect, in normalized form, that editions and writers add or omit freely. */
+const HONORIFICS = [
+  'صلي الله عليه (?:واله )?وسلم',
+  'رضي الله عنه(?:ما|ا|م)?',
+  'عليه (?:الصلاه و)?السلام',
+  'عز وجل',
+  '(?:تبارك و|سبحانه و)?تعالي',
+  '(?:may )?peace (?:and blessings )?be upon him',
+  'pbuh',
+];
+const HONORIFIC_PATTERN = new RegExp(` (?:${HONORIFICS.join('|')})(?= )`, 'g');
+
+/** Arabic "and" and "so", which attach to the next word and vary between narrations. */
+const CONJUNCTION_PATTERN = / [وف]+(?=\S)/g;
+/** "He said", with which narrators interrupt the speech that they report. */
+const NARRATION_PATTERN = / قال(?= )/g;
+
+/** Apostrophes, and the accents of Latin letters once they are decomposed. */
+const IGNORED_PATTERN = /['’‘`ʿʾ]|[\u0300-\u036f]/g;
+const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
+
+/** Returns the words of `text` in any language, each followed and preceded by one space. */
+export function normalizeWording(text: string): string {
+  return normalizeArabic(` ${text} `)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(IGNORED_PATTERN, '')
+    .replace(SEPARATOR_PATTERN, ' ')
+    .replace(HONORIFIC_PATTERN, '')
+    .replace(CONJUNCTION_PATTERN, ' ')
+    .replace(NARRATION_PATTERN, '');
+}

@@ -1,0 +1,46 @@
+import { LANGUAGES, type Language } from '@companion/contracts/language';
+import { getTranslatedVerses } from '@companion/scripture/quran-text';
+import { formatQuranRef } from '@companion/scripture/source-ref';
+import { SURAHS } from '@companion/scripture/surahs';
+import { createTextIndex, type TextIndex } from './text-index';
+
+interface VerseKey {
+  surahNumber: number;
+  verseNumber: number;
+}
+
+/** A translator's insertion, which a quotation may keep or omit. */
+const INSERTION_PATTERN = /\[[^\]]*\]|\([^)]*\)/g;
+
+/** The returned function lists the passages whose published translation contains a wording. */
+export function createTranslationSearch(): (text: string) => string[] {
+  const indexes = LANGUAGES.flatMap((language) => [
+    indexTranslation(language, (verse) => verse),
+    indexTranslation(language, (verse) => verse.replace(INSERTION_PATTERN, ' ')),
+  ]);
+  return (text) =>
+    indexes
+      .flatMap((index) => index.findOccurrences(text))
+      .filter(({ first, last }) => first.surahNumber === last.surahNumber)
+      .map(({ first, last }) =>
+        formatQuranRef({
+          surahNumber: first.surahNumber,
+          firstVerse: first.verseNumber,
+          lastVerse: last.verseNumber,
+        }),
+      );
+}
+
+function indexTranslation(
+  language: Language,
+  transformVerse: (verse: string) => string,
+): TextIndex<VerseKey> {
+  return createTextIndex(
+    SURAHS.flatMap(({ number: surahNumber }) =>
+      getTranslatedVerses(surahNumber, language).map((verse, index): [VerseKey, string] => [
+        { surahNumber, verseNumber: index + 1 },
+        transformVerse(verse),
+      ]),
+    ),
+  );
+}

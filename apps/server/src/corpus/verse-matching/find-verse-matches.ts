@@ -1,0 +1,77 @@
+import type { Alignment } from './alignment';
+import type { ArabicWord } from './arabic-words';
+import { findSkeletonOccurrences, findWordingOccurrences } from './occurrences';
+import { findPassages } from './passages';
+import { getCoveredWords, splitQueries, type Query } from './query';
+import { formatOccurrenceRef, type QuranIndex, type Occurrence } from './quran-index';
+import { getOverlapLength, getSpanLength, type Span } from './span';
+
+/** The span is in characters of the searched text. */
+export interface VerseMatch extends Span {
+  ref: string;
+  /** The other occurrences of a repeated passage. */
+  otherRefs: string[];
+  isPartial: boolean;
+  hasDifferentWording: boolean;
+}
+
+/** Clauses of this many skeleton letters are too short to align, but can still match exactly. */
+const MIN_SHORT_CLAUSE_LENGTH = 2;
+const MAX_SHORT_CLAUSE_LENGTH = 16;
+const MIN_FRAGMENT_WORD_COUNT = 4;
+const MIN_FRAGMENT_LENGTH = 9;
+
+/** Finds every Qur'an passage in `text`, in reading order. Tolerates OCR errors. */
+export function findVerseMatches(index: QuranIndex, text: string): VerseMatch[] {
+  return splitQueries(text)
+    .flatMap((query) => matchQuery(index, query))
+    .sort((first, second) => first.start - second.start);
+}
+
+function matchQuery(index: QuranIndex, query: Query): VerseMatch[] {
+  const passages = findPassages(index, query);
+  const shortClauses = query.clauses.filter(
+    (clause) =>
+      getSpanLength(clause) >= MIN_SHORT_CLAUSE_LENGTH &&
+      getSpanLength(clause) <= MAX_SHORT_CLAUSE_LENGTH &&
+      passages.every(({ querySpan }) => getOverlapLength(querySpan, clause) === 0),
+  );
+  return [
+    ...passages.map((passage) => matchPassage(index, query, passage)),
+    ...shortClauses.map((clause) => matchShortClause(index, query, clause)),
+  ].filter((match) => match !== undefined);
+}
+
+function matchPassage(index: QuranIndex, query: Query, passage: Alignment): VerseMatch | undefined {
+  const words = getCoveredWords(query, passage.querySpan);
+  const exactMatch = createMatch(words, findWordingOccurrences(index, words));
+  if (exactMatch) return exactMatch;
+  const quranLetters = index.imlai.text.slice(passage.quranSpan.start, passage.quranSpan.end);
+  const match = createMatch(words, findSkeletonOccurrences(index.imlai, quranLetters));
+  return match && { ...match, hasDifferentWording: true };
+}
+
+function matchShortClause(index: QuranIndex, query: Query, clause: Span): VerseMatch | undefined {
+  const words = getCoveredWords(query, clause);
+  const isFragmentAllowed =
+    words.length >= MIN_FRAGMENT_WORD_COUNT && getSpanLength(clause) >= MIN_FRAGMENT_LENGTH;
+  return createMatch(words, findWordingOccurrences(index, words, { isFragmentAllowed }));
+}
+
+function createMatch(words: ArabicWord[], occurrences: Occurrence[]): VerseMatch | undefined {
+  const [firstWord] = words;
+  const lastWord = words.at(-1);
+  const [occurrence] = occurrences;
+  if (!firstWord || !lastWord || !occurrence) return undefined;
+  const ref = formatOccurrenceRef(occurrence);
+  return {
+    start: firstWord.start,
+    end: lastWord.end,
+    ref,
+    otherRefs: [...new Set(occurrences.map(formatOccurrenceRef))].filter(
+      (otherRef) => otherRef !== ref,
+    ),
+    isPartial: occurrence.isPartial,
+    hasDifferentWording: false,
+  };
+}

@@ -1,0 +1,41 @@
+import { joinSkeletons, type ArabicWord } from './arabic-words';
+import {
+  formatOccurrenceRef,
+  getOccurrence,
+  type QuranIndex,
+  type QuranSkeleton,
+  type Occurrence,
+} from './quran-index';
+import { containsWording } from './wording';
+
+/** Returns each range within one surah that contains `letters`, whole verses first. */
+export function findSkeletonOccurrences(skeleton: QuranSkeleton, letters: string): Occurrence[] {
+  if (letters === '') return [];
+  const occurrences: Occurrence[] = [];
+  let start = skeleton.text.indexOf(letters);
+  while (start !== -1) {
+    occurrences.push(getOccurrence(skeleton, { start, end: start + letters.length }));
+    start = skeleton.text.indexOf(letters, start + 1);
+  }
+  return occurrences
+    .filter(({ firstVerse, lastVerse }) => firstVerse.surahNumber === lastVerse.surahNumber)
+    .sort((first, second) => Number(first.isPartial) - Number(second.isPartial));
+}
+
+/** Returns each range that contains exactly these words, in any script, whole verses first. */
+export function findWordingOccurrences(
+  index: QuranIndex,
+  words: ArabicWord[],
+  { isFragmentAllowed } = { isFragmentAllowed: true },
+): Occurrence[] {
+  const letters = joinSkeletons(words);
+  const occurrences = [index.imlai, index.uthmani]
+    .flatMap((skeleton) => findSkeletonOccurrences(skeleton, letters))
+    .filter(({ isPartial }) => isFragmentAllowed || !isPartial);
+  const occurrenceByRef = new Map(
+    occurrences.map((occurrence) => [formatOccurrenceRef(occurrence), occurrence]),
+  );
+  return [...occurrenceByRef.values()].filter(({ firstVerse, lastVerse }) =>
+    containsWording(index.imlai.verses.slice(firstVerse.index, lastVerse.index + 1), words),
+  );
+}

@@ -1,0 +1,105 @@
+import { distance } from 'fastest-levenshtein';
+import { alignSeed, type Alignment } from './alignment';
+import { adjustEdges } from './edges';
+import type { Query } from './query';
+import { getOccurrence, GRAM_LENGTH, type QuranIndex } from './quran-index';
+import { findSeeds, type Seed } from './seeds';
+import { getSpanAt, getSpanLength, type Span } from './span';
+
+const WINDOW_LENGTH = 32;
+const WINDOW_STEP = 16;
+const MIN_COVERAGE = 0.8;
+
+/**
+ * Hadith and commentary share short phrases with the Qur'an, so a fragment inside a sentence needs
+ * more evidence than a whole verse or a clause of its own.
+ */
+const THRESHOLDS = {
+  standaloneVerse: { minScore: 6, minSimilarity: 0.6 },
+  standaloneFragment: { minScore: 12, minSimilarity: 0.8 },
+  embeddedVerse: { minScore: 10, minSimilarity: 0.85 },
+  embeddedFragment: { minScore: 26, minSimilarity: 0.8 },
+};
+/** A passage with this score is accepted whatever its context and noise. */
+const CONCLUSIVE_SCORE = 32;
+
+/** Returns the non-overlapping alignments of `query` that are Qur'an passages, best first. */
+export function findPassages(index: QuranIndex, query: Query): Alignment[] {
+  const passages: Alignment[] = [];
+  for (const candidate of findCandidates(index, query.skeleton)) {
+    const freeSpan = getFreeSpan(query, passages, candidate.seed);
+    if (!freeSpan) continue;
+    const { start, end } = candidate.querySpan;
+    const alignment =
+      start >= freeSpan.start && end <= freeSpan.end
+        ? candidate
+        : alignSeed(index, query.skeleton, candidate.seed, freeSpan);
+    const passage = adjustEdges(index, query, alignment);
+    if (isPassage(index, query, passage)) passages.push(passage);
+  }
+  return passages;
+}
+
+function findCandidates(index: QuranIndex, skeleton: string): Alignment[] {
+  const candidates: Alignment[] = [];
+  for (let start = 0; start < skeleton.length; start += WINDOW_STEP) {
+    const end = Math.min(start + WINDOW_LENGTH, skeleton.length);
+    for (const seed of findSeeds(index, skeleton, { start, end })) {
+      if (candidates.some((candidate) => containsSeed(candidate, seed))) continue;
+      candidates.push(alignSeed(index, skeleton, seed, { start: 0, end: skeleton.length }));
+    }
+    if (end === skeleton.length) break;
+  }
+  return candidates.sort(
+    (first, second) =>
+      second.score - first.score ||
+      getVerseCoverage(index, second) - getVerseCoverage(index, first),
+  );
+}
+
+function containsSeed({ querySpan, quranSpan }: Alignment, seed: Seed): boolean {
+  return (
+    seed.queryOffset >= querySpan.start &&
+    seed.queryOffset < querySpan.end &&
+    seed.quranOffset >= quranSpan.start &&
+    seed.quranOffset < quranSpan.end
+  );
+}
+
+/** Returns the part of the query around `seed` that no passage occupies. */
+function getFreeSpan(query: Query, passages: Alignment[], seed: Seed): Span | undefined {
+  const span = { start: 0, end: query.skeleton.length };
+  for (const { querySpan } of passages) {
+    if (querySpan.end <= seed.queryOffset) {
+      span.start = Math.max(span.start, querySpan.end);
+    } else if (querySpan.start >= seed.queryOffset + GRAM_LENGTH) {
+      span.end = Math.min(span.end, querySpan.start);
+    } else {
+      return undefined;
+    }
+  }
+  return span;
+}
+
+function isPassage(index: QuranIndex, query: Query, alignment: Alignment): boolean {
+  const { querySpan, quranSpan, score } = alignment;
+  if (score >= CONCLUSIVE_SCORE) return true;
+  const queryLetters = query.skeleton.slice(querySpan.start, querySpan.end);
+  const quranLetters = index.imlai.text.slice(quranSpan.start, quranSpan.end);
+  const similarity = 1 - distance(queryLetters, quranLetters) / quranLetters.length;
+  const context = getClauseCoverage(query, alignment) >= MIN_COVERAGE ? 'standalone' : 'embedded';
+  const extent = getVerseCoverage(index, alignment) >= MIN_COVERAGE ? 'Verse' : 'Fragment';
+  const { minScore, minSimilarity } = THRESHOLDS[`${context}${extent}`];
+  return score >= minScore && similarity >= minSimilarity;
+}
+
+function getVerseCoverage(index: QuranIndex, { quranSpan }: Alignment): number {
+  const { firstVerse, lastVerse } = getOccurrence(index.imlai, quranSpan);
+  return getSpanLength(quranSpan) / (lastVerse.end - firstVerse.start);
+}
+
+function getClauseCoverage({ clauses }: Query, { querySpan }: Alignment): number {
+  const { start } = getSpanAt(clauses, querySpan.start);
+  const { end } = getSpanAt(clauses, querySpan.end - 1);
+  return getSpanLength(querySpan) / (end - start);
+}
