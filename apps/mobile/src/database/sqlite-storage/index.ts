@@ -1,0 +1,2 @@
+export { createSqliteStorage } from './create-sqlite-storage';
+export type { SqliteConnection } from './sqlite-connection';

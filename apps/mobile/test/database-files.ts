@@ -1,0 +1,16 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createLibsqlConnection } from './libsql-connection';
+
+/** A SQLite database in a temporary directory, for tests that inspect or reopen its files. */
+export function createDatabaseFiles() {
+  const directory = mkdtempSync(join(tmpdir(), 'companion-database-'));
+  return {
+    openConnection: () => createLibsqlConnection(join(directory, 'companion.db')),
+    /** Searches the bytes of the main, -wal and -shm files. */
+    containsText: (text: string) =>
+      readdirSync(directory).some((name) => readFileSync(join(directory, name)).includes(text)),
+    remove: () => rmSync(directory, { recursive: true }),
+  };
+}
