@@ -1,8 +1,38 @@
-// SKELETON (owner: wallet). Use createOpenAiClient and toModelError from ./openai-client.
+import { BadRequestError } from 'openai';
 import type { ModelConfig } from '../config';
+import { ApiError } from '../http/api-error';
+import { ModelRefusalError } from './chat-model';
+import { createOpenAiClient, toModelError } from './openai-client';
 
-export type ImageModel = object;
+export interface ImageModel {
+  /** Returns an image file in any format. Throws a ModelRefusalError or an ApiError. */
+  generateImage(prompt: string, signal: AbortSignal): Promise<Buffer>;
+}
 
-export function createOpenAiImageModel(_config: ModelConfig): ImageModel {
-  return {};
+const MODERATION_CODES = ['moderation_blocked', 'content_policy_violation'];
+
+function isModerationError(error: unknown): boolean {
+  return error instanceof BadRequestError && MODERATION_CODES.includes(error.code ?? '');
+}
+
+export function createOpenAiImageModel(config: ModelConfig): ImageModel {
+  const client = createOpenAiClient(config);
+  // GPT image models always return base64 and reject the parameter. Other models default to a URL.
+  const responseFormat = config.name.includes('gpt-image') ? undefined : 'b64_json';
+
+  return {
+    async generateImage(prompt, signal) {
+      const { data } = await client.images
+        .generate(
+          { model: config.name, prompt, n: 1, size: '1024x1024', response_format: responseFormat },
+          { signal },
+        )
+        .catch((error: unknown) => {
+          throw isModerationError(error) ? new ModelRefusalError('') : toModelError(error);
+        });
+      const imageBase64 = data?.[0]?.b64_json;
+      if (!imageBase64) throw new ApiError('model_error', 'model response lacks data[0].b64_json');
+      return Buffer.from(imageBase64, 'base64');
+    },
+  };
 }

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import bn from './image-prompt-terms/bn.json';
+import en from './image-prompt-terms/en.json';
+import fr from './image-prompt-terms/fr.json';
+import ms from './image-prompt-terms/ms.json';
+import so from './image-prompt-terms/so.json';
+import ur from './image-prompt-terms/ur.json';
+import type { ImageRefusalReason } from './images';
+
+/** Words separated by single spaces. A trailing `*` matches any suffix. */
+const termListSchema = z.array(z.string().regex(/^[\p{L}\p{M} *<>]+$/u)).min(1);
+
+const promptTermsSchema = z.strictObject({
+  sacredFigures: termListSchema,
+  people: termListSchema,
+  inappropriate: termListSchema,
+  /** Articles and honorifics that may occur inside a `<name>`. */
+  nameParticles: termListSchema,
+  /** Phrases that contain a refused term but depict nobody. Slots: `<name>`, `<people>`, `<word>`. */
+  allowedPhrases: termListSchema,
+});
+type TermListName = keyof z.infer<typeof promptTermsSchema>;
+
+interface PromptPatterns {
+  allowedPhrases: RegExp;
+  refusals: { reason: ImageRefusalReason; pattern: RegExp }[];
+}
+
+const HONORIFIC_LIGATURES = /[\uFDFA\uFDFB]/gu;
+/** Bengali vowel signs are also marks, but they distinguish words and must stay. */
+const LATIN_AND_ARABIC_MARKS = /[\u0300-\u036F\u0610-\u061A\u064B-\u065F]|\u0670/gu;
+const TATWEEL_AND_INVISIBLE_CHARACTERS = /[\u0640\p{Cf}]/gu;
+
+/** Removes the differences of case, diacritics and Arabic or Urdu keyboard layout. */
+function foldSpelling(text: string): string {
+  return text
+    .replace(HONORIFIC_LIGATURES, ' ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(LATIN_AND_ARABIC_MARKS, '')
+    .replace(TATWEEL_AND_INVISIBLE_CHARACTERS, '')
+    .replace(/[يى]/gu, 'ی')
+    .replace(/ك/gu, 'ک')
+    .replace(/[هةۃ]/gu, 'ہ');
+}
+
+/** Surrounds each word with spaces. Punctuation becomes a `|` token, which no phrase can span. */
+function normalizePrompt(prompt: string): string {
+  const clauses = foldSpelling(prompt).replace(/[,.;:!?\n،۔؛؟।]/gu, ' | ');
+  return ` ${clauses} `.replace(/(?:[^\p{L}\p{M}|]|\p{Lm})+/gu, ' ');
+}
+
+function compilePatterns(): PromptPatterns {
+  const languages = [en, ur, bn, ms, so, fr].map((terms) => promptTermsSchema.parse(terms));
+  const joinTerms = (listName: TermListName): string =>
+    languages
+      .flatMap((terms) => terms[listName])
+      .map((term) => foldSpelling(term).replaceAll('*', '[^ ]*'))
+      .join('|');
+  const compileWholeWords = (source: string, flags = ''): RegExp =>
+    new RegExp(` (?:${source})(?= )`, flags);
+
+  const figure = joinTerms('sacredFigures');
+  const particle = joinTerms('nameParticles');
+  // Such as "the prophet muhammad pbuh".
+  const name = `(?:(?:${particle}) ){0,2}(?:${figure})(?: (?:${figure}|${particle})){0,4}`;
+  const allowedPhrases = joinTerms('allowedPhrases')
+    .replaceAll('<name>', name)
+    .replaceAll('<people>', `(?:${joinTerms('people')})`)
+    .replaceAll('<word>', '[a-z]{4,}');
+
+  return {
+    allowedPhrases: compileWholeWords(allowedPhrases, 'g'),
+    refusals: [
+      { reason: 'inappropriate', pattern: compileWholeWords(joinTerms('inappropriate')) },
+      { reason: 'sacred_figure', pattern: compileWholeWords(joinTerms('sacredFigures')) },
+      { reason: 'people', pattern: compileWholeWords(joinTerms('people')) },
+    ],
+  };
+}
+
+let patterns: PromptPatterns | undefined;
+
+/**
+ * Returns why `prompt` must be refused, or undefined. The terms of all six languages apply to every
+ * prompt. Paraphrases pass these rules and are left to the server's model check.
+ */
+export function findPromptViolation(prompt: string): ImageRefusalReason | undefined {
+  patterns ??= compilePatterns();
+  const text = normalizePrompt(prompt).replace(patterns.allowedPhrases, ' |');
+  return patterns.refusals.find(({ pattern }) => pattern.test(text))?.reason;
+}
