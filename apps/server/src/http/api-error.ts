@@ -9,6 +9,7 @@ const STATUS_CODES: Record<ErrorCode, number> = {
   language_unsupported: 400,
   purchase_rejected: 422,
   purchase_pending: 409,
+  purchase_settled: 409,
   store_unavailable: 503,
   model_error: 502,
   timeout: 504,

@@ -1,0 +1,61 @@
+import type { Passage } from '../answer-draft';
+import { isCoveredByCandidates } from '../candidate-refs';
+import { findArabicPassages } from './arabic-passages';
+import { foldText } from './folded-text';
+import { guardSentence, type GuardContext, type GuardedSentence } from './guard-sentence';
+import { endsWithCompleteSentence, splitSentences } from './sentences';
+
+export type { GuardContext };
+
+/** Checks one section of an answer. Both methods return the sentences that are safe to show. */
+interface ProseGuard {
+  /** Holds text back while a later passage could still complete its sentence or quotation. */
+  addPassage(passage: Passage): Passage[];
+  flush(): Passage[];
+}
+
+export function createProseGuard(context: GuardContext): ProseGuard {
+  let pendingPassages: Passage[] = [];
+  let previous: GuardedSentence | undefined;
+
+  function flush(): Passage[] {
+    const text = joinPassages(pendingPassages);
+    const citedRefs = pendingPassages
+      .flatMap(({ sourceIds }) => sourceIds)
+      .filter((id) => isCoveredByCandidates(id, context.candidateRefs));
+    pendingPassages = [];
+
+    const sentences: Passage[] = [];
+    for (const sentence of text ? splitSentences(text) : []) {
+      previous = guardSentence(sentence, citedRefs, previous, context);
+      sentences.push({ text: previous.text, sourceIds: [...citedRefs, ...previous.namedRefs] });
+      if (previous.rejectsRemainder) break;
+    }
+    return sentences;
+  }
+
+  return {
+    flush,
+    addPassage(passage) {
+      pendingPassages.push(passage);
+      return endsWithCompleteSentence(joinPassages(pendingPassages)) ? flush() : [];
+    },
+  };
+}
+
+export function guardProse(passages: Passage[], context: GuardContext): Passage[] {
+  const guard = createProseGuard(context);
+  return [...passages.flatMap((passage) => guard.addPassage(passage)), ...guard.flush()];
+}
+
+/** Separates passages with a space, unless they bring their own whitespace. */
+export function joinPassages(passages: Passage[]): string {
+  return passages
+    .map(({ text }) => (/\S$/.test(text) ? `${text} ` : text).trimStart())
+    .join('')
+    .trimEnd();
+}
+
+export function containsArabicPassage(text: string): boolean {
+  return findArabicPassages(foldText(text)).length > 0;
+}

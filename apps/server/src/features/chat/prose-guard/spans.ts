@@ -1,0 +1,44 @@
+/** `end` is exclusive. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export function getMatchSpan(match: RegExpExecArray): Span {
+  return { start: match.index, end: match.index + match[0].length };
+}
+
+export function findSpans(text: string, pattern: RegExp): Span[] {
+  return findMatches(text, pattern).map(getMatchSpan);
+}
+
+/** Unlike `matchAll`, does not copy `pattern`, which is costly for our long patterns. */
+export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
+/** Negative when the spans overlap. */
+export function getDistance(first: Span, second: Span): number {
+  return Math.max(first.start - second.end, second.start - first.end);
+}
+
+/** Of overlapping spans, keeps the one that comes first in `spans`. Returns them in text order. */
+export function removeOverlaps<Item extends Span>(spans: Item[]): Item[] {
+  const keptSpans: Item[] = [];
+  for (const span of spans) {
+    if (keptSpans.every((keptSpan) => getDistance(keptSpan, span) >= 0)) keptSpans.push(span);
+  }
+  return keptSpans.sort((first, second) => first.start - second.start);
+}
+
+/** Overwrites `spans` with `character`, which keeps every offset valid. */
+export function maskSpans(text: string, spans: Span[], character = ' '): string {
+  return spans.reduce(
+    (result, { start, end }) =>
+      result.slice(0, start) + character.repeat(end - start) + result.slice(end),
+    text,
+  );
+}
