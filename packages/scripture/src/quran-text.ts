@@ -32,7 +32,24 @@ export function hasPublishedTranslations(): boolean {
   return Object.values(editions).every(({ isPublished }) => isPublished);
 }
 
-/** `text` is empty when the translation of any verse in `ref` is unavailable. */
+interface Passage {
+  ref: string;
+  arabicVerses: string[];
+  translatedVerses: string[];
+}
+
+/** `text` is empty when the translation of any verse in `passage` is unavailable. */
+export function createQuranEvidence(passage: Passage, language: Language): QuranEvidence {
+  const { ref, arabicVerses, translatedVerses } = passage;
+  return {
+    ref,
+    arabicText: arabicVerses.join(` ${END_OF_VERSE_MARK} `),
+    text: translatedVerses.includes('') ? '' : translatedVerses.join(' '),
+    language,
+    translator: getTranslatorCredit(language),
+  };
+}
+
 export function getQuranEvidence(ref: string, language: Language): QuranEvidence {
   const range = parseQuranRef(ref);
   if (!range) throw new RangeError(`ref must name existing verses, received ${ref}`);
@@ -43,11 +60,5 @@ export function getQuranEvidence(ref: string, language: Language): QuranEvidence
     firstVerse - 1,
     lastVerse,
   );
-  return {
-    ref,
-    arabicText: arabicVerses.join(` ${END_OF_VERSE_MARK} `),
-    text: translatedVerses.includes('') ? '' : translatedVerses.join(' '),
-    language,
-    translator: getTranslatorCredit(language),
-  };
+  return createQuranEvidence({ ref, arabicVerses, translatedVerses }, language);
 }

@@ -1,14 +1,60 @@
-// SKELETON (owner: corpus).
+import type { HadithEvidence } from '@companion/contracts/evidence';
+import { hasPublishedTranslations } from '@companion/scripture/quran-text';
+import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
 import type { Database } from '../database/database';
+import { FIQH_TOPICS } from './fiqh-topics/fiqh-topics';
+import { listMissingFiles, TRANSLATION_FILES } from './import/corpus-files';
+import { importCorpus } from './import/import-corpus';
+import { getHadithFiles } from './import/read-hadith';
+import { createQuotationVerifier, type QuotationVerifier } from './quotations';
+import type { HadithText } from './quotations/hadith-search';
+import { findHadith } from './search/hadith-search';
+import { createRetriever, type Retriever } from './search/retrieve-candidates';
+import { createVerseMatcher, type VerseMatcher } from './verse-matching';
 
-export type Corpus = object;
+export type { FiqhTopic } from './fiqh-topics/fiqh-topic';
+export { getManualTitle } from './fiqh-topics/manuals';
+export type { Candidates } from './search/retrieve-candidates';
 
-/** Imports what is in `corpusDirectory`, which may not exist. Idempotent and safe across replicas. */
-export function prepareCorpus(_database: Database, _corpusDirectory: string): Promise<Corpus> {
-  return Promise.resolve({});
+export interface Corpus extends QuotationVerifier, Pick<VerseMatcher, 'findVerseMatches'> {
+  /** The result of `listMissingCorpusFiles` at import. */
+  missingFiles: string[];
+  retrieveCandidates: Retriever;
+  /** Resolves to undefined when `ref` is malformed, missing or not admitted. */
+  getHadithEvidence: (ref: string) => Promise<HadithEvidence | undefined>;
 }
 
-/** Relative paths of the files that the production server needs and `corpusDirectory` lacks. */
-export function listMissingCorpusFiles(_corpusDirectory: string): string[] {
-  return [];
+/**
+ * Relative paths of the files that the production server needs and lacks. The translations are
+ * bundled, so they also count as missing when the server was built without them.
+ */
+export function listMissingCorpusFiles(corpusDirectory: string): string[] {
+  const translationFiles = Object.values(TRANSLATION_FILES);
+  return [
+    ...(hasPublishedTranslations()
+      ? listMissingFiles(corpusDirectory, translationFiles)
+      : translationFiles),
+    ...listMissingFiles(corpusDirectory, HADITH_COLLECTIONS.flatMap(getHadithFiles)),
+  ];
+}
+
+/** Our summaries are left out: their wording must never verify a quotation. */
+async function listHadithTexts(database: Database): Promise<HadithText[]> {
+  const rows = await database.selectFrom('hadith').select('evidence').orderBy('id').execute();
+  return rows.flatMap(({ evidence: { ref, arabicText, text, isSummary } }) =>
+    isSummary ? [] : { ref, arabicText, englishText: text, isAdmitted: true },
+  );
+}
+
+/** Imports what is in `corpusDirectory`, which may not exist. Idempotent and safe across replicas. */
+export async function prepareCorpus(database: Database, corpusDirectory: string): Promise<Corpus> {
+  await importCorpus(database, corpusDirectory);
+  const verseMatcher = createVerseMatcher();
+  return {
+    missingFiles: listMissingCorpusFiles(corpusDirectory),
+    retrieveCandidates: await createRetriever(database, FIQH_TOPICS),
+    getHadithEvidence: async (ref) => (await findHadith(database, [ref]))[0],
+    findVerseMatches: verseMatcher.findVerseMatches,
+    ...createQuotationVerifier(await listHadithTexts(database), verseMatcher),
+  };
 }

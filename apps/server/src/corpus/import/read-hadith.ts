@@ -1,4 +1,5 @@
 import type { HadithEvidence } from '@companion/contracts/evidence';
+import { normalizeArabic } from '@companion/scripture/arabic-normalization';
 import { gradeHadith } from '@companion/scripture/hadith-grading';
 import {
   getHadithSummaryEvidence,
@@ -71,9 +72,30 @@ export function readHadithRows(corpusDirectory: string, collection: HadithCollec
     .filter(({ ref, text }) => text !== '' && parseHadithRef(ref));
 }
 
-function admitHadith({ collection, bookTitle, grades, ...texts }: HadithRow): AdmittedHadith[] {
-  const grading = gradeHadith(collection, grades);
-  return grading ? [{ evidence: { ...texts, ...grading, isSummary: false }, bookTitle }] : [];
+const ARABIC_PROPHET_PATTERN = /صلي الله|النبي|رسول الله|نبي الله|رفعه|يبلغ به|روايه/;
+const ENGLISH_PROPHET_PATTERN = /prophet|messenger|apostle|ﷺ/i;
+/** Such an entry only gives another chain for the previous hadith, whose speaker it does not name. */
+const CROSS_REFERENCE_PATTERN = /hadith|chain|narration|transmit|same|as above/i;
+
+/** Bukhari and Muslim have no grades to mark a companion's words, so the text must decide. */
+function isCompanionReport({ grades, text, arabicText }: HadithRow): boolean {
+  return (
+    grades.length === 0 &&
+    !ENGLISH_PROPHET_PATTERN.test(text) &&
+    !CROSS_REFERENCE_PATTERN.test(text) &&
+    !ARABIC_PROPHET_PATTERN.test(normalizeArabic(arabicText))
+  );
+}
+
+function admitHadith(row: HadithRow): AdmittedHadith[] {
+  const grading = gradeHadith(row.collection, row.grades);
+  if (!grading) return [];
+
+  const { ref, text, arabicText, bookTitle } = row;
+  const speaker = isCompanionReport(row) ? 'companion' : grading.speaker;
+  return [
+    { evidence: { ref, text, arabicText, isSummary: false, ...grading, speaker }, bookTitle },
+  ];
 }
 
 function listSummaries(collection: HadithCollection): AdmittedHadith[] {

@@ -1,8 +1,43 @@
-// SKELETON (owner: corpus): declare your tables here; they become part of the Database type.
-import type { Migration } from 'kysely';
+import type { HadithEvidence } from '@companion/contracts/evidence';
+import type { Language } from '@companion/contracts/language';
+import { sql, type Migration } from 'kysely';
 
-export type CorpusTables = Record<never, never>;
+export interface CorpusTables {
+  /** The hash of the inputs from which each part of the corpus was last imported. */
+  corpus_imports: { part: string; fingerprint: string };
+  verses: {
+    id: number;
+    surah_number: number;
+    verse_number: number;
+    arabic_text: string;
+    translations: Record<Language, string>;
+  };
+  /** Admitted hadith only. */
+  hadith: { id: number; ref: string; evidence: HadithEvidence };
+  /** `weights[i]` is the BM25 weight of `term` in the verse or hadith `document_ids[i]`. */
+  postings: { index_name: string; term: string; document_ids: number[]; weights: number[] };
+}
 
 export const corpusMigration: Migration = {
-  up: () => Promise.resolve(),
+  async up(database) {
+    await sql`
+      CREATE TABLE corpus_imports (part text PRIMARY KEY, fingerprint text NOT NULL);
+      CREATE TABLE verses (
+        id integer PRIMARY KEY,
+        surah_number integer NOT NULL,
+        verse_number integer NOT NULL,
+        arabic_text text NOT NULL,
+        translations jsonb NOT NULL,
+        UNIQUE (surah_number, verse_number)
+      );
+      CREATE TABLE hadith (id integer PRIMARY KEY, ref text NOT NULL UNIQUE, evidence jsonb NOT NULL);
+      CREATE TABLE postings (
+        index_name text,
+        term text,
+        document_ids integer[] NOT NULL,
+        weights real[] NOT NULL,
+        PRIMARY KEY (index_name, term)
+      );
+    `.execute(database);
+  },
 };

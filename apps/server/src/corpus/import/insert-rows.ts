@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import type { CorpusTables } from '../../database/migrations/002-corpus';
+
+const BATCH_ROW_COUNT = 2000;
+
+/** Sends each batch as one JSON parameter, which also carries the array and jsonb columns. */
+export async function insertRows<Table extends keyof CorpusTables>(
+  database: Database,
+  table: Table,
+  rows: CorpusTables[Table][],
+): Promise<void> {
+  for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
+    const batch = JSON.stringify(rows.slice(startIndex, startIndex + BATCH_ROW_COUNT));
+    await sql`
+      INSERT INTO ${sql.table(table)}
+      SELECT * FROM jsonb_populate_recordset(NULL::${sql.table(table)}, ${batch}::jsonb)
+    `.execute(database);
+  }
+}

@@ -1,0 +1,87 @@
+import type { HadithEvidence } from '@companion/contracts/evidence';
+import { parseHadithRef, type HadithCollection } from '@companion/scripture/source-ref';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import { selectScores, type TermWeights } from './postings';
+import { normalizeScores, sumScores, type RefScores } from './ref-scores';
+
+const SEARCH_DEPTH = 200;
+
+/** Among equally good matches, the two Sahih collections come first. Muwatta's numbers are unverified. */
+const COLLECTION_WEIGHTS: Record<HadithCollection, number> = {
+  bukhari: 1,
+  muslim: 1,
+  abudawud: 0.8,
+  tirmidhi: 0.8,
+  nasai: 0.75,
+  ibnmajah: 0.75,
+  malik: 0.6,
+};
+
+export async function searchHadith(
+  database: Database,
+  termWeights: TermWeights,
+): Promise<RefScores> {
+  const { rows } = await sql<{ ref: string; score: number }>`
+    SELECT ref, score
+    FROM ${selectScores([{ indexName: 'hadith', termWeights, weight: 1 }], SEARCH_DEPTH)} AS scores
+    JOIN hadith USING (id)
+    ORDER BY id
+  `.execute(database);
+  return normalizeScores(
+    rows.map(({ ref, score }) => {
+      const collection = parseHadithRef(ref)?.collection;
+      return { ref, score: collection ? score * COLLECTION_WEIGHTS[collection] : 0 };
+    }),
+  );
+}
+
+/**
+ * Returns the admitted hadith among `refs`, in their order. A number of Muslim without a letter
+ * stands for its first narration. A missing number never resolves to a neighbour.
+ */
+export async function findHadith(database: Database, refs: string[]): Promise<HadithEvidence[]> {
+  const validRefs = refs.filter((ref) => parseHadithRef(ref));
+  if (validRefs.length === 0) return [];
+
+  const rows = await database
+    .selectFrom('hadith')
+    .select(['ref', 'evidence'])
+    .where(
+      'ref',
+      'in',
+      validRefs.flatMap((ref) => [ref, `${ref}a`]),
+    )
+    .execute();
+  const evidenceByRef = new Map(rows.map(({ ref, evidence }) => [ref, evidence]));
+  return validRefs.flatMap((ref) => evidenceByRef.get(ref) ?? evidenceByRef.get(`${ref}a`) ?? []);
+}
+
+export function removeNarrationLetter(ref: string): string {
+  return ref.replace(/[a-z]$/, '');
+}
+
+/** `pinnedRefs` come first. Of the other narrations that share a number, only the best is kept. */
+export async function selectHadith(
+  database: Database,
+  pinnedRefs: string[],
+  scoreMaps: RefScores[],
+  limit: number,
+): Promise<HadithEvidence[]> {
+  // Without the corpus files most curated refs are absent, so more are read than `limit`.
+  const rankedRefs = sumScores(scoreMaps)
+    .slice(0, 4 * limit)
+    .map(([ref]) => ref);
+  const [pinnedHadith, rankedHadith] = await Promise.all([
+    findHadith(database, pinnedRefs),
+    findHadith(database, rankedRefs),
+  ]);
+
+  const selectedHadith = [...new Map(pinnedHadith.map((hadith) => [hadith.ref, hadith])).values()];
+  for (const hadith of rankedHadith) {
+    const number = removeNarrationLetter(hadith.ref);
+    if (selectedHadith.every(({ ref }) => removeNarrationLetter(ref) !== number))
+      selectedHadith.push(hadith);
+  }
+  return selectedHadith.slice(0, limit);
+}

@@ -1,0 +1,45 @@
+import type { QuranEvidence } from '@companion/contracts/evidence';
+import type { Language } from '@companion/contracts/language';
+import { createQuranEvidence } from '@companion/scripture/quran-text';
+import { formatQuranRef, type VerseRange } from '@companion/scripture/source-ref';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import { selectScores, type IndexQuery } from './postings';
+import { normalizeScores, type RefScores } from './ref-scores';
+
+const SEARCH_DEPTH = 150;
+
+/** Scores single verses. */
+export async function searchVerses(database: Database, queries: IndexQuery[]): Promise<RefScores> {
+  const { rows } = await sql<{ ref: string; score: number }>`
+    SELECT concat_ws(':', 'quran', surah_number, verse_number) AS ref, score
+    FROM ${selectScores(queries, SEARCH_DEPTH)} AS scores
+    JOIN verses USING (id)
+    ORDER BY id
+  `.execute(database);
+  return normalizeScores(rows);
+}
+
+export async function readPassages(
+  database: Database,
+  passages: VerseRange[],
+  language: Language,
+): Promise<QuranEvidence[]> {
+  const ranges = passages.map((passage, index) => ({
+    ...passage,
+    index,
+    ref: formatQuranRef(passage),
+  }));
+  const { rows } = await sql<{ ref: string; arabicVerses: string[]; translatedVerses: string[] }>`
+    SELECT
+      ref,
+      array_agg(arabic_text ORDER BY id) AS "arabicVerses",
+      array_agg(translations ->> ${language} ORDER BY id) AS "translatedVerses"
+    FROM jsonb_to_recordset(${JSON.stringify(ranges)}::jsonb)
+      AS passage(index int, ref text, "surahNumber" int, "firstVerse" int, "lastVerse" int)
+    JOIN verses ON surah_number = "surahNumber" AND verse_number BETWEEN "firstVerse" AND "lastVerse"
+    GROUP BY index, ref
+    ORDER BY index
+  `.execute(database);
+  return rows.map((passage) => createQuranEvidence(passage, language));
+}

@@ -1,0 +1,33 @@
+import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+
+/** Longer runs of letters are not words, and would only cost time in the glossary. */
+const MAX_WORD_LENGTH = 40;
+
+const LATIN_DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
+const APOSTROPHE_PATTERN = /[‘’`´ʼʾʿ]/g;
+/** English "wife's", and the French article or pronoun in "l'eau". "D'ua" is one word. */
+const CLITIC_PATTERN = /'s\b|\b(?:[cdjlmnst]|qu)'(?!ua)(?=[aeiouhy])/g;
+const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*/gu;
+
+/** Folds case, diacritics, apostrophes and Arabic letter variants. Punctuation and digits stay. */
+export function foldText(text: string): string {
+  return normalizeArabic(text.replace(APOSTROPHE_PATTERN, "'"))
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(LATIN_DIACRITIC_PATTERN, '')
+    .replaceAll('œ', 'oe');
+}
+
+export function splitWords(text: string): string[] {
+  const words = foldText(text).replace(CLITIC_PATTERN, ' ').replaceAll("'", '').match(WORD_PATTERN);
+  return words?.filter((word) => word.length <= MAX_WORD_LENGTH) ?? [];
+}
+
+/** Gives the usual romanizations of a word one spelling: "wudoo" and "wudu", "zakaah" and "zaka". */
+export function foldRomanization(word: string): string {
+  return word
+    .replaceAll('ee', 'i')
+    .replace(/oo|ou/g, 'u')
+    .replace(/(.)\1+/g, '$1')
+    .replace(/ah$/, 'a');
+}
