@@ -18,8 +18,9 @@ const LETTER_BY_VARIANT = new Map(
 );
 const VARIANT_PATTERN = new RegExp(`[${Object.values(VARIANTS_BY_LETTER).join('')}]`, 'g');
 
-/** Waw or ya that only carries a superscript alef, where imla'i spelling writes an alef. */
-const ALEF_CARRIER_PATTERN = /و\u0670(?=[ةۃ]|ا\p{M}*$)|[ىی]\u0670(?=\p{M}*\p{L})/gu;
+/** Waw or ya that only carries a superscript alef, which Indo-Pak script puts before it. */
+const ALEF_CARRIER_PATTERN =
+  /و\u0670(?=[ةۃ]|ا\p{M}*$)|ى\u0670(?=\p{M}*\p{L})|\u0670و(?=[ةۃ])|\u0670[ىٮ](?=\p{L})/gu;
 
 /** A hamza on the line, or with the waw or ya that is its seat. */
 const HAMZA_PATTERN = /[ءؤئ]|[ىیٮ]\p{M}*[\u0654\u0655]/gu;

@@ -1,4 +1,4 @@
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { foldText } from './fold-text';
 
 /** Formulas of respect, in normalized form, that editions and writers add or omit freely. */
 const HONORIFICS = [
@@ -17,17 +17,10 @@ const CONJUNCTION_PATTERN = / [وف]+(?=\S)/g;
 /** "He said", with which narrators interrupt the speech that they report. */
 const NARRATION_PATTERN = / قال(?= )/g;
 
-/** Apostrophes, and the accents of Latin letters once they are decomposed. */
-const IGNORED_PATTERN = /['’‘`ʿʾ]|[\u0300-\u036f]/g;
-const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
-
 /** Returns the words of `text` in any language, each followed and preceded by one space. */
 export function normalizeWording(text: string): string {
-  return normalizeArabic(` ${text} `)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(IGNORED_PATTERN, '')
-    .replace(SEPARATOR_PATTERN, ' ')
+  return foldText(` ${text} `)
+    .replace(/ {2,}/g, ' ')
     .replace(HONORIFIC_PATTERN, '')
     .replace(CONJUNCTION_PATTERN, ' ')
     .replace(NARRATION_PATTERN, '');

@@ -2,7 +2,7 @@ import { getSpanAt, type Span } from '../verse-matching/span';
 import { normalizeWording } from './normalize-wording';
 
 /** Bounds the work that a very common phrase causes. */
-const MAX_OCCURRENCE_COUNT = 2000;
+const MAX_OCCURRENCE_COUNT = 200;
 
 export interface TextIndex<Source> {
   /** Returns the sources in which each occurrence of the words of `text` starts and ends. */

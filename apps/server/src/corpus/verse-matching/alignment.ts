@@ -26,19 +26,19 @@ interface Extension {
   score: number;
 }
 
-/** Extends `seed` both ways to the best local alignment within `queryBounds` and one surah. */
+/** Extends `seed` both ways to the best local alignment within the bounds. */
 export function alignSeed(
   index: QuranIndex,
   skeleton: string,
   seed: Seed,
   queryBounds: Span,
+  quranBounds: Span = getSpanAt(index.surahSpans, seed.quranOffset),
 ): Alignment {
   const { queryOffset, quranOffset } = seed;
-  const surahSpan = getSpanAt(index.surahSpans, quranOffset);
   const extendTo = (edge: keyof Span): Extension =>
     findBestExtension(
       { text: skeleton, from: queryOffset, to: queryBounds[edge] },
-      { text: index.imlai.text, from: quranOffset, to: surahSpan[edge] },
+      { text: index.imlai.text, from: quranOffset, to: quranBounds[edge] },
     );
   const before = extendTo('start');
   const after = extendTo('end');

@@ -15,9 +15,9 @@ export interface VerseMatch extends Span {
   hasDifferentWording: boolean;
 }
 
-/** Clauses of this many skeleton letters are too short to align, but can still match exactly. */
+/** Clauses of this many skeleton letters may be too short to align, but can still match exactly. */
 const MIN_SHORT_CLAUSE_LENGTH = 2;
-const MAX_SHORT_CLAUSE_LENGTH = 16;
+const MAX_SHORT_CLAUSE_LENGTH = 32;
 const MIN_FRAGMENT_WORD_COUNT = 4;
 const MIN_FRAGMENT_LENGTH = 9;
 

@@ -1,3 +1,4 @@
+import { normalizeArabic } from '@companion/scripture/arabic-normalization';
 import { getImlaiVerses } from '@companion/scripture/quran-imlai-text';
 import { getArabicVerses } from '@companion/scripture/quran-text';
 import { SURAHS } from '@companion/scripture/surahs';
@@ -25,11 +26,12 @@ export function createVerseMatcher(): VerseMatcher {
 }
 
 function listVerses(surahNumber: number): Verse[] {
-  const imlaiVerses = getImlaiVerses(surahNumber);
-  return getArabicVerses(surahNumber).map((uthmaniText, index) => ({
+  const uthmaniVerses = getArabicVerses(surahNumber);
+  return getImlaiVerses(surahNumber).map((imlaiText, index) => ({
     surahNumber,
     verseNumber: index + 1,
-    uthmaniText,
-    imlaiText: imlaiVerses[index] ?? uthmaniText,
+    uthmaniText: uthmaniVerses[index] ?? imlaiText,
+    imlaiText,
+    typedText: normalizeArabic(imlaiText),
   }));
 }

@@ -8,6 +8,9 @@ import {
 } from './quran-index';
 import { containsWording } from './wording';
 
+/** Bounds the work that a single common word causes. */
+const MAX_CANDIDATE_COUNT = 150;
+
 /** Returns each range within one surah that contains `letters`, whole verses first. */
 export function findSkeletonOccurrences(skeleton: QuranSkeleton, letters: string): Occurrence[] {
   if (letters === '') return [];
@@ -29,13 +32,15 @@ export function findWordingOccurrences(
   { isFragmentAllowed } = { isFragmentAllowed: true },
 ): Occurrence[] {
   const letters = joinSkeletons(words);
-  const occurrences = [index.imlai, index.uthmani]
+  const occurrences = [index.imlai, index.uthmani, index.typed]
     .flatMap((skeleton) => findSkeletonOccurrences(skeleton, letters))
     .filter(({ isPartial }) => isFragmentAllowed || !isPartial);
   const occurrenceByRef = new Map(
     occurrences.map((occurrence) => [formatOccurrenceRef(occurrence), occurrence]),
   );
-  return [...occurrenceByRef.values()].filter(({ firstVerse, lastVerse }) =>
-    containsWording(index.imlai.verses.slice(firstVerse.index, lastVerse.index + 1), words),
-  );
+  return [...occurrenceByRef.values()]
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(({ firstVerse, lastVerse }) =>
+      containsWording(index.imlai.verses.slice(firstVerse.index, lastVerse.index + 1), words),
+    );
 }

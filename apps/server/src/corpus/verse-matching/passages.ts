@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { alignSeed, type Alignment } from './alignment';
-import { adjustEdges } from './edges';
+import { completeEdges, trimEdges } from './edges';
 import type { Query } from './query';
 import { getOccurrence, GRAM_LENGTH, type QuranIndex } from './quran-index';
 import { findSeeds, type Seed } from './seeds';
@@ -8,39 +8,41 @@ import { getSpanAt, getSpanLength, type Span } from './span';
 
 const WINDOW_LENGTH = 32;
 const WINDOW_STEP = 16;
-const MIN_COVERAGE = 0.8;
+const MIN_CLAUSE_COVERAGE = 0.8;
+const MIN_VERSE_COVERAGE = { standalone: 0.8, embedded: 0.95 };
 
 /**
  * Hadith and commentary share short phrases with the Qur'an, so a fragment inside a sentence needs
  * more evidence than a whole verse or a clause of its own.
  */
 const THRESHOLDS = {
-  standaloneVerse: { minScore: 6, minSimilarity: 0.6 },
-  standaloneFragment: { minScore: 12, minSimilarity: 0.8 },
+  standaloneVerse: { minScore: 7, minSimilarity: 0.6 },
+  standaloneFragment: { minScore: 17, minSimilarity: 0.75 },
   embeddedVerse: { minScore: 10, minSimilarity: 0.85 },
   embeddedFragment: { minScore: 26, minSimilarity: 0.8 },
 };
 /** A passage with this score is accepted whatever its context and noise. */
-const CONCLUSIVE_SCORE = 32;
+const CONCLUSIVE_SCORE = 36;
 
 /** Returns the non-overlapping alignments of `query` that are Qur'an passages, best first. */
 export function findPassages(index: QuranIndex, query: Query): Alignment[] {
   const passages: Alignment[] = [];
-  for (const candidate of findCandidates(index, query.skeleton)) {
+  for (const candidate of findCandidates(index, query)) {
     const freeSpan = getFreeSpan(query, passages, candidate.seed);
     if (!freeSpan) continue;
     const { start, end } = candidate.querySpan;
     const alignment =
       start >= freeSpan.start && end <= freeSpan.end
         ? candidate
-        : alignSeed(index, query.skeleton, candidate.seed, freeSpan);
-    const passage = adjustEdges(index, query, alignment);
+        : trimEdges(index, query, alignSeed(index, query.skeleton, candidate.seed, freeSpan));
+    const passage = completeEdges(index, query, alignment);
     if (isPassage(index, query, passage)) passages.push(passage);
   }
   return passages;
 }
 
-function findCandidates(index: QuranIndex, skeleton: string): Alignment[] {
+function findCandidates(index: QuranIndex, query: Query): Alignment[] {
+  const { skeleton } = query;
   const candidates: Alignment[] = [];
   for (let start = 0; start < skeleton.length; start += WINDOW_STEP) {
     const end = Math.min(start + WINDOW_LENGTH, skeleton.length);
@@ -50,11 +52,14 @@ function findCandidates(index: QuranIndex, skeleton: string): Alignment[] {
     }
     if (end === skeleton.length) break;
   }
-  return candidates.sort(
-    (first, second) =>
-      second.score - first.score ||
-      getVerseCoverage(index, second) - getVerseCoverage(index, first),
-  );
+  return candidates
+    .filter(({ score }) => score >= THRESHOLDS.standaloneVerse.minScore)
+    .map((candidate) => trimEdges(index, query, candidate))
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        getVerseCoverage(index, second) - getVerseCoverage(index, first),
+    );
 }
 
 function containsSeed({ querySpan, quranSpan }: Alignment, seed: Seed): boolean {
@@ -87,8 +92,10 @@ function isPassage(index: QuranIndex, query: Query, alignment: Alignment): boole
   const queryLetters = query.skeleton.slice(querySpan.start, querySpan.end);
   const quranLetters = index.imlai.text.slice(quranSpan.start, quranSpan.end);
   const similarity = 1 - distance(queryLetters, quranLetters) / quranLetters.length;
-  const context = getClauseCoverage(query, alignment) >= MIN_COVERAGE ? 'standalone' : 'embedded';
-  const extent = getVerseCoverage(index, alignment) >= MIN_COVERAGE ? 'Verse' : 'Fragment';
+  const context =
+    getClauseCoverage(query, alignment) >= MIN_CLAUSE_COVERAGE ? 'standalone' : 'embedded';
+  const extent =
+    getVerseCoverage(index, alignment) >= MIN_VERSE_COVERAGE[context] ? 'Verse' : 'Fragment';
   const { minScore, minSimilarity } = THRESHOLDS[`${context}${extent}`];
   return score >= minScore && similarity >= minSimilarity;
 }

@@ -1,5 +1,5 @@
+import { getConsonantSkeleton } from '@companion/scripture/arabic-normalization';
 import { formatQuranRef } from '@companion/scripture/source-ref';
-import { joinSkeletons, splitArabicWords } from './arabic-words';
 import { getSpanAt, type Span } from './span';
 
 export const GRAM_LENGTH = 4;
@@ -9,6 +9,8 @@ export interface Verse {
   verseNumber: number;
   uthmaniText: string;
   imlaiText: string;
+  /** As people type it, with a plain waw or ya where these carry a hamza. */
+  typedText: string;
 }
 
 /** The span is the verse's part of the skeleton. */
@@ -25,6 +27,7 @@ export interface QuranSkeleton {
 export interface QuranIndex {
   imlai: QuranSkeleton;
   uthmani: QuranSkeleton;
+  typed: QuranSkeleton;
   /** Spans of the imla'i skeleton, one per surah. */
   surahSpans: Span[];
   /** Offsets in the imla'i skeleton. */
@@ -37,6 +40,7 @@ export function createQuranIndex(verses: Verse[]): QuranIndex {
   return {
     imlai,
     uthmani: createSkeleton(verses, 'uthmaniText'),
+    typed: createSkeleton(verses, 'typedText'),
     surahSpans: surahStarts.map(({ start }, index) => ({
       start,
       end: surahStarts[index + 1]?.start ?? imlai.text.length,
@@ -67,12 +71,20 @@ export function formatOccurrenceRef({ firstVerse, lastVerse }: Occurrence): stri
   });
 }
 
-function createSkeleton(verses: Verse[], script: 'imlaiText' | 'uthmaniText'): QuranSkeleton {
+function createSkeleton(
+  verses: Verse[],
+  script: 'imlaiText' | 'uthmaniText' | 'typedText',
+): QuranSkeleton {
   let text = '';
+  const skeletonByWord = new Map<string, string>();
   const indexedVerses: IndexedVerse[] = [];
   for (const [index, verse] of verses.entries()) {
     const start = text.length;
-    text += joinSkeletons(splitArabicWords(verse[script]));
+    for (const word of verse[script].split(' ')) {
+      const skeleton = skeletonByWord.get(word) ?? getConsonantSkeleton(word);
+      skeletonByWord.set(word, skeleton);
+      text += skeleton;
+    }
     indexedVerses.push({ index, start, end: text.length, ...verse });
   }
   return { text, verses: indexedVerses };

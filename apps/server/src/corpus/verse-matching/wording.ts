@@ -9,14 +9,17 @@ export function containsWording(verses: Verse[], words: ArabicWord[]): boolean {
   const letters = words.map((word) => word.letters).join('');
   const imlaiWords = verses.flatMap((verse) => splitArabicWords(verse.imlaiText));
   const uthmaniWords = verses.flatMap((verse) => splitArabicWords(verse.uthmaniText));
-  return [listSpellings(imlaiWords, uthmaniWords), listSpellings(uthmaniWords, imlaiWords)].some(
-    (spellings) =>
-      // A quotation commonly omits the conjunction that is attached to its first word.
-      ['', 'و', 'ف'].some((conjunction) =>
-        spellings.some((_, wordIndex) =>
-          isSpelledFrom(conjunction + letters, spellings, wordIndex),
-        ),
-      ),
+  const typedWords = verses.flatMap((verse) => splitArabicWords(verse.typedText));
+  const spellingsByScript = [
+    listSpellings(imlaiWords, uthmaniWords),
+    listSpellings(uthmaniWords, imlaiWords),
+    listSpellings(typedWords, uthmaniWords),
+  ];
+  return spellingsByScript.some((spellings) =>
+    // A quotation commonly omits the conjunction that is attached to its first word.
+    ['', 'و', 'ف'].some((conjunction) =>
+      spellings.some((_, wordIndex) => isSpelledFrom(conjunction + letters, spellings, wordIndex)),
+    ),
   );
 }
 

@@ -1,4 +1,41 @@
-// SKELETON (owner: scan). Register full paths (/v1/...). May be async.
+import { errorBodySchema } from '@companion/contracts/errors';
+import {
+  MAX_IMAGE_BYTE_COUNT,
+  visionEventSchema,
+  visionRequestSchema,
+} from '@companion/contracts/vision';
+import { identifyClient } from '../../http/client';
+import { sendEventStream } from '../../http/event-stream';
 import type { Server, ServerContext } from '../../server-context';
+import { prepareImage } from './prepare-image';
+import { runVisionTask } from './run-vision-task';
 
-export function registerVisionRoutes(_server: Server, _context: ServerContext): void {}
+const DEADLINE_MS = 120_000;
+/** Base64 takes four characters for three bytes; the rest is room for the other fields. */
+const BODY_LIMIT = Math.ceil(MAX_IMAGE_BYTE_COUNT / 3) * 4 + 1024;
+
+export function registerVisionRoutes(server: Server, context: ServerContext): void {
+  server.post(
+    '/v1/vision',
+    {
+      bodyLimit: BODY_LIMIT,
+      schema: {
+        summary: 'Translate a photo, read its ingredient list or describe it',
+        body: visionRequestSchema,
+        response: {
+          200: { content: { 'text/event-stream': { schema: visionEventSchema } } },
+          default: errorBodySchema,
+        },
+      },
+    },
+    async (request, reply) => {
+      const { task, language, imageBase64 } = request.body;
+      await context.rateLimiter.consume('vision', identifyClient(request));
+      const jpeg = await prepareImage(Buffer.from(imageBase64, 'base64'));
+      await sendEventStream(reply, { deadlineMs: DEADLINE_MS }, async function* (signal) {
+        const { corpus, models } = context;
+        yield await runVisionTask(task, { corpus, model: models.vision, jpeg, language, signal });
+      });
+    },
+  );
+}

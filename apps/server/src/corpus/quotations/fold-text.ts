@@ -1,0 +1,31 @@
+import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+
+/** Apostrophes, and the accents of Latin letters once they are decomposed. */
+const IGNORED_PATTERN = /['’‘`ʿʾ]|[\u0300-\u036f]/g;
+const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]/gu;
+
+const foldedCodesByCode = new Array<number[] | undefined>(0x10000);
+
+/**
+ * Folds case, marks and letter variants, and turns punctuation into spaces. Start-up folds 50
+ * million characters, so each distinct character is folded once and then looked up.
+ */
+export function foldText(text: string): string {
+  const codes: number[] = [];
+  for (let index = 0; index < text.length; index += 1) {
+    const code = text.charCodeAt(index);
+    const foldedCodes = (foldedCodesByCode[code] ??= foldCharacter(text.charAt(index)));
+    for (const foldedCode of foldedCodes) codes.push(foldedCode);
+  }
+  return Buffer.from(new Uint16Array(codes).buffer).toString('utf16le');
+}
+
+function foldCharacter(character: string): number[] {
+  return normalizeArabic(character)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(IGNORED_PATTERN, '')
+    .replace(SEPARATOR_PATTERN, ' ')
+    .split('')
+    .map((foldedCharacter) => foldedCharacter.charCodeAt(0));
+}

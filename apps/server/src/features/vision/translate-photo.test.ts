@@ -1,0 +1,150 @@
+import type { HadithEvidence } from '@companion/contracts/evidence';
+import type { Translation } from '@companion/contracts/vision';
+import { getSamplePhoto } from '@companion/sample-photos/sample-photos';
+import { getQuranEvidence } from '@companion/scripture/quran-text';
+import { afterAll, expect, it } from 'vitest';
+import { readEvents } from '../../../test/http-client';
+import { respondWithCompletion } from '../../../test/mock-chat-completion';
+import { startMockModelServer } from '../../../test/mock-model-server';
+import { openSharedCorpus } from '../../../test/test-database';
+import { startTestServer } from '../../../test/test-server';
+import { createQuotationVerifier } from '../../corpus/quotations';
+import { createVerseMatcher } from '../../corpus/verse-matching';
+
+const VERSE = getQuranEvidence('quran:2:153', 'so');
+const SECOND_VERSE = getQuranEvidence('quran:13:28', 'so');
+const COMMENTARY = 'هذه فقرة تجريبية من نشرة المسجد';
+const ADMITTED_TEXT = 'نص مصطنع لاختبار الرواية المقبولة';
+const WEAK_TEXT = 'عبارة مصطنعة لاختبار الرواية الضعيفة';
+const HADITH: HadithEvidence = {
+  ref: 'bukhari:9001',
+  arabicText: ADMITTED_TEXT,
+  text: 'A synthetic row.',
+  isSummary: false,
+  grade: 'sahih',
+  grades: [],
+  isDisputed: false,
+  speaker: 'prophet',
+};
+const HADITH_TEXTS = [
+  {
+    ref: HADITH.ref,
+    arabicText: `${ADMITTED_TEXT} ${VERSE.arabicText}`,
+    englishText: '',
+    isAdmitted: true,
+  },
+  { ref: 'tirmidhi:9002', arabicText: WEAK_TEXT, englishText: '', isAdmitted: false },
+];
+
+const modelServer = await startMockModelServer();
+const sharedCorpus = await openSharedCorpus();
+const server = await startTestServer({
+  environment: modelServer.getEnvironment('VISION'),
+  corpus: {
+    ...sharedCorpus.corpus,
+    ...createQuotationVerifier(HADITH_TEXTS, createVerseMatcher()),
+    getHadithEvidence: (ref) => Promise.resolve({ ...HADITH, ref }),
+  },
+});
+
+afterAll(() => Promise.all([server.close(), modelServer.close(), sharedCorpus.close()]));
+
+function createDraft(text: string, isHadith = false) {
+  return { text, isHadith, translation: 'Draft translation' };
+}
+
+/** Each of `modelResults` answers one model call. */
+async function requestTranslation(...modelResults: unknown[]) {
+  modelServer.handle('/chat/completions', (request, response) =>
+    respondWithCompletion({ refusal: null, result: modelResults.shift() })(request, response),
+  );
+  const body = { task: 'translate', language: 'so', imageBase64: getSamplePhoto('verse').base64 };
+  const [event] = await readEvents(await server.post('/v1/vision', body));
+  return event?.data as Translation;
+}
+
+it('replaces the machine translation of a verse with the published one', async () => {
+  const { segments } = await requestTranslation([createDraft(VERSE.arabicText)]);
+
+  expect(segments).toEqual([
+    {
+      kind: 'quran',
+      sourceText: VERSE.arabicText,
+      evidence: VERSE,
+      otherRefs: [],
+      isPartial: false,
+      hasDifferentWording: false,
+    },
+  ]);
+});
+
+it('returns the two verses, hadith and commentary of a leaflet in reading order', async () => {
+  const { segments } = await requestTranslation([
+    createDraft(VERSE.arabicText),
+    createDraft(ADMITTED_TEXT, true),
+    createDraft(SECOND_VERSE.arabicText),
+    createDraft(COMMENTARY),
+  ]);
+
+  expect(segments).toMatchObject([
+    { kind: 'quran', evidence: VERSE },
+    { kind: 'hadith', evidence: HADITH, machineTranslation: 'Draft translation' },
+    { kind: 'quran', evidence: SECOND_VERSE },
+    { kind: 'text', sourceText: COMMENTARY, machineTranslation: 'Draft translation' },
+  ]);
+});
+
+it('joins a verse that the model split into two segments', async () => {
+  const words = VERSE.arabicText.split(' ');
+  const halves = [words.slice(0, 5), words.slice(5)].map((half) => createDraft(half.join(' ')));
+
+  const { segments } = await requestTranslation(halves);
+
+  expect(segments).toMatchObject([{ evidence: VERSE, isPartial: false }]);
+});
+
+it('translates commentary apart from the verse in its segment', async () => {
+  const draft = createDraft(`${COMMENTARY} ﴿${VERSE.arabicText}﴾`);
+
+  const { segments } = await requestTranslation([draft], ['Commentary only']);
+
+  expect(segments).toMatchObject([
+    { kind: 'text', sourceText: COMMENTARY, machineTranslation: 'Commentary only' },
+    { kind: 'quran', evidence: VERSE },
+  ]);
+});
+
+it('grades only the quoted words when a hadith shares a segment with commentary', async () => {
+  const draft = createDraft(`«${ADMITTED_TEXT}» ${COMMENTARY}`, true);
+
+  const { segments } = await requestTranslation([draft], ['Hadith only', 'Commentary only']);
+
+  expect(segments).toMatchObject([
+    { kind: 'hadith', machineTranslation: 'Hadith only' },
+    { kind: 'text', machineTranslation: 'Commentary only' },
+  ]);
+});
+
+it('shows a verse that a hadith quotes as the verse alone', async () => {
+  const { segments } = await requestTranslation([createDraft(VERSE.arabicText, true)]);
+
+  expect(segments).toMatchObject([{ kind: 'quran' }]);
+});
+
+it.each([
+  ['a weak hadith', createDraft(WEAK_TEXT, true)],
+  ['text that the model calls a hadith', createDraft(COMMENTARY, true)],
+  ['text for which the model proposes a ref', { ...createDraft(COMMENTARY), ref: VERSE.ref }],
+])('gives no reference to %s', async (_, draft) => {
+  const { segments } = await requestTranslation([draft]);
+
+  expect(segments).toEqual([
+    { kind: 'text', sourceText: draft.text, machineTranslation: 'Draft translation' },
+  ]);
+});
+
+it('reports model_error when the model omits a requested translation', async () => {
+  const data = await requestTranslation([createDraft(`${COMMENTARY}: ${VERSE.arabicText}`)], []);
+
+  expect(data).toMatchObject({ code: 'model_error' });
+});
