@@ -41,7 +41,7 @@ export const translatedSegmentSchema = z.discriminatedUnion('kind', [
 ]);
 export type TranslatedSegment = z.infer<typeof translatedSegmentSchema>;
 
-const translationSchema = z.object({ segments: z.array(translatedSegmentSchema).min(1) });
+export const translationSchema = z.object({ segments: z.array(translatedSegmentSchema).min(1) });
 export type Translation = z.infer<typeof translationSchema>;
 
 export const ingredientCategorySchema = z.enum([

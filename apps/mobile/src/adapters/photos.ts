@@ -1,0 +1,91 @@
+import { MAX_IMAGE_SIDE } from '@companion/contracts/vision';
+import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import ImagePicker, { type Image, type Options } from 'react-native-image-crop-picker';
+import { z } from 'zod';
+import type { Photos, PhotoSelection, PhotoSource } from '../ports/photos';
+
+/** A quality below 1 makes Android encode a new JPEG, which drops EXIF data and converts HEIC. */
+const JPEG_OPTIONS = { mediaType: 'photo', compressImageQuality: 0.9 } as const;
+const CROP_OPTIONS = {
+  ...JPEG_OPTIONS,
+  freeStyleCropEnabled: true,
+  includeBase64: true,
+  compressImageMaxWidth: MAX_IMAGE_SIDE,
+  compressImageMaxHeight: MAX_IMAGE_SIDE,
+};
+/** Keeps detail for a tight crop without decoding a 100-megapixel photo in full. */
+const MAX_UNCROPPED_SIDE = 2 * MAX_IMAGE_SIDE;
+
+const SELECTION_BY_ERROR_CODE: Record<string, PhotoSelection> = {
+  E_PICKER_CANCELLED: { status: 'cancelled' },
+  E_NO_CAMERA_PERMISSION: { status: 'denied' },
+  E_NO_LIBRARY_PERMISSION: { status: 'denied' },
+};
+const pickerErrorSchema = z.object({ code: z.string() }).catch({ code: '' });
+
+export function createPhotos(): Photos {
+  return { selectPhoto, deleteTemporaryFiles };
+}
+
+async function selectPhoto(source: PhotoSource): Promise<PhotoSelection> {
+  try {
+    const selectImage = Platform.OS === 'ios' ? selectImageOnIos : selectImageOnAndroid;
+    const { data, width, height } = await selectImage(source);
+    if (!data) throw new Error(`image picker returned no data for source ${source}`);
+    return { status: 'selected', photo: { base64: data, width, height } };
+  } catch (error) {
+    const selection = SELECTION_BY_ERROR_CODE[pickerErrorSchema.parse(error).code];
+    if (!selection) throw error;
+    return selection;
+  } finally {
+    // A failed cleanup must not cost the user the photo; the next selection repeats it.
+    await deleteTemporaryFiles().catch(console.warn);
+  }
+}
+
+/** Without `width` and `height`, iOS reduces the crop to 200 x 200 pixels. */
+function selectImageOnIos(source: PhotoSource): Promise<Image> {
+  return openSource(source, {
+    ...CROP_OPTIONS,
+    cropping: true,
+    width: MAX_IMAGE_SIDE,
+    height: MAX_IMAGE_SIDE,
+  });
+}
+
+/** Android's cropper cannot decode HEIC, and it stretches the crop to any `width` and `height`. */
+async function selectImageOnAndroid(source: PhotoSource): Promise<Image> {
+  const { path } = await openSource(source, {
+    ...JPEG_OPTIONS,
+    compressImageMaxWidth: MAX_UNCROPPED_SIDE,
+    compressImageMaxHeight: MAX_UNCROPPED_SIDE,
+  });
+  return ImagePicker.openCropper({ ...CROP_OPTIONS, path });
+}
+
+function openSource(
+  source: PhotoSource,
+  options: Options & { mediaType: 'photo' },
+): Promise<Image> {
+  return source === 'camera' ? ImagePicker.openCamera(options) : ImagePicker.openPicker(options);
+}
+
+async function deleteTemporaryFiles(): Promise<void> {
+  await ImagePicker.clean();
+  if (Platform.OS !== 'android') return;
+  const picturesDirectory = getAndroidPicturesDirectory();
+  if (picturesDirectory.exists) picturesDirectory.delete();
+}
+
+/**
+ * The app-private `getExternalFilesDir(DIRECTORY_PICTURES)`, which the picker writes to and
+ * `clean` skips. No library exposes its path, so it is derived from the document directory's.
+ */
+function getAndroidPicturesDirectory(): Directory {
+  const userId = /\/user\/(\d+)\//.exec(Paths.document.uri)?.[1] ?? '0';
+  const packageName = Paths.document.parentDirectory.name;
+  return new Directory(
+    `file:///storage/emulated/${userId}/Android/data/${packageName}/files/Pictures`,
+  );
+}

@@ -1,0 +1,1 @@
+export { ScanHubScreen as default } from '../../../features/scans';

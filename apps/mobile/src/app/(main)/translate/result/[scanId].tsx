@@ -1,0 +1,1 @@
+export { SavedTranslationScreen as default } from '../../../../features/translate';

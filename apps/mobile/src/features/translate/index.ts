@@ -1,0 +1,2 @@
+export { SavedTranslationScreen } from './saved-translation-screen';
+export { TranslateScreen } from './translate-screen';
