@@ -9,6 +9,7 @@ export const errorCodeSchema = z.enum([
   'language_unsupported',
   'purchase_rejected',
   'purchase_pending',
+  'purchase_settled',
   'store_unavailable',
   'model_error',
   'timeout',

@@ -1,0 +1,45 @@
+import type { Dependencies } from '../src/ports/dependencies';
+import { createFakeAiService } from './fakes/ai-service';
+import { createFakeAudioPlayer } from './fakes/audio-player';
+import { createFakeBarcodeScanner } from './fakes/barcode-scanner';
+import { createFakeBilling } from './fakes/billing';
+import { createFakeCameraPreview } from './fakes/camera-preview';
+import { createFakeKeepAwake } from './fakes/keep-awake';
+import { createFakeLocation } from './fakes/location';
+import { createFakeMicrophone } from './fakes/microphone';
+import { createFakeMotionSensors } from './fakes/motion-sensors';
+import { createFakePhotoLibrary } from './fakes/photo-library';
+import { createFakePhotos } from './fakes/photos';
+import { createFakeProductLookup } from './fakes/product-lookup';
+import { createFakePurchaseVerifier } from './fakes/purchase-verifier';
+import { createFakeSystemPorts } from './fakes/system-ports';
+import type { SimulatedDevice } from './simulated-device';
+
+/** The ports whose implementation differs between the browser preview and tests. */
+type HostPorts = Pick<
+  Dependencies,
+  'cryptography' | 'databaseStorage' | 'fileStore' | 'viewCapture'
+>;
+
+export function createFakeDependencies(
+  device: SimulatedDevice,
+  hostPorts: HostPorts,
+): Dependencies {
+  return {
+    ...hostPorts,
+    ...createFakeSystemPorts(device),
+    aiService: createFakeAiService(device),
+    audioPlayer: createFakeAudioPlayer(device),
+    barcodeScanner: createFakeBarcodeScanner(device),
+    billing: createFakeBilling(device),
+    cameraPreview: createFakeCameraPreview(device),
+    keepAwake: createFakeKeepAwake(device),
+    location: createFakeLocation(device),
+    microphone: createFakeMicrophone(device),
+    motionSensors: createFakeMotionSensors(device),
+    photoLibrary: createFakePhotoLibrary(device),
+    photos: createFakePhotos(device),
+    productLookup: createFakeProductLookup(device),
+    purchaseVerifier: createFakePurchaseVerifier(device),
+  };
+}

@@ -1,0 +1,27 @@
+import type { AiService } from '../../src/ports/ai-service';
+import { beginFakeRequest, type SimulatedDevice } from '../simulated-device';
+import { createFakeCallService } from './call-service';
+import { createFakeChatService } from './chat-service';
+import { createFakeImageService } from './image-service';
+import { createFakeNarrationService } from './narration-service';
+import { createFakeVisionService } from './vision-service';
+
+export const FAKE_MODEL_PROVIDER_NAME = 'Sample Model Provider';
+
+export function createFakeAiService(device: SimulatedDevice): AiService {
+  return {
+    ...createFakeChatService(device),
+    ...createFakeImageService(device),
+    ...createFakeCallService(device),
+    ...createFakeNarrationService(device),
+    vision: createFakeVisionService(device),
+    getServerInfo: async () => ({
+      modelProviderName: FAKE_MODEL_PROVIDER_NAME,
+      voiceName: 'sample',
+      voiceLanguages: ['en', 'ur', 'ms', 'fr'],
+    }),
+    async sendReport() {
+      beginFakeRequest(device);
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { FileStore } from '../../src/ports/file-store';
+
+const MIME_TYPES: Record<string, string> = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  wav: 'audio/wav',
+};
+
+function createDataUri(path: string, content: Uint8Array | string): string {
+  const mimeType = MIME_TYPES[path.slice(path.lastIndexOf('.') + 1)] ?? 'application/octet-stream';
+  const base64 =
+    typeof content === 'string'
+      ? content
+      : btoa(Array.from(content, (byte) => String.fromCharCode(byte)).join(''));
+  return `data:${mimeType};base64,${base64}`;
+}
+
+/** Keeps each file in `files` as a data URI under its path, and calls `onChange` after each write. */
+export function createFakeFileStore(
+  files: Map<string, string>,
+  onChange?: () => Promise<void>,
+): FileStore {
+  return {
+    async writeFile(path, content) {
+      files.set(path, createDataUri(path, content));
+      await onChange?.();
+    },
+    hasFile: (path) => files.has(path),
+    getUri: (path) => files.get(path) ?? 'data:,',
+    async deleteFile(path) {
+      files.delete(path);
+      await onChange?.();
+    },
+    async deleteAll() {
+      files.clear();
+      await onChange?.();
+    },
+  };
+}

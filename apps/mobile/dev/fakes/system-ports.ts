@@ -1,0 +1,42 @@
+import type { Dependencies } from '../../src/ports/dependencies';
+import type { SimulatedDevice } from '../simulated-device';
+
+type SystemPorts = Pick<
+  Dependencies,
+  'clipboard' | 'connectivity' | 'haptics' | 'installIdentity' | 'sharing' | 'system'
+>;
+
+export function createFakeSystemPorts(device: SimulatedDevice): SystemPorts {
+  async function recordSharedItem(item: string): Promise<void> {
+    device.setState(({ sharedItems }) => ({ sharedItems: [...sharedItems, item] }));
+  }
+
+  async function recordOpenedUrl(url: string): Promise<void> {
+    device.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
+  }
+
+  return {
+    clipboard: { copyText: async (clipboardText) => device.setState({ clipboardText }) },
+    connectivity: {
+      isOnline: async () => device.getState().isOnline,
+      subscribe: (listener) =>
+        device.subscribe(({ isOnline }, previousState) => {
+          if (isOnline !== previousState.isOnline) listener(isOnline);
+        }),
+    },
+    haptics: {
+      playEffect: (effect) =>
+        device.setState(({ hapticEffects }) => ({ hapticEffects: [...hapticEffects, effect] })),
+    },
+    installIdentity: {
+      getInstallId: () => device.getState().installId,
+      resetInstallId: () => device.setState({ installId: crypto.randomUUID() }),
+    },
+    sharing: { shareText: recordSharedItem, shareFile: recordSharedItem },
+    system: {
+      getLanguageCodes: () => device.getState().languageCodes,
+      openUrl: recordOpenedUrl,
+      openSettings: () => recordOpenedUrl('app-settings:'),
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { createAiService } from '../../src/adapters/ai-service';
+import { createApiClient } from '../../src/adapters/http/api-client';
+import { createViewCapture } from '../../src/adapters/view-capture';
+import type { Dependencies } from '../../src/ports/dependencies';
+import { createFakeDependencies } from '../create-fake-dependencies';
+import type { SimulatedDevice } from '../simulated-device';
+import {
+  createBrowserCryptography,
+  createBrowserDatabaseStorage,
+  loadBrowserFileStore,
+} from './browser-ports';
+import { interceptRequests } from './intercept-requests';
+
+export async function createPreviewDependencies(
+  device: SimulatedDevice,
+  serverUrl: string | undefined,
+): Promise<Dependencies> {
+  const dependencies = createFakeDependencies(device, {
+    cryptography: createBrowserCryptography(),
+    databaseStorage: createBrowserDatabaseStorage(),
+    fileStore: await loadBrowserFileStore(),
+    viewCapture: createViewCapture(),
+  });
+  if (!serverUrl) return dependencies;
+
+  const apiClient = createApiClient(serverUrl, dependencies.installIdentity);
+  interceptRequests(apiClient.baseUrl, device);
+  return { ...dependencies, aiService: createAiService(apiClient) };
+}

@@ -1,0 +1,15 @@
+html {
+  background: #20282b;
+}
+
+/* The transform also confines modals, which are fixed, to the phone's width. */
+body {
+  max-width: 430px;
+  margin: 0 auto !important;
+  transform: translateZ(0);
+}
+
+input,
+textarea {
+  outline: none;
+}

@@ -1,0 +1,61 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { ApiError, type ApiErrorCode } from '../src/ports/api-error';
+import type { HapticEffect } from '../src/ports/haptics';
+
+export const FAKE_REFUSAL_TEXT = 'I cannot help with that request.';
+
+/** What the fakes read, and what they record. The preview's panel and tests set and inspect it. */
+export interface DeviceState {
+  isOnline: boolean;
+  isCameraAllowed: boolean;
+  isMicrophoneAllowed: boolean;
+  isLocationAllowed: boolean;
+  isPhotoLibraryAllowed: boolean;
+  /** Null simulates a receiver without a fix. */
+  position: { latitude: number; longitude: number } | null;
+  magneticHeading: number;
+  compassCondition: 'accurate' | 'inaccurate' | 'interference' | 'absent';
+  /** Null selects the first sample. */
+  samplePhotoId: string | null;
+  nextFailure: ApiErrorCode | 'refusal' | null;
+  languageCodes: string[];
+  installId: string;
+  clipboardText: string;
+  /** Shared texts and file URIs, oldest first. */
+  sharedItems: string[];
+  openedUrls: string[];
+  hapticEffects: HapticEffect[];
+}
+
+export type SimulatedDevice = StoreApi<DeviceState>;
+
+export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): SimulatedDevice {
+  return createStore<DeviceState>(() => ({
+    isOnline: true,
+    isCameraAllowed: true,
+    isMicrophoneAllowed: true,
+    isLocationAllowed: true,
+    isPhotoLibraryAllowed: true,
+    position: { latitude: 51.5074, longitude: -0.1278 },
+    magneticHeading: 80,
+    compassCondition: 'accurate',
+    samplePhotoId: null,
+    nextFailure: null,
+    languageCodes: ['en'],
+    installId: crypto.randomUUID(),
+    clipboardText: '',
+    sharedItems: [],
+    openedUrls: [],
+    hapticEffects: [],
+    ...initialState,
+  }));
+}
+
+/** Starts a fake request: consumes `nextFailure`, and throws it unless it is a refusal. */
+export function beginFakeRequest(device: SimulatedDevice): { isRefused: boolean } {
+  const { isOnline, nextFailure } = device.getState();
+  if (!isOnline) throw new ApiError('unreachable');
+  device.setState({ nextFailure: null });
+  if (nextFailure && nextFailure !== 'refusal') throw new ApiError(nextFailure);
+  return { isRefused: nextFailure === 'refusal' };
+}

@@ -1,0 +1,36 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'mingo',
+  '@shopify/flash-list',
+  '@siteed',
+  'adhan',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test,dev}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // RxDB waits on timers, so fake ones must keep advancing.
+    fakeTimers: { advanceTimers: true },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

@@ -1,0 +1,55 @@
+import type { Dependencies } from '../ports/dependencies';
+import { createAiService } from './ai-service';
+import { createAudioPlayer } from './audio-player';
+import { createBarcodeScanner } from './barcode-scanner';
+import { createBilling } from './billing';
+import { createCameraPreview } from './camera-preview';
+import { createClipboard } from './clipboard';
+import { createConnectivity } from './connectivity';
+import { createCryptography } from './cryptography';
+import { createDatabaseStorage } from './database-storage';
+import { createFileStore } from './file-store';
+import { createHaptics } from './haptics';
+import { createInstallIdentity } from './install-identity';
+import { createKeepAwake } from './keep-awake';
+import { createDeviceLocation } from './location';
+import { createMicrophone } from './microphone';
+import { createMotionSensors } from './motion-sensors';
+import { createPhotoLibrary } from './photo-library';
+import { createPhotos } from './photos';
+import { createProductLookup } from './product-lookup';
+import { createPurchaseVerifier } from './purchase-verifier';
+import { createSharing } from './sharing';
+import { createSystem } from './system';
+import { createViewCapture } from './view-capture';
+import { createApiClient } from './http/api-client';
+
+export function createDependencies(serverUrl: string): Dependencies {
+  const installIdentity = createInstallIdentity();
+  const apiClient = createApiClient(serverUrl, installIdentity);
+  return {
+    aiService: createAiService(apiClient),
+    audioPlayer: createAudioPlayer(),
+    barcodeScanner: createBarcodeScanner(),
+    billing: createBilling(),
+    cameraPreview: createCameraPreview(),
+    clipboard: createClipboard(),
+    connectivity: createConnectivity(),
+    cryptography: createCryptography(),
+    databaseStorage: createDatabaseStorage(),
+    fileStore: createFileStore(),
+    haptics: createHaptics(),
+    installIdentity,
+    keepAwake: createKeepAwake(),
+    location: createDeviceLocation(),
+    microphone: createMicrophone(),
+    motionSensors: createMotionSensors(),
+    photoLibrary: createPhotoLibrary(),
+    photos: createPhotos(),
+    productLookup: createProductLookup(),
+    purchaseVerifier: createPurchaseVerifier(apiClient),
+    sharing: createSharing(),
+    system: createSystem(),
+    viewCapture: createViewCapture(),
+  };
+}

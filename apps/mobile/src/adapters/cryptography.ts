@@ -1,0 +1,9 @@
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import type { Cryptography } from '../ports/cryptography';
+
+export function createCryptography(): Cryptography {
+  return {
+    createUuid: () => randomUUID(),
+    computeSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  };
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStore } from '../ports/file-store';
+
+const DATA_DIRECTORY_NAME = 'files';
+
+function getFile(path: string): File {
+  return new File(Paths.document, DATA_DIRECTORY_NAME, path);
+}
+
+function emptyCacheDirectory(): void {
+  for (const entry of Paths.cache.list()) {
+    try {
+      entry.delete();
+    } catch {
+      // iOS keeps system-owned entries here, such as Snapshots, which an app may not delete.
+    }
+  }
+}
+
+export function createFileStore(): FileStore {
+  return {
+    async writeFile(path, content) {
+      const partialFile = new File(Paths.cache, `${randomUUID()}.partial`);
+      partialFile.create();
+      if (typeof content === 'string') partialFile.write(content, { encoding: 'base64' });
+      else partialFile.write(content);
+
+      const file = getFile(path);
+      file.parentDirectory.create({ intermediates: true, idempotent: true });
+      await partialFile.move(file, { overwrite: true });
+    },
+    hasFile: (path) => getFile(path).exists,
+    getUri: (path) => getFile(path).uri,
+    async deleteFile(path) {
+      const file = getFile(path);
+      if (file.exists) file.delete();
+    },
+    async deleteAll() {
+      const dataDirectory = new Directory(Paths.document, DATA_DIRECTORY_NAME);
+      if (dataDirectory.exists) dataDirectory.delete();
+      emptyCacheDirectory();
+    },
+  };
+}

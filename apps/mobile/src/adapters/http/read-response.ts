@@ -1,0 +1,48 @@
+import { errorBodySchema } from '@companion/contracts/errors';
+import { SILENCE_TIMEOUT_MS } from '@companion/contracts/transport';
+import { ApiError } from '../../ports/api-error';
+
+/** A proxy can answer with a body of its own, in which case the status decides. */
+async function readApiError(response: Response): Promise<ApiError> {
+  const body = errorBodySchema.safeParse(await response.json().catch(() => undefined));
+  if (body.success) return new ApiError(body.data.code, body.data.message);
+  const code = response.status === 429 ? 'rate_limited' : 'server_error';
+  return new ApiError(code, `response.status is ${response.status}`);
+}
+
+/**
+ * Sends a request and passes each chunk of a successful response to `onChunk`. Rejects with an
+ * ApiError, also when no byte arrives for SILENCE_TIMEOUT_MS.
+ */
+export async function readResponse(
+  url: string,
+  { signal, ...init }: RequestInit,
+  onChunk: (chunk: Uint8Array) => void,
+): Promise<void> {
+  const abortController = new AbortController();
+  const abortRequest = (): void => abortController.abort();
+  if (signal?.aborted) abortRequest();
+  signal?.addEventListener('abort', abortRequest);
+  let silenceTimer = setTimeout(abortRequest, SILENCE_TIMEOUT_MS);
+
+  try {
+    const response = await fetch(url, { ...init, signal: abortController.signal });
+    if (!response.ok) throw await readApiError(response);
+
+    const reader = response.body?.getReader();
+    if (!reader) return;
+    for (let result = await reader.read(); !result.done; result = await reader.read()) {
+      clearTimeout(silenceTimer);
+      silenceTimer = setTimeout(abortRequest, SILENCE_TIMEOUT_MS);
+      onChunk(result.value);
+    }
+  } catch (error) {
+    if (error instanceof ApiError || signal?.aborted) throw error;
+    throw new ApiError(abortController.signal.aborted ? 'timeout' : 'unreachable', String(error));
+  } finally {
+    clearTimeout(silenceTimer);
+    signal?.removeEventListener('abort', abortRequest);
+    // Releases the connection when `onChunk` threw.
+    abortRequest();
+  }
+}

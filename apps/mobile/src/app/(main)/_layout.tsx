@@ -1,0 +1,3 @@
+export { MainLayout as default } from '../../shell/main-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

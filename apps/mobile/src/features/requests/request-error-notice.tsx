@@ -1,0 +1,45 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Column, Row, StarBadge, Text, type IconGlyph } from '../../ui';
+import type { RequestErrorCode } from './use-request';
+
+/** The codes that have a message of their own. */
+const ERROR_ICONS: Partial<Record<RequestErrorCode, IconGlyph>> = {
+  offline: WifiOff,
+  unreachable: WifiOff,
+  rate_limited: Hourglass,
+  timeout: Hourglass,
+  consent_required: ShieldCheck,
+  invalid_image: ImageOff,
+  payload_too_large: ImageOff,
+  device_error: TriangleAlert,
+};
+
+interface RequestErrorNoticeProps {
+  code: RequestErrorCode;
+  onRetry: () => void;
+}
+
+export function RequestErrorNotice({ code, onRetry }: RequestErrorNoticeProps): ReactNode {
+  const { t } = useTranslation('requests');
+  const messageKey = code in ERROR_ICONS ? code : 'server_error';
+  return (
+    <Card role="alert" aria-live="polite">
+      <Row>
+        <StarBadge icon={ERROR_ICONS[code] ?? TriangleAlert} tone="warning" />
+        <Column gap="none" fills>
+          <Text variant="label">{t(`errors.${messageKey}.title`)}</Text>
+          <Text variant="caption" color="textMuted">
+            {t(`errors.${messageKey}.message`)}
+          </Text>
+        </Column>
+      </Row>
+      <Button variant="secondary" label={t('common:retry')} onPress={onRetry} />
+    </Card>
+  );
+}

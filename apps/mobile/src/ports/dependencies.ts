@@ -1,0 +1,59 @@
+import { createContext, use } from 'react';
+import type { AiService } from './ai-service';
+import type { AudioPlayer } from './audio-player';
+import type { BarcodeScanner } from './barcode-scanner';
+import type { Billing } from './billing';
+import type { CameraPreview } from './camera-preview';
+import type { Clipboard } from './clipboard';
+import type { Connectivity } from './connectivity';
+import type { Cryptography } from './cryptography';
+import type { DatabaseStorage } from './database-storage';
+import type { FileStore } from './file-store';
+import type { Haptics } from './haptics';
+import type { InstallIdentity } from './install-identity';
+import type { KeepAwake } from './keep-awake';
+import type { DeviceLocation } from './location';
+import type { Microphone } from './microphone';
+import type { MotionSensors } from './motion-sensors';
+import type { PhotoLibrary } from './photo-library';
+import type { Photos } from './photos';
+import type { ProductLookup } from './product-lookup';
+import type { PurchaseVerifier } from './purchase-verifier';
+import type { Sharing } from './sharing';
+import type { System } from './system';
+import type { ViewCapture } from './view-capture';
+
+/** Every device and network capability. An entry point creates them and passes them to `App`. */
+export interface Dependencies {
+  aiService: AiService;
+  audioPlayer: AudioPlayer;
+  barcodeScanner: BarcodeScanner;
+  billing: Billing;
+  cameraPreview: CameraPreview;
+  clipboard: Clipboard;
+  connectivity: Connectivity;
+  cryptography: Cryptography;
+  databaseStorage: DatabaseStorage;
+  fileStore: FileStore;
+  haptics: Haptics;
+  installIdentity: InstallIdentity;
+  keepAwake: KeepAwake;
+  location: DeviceLocation;
+  microphone: Microphone;
+  motionSensors: MotionSensors;
+  photoLibrary: PhotoLibrary;
+  photos: Photos;
+  productLookup: ProductLookup;
+  purchaseVerifier: PurchaseVerifier;
+  sharing: Sharing;
+  system: System;
+  viewCapture: ViewCapture;
+}
+
+export const DependenciesContext = createContext<Dependencies | undefined>(undefined);
+
+export function useDependencies(): Dependencies {
+  const dependencies = use(DependenciesContext);
+  if (!dependencies) throw new Error('useDependencies requires a DependenciesContext provider');
+  return dependencies;
+}

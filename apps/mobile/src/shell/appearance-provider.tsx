@@ -1,0 +1,45 @@
+import { languageSchema, type Language } from '@companion/contracts/language';
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet, UnistylesRuntime } from 'react-native-unistyles';
+import { languageSetting, useSettingValue, useThemeName } from '../features/preferences';
+import { LanguageProvider } from '../i18n/language-context';
+import { getDirection, type Direction } from '../i18n/languages';
+import { useDependencies } from '../ports/dependencies';
+import { themes } from '../ui/theme/themes';
+import { ToastProvider } from '../ui/toast';
+
+function isLanguage(code: string): code is Language {
+  return languageSchema.safeParse(code).success;
+}
+
+/** Applies the theme, language and direction: the user's when chosen, otherwise the system's. */
+export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
+  const { system } = useDependencies();
+  const language =
+    useSettingValue(languageSetting) ?? system.getLanguageCodes().find(isLanguage) ?? 'en';
+  const themeName = useThemeName();
+
+  useLayoutEffect(() => {
+    UnistylesRuntime.setTheme(themeName);
+    UnistylesRuntime.setRootViewBackgroundColor(themes[themeName].colors.background);
+  }, [themeName]);
+
+  return (
+    <LanguageProvider language={language}>
+      <StatusBar style={themes[themeName].isDark ? 'light' : 'dark'} />
+      <View style={styles.root(getDirection(language))}>
+        <ToastProvider>{children}</ToastProvider>
+      </View>
+    </LanguageProvider>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  root: (direction: Direction) => ({
+    flex: 1,
+    direction,
+    backgroundColor: theme.colors.background,
+  }),
+}));

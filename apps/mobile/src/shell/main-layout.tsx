@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
+import { Text } from '../ui';
+
+function renderHeaderTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      {children}
+    </Text>
+  );
+}
+
+export function MainLayout(): ReactNode {
+  const { theme } = useUnistyles();
+  return (
+    <Stack
+      screenOptions={{
+        title: '',
+        headerTitle: renderHeaderTitle,
+        headerTitleAlign: 'center',
+        headerTintColor: theme.colors.primary,
+        headerShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+      }}
+    >
+      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+    </Stack>
+  );
+}

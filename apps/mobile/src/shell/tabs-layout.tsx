@@ -1,0 +1,76 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Puzzle from 'lucide-react-native/icons/puzzle';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon, Text, Touchable } from '../ui';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'tabs.home', icon: House },
+  { routeName: 'ask', labelKey: 'tabs.ask', icon: MessageCircle },
+  { routeName: 'scan', labelKey: 'tabs.scan', icon: ScanLine },
+  { routeName: 'play', labelKey: 'tabs.play', icon: Puzzle },
+  { routeName: 'me', labelKey: 'tabs.me', icon: SlidersHorizontal },
+];
+
+/** Grows with its labels; the stock bar has a fixed height that clips Nastaliq. */
+function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" style={styles.bar}>
+      {TABS.map(({ routeName, labelKey, icon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName;
+        const color = isSelected ? 'primary' : 'textMuted';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-label={t(labelKey)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(routeName)}
+            style={styles.tab}
+          >
+            <View style={styles.indicator(isSelected)}>
+              <Icon icon={icon} color={color} />
+            </View>
+            <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingBottom: runtime.insets.bottom,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: theme.spacing.sm, paddingBottom: 6 },
+  indicator: (isSelected: boolean) => ({
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.xs,
+    borderRadius: theme.radius.md,
+    backgroundColor: isSelected ? theme.colors.primarySoft : theme.colors.surface,
+  }),
+}));

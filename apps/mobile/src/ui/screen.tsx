@@ -1,0 +1,94 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native-unistyles';
+import { Text } from './text';
+
+interface ScreenBodyProps {
+  /** `scroll` pads and scrolls, `fixed` only pads, and `bare` leaves both to a virtualized list. */
+  layout?: 'scroll' | 'fixed' | 'bare';
+  children: ReactNode;
+}
+
+function ScreenBody({ layout = 'scroll', children }: ScreenBodyProps): ReactNode {
+  if (layout !== 'scroll') {
+    return <View style={[layout === 'fixed' && styles.content, styles.fill]}>{children}</View>;
+  }
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+      <View style={styles.content}>{children}</View>
+    </ScrollView>
+  );
+}
+
+interface ScreenProps extends ScreenBodyProps {
+  /** Without a title the screen has no header and starts below the status bar. */
+  title?: string;
+  headerAction?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A screen of the native stack. */
+export function Screen({ title, headerAction, footer, ...bodyProps }: ScreenProps): ReactNode {
+  const hasHeader = title !== undefined;
+  return (
+    <View style={styles.screen(!hasHeader, true)}>
+      <Stack.Screen
+        options={{
+          title,
+          headerShown: hasHeader,
+          headerRight: headerAction ? () => headerAction : undefined,
+        }}
+      />
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+        <ScreenBody {...bodyProps} />
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The root screen of a tab, with a large title. The tab bar covers the bottom inset. */
+export function TabScreen({ title, headerAction, footer, ...bodyProps }: ScreenProps): ReactNode {
+  return (
+    <View style={styles.screen(true, false)}>
+      {title !== undefined && (
+        <View style={styles.tabHeader}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {headerAction}
+        </View>
+      )}
+      <ScreenBody {...bodyProps} />
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  screen: (hasTopInset: boolean, hasBottomInset: boolean) => ({
+    flex: 1,
+    paddingTop: hasTopInset ? runtime.insets.top : 0,
+    paddingBottom: hasBottomInset ? runtime.insets.bottom : 0,
+    backgroundColor: theme.colors.background,
+  }),
+  tabHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 60,
+    gap: theme.spacing.md,
+    paddingTop: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+  },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: theme.spacing.lg, padding: theme.spacing.lg },
+  footer: {
+    gap: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+  },
+}));

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useLanguage } from '../i18n/language-context';
+import { getDirection } from '../i18n/languages';
+import type { ColorName } from './theme/themes';
+import { getFontStyle, type FontOptions } from './theme/typography';
+
+interface TextProps extends NativeTextProps, Partial<FontOptions> {
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+/** `language` selects the typeface and direction; it defaults to the interface language. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  language,
+  weight,
+  scale,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const interfaceLanguage = useLanguage();
+  const font = { language: language ?? interfaceLanguage, variant, weight, scale };
+  return (
+    <NativeText
+      accessibilityLanguage={font.language}
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[styles.text(font, color, isCentered), style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  text: (font: FontOptions, color: ColorName, isCentered: boolean) => ({
+    ...getFontStyle(font),
+    color: theme.colors[color],
+    direction: getDirection(font.language),
+    // Native text treats 'left' as the start edge of its own direction.
+    textAlign: isCentered ? 'center' : 'left',
+    includeFontPadding: false,
+    flexShrink: 1,
+  }),
+}));

@@ -1,0 +1,67 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { createHash, randomUUID } from 'node:crypto';
+import { createFakeDependencies } from '../dev/create-fake-dependencies';
+import { FAKE_MODEL_PROVIDER_NAME } from '../dev/fakes/ai-service';
+import { createFakeFileStore } from '../dev/fakes/file-store';
+import { seedDatabase } from '../dev/seed-database';
+import { createSimulatedDevice, type DeviceState } from '../dev/simulated-device';
+import type { DatabaseSeeder } from '../src/database/reset-context';
+import { createSqliteStorage } from '../src/database/sqlite-storage';
+import type { AiService } from '../src/ports/ai-service';
+import type { Dependencies } from '../src/ports/dependencies';
+import { App } from '../src/shell/app';
+import { createLibsqlConnection } from './libsql-connection';
+
+interface RenderAppOptions extends Partial<Omit<Dependencies, 'aiService'>> {
+  route?: string;
+  /** Setting values by key. The user has onboarded and consented unless these say otherwise. */
+  settings?: object;
+  deviceState?: Partial<DeviceState>;
+  seed?: DatabaseSeeder;
+  /** Replaces single methods of the fake. */
+  aiService?: Partial<AiService>;
+  wrapper?: React.ComponentType<React.PropsWithChildren>;
+}
+
+/** Renders the real routes on real SQLite, with a fake behind every other port. */
+export async function renderApp({
+  route = '/',
+  settings,
+  deviceState,
+  seed,
+  aiService,
+  wrapper,
+  ...ports
+}: RenderAppOptions = {}) {
+  const device = createSimulatedDevice(deviceState);
+  const files = new Map<string, string>();
+  const fakes = createFakeDependencies(device, {
+    cryptography: {
+      createUuid: randomUUID,
+      computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
+    },
+    databaseStorage: createSqliteStorage(() => createLibsqlConnection()),
+    fileStore: createFakeFileStore(files),
+    viewCapture: { captureView: async () => btoa('captured view') },
+  });
+  const dependencies = { ...fakes, ...ports, aiService: { ...fakes.aiService, ...aiService } };
+  await seedDatabase(
+    dependencies,
+    { onboarded: true, consentedProvider: FAKE_MODEL_PROVIDER_NAME, ...settings },
+    seed,
+  );
+
+  async function launchApp(initialUrl: string) {
+    render(<App dependencies={dependencies} initialUrl={initialUrl} />, { wrapper });
+    await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0));
+  }
+
+  /** Simulates killing the app and opening it at `initialUrl` with the same stored data. */
+  async function restartApp(initialUrl = '/') {
+    screen.unmount();
+    await launchApp(initialUrl);
+  }
+
+  await launchApp(route);
+  return { dependencies, device, files, restartApp };
+}
