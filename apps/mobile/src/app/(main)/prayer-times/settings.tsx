@@ -1,0 +1,1 @@
+export { PrayerSettingsScreen as default } from '../../../features/prayer-times';

@@ -1,0 +1,45 @@
+import { getCity, type City } from './cities';
+import { toCitySearchKey } from './city-data-format';
+import cityData from './generated/city-data.cjs';
+
+const MAX_RESULT_COUNT = 20;
+
+/** A city's score is its population times the weight of its best match. Best matches come first. */
+const MATCH_KINDS = [
+  { field: 'primaryNames', isExact: true, weight: 100 },
+  { field: 'alternateNames', isExact: true, weight: 20 },
+  { field: 'primaryNames', isExact: false, weight: 5 },
+  { field: 'alternateNames', isExact: false, weight: 0.2 },
+] as const;
+
+function findRowIndexes(names: string, linePrefix: string): Set<number> {
+  const rowIndexes = new Set<number>();
+  let offset = names.indexOf(linePrefix);
+  while (offset !== -1 && rowIndexes.size < MAX_RESULT_COUNT) {
+    const lineEnd = names.indexOf('\n', offset + 1);
+    rowIndexes.add(Number(names.slice(names.indexOf('\t', offset) + 1, lineEnd)));
+    offset = names.indexOf(linePrefix, lineEnd);
+  }
+  return rowIndexes;
+}
+
+/** Finds cities by the start of any of their names in Latin, Arabic or Bengali script. */
+export function searchCities(query: string): City[] {
+  const key = toCitySearchKey(query);
+  const nameIndex = cityData.nameIndexLoaders[key.charAt(0)]?.();
+  if (!nameIndex) return [];
+
+  const matches = new Map<number, { city: City; score: number }>();
+  for (const { field, isExact, weight } of MATCH_KINDS) {
+    const linePrefix = isExact ? `\n${key}\t` : `\n${key}`;
+    for (const rowIndex of findRowIndexes(nameIndex[field], linePrefix)) {
+      if (matches.has(rowIndex)) continue;
+      const city = getCity(rowIndex);
+      matches.set(rowIndex, { city, score: city.population * weight });
+    }
+  }
+  return [...matches.values()]
+    .sort((left, right) => right.score - left.score)
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ city }) => city);
+}

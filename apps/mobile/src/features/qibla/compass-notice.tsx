@@ -1,0 +1,52 @@
+import FigureEight from 'lucide-react-native/icons/infinity';
+import Magnet from 'lucide-react-native/icons/magnet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, Text } from '../../ui';
+import type { CompassMode } from './compass-state';
+import { roundBearing } from './qibla-bearing';
+import type { Compass } from './use-compass';
+
+interface CompassNoticeProps {
+  compass: Compass;
+  mode: CompassMode;
+  bearing: number;
+}
+
+/** The compass's most serious problem, or else how to hold the phone. */
+export function CompassNotice({ compass, mode, bearing }: CompassNoticeProps): ReactNode {
+  const { t } = useTranslation('qibla');
+  if (!compass.hasSensor) {
+    return (
+      <Notice
+        title={t('noSensor.title')}
+        message={t('noSensor.message', { degrees: roundBearing(bearing) })}
+      />
+    );
+  }
+  if (compass.hasInterference) {
+    return (
+      <Notice
+        tone="warning"
+        icon={Magnet}
+        title={t('interference.title')}
+        message={t('interference.message')}
+      />
+    );
+  }
+  if (!compass.isAccurate) {
+    return (
+      <Notice
+        tone="warning"
+        icon={FigureEight}
+        title={t('lowAccuracy.title')}
+        message={t('lowAccuracy.message')}
+      />
+    );
+  }
+  return (
+    <Text variant="caption" color="textMuted" isCentered>
+      {t(`hints.${mode}`)}
+    </Text>
+  );
+}

@@ -1,0 +1,5 @@
+export { ContinueReadingCard } from './continue-reading-card';
+export { formatProgress } from './format-progress';
+export { ReaderScreen } from './reader-screen';
+export { SurahListScreen } from './surah-list-screen';
+export { useSurahProgress } from './use-surah-progress';

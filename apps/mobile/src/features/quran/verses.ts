@@ -1,0 +1,42 @@
+import type { Language } from '@companion/contracts/language';
+import {
+  getArabicVerses,
+  getTranslatedVerses,
+  getTranslatorCredit,
+} from '@companion/scripture/quran-text';
+import type { Surah } from '@companion/scripture/surahs';
+import { parseWholeNumber } from './parse-number';
+
+export interface Verse {
+  surah: Surah;
+  number: number;
+  arabicText: string;
+  /** Empty when the edition has no sound text for this verse. */
+  translation: string;
+}
+
+export function listVerses(surah: Surah, language: Language): Verse[] {
+  const translations = getTranslatedVerses(surah.number, language);
+  return getArabicVerses(surah.number).map((arabicText, index) => ({
+    surah,
+    number: index + 1,
+    arabicText,
+    translation: translations[index] ?? '',
+  }));
+}
+
+/** Returns undefined unless `text` is the number of a verse of `surah`. */
+export function parseVerseNumber(text: string, surah: Surah): number | undefined {
+  const verseNumber = parseWholeNumber(text) ?? 0;
+  return verseNumber >= 1 && verseNumber <= surah.verseCount ? verseNumber : undefined;
+}
+
+/** The text to copy or share. The publisher requires its credit wherever the translation appears. */
+export function formatVerse(
+  { surah, number, arabicText, translation }: Verse,
+  language: Language,
+): string {
+  const reference = `${surah.name} ${surah.number}:${number}`;
+  if (translation === '') return `${arabicText}\n\n${reference}`;
+  return `${arabicText}\n\n${translation}\n\n${reference}\n${getTranslatorCredit(language)}`;
+}

@@ -1,0 +1,71 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { selectDailyAffirmation } from '../../src/features/affirmations/select-affirmation';
+import cityData from '../../src/features/location/generated/city-data.cjs';
+import { renderApp } from '../render-app';
+import { pressButton } from '../user-actions';
+
+const OFFLINE = { deviceState: { isOnline: false } };
+
+afterEach(() => jest.useRealTimers());
+
+describe('home', () => {
+  it('asks for no location permission', async () => {
+    const location = {
+      hasPermission: jest.fn(async () => false),
+      requestPermission: jest.fn(),
+      getPosition: jest.fn(),
+    };
+
+    await renderApp({ ...OFFLINE, location });
+    await waitFor(() => expect(location.hasPermission).toHaveBeenCalled());
+
+    expect(location.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('shows the Hijri date without a location', async () => {
+    jest.useFakeTimers({ now: new Date(2027, 1, 8, 10) });
+
+    await renderApp({ deviceState: { isOnline: false, isLocationAllowed: false } });
+
+    expect(await screen.findByText('1 Ramadan 1448 AH')).toBeOnTheScreen();
+  });
+
+  it('counts down to the next prayer when location is already allowed', async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-07T11:00Z') });
+
+    await renderApp(OFFLINE);
+
+    expect(await screen.findByText('in 1 h 8 min')).toBeOnTheScreen();
+  });
+
+  it('changes the affirmation at local midnight', async () => {
+    jest.useFakeTimers({ now: new Date(2027, 0, 7, 23, 58) });
+    await renderApp(OFFLINE);
+    await screen.findByText(selectDailyAffirmation(new Date(2027, 0, 7)).text.en);
+
+    await act(() => jest.advanceTimersByTimeAsync(3 * 60_000));
+
+    expect(
+      screen.getByText(selectDailyAffirmation(new Date(2027, 0, 8)).text.en),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the Qibla from its shortcut', async () => {
+    await renderApp(OFFLINE);
+
+    await pressButton('Qibla');
+
+    expect(await screen.findByText('119°')).toBeOnTheScreen();
+  });
+
+  it('starts without reading the city list when the user has not moved', async () => {
+    const { restartApp } = await renderApp(OFFLINE);
+    await screen.findByText('Near London');
+    const loadRows = jest.spyOn(cityData, 'loadRows');
+
+    await restartApp();
+    await screen.findByText('Near London');
+
+    expect(loadRows).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,254 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Profiler } from 'react';
+import { simulateMotion, type SimulatedPose } from '../../dev/fakes/simulate-motion';
+import type { DeviceState } from '../../dev/simulated-device';
+import type { MotionSample, MotionSensors } from '../../src/ports/motion-sensors';
+import { renderApp } from '../render-app';
+import { enterText, pressButton, pressControl } from '../user-actions';
+
+const CAPE_TOWN = { latitude: -33.9249, longitude: 18.4241 };
+const LONDON_MAGNETIC_QIBLA = 118;
+
+function openQibla(
+  deviceState: Partial<DeviceState> = {},
+  options: Parameters<typeof renderApp>[0] = {},
+) {
+  return renderApp({
+    route: '/qibla',
+    deviceState: { isOnline: false, ...deviceState },
+    ...options,
+  });
+}
+
+async function chooseCity(query: string, resultName: string) {
+  await pressButton('Choose a city');
+  await enterText('City name', query);
+  await pressButton(resultName);
+}
+
+/** Sensors that emit only when the test calls `emitPose`. */
+function createManualSensors() {
+  const listeners = new Set<(sample: MotionSample) => void>();
+  const motionSensors: MotionSensors = {
+    isAvailable: async () => true,
+    subscribeToSystemHeading: () => () => undefined,
+    subscribeToMotion(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+  const emitPose = (pose: SimulatedPose) =>
+    act(() => listeners.forEach((listener) => listener(simulateMotion(pose))));
+  return { motionSensors, listeners, emitPose };
+}
+
+async function openQiblaWithManualSensors(options: Parameters<typeof renderApp>[0] = {}) {
+  const sensors = createManualSensors();
+  await openQibla({}, { motionSensors: sensors.motionSensors, ...options });
+  await waitFor(() => expect(sensors.listeners.size).toBe(1));
+  return sensors;
+}
+
+describe('bearing', () => {
+  it('reads 119° in London', async () => {
+    await openQibla();
+
+    expect(await screen.findByText('119°')).toBeOnTheScreen();
+  });
+
+  it('shows the distance to Mecca', async () => {
+    await openQibla();
+
+    expect(await screen.findByText('4,794 km')).toBeOnTheScreen();
+  });
+
+  it('appears for a city that is entered while location is denied', async () => {
+    await openQibla({ isLocationAllowed: false });
+
+    await chooseCity('Cairo', 'Cairo, Egypt');
+
+    expect(await screen.findByText('136°')).toBeOnTheScreen();
+  });
+
+  it('remembers the chosen city after a restart', async () => {
+    const { restartApp } = await openQibla({ isLocationAllowed: false });
+    await chooseCity('القاهرة', 'Cairo, Egypt');
+    await screen.findByText('136°');
+
+    await restartApp('/qibla');
+
+    expect(await screen.findByText('136°')).toBeOnTheScreen();
+  });
+
+  it('returns from a chosen city to the device position', async () => {
+    const { device } = await openQibla({ isLocationAllowed: false });
+    await chooseCity('Cairo', 'Cairo, Egypt');
+    await screen.findByText('136°');
+    device.setState({ isLocationAllowed: true });
+
+    await pressButton('Cairo');
+    await pressButton('Use my location');
+
+    expect(await screen.findByText('119°')).toBeOnTheScreen();
+  });
+
+  it('recovers on retry after there was no position fix', async () => {
+    const { device } = await openQibla({ position: null });
+    await screen.findByText('We couldn’t find your location');
+    device.setState({ position: CAPE_TOWN });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('23°')).toBeOnTheScreen();
+  });
+
+  it('warns when it comes from an earlier position', async () => {
+    const { device, restartApp } = await openQibla();
+    await screen.findByText('119°');
+    device.setState({ position: null });
+
+    await restartApp('/qibla');
+
+    expect(await screen.findByText(/last known location/)).toBeOnTheScreen();
+  });
+
+  it('is replaced by a message at the Kaaba', async () => {
+    await openQibla({ position: { latitude: 21.4225, longitude: 39.8262 } });
+
+    expect(await screen.findByText('You are at the Kaaba')).toBeOnTheScreen();
+  });
+
+  it('is withheld when the chosen city is Mecca', async () => {
+    await openQibla({ isLocationAllowed: false });
+
+    await chooseCity('Makkah', 'Mecca, Saudi Arabia');
+
+    expect(await screen.findByText('You are close to the Kaaba')).toBeOnTheScreen();
+  });
+});
+
+describe('compass', () => {
+  it.each([
+    [80, 'Turn right'],
+    [200, 'Turn left'],
+  ])('at heading %i° says "%s"', async (magneticHeading, expectedGuidance) => {
+    await openQibla({ magneticHeading });
+
+    expect(await screen.findByText(expectedGuidance)).toBeOnTheScreen();
+  });
+
+  it('is aligned in Cape Town at a magnetic heading of 50.2°', async () => {
+    await openQibla({ position: CAPE_TOWN, magneticHeading: 50.2 });
+
+    expect(await screen.findByText('You are facing the Qibla')).toBeOnTheScreen();
+  });
+
+  it('plays one haptic on alignment', async () => {
+    const { device } = await openQibla({ magneticHeading: 80 });
+    await screen.findByText('Turn right');
+
+    act(() => device.setState({ magneticHeading: LONDON_MAGNETIC_QIBLA }));
+    act(() => device.setState({ magneticHeading: LONDON_MAGNETIC_QIBLA + 1 }));
+
+    expect(device.getState().hapticEffects).toEqual(['success']);
+  });
+
+  it('still turns while location is denied', async () => {
+    const { device } = await openQibla({ isLocationAllowed: false, magneticHeading: 80 });
+    await chooseCity('Cairo', 'Cairo, Egypt');
+    await screen.findByText('Turn right');
+
+    act(() => device.setState({ magneticHeading: 200 }));
+
+    expect(screen.getByText('Turn left')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['inaccurate', /figure 8 a few times/],
+    ['interference', /Magnetic interference/],
+    ['absent', /turn 119° to your right/],
+  ] as const)('explains the condition "%s"', async (compassCondition, expectedText) => {
+    await openQibla({ compassCondition });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each(['Compass', 'AR view'])(
+    'causes at most 5 React commits for 100 sensor events in mode "%s"',
+    async (modeName) => {
+      const onRender = jest.fn();
+      const { emitPose } = await openQiblaWithManualSensors({
+        wrapper: ({ children }) => (
+          <Profiler id="app" onRender={onRender}>
+            {children}
+          </Profiler>
+        ),
+      });
+      await pressControl('radio', modeName);
+      onRender.mockClear();
+
+      for (let index = 0; index < 100; index++)
+        emitPose({ magneticHeading: 100 + index / 10, pitch: 90 });
+
+      expect(screen.getByText('Turn right')).toBeOnTheScreen();
+      expect(onRender).toHaveBeenCalled();
+      expect(onRender.mock.calls.length).toBeLessThanOrEqual(5);
+    },
+  );
+
+  it('stops the sensors when the screen loses focus', async () => {
+    const { listeners } = await openQiblaWithManualSensors();
+
+    await act(async () => router.push('/location'));
+
+    expect(listeners.size).toBe(0);
+  });
+});
+
+describe('AR view', () => {
+  it('shows the marker when the camera faces the Qibla', async () => {
+    await openQibla({ magneticHeading: LONDON_MAGNETIC_QIBLA });
+
+    await pressControl('radio', 'AR view');
+
+    expect(await screen.findByLabelText('Kaaba marker')).toBeOnTheScreen();
+  });
+
+  it('replaces the marker with an arrow when it is out of view', async () => {
+    await openQibla({ magneticHeading: 300 });
+
+    await pressControl('radio', 'AR view');
+
+    expect(await screen.findByLabelText('Arrow towards the Kaaba')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Kaaba marker')).toBeNull();
+  });
+
+  it('asks to raise a phone whose camera points at the floor', async () => {
+    const { emitPose } = await openQiblaWithManualSensors();
+    await pressControl('radio', 'AR view');
+
+    emitPose({ magneticHeading: LONDON_MAGNETIC_QIBLA, pitch: 5 });
+
+    expect(screen.getByText('Raise your phone')).toBeOnTheScreen();
+  });
+
+  it('keeps the compass when the camera is denied', async () => {
+    await openQibla({ isCameraAllowed: false });
+
+    await pressControl('radio', 'AR view');
+
+    expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Compass' })).toBeChecked();
+  });
+
+  it('stops the camera when the screen loses focus', async () => {
+    await openQibla();
+    await pressControl('radio', 'AR view');
+    await screen.findByTestId('camera-preview');
+
+    await act(async () => router.push('/location'));
+
+    expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).toBeNull();
+  });
+});
