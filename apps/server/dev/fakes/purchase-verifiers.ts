@@ -1,6 +1,11 @@
-// SKELETON (owner: wallet). Must stay callable without arguments.
 import type { PurchaseVerifiers } from '../../src/features/purchases/create-purchase-verifiers';
+import type { PurchaseVerifier } from '../../src/features/purchases/purchase-verifier';
 
+/** Accepts every token as one paid unit of the requested product. */
 export function createFakePurchaseVerifiers(): PurchaseVerifiers {
-  return {};
+  const verifier: PurchaseVerifier = {
+    verifyReceipt: ({ productId, purchaseToken }) =>
+      Promise.resolve({ transactionId: purchaseToken, productId, quantity: 1, state: 'purchased' }),
+  };
+  return { app_store: verifier, google_play: verifier };
 }

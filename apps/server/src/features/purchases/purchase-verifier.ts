@@ -1,0 +1,16 @@
+import type { PurchaseRequest } from '@companion/contracts/purchases';
+
+/** What the store attests. No field is taken from the client on trust. */
+export interface VerifiedPurchase {
+  transactionId: string;
+  productId: string;
+  quantity: number;
+  state: 'purchased' | 'pending' | 'revoked';
+}
+
+export interface PurchaseVerifier {
+  /** Rejects with `purchase_rejected` for an invalid receipt and `store_unavailable` for an outage. */
+  verifyReceipt(
+    receipt: Pick<PurchaseRequest, 'productId' | 'purchaseToken'>,
+  ): Promise<VerifiedPurchase>;
+}
