@@ -1,0 +1,100 @@
+import type { IngredientCategory, ModelIngredient } from '@companion/contracts/vision';
+import { classifyIngredients, type IngredientAssessment } from './classify-ingredients';
+import { cleanLabelText } from './normalize-text';
+import { parseIngredients } from './parse-ingredients';
+import { getSeverity } from './rule-schema';
+import { extractWords } from './tokenize-label';
+
+const RULE_ID_BY_CATEGORY: Record<IngredientCategory, string> = {
+  // A flagged ingredient in this category contradicts itself, so it gets the evidence on doubt.
+  permitted: 'unstated-source',
+  pig: 'pig',
+  blood: 'blood',
+  unknown_slaughter: 'meat',
+  intoxicant: 'alcoholic-drink',
+  doubtful_origin: 'mixed-origin',
+  seafood: 'seafood',
+  insect: 'insect',
+  vinegar: 'wine-vinegar',
+  cheese: 'cheese',
+  horse: 'horse',
+};
+
+/** The normalized words of `text`, with a space on each side so that `includes` matches words. */
+function createNameKey(text: string): string {
+  return ` ${extractWords(cleanLabelText(text)).join(' ')} `;
+}
+
+function findFlagged(text: string): IngredientAssessment[] {
+  return classifyIngredients(parseIngredients(text).ingredients).filter(
+    ({ status, ruleId }) => status !== 'halal' && ruleId !== 'unrecognized',
+  );
+}
+
+function getMaxSeverity(assessments: IngredientAssessment[]): number {
+  return Math.max(-1, ...assessments.map(({ status }) => getSeverity(status)));
+}
+
+/**
+ * `printed` are the rules' findings for this name within the label. They outrank findings for the
+ * bare name, which has lost its context: the model may list "E471 (from soy)" as "E471".
+ */
+function assessModelIngredient(
+  { name, englishName, status, reason, category }: ModelIngredient,
+  printed: IngredientAssessment[],
+): IngredientAssessment[] {
+  let byRules = printed.filter(({ ruleId }) => ruleId !== 'unrecognized');
+  if (byRules.length === 0) byRules = findFlagged(name);
+  const byEnglishName =
+    createNameKey(englishName) === createNameKey(name) ? [] : findFlagged(englishName);
+  if (byRules.length === 0 && byEnglishName.length > 0) {
+    byRules = byEnglishName.map((assessment) => ({ ...assessment, name }));
+  }
+  if (getMaxSeverity(byRules) >= getSeverity(status)) return byRules;
+  if (status === 'halal') return [{ name, status, ruleId: 'permitted' }];
+  return [{ name, status, ruleId: RULE_ID_BY_CATEGORY[category], modelReason: reason.trim() }];
+}
+
+/** Gives each ingredient the stricter of the model's status and the rules' status. */
+export function applyModelIngredients(
+  printed: IngredientAssessment[],
+  modelIngredients: ModelIngredient[],
+): IngredientAssessment[] {
+  const printedKeys = printed.map(({ name }) => createNameKey(name));
+  const modelKeys = modelIngredients.map(({ name }) => createNameKey(name));
+  const listedByModel = modelIngredients.flatMap((ingredient, modelIndex) =>
+    assessModelIngredient(
+      ingredient,
+      printed.filter((_, index) => printedKeys[index] === modelKeys[modelIndex]),
+    ),
+  );
+  const omittedByModel = printed.filter(({ ruleId }, index) => {
+    const key = printedKeys[index] ?? '';
+    if (modelKeys.includes(key)) return false;
+    return ruleId !== 'unrecognized' || !modelKeys.some((modelKey) => modelKey.includes(key));
+  });
+  return [...listedByModel, ...omittedByModel];
+}
+
+/** Adds what the rules flag only in the English translation of the label. */
+export function applyTranslation(
+  assessments: IngredientAssessment[],
+  englishTranslation: string,
+): IngredientAssessment[] {
+  const additions = findFlagged(englishTranslation).filter(
+    (finding) =>
+      !assessments.some(
+        ({ ruleId, status }) => ruleId === finding.ruleId && status === finding.status,
+      ),
+  );
+  return [...assessments, ...additions];
+}
+
+/** Keeps the model's findings for the ingredients that a corrected text still names. */
+export function selectRemainingIngredients(
+  modelIngredients: ModelIngredient[],
+  correctedText: string,
+): ModelIngredient[] {
+  const textKey = createNameKey(correctedText);
+  return modelIngredients.filter(({ name }) => textKey.includes(createNameKey(name)));
+}

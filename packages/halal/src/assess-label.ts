@@ -1,0 +1,50 @@
+import type { LabelReading } from '@companion/contracts/vision';
+import { applyModelIngredients, applyTranslation } from './apply-model-reading';
+import { classifyIngredients, type IngredientAssessment } from './classify-ingredients';
+import { computeVerdict } from './compute-verdict';
+import { parseIngredients } from './parse-ingredients';
+import type { Status } from './rule-schema';
+
+export interface Label {
+  /** Typed, looked up, or transcribed from a photo. */
+  text: string;
+  /** Present when a model read the label. */
+  modelReading?: Omit<LabelReading, 'transcription' | 'productName'>;
+  /** The name of the product's category, when a product database files it under alcoholic drinks. */
+  alcoholicCategory?: string;
+}
+
+export interface LabelAssessment {
+  /** Undefined when the label must be read again. */
+  verdict: Status | undefined;
+  /** True when part of the list is missing, so that the findings may not be all. */
+  isIncomplete: boolean;
+  ingredients: IngredientAssessment[];
+}
+
+function removeDuplicates(assessments: IngredientAssessment[]): IngredientAssessment[] {
+  const entries = assessments.map((assessment) => {
+    const { name, ruleId, status } = assessment;
+    return [`${status} ${ruleId} ${name.toLowerCase()}`, assessment] as const;
+  });
+  return [...new Map(entries).values()];
+}
+
+export function assessLabel({ text, modelReading, alcoholicCategory }: Label): LabelAssessment {
+  const { ingredients, isCutOff } = parseIngredients(text);
+  let assessments = classifyIngredients(ingredients);
+  let isIncomplete = isCutOff;
+  if (modelReading) {
+    isIncomplete ||= !modelReading.isComplete || !modelReading.isLegible;
+    assessments = applyModelIngredients(assessments, modelReading.ingredients);
+    assessments = applyTranslation(assessments, modelReading.englishTranslation);
+  }
+  if (alcoholicCategory) {
+    assessments.unshift({ name: alcoholicCategory, status: 'haram', ruleId: 'alcoholic-drink' });
+  }
+  return {
+    verdict: computeVerdict(assessments, { isIncomplete }),
+    isIncomplete,
+    ingredients: removeDuplicates(assessments),
+  };
+}

@@ -1,0 +1,82 @@
+import { removeNegatedTerms } from './remove-negated-terms';
+import type { LabelItem } from './split-ingredients';
+import type { Meaning, Role } from './vocabulary-schema';
+
+/** What the label says about a name: it is in the product, may be in it, is not, or none of these. */
+export type Clause = 'ingredient' | 'trace' | 'free-from' | 'statement';
+
+/** A part of an item without a conjunction: "salt and pepper" has two. It bounds a qualifier. */
+export interface Phrase {
+  clause: Clause;
+  terms: Meaning[];
+}
+
+export interface ParsedIngredient extends LabelItem {
+  phrases: Phrase[];
+}
+
+const CLAUSE_BY_ROLE: Partial<Record<Role, Clause>> = {
+  header: 'ingredient',
+  'trace-marker': 'trace',
+  'statement-marker': 'statement',
+};
+
+function hasRole({ terms }: LabelItem, role: Role): boolean {
+  return terms.some((term) => term.role === role);
+}
+
+/**
+ * Returns how many items a sentence such as "Free from pork, alcohol and gelatin" covers, or 0.
+ * Without the closing conjunction nothing shows where the list ends and ingredients resume.
+ */
+function countFreeFromItems(items: LabelItem[], startIndex: number): number {
+  const sentenceIndex = items[startIndex]?.sentenceIndex;
+  for (let index = startIndex; index < items.length; index++) {
+    const item = items[index];
+    if (!item || item.sentenceIndex !== sentenceIndex) break;
+    if (hasRole(item, 'inclusion') || item.terms.some(({ role }) => CLAUSE_BY_ROLE[role])) break;
+    if (hasRole(item, 'conjunction')) return index - startIndex + 1;
+  }
+  return 0;
+}
+
+function splitPhrases(terms: Meaning[], initialClause: Clause): Phrase[] {
+  let phrase: Phrase = { clause: initialClause, terms: [] };
+  const phrases = [phrase];
+  for (const term of terms) {
+    const clause = CLAUSE_BY_ROLE[term.role];
+    if (clause || term.role === 'conjunction' || term.role === 'inclusion') {
+      phrase = { clause: clause ?? phrase.clause, terms: [] };
+      phrases.push(phrase);
+    } else {
+      phrase.terms.push(term);
+    }
+  }
+  return phrases;
+}
+
+/** A clause runs from its marker to the end of its sentence or bracket, or to the next marker. */
+export function assignClauses(items: LabelItem[]): ParsedIngredient[] {
+  let clause: Clause = 'ingredient';
+  let clauseDepth = 0;
+  let freeFromEndIndex = 0;
+
+  return items.map((item, index) => {
+    const startsSentence = item.sentenceIndex !== items[index - 1]?.sentenceIndex;
+    if (startsSentence || item.bracketDepth < clauseDepth) clause = 'ingredient';
+    if (startsSentence && item.terms[0]?.role === 'free-from-marker') {
+      freeFromEndIndex = index + countFreeFromItems(items, index);
+      clause = freeFromEndIndex > index ? 'ingredient' : 'statement';
+      clauseDepth = item.bracketDepth;
+    }
+    if (index < freeFromEndIndex) {
+      return { ...item, phrases: splitPhrases(item.terms, 'free-from') };
+    }
+
+    const phrases = splitPhrases(removeNegatedTerms(item.terms), clause);
+    const lastClause = phrases.at(-1)?.clause ?? clause;
+    if (lastClause !== clause) clauseDepth = item.bracketDepth;
+    clause = lastClause;
+    return { ...item, phrases };
+  });
+}

@@ -1,0 +1,90 @@
+import type { Clause, ParsedIngredient } from './assign-clauses';
+import { findQualifiers } from './find-qualifiers';
+import { getSeverity, type Status } from './rule-schema';
+import { getRule } from './rules';
+import type { Additive, Meaning } from './vocabulary-schema';
+
+export interface IngredientAssessment {
+  /** As printed. */
+  name: string;
+  status: Status;
+  /** The rule that supplies the evidence, and the reason unless `modelReason` is set. */
+  ruleId: string;
+  additive?: Additive;
+  /** Set when only the model flagged the ingredient. */
+  modelReason?: string;
+}
+
+/** Allergen warnings about these say nothing about the recipe. */
+const ALLERGEN_RULE_IDS = new Set(['seafood', 'cheese']);
+/** Nutrition and storage text is full of unknown words and of "fat". */
+const PROSE_RULE_IDS = new Set(['unrecognized', 'unstated-source']);
+const MIN_PROSE_WORD_COUNT = 5;
+
+function selectRuleId(ingredient: ParsedIngredient, terms: Meaning[], termIndex: number): string {
+  const { ruleId = 'unrecognized', overrides } = terms[termIndex] ?? {};
+  if (!overrides) return ruleId;
+  const qualifiers: string[] = findQualifiers(ingredient, terms, termIndex);
+  const override = Object.entries(overrides).find(([qualifier]) => qualifiers.includes(qualifier));
+  return override?.[1] ?? ruleId;
+}
+
+/** Outside the list proper a haram term is doubtful. Returns undefined for a term to ignore. */
+function applyClause(ruleId: string, clause: Clause): string | undefined {
+  if (clause === 'ingredient') return ruleId;
+  const { status } = getRule(ruleId);
+  if (clause === 'free-from' || status === 'halal') return undefined;
+  if (ALLERGEN_RULE_IDS.has(ruleId) || PROSE_RULE_IDS.has(ruleId)) return undefined;
+  if (status === 'doubtful') return ruleId;
+  return clause === 'trace' && ruleId === 'pig' ? 'pork-traces' : 'mentioned';
+}
+
+/** Orders by status; within a status a specific rule outranks the catch-all one. */
+function getPriority({ status, ruleId }: IngredientAssessment): number {
+  const isSpecific = ruleId !== 'permitted' && ruleId !== 'unrecognized';
+  return getSeverity(status) * 2 + (isSpecific ? 1 : 0);
+}
+
+/** Keeps the strictest findings, one a rule: "pork gelatin" is reported as pork alone. */
+function selectStrictest(assessments: IngredientAssessment[]): IngredientAssessment[] {
+  const topPriority = assessments.reduce((top, next) => Math.max(top, getPriority(next)), 0);
+  const byRuleId = new Map<string, IngredientAssessment>();
+  for (const assessment of assessments) {
+    if (getPriority(assessment) < topPriority) continue;
+    if (!byRuleId.get(assessment.ruleId)?.additive) byRuleId.set(assessment.ruleId, assessment);
+  }
+  return [...byRuleId.values()];
+}
+
+function classifyIngredient(ingredient: ParsedIngredient): IngredientAssessment[] {
+  const assessments: IngredientAssessment[] = [];
+  for (const { clause, terms } of ingredient.phrases) {
+    terms.forEach(({ role, additive }, termIndex) => {
+      if (role !== 'substance') return;
+      const ruleId = applyClause(selectRuleId(ingredient, terms, termIndex), clause);
+      if (!ruleId) return;
+      const assessment = { name: ingredient.name, status: getRule(ruleId).status, ruleId };
+      assessments.push(additive ? { ...assessment, additive } : assessment);
+    });
+  }
+  return selectStrictest(assessments);
+}
+
+/**
+ * Applies the rules. An item that names no substance, such as "organic", gets no assessment. Nor
+ * does a long run of words after a finished list, such as a recipe tip, unless a rule matches it.
+ */
+export function classifyIngredients(ingredients: ParsedIngredient[]): IngredientAssessment[] {
+  const firstListItem = ingredients.find(
+    ({ sentenceIndex }, index) => sentenceIndex === ingredients[index + 1]?.sentenceIndex,
+  );
+  const listSentenceIndex = firstListItem?.sentenceIndex ?? Infinity;
+  return ingredients.flatMap((ingredient) => {
+    const isProse =
+      ingredient.sentenceIndex > listSentenceIndex &&
+      ingredient.name.split(' ').length >= MIN_PROSE_WORD_COUNT;
+    return classifyIngredient(ingredient).filter(
+      ({ ruleId }) => !isProse || ruleId !== 'unrecognized',
+    );
+  });
+}

@@ -1,0 +1,59 @@
+/** Allergen markup, soft hyphens, the Arabic tatweel, and zero-width and direction controls. */
+const INVISIBLE_PATTERN = /[_\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const HTML_PATTERN = /&(?:[a-z]{2,6}|#\d{2,4});|<\/?[a-z]{1,6} ?\/?>/g;
+/** Arabic, Urdu and Bengali digits. */
+const NATIVE_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9\u09e6-\u09ef]/g;
+const ZERO_CODE_POINTS = [0x09e6, 0x06f0, 0x0660];
+const ASCII_WORD_PATTERN = /^[a-z0-9]*$/;
+/** Latin accents, Arabic vowel signs and hamza marks, and the Bengali nukta. */
+const DIACRITIC_PATTERN = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u09bc/g;
+
+const LETTER_VARIANTS: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  ı: 'i',
+  đ: 'd',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+  ة: 'ه',
+  ہ: 'ه',
+  ھ: 'ه',
+};
+const LETTER_VARIANT_PATTERN = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g');
+
+/** Without its accents "pâté" (meat) would equal "pâte" (dough). */
+const ACCENT_SENSITIVE_PATTERN = /^p[aâ]tés?$/;
+
+function convertDigit(digit: string): string {
+  const codePoint = digit.charCodeAt(0);
+  return String(codePoint - (ZERO_CODE_POINTS.find((zero) => codePoint >= zero) ?? 0));
+}
+
+/** Removes markup and unifies digits and full-width forms. The result is still fit for display. */
+export function cleanLabelText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(HTML_PATTERN, ' ')
+    .replace(NATIVE_DIGIT_PATTERN, convertDigit);
+}
+
+/** Folds case, diacritics, letter variants and the plural "s", for labels and vocabulary alike. */
+export function normalizeWord(word: string): string {
+  let folded = word.toLowerCase();
+  if (!ASCII_WORD_PATTERN.test(folded)) {
+    if (ACCENT_SENSITIVE_PATTERN.test(folded)) return 'pâté';
+    folded = folded
+      .normalize('NFD')
+      .replace(DIACRITIC_PATTERN, '')
+      .normalize('NFC')
+      .replace(LETTER_VARIANT_PATTERN, (letter) => LETTER_VARIANTS[letter] ?? letter);
+  }
+  // Short words keep their "s", so that "sans" stays distinct from "San".
+  const isPlural = folded.length > 4 && folded.endsWith('s') && !folded.endsWith('ss');
+  return isPlural ? folded.slice(0, -1) : folded;
+}

@@ -1,0 +1,34 @@
+import { localizedTextSchema } from '@companion/contracts/language';
+import { z } from 'zod';
+import manualTitles from '../content/manual-titles.json';
+import manufacturerQuestions from '../content/manufacturer-questions.json';
+import doubtfulRules from '../content/rules/doubtful.json';
+import halalRules from '../content/rules/halal.json';
+import haramRules from '../content/rules/haram.json';
+import schoolNotes from '../content/school-notes.json';
+import { ruleSchema, schoolTopicSchema } from './rule-schema';
+
+const rules = { ...haramRules, ...doubtfulRules, ...halalRules };
+
+export const RULE_IDS = Object.keys(rules);
+export const SCHOOL_TOPIC_IDS = Object.keys(schoolNotes);
+
+/** Returns a getter that validates `records` on first use and throws for an unknown ID. */
+function createGetter<T>(name: string, schema: z.ZodType<T>, records: unknown): (id: string) => T {
+  let parsedRecords: Record<string, T> | undefined;
+  return (id) => {
+    parsedRecords ??= z.record(z.string(), schema).parse(records);
+    const record = parsedRecords[id];
+    if (record === undefined) throw new Error(`unknown ${name} ID "${id}"`);
+    return record;
+  };
+}
+
+export const getRule = createGetter('rule', ruleSchema, rules);
+export const getSchoolTopic = createGetter('school topic', schoolTopicSchema, schoolNotes);
+export const getManualTitle = createGetter('manual', z.string(), manualTitles);
+export const getManufacturerQuestion = createGetter(
+  'question',
+  localizedTextSchema,
+  manufacturerQuestions,
+);
