@@ -1,14 +1,14 @@
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/database';
 import type { CorpusTables } from '../../database/migrations/002-corpus';
 
 const BATCH_ROW_COUNT = 2000;
 
-/** Sends each batch as one JSON parameter, which also carries the array and jsonb columns. */
+/** Sends each batch as one JSON parameter, because a statement may have only 65,535 parameters. */
 export async function insertRows<Table extends keyof CorpusTables>(
   database: Database,
   table: Table,
-  rows: CorpusTables[Table][],
+  rows: Insertable<CorpusTables[Table]>[],
 ): Promise<void> {
   for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
     const batch = JSON.stringify(rows.slice(startIndex, startIndex + BATCH_ROW_COUNT));

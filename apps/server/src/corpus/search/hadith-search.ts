@@ -2,7 +2,7 @@ import type { HadithEvidence } from '@companion/contracts/evidence';
 import { parseHadithRef, type HadithCollection } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { selectScores, type TermWeights } from './postings';
+import { searchIndexes, type TermWeights } from './postings';
 import { normalizeScores, sumScores, type RefScores } from './ref-scores';
 
 const SEARCH_DEPTH = 200;
@@ -22,16 +22,19 @@ export async function searchHadith(
   database: Database,
   termWeights: TermWeights,
 ): Promise<RefScores> {
-  const { rows } = await sql<{ ref: string; score: number }>`
-    SELECT ref, score
-    FROM ${selectScores([{ indexName: 'hadith', termWeights, weight: 1 }], SEARCH_DEPTH)} AS scores
-    JOIN hadith USING (id)
-    ORDER BY id
+  const scoresById = await searchIndexes(
+    database,
+    [{ indexName: 'hadith', termWeights, weight: 1 }],
+    SEARCH_DEPTH,
+  );
+  const { rows } = await sql<{ id: number; ref: string }>`
+    SELECT id, ref FROM hadith WHERE id = ANY(${[...scoresById.keys()]}) ORDER BY id
   `.execute(database);
   return normalizeScores(
-    rows.map(({ ref, score }) => {
+    rows.map(({ id, ref }) => {
       const collection = parseHadithRef(ref)?.collection;
-      return { ref, score: collection ? score * COLLECTION_WEIGHTS[collection] : 0 };
+      const collectionWeight = collection ? COLLECTION_WEIGHTS[collection] : 0;
+      return { ref, score: collectionWeight * (scoresById.get(id) ?? 0) };
     }),
   );
 }

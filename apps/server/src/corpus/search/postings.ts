@@ -1,7 +1,6 @@
 import type { Language } from '@companion/contracts/language';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import type { CorpusTables } from '../../database/migrations/002-corpus';
 import { insertRows } from '../import/insert-rows';
 
 export type IndexName = 'hadith' | `quran-${Language | 'ar' | 'footnotes'}`;
@@ -9,12 +8,25 @@ export type IndexName = 'hadith' | `quran-${Language | 'ar' | 'footnotes'}`;
 /** The weight of each term of a query. */
 export type TermWeights = ReadonlyMap<string, number>;
 
+export interface IndexQuery {
+  indexName: IndexName;
+  termWeights: TermWeights;
+  weight: number;
+}
+
 const BM25_K1 = 1.2;
 /** Verses of law are long, so a verse's length must count for little. */
 const BM25_B_FOR_VERSES = 0.2;
 const BM25_B_FOR_HADITH = 0.75;
 
-function computePostings(indexName: IndexName, documents: string[][]): CorpusTables['postings'][] {
+/**
+ * An entry is a 32-bit document ID followed by a 32-bit float weight. A common term has thousands,
+ * and summing packed entries here is many times faster than unnesting and grouping them in SQL.
+ */
+const ENTRY_BYTE_COUNT = 8;
+const WEIGHT_BYTE_OFFSET = 4;
+
+function countFrequencies(documents: string[][]): Map<string, Map<number, number>> {
   const frequenciesByTerm = new Map<string, Map<number, number>>();
   documents.forEach((terms, documentId) => {
     for (const term of terms) {
@@ -23,21 +35,7 @@ function computePostings(indexName: IndexName, documents: string[][]): CorpusTab
       frequenciesByTerm.set(term, frequencies);
     }
   });
-
-  const b = indexName === 'hadith' ? BM25_B_FOR_HADITH : BM25_B_FOR_VERSES;
-  const averageLength = documents.reduce((sum, terms) => sum + terms.length, 0) / documents.length;
-  return Array.from(frequenciesByTerm, ([term, frequencies]) => {
-    const idf = Math.log(
-      1 + (documents.length - frequencies.size + 0.5) / (frequencies.size + 0.5),
-    );
-    const weights = Array.from(frequencies, ([documentId, frequency]) => {
-      const relativeLength = (documents[documentId]?.length ?? 0) / averageLength;
-      const weight =
-        (idf * frequency * (BM25_K1 + 1)) / (frequency + BM25_K1 * (1 - b + b * relativeLength));
-      return Math.round(weight * 1000) / 1000;
-    });
-    return { index_name: indexName, term, document_ids: [...frequencies.keys()], weights };
-  });
+  return frequenciesByTerm;
 }
 
 /** `documents[id]` holds the terms of the verse or hadith with that `id`. */
@@ -46,18 +44,33 @@ export async function replaceIndex(
   indexName: IndexName,
   documents: string[][],
 ): Promise<void> {
+  const b = indexName === 'hadith' ? BM25_B_FOR_HADITH : BM25_B_FOR_VERSES;
+  const averageLength = documents.reduce((sum, terms) => sum + terms.length, 0) / documents.length;
+
+  const rows = Array.from(countFrequencies(documents), ([term, frequencies]) => {
+    const idf = Math.log(
+      1 + (documents.length - frequencies.size + 0.5) / (frequencies.size + 0.5),
+    );
+    const entries = Buffer.alloc(frequencies.size * ENTRY_BYTE_COUNT);
+    [...frequencies].forEach(([documentId, frequency], index) => {
+      const lengthFactor = 1 - b + (b * (documents[documentId]?.length ?? 0)) / averageLength;
+      const weight = (idf * frequency * (BM25_K1 + 1)) / (frequency + BM25_K1 * lengthFactor);
+      entries.writeUInt32LE(documentId, index * ENTRY_BYTE_COUNT);
+      entries.writeFloatLE(weight, index * ENTRY_BYTE_COUNT + WEIGHT_BYTE_OFFSET);
+    });
+    return { index_name: indexName, term, entries: `\\x${entries.toString('hex')}` };
+  });
+
   await database.deleteFrom('postings').where('index_name', '=', indexName).execute();
-  await insertRows(database, 'postings', computePostings(indexName, documents));
+  await insertRows(database, 'postings', rows);
 }
 
-export interface IndexQuery {
-  indexName: IndexName;
-  termWeights: TermWeights;
-  weight: number;
-}
-
-/** A subquery for the `limit` best (id, score) rows. The indexes must share their document IDs. */
-export function selectScores(queries: IndexQuery[], limit: number): RawBuilder<unknown> {
+/** The BM25 scores of the `limit` best documents, by ID. The indexes must share their document IDs. */
+export async function searchIndexes(
+  database: Database,
+  queries: IndexQuery[],
+  limit: number,
+): Promise<Map<number, number>> {
   const queryRows = queries.flatMap(({ indexName, termWeights, weight }) =>
     Array.from(termWeights, ([term, termWeight]) => ({
       index_name: indexName,
@@ -65,13 +78,22 @@ export function selectScores(queries: IndexQuery[], limit: number): RawBuilder<u
       weight: weight * termWeight,
     })),
   );
-  return sql`(
-    SELECT posting.id, sum(posting.weight * query.weight) AS score
-    FROM jsonb_to_recordset(${JSON.stringify(queryRows)}::jsonb) AS query(index_name text, term text, weight float8)
+  const { rows } = await sql<{ entries: Buffer; weight: number }>`
+    SELECT entries, weight
+    FROM jsonb_to_recordset(${JSON.stringify(queryRows)}::jsonb)
+      AS query(index_name text, term text, weight float8)
     JOIN postings USING (index_name, term)
-    CROSS JOIN unnest(document_ids, weights) AS posting(id, weight)
-    GROUP BY posting.id
-    ORDER BY score DESC, posting.id
-    LIMIT ${limit}
-  )`;
+  `.execute(database);
+
+  const scores = new Map<number, number>();
+  for (const { entries, weight } of rows) {
+    for (let offset = 0; offset < entries.length; offset += ENTRY_BYTE_COUNT) {
+      const documentId = entries.readUInt32LE(offset);
+      const termScore = weight * entries.readFloatLE(offset + WEIGHT_BYTE_OFFSET);
+      scores.set(documentId, (scores.get(documentId) ?? 0) + termScore);
+    }
+  }
+  // Documents that tie with the last one are all kept.
+  const minScore = Float64Array.from(scores.values()).sort().at(-limit) ?? 0;
+  return new Map([...scores].filter(([, score]) => score >= minScore));
 }

@@ -4,20 +4,19 @@ import { createQuranEvidence } from '@companion/scripture/quran-text';
 import { formatQuranRef, type VerseRange } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { selectScores, type IndexQuery } from './postings';
+import { searchIndexes, type IndexQuery } from './postings';
 import { normalizeScores, type RefScores } from './ref-scores';
 
 const SEARCH_DEPTH = 150;
 
 /** Scores single verses. */
 export async function searchVerses(database: Database, queries: IndexQuery[]): Promise<RefScores> {
-  const { rows } = await sql<{ ref: string; score: number }>`
-    SELECT concat_ws(':', 'quran', surah_number, verse_number) AS ref, score
-    FROM ${selectScores(queries, SEARCH_DEPTH)} AS scores
-    JOIN verses USING (id)
-    ORDER BY id
+  const scoresById = await searchIndexes(database, queries, SEARCH_DEPTH);
+  const { rows } = await sql<{ id: number; ref: string }>`
+    SELECT id, concat_ws(':', 'quran', surah_number, verse_number) AS ref
+    FROM verses WHERE id = ANY(${[...scoresById.keys()]}) ORDER BY id
   `.execute(database);
-  return normalizeScores(rows);
+  return normalizeScores(rows.map(({ id, ref }) => ({ ref, score: scoresById.get(id) ?? 0 })));
 }
 
 export async function readPassages(

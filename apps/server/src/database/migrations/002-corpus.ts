@@ -1,6 +1,6 @@
 import type { HadithEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
-import { sql, type Migration } from 'kysely';
+import { sql, type ColumnType, type Migration } from 'kysely';
 
 export interface CorpusTables {
   /** The hash of the inputs from which each part of the corpus was last imported. */
@@ -14,8 +14,8 @@ export interface CorpusTables {
   };
   /** Admitted hadith only. */
   hadith: { id: number; ref: string; evidence: HadithEvidence };
-  /** `weights[i]` is the BM25 weight of `term` in the verse or hadith `document_ids[i]`. */
-  postings: { index_name: string; term: string; document_ids: number[]; weights: number[] };
+  /** `entries` packs the ID and the BM25 weight of each verse or hadith that contains `term`. */
+  postings: { index_name: string; term: string; entries: ColumnType<Buffer, string> };
 }
 
 export const corpusMigration: Migration = {
@@ -34,8 +34,7 @@ export const corpusMigration: Migration = {
       CREATE TABLE postings (
         index_name text,
         term text,
-        document_ids integer[] NOT NULL,
-        weights real[] NOT NULL,
+        entries bytea NOT NULL,
         PRIMARY KEY (index_name, term)
       );
     `.execute(database);
