@@ -32,7 +32,11 @@ export async function prepareServer(options: PrepareServerOptions): Promise<Serv
 /** Listens until SIGTERM or SIGINT, then lets open requests finish. */
 export async function startServer(server: Server, { host, port }: ServerConfig): Promise<void> {
   try {
-    await server.listen({ host, port });
+    await server.listen({
+      host,
+      port,
+      listenTextResolver: (address) => `listening on port ${new URL(address).port}`,
+    });
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new StartupError(`Port ${port} is in use. Set PORT to a free port.`);

@@ -42,3 +42,14 @@ export async function readEvents(response: Response): Promise<ReceivedEvent[]> {
   for await (const event of streamEvents(response)) events.push(event);
   return events;
 }
+
+/** Reads up to the first event named `name`, and leaves the stream open. */
+export async function waitForEvent(
+  events: AsyncIterator<ReceivedEvent>,
+  name: string,
+): Promise<ReceivedEvent> {
+  for (let result = await events.next(); !result.done; result = await events.next()) {
+    if (result.value.event === name) return result.value;
+  }
+  throw new Error(`the stream ended without a ${name} event`);
+}

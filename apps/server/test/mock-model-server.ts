@@ -33,8 +33,7 @@ export interface MockModelServer {
 }
 
 export function respondWithJson(body: unknown, statusCode = 200): MockHandler {
-  // `retry-after-ms` keeps the client's retry immediate.
-  const headers = { 'content-type': 'application/json', 'retry-after-ms': '1' };
+  const headers = { 'content-type': 'application/json' };
   return (_request, response) => response.writeHead(statusCode, headers).end(JSON.stringify(body));
 }
 

@@ -49,7 +49,11 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     purchaseVerifiers: options.purchaseVerifiers ?? createFakePurchaseVerifiers(),
     logStream: { write: (line) => logLines.push(line) },
   });
-  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  const url = await server.listen({
+    host: '127.0.0.1',
+    port: 0,
+    listenTextResolver: () => 'listening',
+  });
   return {
     server,
     url,

@@ -6,8 +6,14 @@ const PROVIDER_RETRY_AFTER_SECONDS = 10;
 
 /** The client's timeout does not cover a stalled stream, so pass a signal with every request. */
 export function createOpenAiClient({ baseUrl, apiKey }: ModelConfig): OpenAI {
-  // `logLevel` overrides OPENAI_LOG, which would print request bodies.
-  return new OpenAI({ baseURL: baseUrl, apiKey, maxRetries: 1, logLevel: 'off' });
+  return new OpenAI({
+    baseURL: baseUrl,
+    apiKey,
+    // Before a retry the client sleeps for any Retry-After and ignores the signal. The app retries.
+    maxRetries: 0,
+    // Overrides OPENAI_LOG, which would print request bodies.
+    logLevel: 'off',
+  });
 }
 
 /** Replaces a model client's error, whose message may echo the user's input. */

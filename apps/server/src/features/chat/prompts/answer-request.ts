@@ -33,6 +33,8 @@ export interface AnswerInput extends Pick<ChatRequest, 'question' | 'history' | 
 /** A few hadith run to several pages, which would crowd a small model's context. */
 const MAX_CANDIDATE_LENGTH = 1500;
 
+const MIN_CLOSE_MATCH_SCORE = 0.6;
+
 const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
 
 function toSourceCandidate(id: string, text: string): SourceCandidate {
@@ -54,10 +56,10 @@ export function createAnswerRequest(
       speaker,
       isDisputed,
     })),
-    topics: candidates.topics.map(({ topic, isStrongMatch }) => ({
+    topics: candidates.topics.map(({ topic, score, isStrongMatch }) => ({
       id: topic.id,
       title: topic.title,
-      isCloseMatch: isStrongMatch,
+      isCloseMatch: isStrongMatch || score >= MIN_CLOSE_MATCH_SCORE,
       summary: topic.summary,
       positions: mapSchools((school) => topic.positions[school].text),
     })),

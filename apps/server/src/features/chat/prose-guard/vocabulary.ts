@@ -68,9 +68,9 @@ function compilePhrase(phrase: string): string {
   return foldText(phrase)
     .text.trim()
     .replaceAll('.', '\\.')
+    .replace('*', `${LETTER}*`)
     .replace(/ +/g, '\\s*')
-    .replaceAll("'", `${APOSTROPHE}?`)
-    .replace('*', `${LETTER}*`);
+    .replaceAll("'", `${APOSTROPHE}?`);
 }
 
 /** Returns the source of a pattern that matches any of `list` in folded text, longest first. */

@@ -1,0 +1,44 @@
+import { afterAll, describe, expect, it } from 'vitest';
+import { z } from 'zod';
+import { respondWithCompletion } from '../../test/mock-chat-completion';
+import { startMockModelServer, type MockHandler } from '../../test/mock-model-server';
+import { createOpenAiChatModel } from './chat-model';
+
+const modelServer = await startMockModelServer();
+afterAll(() => modelServer.close());
+
+function generateJson(handler: MockHandler, stallTimeoutMs?: number) {
+  modelServer.handle('/chat/completions', handler);
+  return createOpenAiChatModel(modelServer.config, stallTimeoutMs).generateJson(
+    { name: 'test', instructions: 'Count.', input: {}, schema: z.object({ count: z.number() }) },
+    new AbortController().signal,
+  );
+}
+
+describe('createOpenAiChatModel', () => {
+  it('returns the parsed output', async () => {
+    expect(await generateJson(respondWithCompletion({ count: 3 }))).toEqual({ count: 3 });
+  });
+
+  it('closes the connection when the output is not JSON', async () => {
+    const output = generateJson(respondWithCompletion('Sure!', { ending: 'stall' }));
+
+    await expect(output).rejects.toMatchObject({ code: 'model_error' });
+    expect(await modelServer.requests.at(-1)?.wasAborted).toBe(true);
+  });
+
+  it('does not wait for the provider’s Retry-After', async () => {
+    const output = generateJson((_request, response) =>
+      response.writeHead(429, { 'retry-after': 3600 }).end(),
+    );
+
+    await expect(output).rejects.toMatchObject({ code: 'rate_limited' });
+  });
+
+  it.each<[string, MockHandler]>([
+    ['never responds', () => undefined],
+    ['stalls mid-stream', respondWithCompletion('{"count"', { ending: 'stall' })],
+  ])('times out when the server %s', async (_title, handler) => {
+    await expect(generateJson(handler, 100)).rejects.toMatchObject({ code: 'timeout' });
+  });
+});

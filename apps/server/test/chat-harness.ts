@@ -1,0 +1,41 @@
+import type { Answer, ChatEvent, ChatRequest } from '@companion/contracts/chat';
+import { afterAll, beforeEach } from 'vitest';
+import type { AnswerDraft } from '../src/features/chat/answer-draft';
+import {
+  CHAT_REQUEST,
+  createDraft,
+  getAnswer,
+  readChatEvents,
+  respondWithDraft,
+} from './chat-fixtures';
+import { startMockModelServer, type MockHandler, type MockModelServer } from './mock-model-server';
+import { startTestServer, type TestServer } from './test-server';
+
+interface ChatHarness {
+  modelServer: MockModelServer;
+  testServer: TestServer;
+  requestEvents: (handler: MockHandler, request?: Partial<ChatRequest>) => Promise<ChatEvent[]>;
+  requestAnswer: (draft: Partial<AnswerDraft>, request?: Partial<ChatRequest>) => Promise<Answer>;
+}
+
+/** The real chat route and model adapter over a mock model server, for one test file. */
+export async function setUpChatHarness(): Promise<ChatHarness> {
+  const modelServer = await startMockModelServer();
+  const testServer = await startTestServer({ environment: modelServer.getEnvironment('CHAT') });
+  beforeEach(() => {
+    modelServer.requests.length = 0;
+  });
+  afterAll(() => Promise.all([testServer.close(), modelServer.close()]));
+
+  const requestEvents: ChatHarness['requestEvents'] = async (handler, request) => {
+    modelServer.handle('/chat/completions', handler);
+    return readChatEvents(await testServer.post('/v1/chat', { ...CHAT_REQUEST, ...request }));
+  };
+  return {
+    modelServer,
+    testServer,
+    requestEvents,
+    requestAnswer: async (draft, request) =>
+      getAnswer(await requestEvents(respondWithDraft(createDraft(draft)), request)),
+  };
+}
