@@ -25,6 +25,11 @@ export function createFakeFileStore(
       files.set(path, createDataUri(path, content));
       await onChange?.();
     },
+    async readBase64(path) {
+      const base64 = files.get(path)?.split(',')[1];
+      if (base64 === undefined) throw new Error(`no file exists at path ${path}`);
+      return base64;
+    },
     hasFile: (path) => files.has(path),
     getUri: (path) => files.get(path) ?? 'data:,',
     async deleteFile(path) {

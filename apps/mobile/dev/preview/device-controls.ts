@@ -1,3 +1,4 @@
+import { SAMPLE_PHOTO_IDS } from '@companion/sample-photos/sample-content';
 import type { DeviceState } from '../simulated-device';
 
 interface DeviceControl {
@@ -25,6 +26,11 @@ export const DEVICE_CONTROLS = [
     Timeout: 'timeout',
     Refusal: 'refusal',
   }),
+  defineControl(
+    'Sample photo',
+    'samplePhotoId',
+    Object.fromEntries(SAMPLE_PHOTO_IDS.map((id, index) => [id, index === 0 ? null : id])),
+  ),
   defineControl('Position', 'position', {
     London: { latitude: 51.5074, longitude: -0.1278 },
     'Cape Town': { latitude: -33.9249, longitude: 18.4241 },

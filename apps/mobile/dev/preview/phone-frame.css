@@ -13,3 +13,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline field grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -30,6 +30,7 @@ export function createFileStore(): FileStore {
       file.parentDirectory.create({ intermediates: true, idempotent: true });
       await partialFile.move(file, { overwrite: true });
     },
+    readBase64: (path) => getFile(path).base64(),
     hasFile: (path) => getFile(path).exists,
     getUri: (path) => getFile(path).uri,
     async deleteFile(path) {

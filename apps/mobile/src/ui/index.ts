@@ -3,6 +3,7 @@ export { Button, IconButton } from './button';
 export { Card } from './card';
 export { Chip } from './chip';
 export { ConfirmSheet } from './confirm-sheet';
+export { DiscardGuard } from './discard-guard';
 export { Divider } from './divider';
 export { EmptyState } from './empty-state';
 export { HeroPanel, StarPattern } from './hero-panel';

@@ -1,0 +1,38 @@
+import { expect, test } from '@playwright/test';
+import { openApp } from './open-app';
+
+async function askQuestion(page, question) {
+  await page.getByRole('button', { name: 'New question' }).click();
+  await page.getByLabel('Your question').fill(question);
+  await page.getByRole('button', { name: 'Send' }).click();
+  await page.getByRole('button', { name: 'Agree and continue' }).click();
+  await page.getByRole('heading', { name: 'The four schools' }).waitFor();
+}
+
+test('a new user reads an answer with real evidence and four sourced positions', async ({
+  page,
+}) => {
+  await openApp(page, '/', { settings: { onboarded: false } });
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Get started' }).click();
+  await page.getByRole('tab', { name: 'Ask' }).click();
+  await expect(page.getByText('Ask your first question')).toBeVisible();
+
+  await askQuestion(page, 'Is wudu broken by sleeping?');
+
+  for (const name of ['Summary', 'Hanafi', 'Maliki', "Shafi'i", 'Hanbali']) {
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+  }
+  await expect(page.getByRole('link', { name: /^Qur'an \d+:\d+/ }).first()).toBeVisible();
+  await expect(page.getByText('Sahih (authentic)').first()).toBeVisible();
+  await expect(page.getByText(/^Stated in .+, p\. \d+/)).toHaveCount(4);
+});
+
+test('a conversation survives a reload', async ({ page }) => {
+  await openApp(page, '/ask');
+  await askQuestion(page, 'Is zakat due on jewellery?');
+
+  await openApp(page, '/ask');
+
+  await expect(page.getByRole('button', { name: 'Is zakat due on jewellery?' })).toBeVisible();
+});
