@@ -1,8 +1,32 @@
-// SKELETON (owner: calls). Use createOpenAiClient and toModelError from ./openai-client.
+import type { Language } from '@companion/contracts/language';
+import { toFile } from 'openai';
 import type { ModelConfig } from '../config';
+import { createOpenAiClient, toModelError } from './openai-client';
 
-export type TranscriptionModel = object;
+interface TranscriptionRequest {
+  wav: Buffer;
+  language: Language;
+}
 
-export function createOpenAiTranscriptionModel(_config: ModelConfig): TranscriptionModel {
-  return {};
+export interface TranscriptionModel {
+  /** Throws an ApiError. */
+  transcribeSpeech(request: TranscriptionRequest, signal: AbortSignal): Promise<string>;
+}
+
+export function createOpenAiTranscriptionModel(config: ModelConfig): TranscriptionModel {
+  const client = createOpenAiClient(config);
+  return {
+    async transcribeSpeech({ wav, language }, signal) {
+      try {
+        const file = await toFile(wav, 'utterance.wav', { type: 'audio/wav' });
+        const { text } = await client.audio.transcriptions.create(
+          { model: config.name, file, language, response_format: 'json' },
+          { signal },
+        );
+        return text.trim();
+      } catch (error) {
+        throw toModelError(error);
+      }
+    },
+  };
 }

@@ -1,0 +1,16 @@
+import wavefile from 'wavefile';
+
+/** Returns a mono 16-bit WAV file. */
+export function encodeWav(samples: Int16Array, sampleRate: number): Buffer {
+  const wav = new wavefile.WaveFile();
+  wav.fromScratch(1, sampleRate, '16', samples);
+  return Buffer.from(wav.toBuffer());
+}
+
+/**
+ * A server that streams a WAV file writes placeholder lengths into its header, from which a
+ * player computes a wrong duration. Throws when `bytes` is not a WAV file.
+ */
+export function rewriteWavHeader(bytes: Uint8Array): Buffer {
+  return Buffer.from(new wavefile.WaveFile(bytes).toBuffer());
+}
