@@ -1,5 +1,6 @@
 import type { IngredientCategory, ModelIngredient } from '@companion/contracts/vision';
-import { classifyIngredients, type IngredientAssessment } from './classify-ingredients';
+import { classifyIngredients } from './classify-ingredients';
+import type { IngredientAssessment } from './ingredient-assessment';
 import { cleanLabelText } from './normalize-text';
 import { parseIngredients } from './parse-ingredients';
 import { getSeverity } from './rule-schema';
@@ -39,17 +40,26 @@ function getMaxSeverity(assessments: IngredientAssessment[]): number {
  * `printed` are the rules' findings for this name within the label. They outrank findings for the
  * bare name, which has lost its context: the model may list "E471 (from soy)" as "E471".
  */
-function assessModelIngredient(
-  { name, englishName, status, reason, category }: ModelIngredient,
+function assessByRules(
+  { name, englishName }: ModelIngredient,
   printed: IngredientAssessment[],
 ): IngredientAssessment[] {
-  let byRules = printed.filter(({ ruleId }) => ruleId !== 'unrecognized');
-  if (byRules.length === 0) byRules = findFlagged(name);
-  const byEnglishName =
-    createNameKey(englishName) === createNameKey(name) ? [] : findFlagged(englishName);
-  if (byRules.length === 0 && byEnglishName.length > 0) {
-    byRules = byEnglishName.map((assessment) => ({ ...assessment, name }));
-  }
+  const recognized = printed.filter(({ ruleId }) => ruleId !== 'unrecognized');
+  const byName = recognized.length > 0 ? recognized : findFlagged(name);
+  if (byName.some(({ status }) => status !== 'halal')) return byName;
+
+  const byEnglishName = findFlagged(englishName)
+    .filter(({ status }) => byName.length === 0 || status === 'haram')
+    .map((assessment) => ({ ...assessment, name }));
+  return byEnglishName.length > 0 ? byEnglishName : byName;
+}
+
+function assessModelIngredient(
+  ingredient: ModelIngredient,
+  printed: IngredientAssessment[],
+): IngredientAssessment[] {
+  const { name, status, reason, category } = ingredient;
+  const byRules = assessByRules(ingredient, printed);
   if (getMaxSeverity(byRules) >= getSeverity(status)) return byRules;
   if (status === 'halal') return [{ name, status, ruleId: 'permitted' }];
   return [{ name, status, ruleId: RULE_ID_BY_CATEGORY[category], modelReason: reason.trim() }];

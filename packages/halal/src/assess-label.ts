@@ -1,6 +1,7 @@
 import type { LabelReading } from '@companion/contracts/vision';
 import { applyModelIngredients, applyTranslation } from './apply-model-reading';
-import { classifyIngredients, type IngredientAssessment } from './classify-ingredients';
+import { classifyIngredients } from './classify-ingredients';
+import type { IngredientAssessment } from './ingredient-assessment';
 import { computeVerdict } from './compute-verdict';
 import { parseIngredients } from './parse-ingredients';
 import type { Status } from './rule-schema';

@@ -1,19 +1,9 @@
 import type { Clause, ParsedIngredient } from './assign-clauses';
 import { findQualifiers } from './find-qualifiers';
-import { getSeverity, type Status } from './rule-schema';
+import type { IngredientAssessment } from './ingredient-assessment';
+import { getSeverity } from './rule-schema';
 import { getRule } from './rules';
-import type { Additive, Meaning } from './vocabulary-schema';
-
-export interface IngredientAssessment {
-  /** As printed. */
-  name: string;
-  status: Status;
-  /** The rule that supplies the evidence, and the reason unless `modelReason` is set. */
-  ruleId: string;
-  additive?: Additive;
-  /** Set when only the model flagged the ingredient. */
-  modelReason?: string;
-}
+import type { Meaning } from './vocabulary-schema';
 
 /** Allergen warnings about these say nothing about the recipe. */
 const ALLERGEN_RULE_IDS = new Set(['seafood', 'cheese']);

@@ -1,4 +1,4 @@
-import type { IngredientAssessment } from './classify-ingredients';
+import type { IngredientAssessment } from './ingredient-assessment';
 import type { Status } from './rule-schema';
 
 /** Returns undefined for an empty or incomplete list without a finding: it must not be 'halal'. */

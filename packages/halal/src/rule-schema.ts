@@ -3,7 +3,8 @@ import { schoolSchema } from '@companion/contracts/school';
 import { z } from 'zod';
 
 const STATUSES = ['halal', 'doubtful', 'haram'] as const;
-export type Status = (typeof STATUSES)[number];
+export const statusSchema = z.enum(STATUSES);
+export type Status = z.infer<typeof statusSchema>;
 
 /** 0 for halal, 1 for doubtful, 2 for haram. */
 export function getSeverity(status: Status): number {
@@ -11,7 +12,7 @@ export function getSeverity(status: Status): number {
 }
 
 export const ruleSchema = z.strictObject({
-  status: z.enum(STATUSES),
+  status: statusSchema,
   reason: localizedTextSchema,
   evidenceRefs: z.array(z.string()).min(1),
   /** Key in manufacturer-questions.json. */
@@ -34,6 +35,8 @@ const positionSchema = z.discriminatedUnion('basis', [
     basis: z.enum(['stated', 'inferred']),
     text: localizedTextSchema,
     citation: citationSchema,
+    /** A later or minority view from secondary sources, which `citation` does not cover. */
+    remark: localizedTextSchema.optional(),
   }),
   z.strictObject({ basis: z.literal('unsourced'), text: localizedTextSchema }),
 ]);

@@ -1,0 +1,1 @@
+export { HalalScreen as default } from '../../../features/halal/halal-screen';
