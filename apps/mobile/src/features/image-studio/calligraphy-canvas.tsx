@@ -1,0 +1,97 @@
+import { getSurah } from '@companion/scripture/surahs';
+import { useRef, type ReactNode } from 'react';
+import { Image, useWindowDimensions, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { StyleSheet } from 'react-native-unistyles';
+import { useDependencies } from '../../ports/dependencies';
+import { createStarPath, spacing, Text } from '../../ui';
+import { ARTWORK_COLORS } from './artwork-colors';
+import type { TypesettingJob } from './use-typesetting';
+
+/** The canvas side at which the font scales below apply. */
+const REFERENCE_SIZE = 360;
+const MAX_SIZE = 512;
+const VERSE_SCALE = 1.5;
+const CITATION_SCALE = 0.62;
+const TEXT_WIDTH_RATIO = 0.56;
+
+function toArabicDigits(value: number): string {
+  return String(value).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit)));
+}
+
+/** Sets the verse over the generated background and captures the result once that has loaded. */
+export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
+  const { viewCapture } = useDependencies();
+  const viewRef = useRef<View>(null);
+  const size = Math.min(useWindowDimensions().width - 2 * spacing.lg, MAX_SIZE);
+  const { lines, surahNumber, verseNumber } = job.text;
+
+  function captureCanvas(): void {
+    // The background is drawn in the frame after its load event.
+    requestAnimationFrame(() => {
+      viewCapture.captureView(viewRef).then(job.resolve, job.reject);
+    });
+  }
+
+  function renderText(text: string, scale: number, color: string): ReactNode {
+    return (
+      <Text
+        language="ar"
+        isCentered
+        allowFontScaling={false}
+        scale={(scale * size) / REFERENCE_SIZE}
+        style={{ color, width: size * TEXT_WIDTH_RATIO }}
+      >
+        {text}
+      </Text>
+    );
+  }
+
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.canvas(size)}>
+      <Image
+        testID="calligraphy-background"
+        source={{ uri: job.backgroundUri }}
+        fadeDuration={0}
+        onLoad={captureCanvas}
+        onError={() => job.reject(new Error('The background image failed to load'))}
+        style={{ position: 'absolute', width: size, height: size }}
+      />
+      <View style={styles.medallion}>
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          <Rect width={100} height={100} fill={ARTWORK_COLORS.night} fillOpacity={0.15} />
+          <Path
+            d={createStarPath(50, 50, 41)}
+            fill={ARTWORK_COLORS.night}
+            fillOpacity={0.94}
+            stroke={ARTWORK_COLORS.gold}
+            strokeWidth={0.8}
+          />
+          <Path
+            d={createStarPath(50, 50, 38.8)}
+            fill="none"
+            stroke={ARTWORK_COLORS.gold}
+            strokeWidth={0.25}
+          />
+        </Svg>
+      </View>
+      {renderText(lines.join('\n'), VERSE_SCALE, ARTWORK_COLORS.ivory)}
+      {renderText(
+        `${getSurah(surahNumber).arabicName} ${toArabicDigits(verseNumber)}`,
+        CITATION_SCALE,
+        ARTWORK_COLORS.gold,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: (size: number) => ({
+    width: size,
+    height: size,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  }),
+  medallion: { position: 'absolute' },
+});

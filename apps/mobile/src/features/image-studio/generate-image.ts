@@ -1,0 +1,55 @@
+import type { ImageRefusalReason, ImageRequest } from '@companion/contracts/images';
+import type { Dependencies } from '../../ports/dependencies';
+import { IMAGE_COST_GEMS } from '../wallet';
+import type { CalligraphyText } from './calligraphy-texts';
+import { resolveHold, type StudioRepositories } from './resolve-holds';
+import type { TypesetCalligraphy } from './use-typesetting';
+
+export interface ImageDraft extends ImageRequest {
+  /** Used only by the calligraphy style. */
+  calligraphyText: CalligraphyText;
+}
+
+type GenerationResult =
+  | { status: 'saved'; imageId: string }
+  | { status: 'refused'; reason: ImageRefusalReason }
+  | { status: 'insufficient_gems' }
+  | { status: 'cancelled' };
+
+interface GenerationDependencies
+  extends StudioRepositories, Pick<Dependencies, 'aiService' | 'cryptography'> {
+  typesetCalligraphy: TypesetCalligraphy;
+}
+
+/** Holds the gems, then spends them if the image reaches the gallery and refunds them otherwise. */
+export async function generateImage(
+  dependencies: GenerationDependencies,
+  { prompt, style, calligraphyText }: ImageDraft,
+  signal: AbortSignal,
+): Promise<GenerationResult> {
+  const { aiService, cryptography, galleryRepository, walletRepository, typesetCalligraphy } =
+    dependencies;
+  const isCancelled = (): boolean => signal.aborted;
+  if (isCancelled()) return { status: 'cancelled' };
+
+  const id = cryptography.createUuid();
+  const isHeld = await walletRepository.holdGems({ id, gems: IMAGE_COST_GEMS });
+  if (!isHeld) return { status: 'insufficient_gems' };
+
+  try {
+    const outcome = await aiService.generateImage({ prompt, style }, signal);
+    if (outcome.status === 'refused') return outcome;
+
+    const text = style === 'calligraphy' ? calligraphyText : undefined;
+    const base64 = text
+      ? await typesetCalligraphy(outcome.imageBase64, text, signal)
+      : outcome.imageBase64;
+    if (isCancelled()) return { status: 'cancelled' };
+
+    await galleryRepository.saveImage({ id, prompt, style, verseRef: text?.ref }, base64);
+    return { status: 'saved', imageId: id };
+  } finally {
+    // A hold that cannot be resolved now is resolved at the next launch.
+    await resolveHold(dependencies, id).catch(() => undefined);
+  }
+}

@@ -1,0 +1,71 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Row, Screen, spacing, Text } from '../../ui';
+import { RequestErrorNotice } from '../requests';
+import { GemBalance, GemIcon, IMAGE_COST_GEMS } from '../wallet';
+import { CalligraphyPicker } from './calligraphy-picker';
+import { GenerationProgress } from './generation-progress';
+import { PromptField } from './prompt-field';
+import { RecentImages } from './recent-images';
+import { StylePicker } from './style-picker';
+import { useImageStudio } from './use-image-studio';
+
+export function ImageStudioScreen(): ReactNode {
+  const { t } = useTranslation('image-studio');
+  const studio = useImageStudio();
+  const { draft, errorCode, updateDraft, submitDraft } = studio;
+
+  // No link leads away during generation, because a covered screen cannot be captured.
+  if (studio.isGenerating) {
+    return (
+      <Screen title={t('title')}>
+        <GenerationProgress
+          typesettingJob={studio.typesettingJob}
+          onCancel={studio.cancelGeneration}
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {errorCode ? (
+        <RequestErrorNotice code={errorCode} onRetry={submitDraft} />
+      ) : (
+        <Button icon={Sparkles} label={t('generate')} onPress={submitDraft} />
+      )}
+      <Row gap="xs" justify="center">
+        <GemIcon size={16} />
+        <Text variant="caption" color="textMuted">
+          {errorCode ? t('refunded') : t('cost', { gems: IMAGE_COST_GEMS })}
+        </Text>
+      </Row>
+    </>
+  );
+  return (
+    <Screen
+      title={t('title')}
+      headerAction={
+        <Row style={{ marginEnd: spacing.sm }}>
+          <GemBalance />
+        </Row>
+      }
+      footer={footer}
+    >
+      <StylePicker selectedStyle={draft.style} onSelect={(style) => updateDraft({ style })} />
+      {draft.style === 'calligraphy' && (
+        <CalligraphyPicker
+          selectedText={draft.calligraphyText}
+          onSelect={(calligraphyText) => updateDraft({ calligraphyText })}
+        />
+      )}
+      <PromptField
+        draft={draft}
+        problem={studio.promptProblem}
+        onChange={(prompt) => updateDraft({ prompt })}
+      />
+      <RecentImages />
+    </Screen>
+  );
+}

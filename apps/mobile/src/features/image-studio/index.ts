@@ -1,0 +1,1 @@
+export { useGenerationRecovery } from './use-generation-recovery';

@@ -1,0 +1,75 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Gem from 'lucide-react-native/icons/gem';
+import Images from 'lucide-react-native/icons/images';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Settings from 'lucide-react-native/icons/settings';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  LoadingState,
+  Notice,
+  Row,
+  Screen,
+  Section,
+  StarBadge,
+  Text,
+  useFailureToast,
+} from '../../ui';
+import { useWallet } from '../wallet';
+import { useDeleteAllData } from './use-delete-all-data';
+
+const ITEM_ICONS = {
+  conversations: MessageCircle,
+  files: Images,
+  progress: BookOpen,
+  settings: Settings,
+};
+
+export function DeleteDataScreen(): ReactNode {
+  const { t } = useTranslation('privacy');
+  const wallet = useWallet();
+  const deleteAllData = useDeleteAllData();
+  const showFailure = useFailureToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!wallet) return <LoadingState />;
+
+  const gemLoss = t('deletion.gems', { count: wallet.gems });
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('deletion.title')}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+    >
+      <Section title={t('deletion.heading')}>
+        <Card>
+          {Object.entries(ITEM_ICONS).map(([item, icon]) => (
+            <Row key={item}>
+              <StarBadge icon={icon} tone="danger" size={40} />
+              <Text>{t(`deletion.items.${item}`)}</Text>
+            </Row>
+          ))}
+        </Card>
+      </Section>
+      <Notice tone="warning" icon={Gem} title={gemLoss} message={t('deletion.gemsDetail')} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('deletion.confirmTitle')}
+          message={t('deletion.confirmMessage', { gemLoss })}
+          confirmLabel={t('deletion.confirm')}
+          onConfirm={() => void deleteAllData().catch(showFailure)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

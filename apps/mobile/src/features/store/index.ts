@@ -1,0 +1,1 @@
+export { PurchaseProvider, usePurchaseProcessor } from './purchase-provider';
