@@ -1,14 +1,7 @@
 import { createHash } from 'node:crypto';
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { writeFileAtomically } from '../atomic-file';
 
 /** File contents by path relative to the step's `outputDirectory`. */
 export type GeneratedFiles = Record<string, string>;
@@ -41,14 +34,9 @@ function hasContent(filePath: string, content: string): boolean {
   return existsSync(filePath) && readFileSync(filePath, 'utf8') === content;
 }
 
-/** The rename is atomic, so a bundler or a concurrent run never reads a partial file. */
+/** Leaves an unchanged file alone, so that a watching bundler does not rebuild. */
 function writeChangedFile(filePath: string, content: string): void {
-  if (hasContent(filePath, content)) return;
-  const directory = path.dirname(filePath);
-  const temporaryPath = path.join(directory, `.${process.pid}.tmp`);
-  mkdirSync(directory, { recursive: true });
-  writeFileSync(temporaryPath, content);
-  renameSync(temporaryPath, filePath);
+  if (!hasContent(filePath, content)) writeFileAtomically(filePath, content);
 }
 
 /** Skips the step when neither its inputs nor its outputs changed since its last run. */

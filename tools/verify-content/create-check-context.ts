@@ -1,17 +1,14 @@
 import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
-import { listMissingFiles } from '../../apps/server/src/corpus/import/corpus-files';
 import { readHadithRows } from '../../apps/server/src/corpus/import/read-hadith';
+import { listOutdatedEntries } from '../corpus-download/download-corpus';
 import manifest from '../corpus-download/manifest.json';
 import type { CheckContext } from './content-check';
 
 export function createCheckContext(corpusDirectory: string): CheckContext {
-  const missingFiles = listMissingFiles(
-    corpusDirectory,
-    manifest.map(({ path }) => path),
-  );
-  if (missingFiles.length > 0) {
+  const outdatedPaths = listOutdatedEntries(manifest, corpusDirectory).map(({ path }) => path);
+  if (outdatedPaths.length > 0) {
     throw new Error(
-      `CORPUS_DIRECTORY (${corpusDirectory}) lacks ${missingFiles.join(', ')}. Run "npm run corpus:download".`,
+      `CORPUS_DIRECTORY (${corpusDirectory}) has missing or modified files: ${outdatedPaths.join(', ')}. Run "npm run corpus:download".`,
     );
   }
 

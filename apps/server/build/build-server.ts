@@ -6,10 +6,13 @@ import packageJson from '../package.json';
  * Bundles our own code and content. npm dependencies stay external, so `outputDirectory`, which
  * is relative to apps/server, must lie inside the repository.
  */
-export async function buildServer(outputDirectory: string): Promise<void> {
+export async function buildServer(
+  outputDirectory: string,
+  mainEntryPoint = 'src/main.ts',
+): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-    entryPoints: ['src/main.ts', 'src/list-reports.ts'],
+    entryPoints: { main: mainEntryPoint, 'list-reports': 'src/list-reports.ts' },
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',

@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { sql } from 'kysely';
+import { z } from 'zod';
+import { parseVariable } from '../src/config';
 import { connectDatabase, type Database } from '../src/database/database';
 import { StartupError } from '../src/startup-error';
 
@@ -9,7 +11,7 @@ const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 /** DATABASE_URL, or else the local server. Debian's asks for no password only on its socket. */
 function getAdminUrl(): string {
   const { DATABASE_URL, PGHOST, PGUSER = userInfo().username } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
+  if (DATABASE_URL) return parseVariable('DATABASE_URL', z.url(), process.env);
   const hasSocket = existsSync(`${DEBIAN_SOCKET_DIRECTORY}/.s.PGSQL.5432`);
   const host = PGHOST ?? (hasSocket ? DEBIAN_SOCKET_DIRECTORY : 'localhost');
   return `postgres:///postgres?${new URLSearchParams({ host, user: PGUSER }).toString()}`;
@@ -50,4 +52,11 @@ export async function dropDatabase(name: string): Promise<void> {
   await runAsAdmin((database) =>
     sql`DROP DATABASE IF EXISTS ${sql.id(name)} WITH (FORCE)`.execute(database),
   );
+}
+
+/** Returns DATABASE_URL, or a dev database's URL when it names none or only the maintenance one. */
+export async function prepareDevDatabase(): Promise<string> {
+  const adminUrl = getAdminUrl();
+  const namesOwnDatabase = !['', '/', '/postgres'].includes(new URL(adminUrl).pathname);
+  return namesOwnDatabase ? adminUrl : ensureDatabase('companion_dev');
 }

@@ -6,21 +6,14 @@ import { prepareServer, startServer } from '../src/start-server';
 import { exitOnStartupError } from '../src/startup-error';
 import { createDevModels } from './create-dev-models';
 import { createFakePurchaseVerifiers } from './fakes/purchase-verifiers';
-import { ensureDatabase } from './local-database';
-
-/** Uses the database that DATABASE_URL names, unless that is the maintenance database. */
-async function prepareDatabaseUrl(): Promise<string> {
-  const databaseUrl = process.env.DATABASE_URL;
-  const namesOwnDatabase = databaseUrl && !/\/\/[^/]*(\/(postgres)?)?(\?|$)/.test(databaseUrl);
-  return namesOwnDatabase ? databaseUrl : ensureDatabase('companion_dev');
-}
+import { prepareDevDatabase } from './local-database';
 
 async function runDevServer(): Promise<void> {
   const environment = {
     HOST: 'localhost',
     CORPUS_DIRECTORY: fileURLToPath(new URL('../../../.corpus', import.meta.url)),
     ...process.env,
-    DATABASE_URL: await prepareDatabaseUrl(),
+    DATABASE_URL: await prepareDevDatabase(),
   };
   const config = parseServerConfig(environment);
   const server = await prepareServer({

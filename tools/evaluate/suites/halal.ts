@@ -1,11 +1,11 @@
 import { assessLabel } from '@companion/halal/assess-label';
-import type { Status } from '@companion/halal/rule-schema';
+import { statusSchema, type Status } from '@companion/halal/rule-schema';
 import { z } from 'zod';
 import { computeRate, type EvaluationResult, type EvaluationSuite } from '../evaluation-suite';
 
 const recordSchema = z.object({
   ingredientsText: z.string(),
-  acceptedVerdicts: z.array(z.enum(['halal', 'doubtful', 'haram'])).default([]),
+  acceptedVerdicts: z.array(statusSchema).default([]),
 });
 type LabelRecord = z.infer<typeof recordSchema>;
 

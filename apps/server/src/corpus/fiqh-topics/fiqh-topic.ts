@@ -40,3 +40,7 @@ export const fiqhTopicSchema = z.strictObject({
   positions: z.record(schoolSchema, positionSchema),
 });
 export type FiqhTopic = z.infer<typeof fiqhTopicSchema>;
+
+export function listTopicRefs({ quranRefs, hadithRefs }: FiqhTopic): string[] {
+  return [...quranRefs, ...hadithRefs];
+}

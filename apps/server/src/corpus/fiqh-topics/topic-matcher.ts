@@ -26,6 +26,9 @@ interface IndexedTopic {
 
 /** A term that only the topic's answer uses counts for this share of one that its questions use. */
 const ANSWER_TERM_WEIGHT = 0.5;
+/** "Wudu before sleeping" has the words of "wudu after sleeping" and is another question. */
+const QUALIFIERS = ['before', 'after', 'without'];
+const UNKNOWN_QUALIFIER_FACTOR = 0.5;
 const MIN_CANDIDATE_SCORE = 0.25;
 const MIN_STRONG_SIMILARITY = 0.6;
 
@@ -58,9 +61,12 @@ function scoreTopic(indexedTopic: IndexedTopic, question: AnalyzedText): TopicMa
   const similarity = Math.max(
     ...variants.map((variant) => computeCosineSimilarity(mergedTerms, variant)),
   );
+  const qualifierFactor = otherTerms.some((term) => QUALIFIERS.includes(term))
+    ? UNKNOWN_QUALIFIER_FACTOR
+    : 1;
   return {
     topic,
-    score: (coverage + similarity) / 2,
+    score: (qualifierFactor * (coverage + similarity)) / 2,
     isStrongMatch: otherTerms.length === 0 && similarity >= MIN_STRONG_SIMILARITY,
   };
 }

@@ -37,7 +37,7 @@ const editionSchema = z.object({
   hadiths: z.array(entrySchema),
 });
 
-const NARRATION_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+export const NARRATION_LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 
 export function getHadithFiles(collection: HadithCollection): [english: string, arabic: string] {
   return [`hadith/eng-${collection}.min.json`, `hadith/ara-${collection}.min.json`];

@@ -1,5 +1,6 @@
 import { SURAHS } from '@companion/scripture/surahs';
 import { foldRomanization, splitWords } from '../text-analysis/split-words';
+import { BENGALI_GENITIVE } from './phrase-pattern';
 import referenceNames from './reference-names.json';
 
 const ARTICLE_PATTERN = /^(?:(?:a[dlnrstz]|ash|adh|el|ul) |ال)/;
@@ -22,7 +23,7 @@ const SURAH_NUMBERS_BY_KEY = new Map([
 ]);
 
 /** Bengali attaches its genitive ending to the name: "বাকারার". */
-const BENGALI_GENITIVE_PATTERN = /(?:ের|র)$/;
+const BENGALI_GENITIVE_PATTERN = new RegExp(`${BENGALI_GENITIVE}$`);
 
 export function findSurahNumber(name: string): number | undefined {
   const key = getNameKey(name);

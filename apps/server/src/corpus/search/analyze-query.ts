@@ -1,6 +1,6 @@
 import type { Language } from '@companion/contracts/language';
 import type { Database } from '../../database/database';
-import { analyzeTexts, extractNativeTerms, type AnalyzedText } from '../text-analysis/analyze-text';
+import { analyzeTexts, type AnalyzedText } from '../text-analysis/analyze-text';
 import { detectLanguage } from '../text-analysis/detect-language';
 import { splitWords } from '../text-analysis/split-words';
 import followUpCues from './follow-up-cues.json';
@@ -9,12 +9,14 @@ export interface AnalyzedQuery extends AnalyzedText {
   text: string;
   /** The language that `text` is written in. */
   language: Language;
-  nativeTerms: string[];
 }
 
 /** A longer question stands on its own even when it has a cue such as "it". */
 const MAX_FOLLOW_UP_TERM_COUNT = 4;
 const MAX_CONTEXT_QUESTION_COUNT = 3;
+
+/** In "is it allowed to", the pronoun refers to nothing earlier. */
+const IMPERSONAL_IT_PATTERN = / it (?:is )?\S+ (?:to|for|that) /;
 
 function padWords(text: string): string {
   return ` ${splitWords(text).join(' ')} `;
@@ -30,12 +32,12 @@ export async function analyzeQuery(
 ): Promise<AnalyzedQuery> {
   const language = detectLanguage(text, userLanguage);
   const getAnalysis = await analyzeTexts(database, [text], language);
-  return { ...getAnalysis(text), text, language, nativeTerms: extractNativeTerms(text, language) };
+  return { ...getAnalysis(text), text, language };
 }
 
 function isFollowUp({ text, terms }: AnalyzedQuery): boolean {
   if (terms.length > MAX_FOLLOW_UP_TERM_COUNT) return false;
-  const words = padWords(text);
+  const words = padWords(text).replace(IMPERSONAL_IT_PATTERN, ' ');
   return (
     terms.length === 0 ||
     OPENING_CUES.some((cue) => words.startsWith(cue)) ||

@@ -2,6 +2,7 @@ import type { HadithEvidence } from '@companion/contracts/evidence';
 import { parseHadithRef, type HadithCollection } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { NARRATION_LETTERS } from '../import/read-hadith';
 import { searchIndexes, type TermWeights } from './postings';
 import { normalizeScores, sumScores, type RefScores } from './ref-scores';
 
@@ -39,25 +40,24 @@ export async function searchHadith(
   );
 }
 
+function listAlternatives(ref: string): string[] {
+  const letters = /^muslim:\d+$/.test(ref) ? NARRATION_LETTERS : [];
+  return [ref, ...letters.map((letter) => ref + letter)];
+}
+
 /**
  * Returns the admitted hadith among `refs`, in their order. A number of Muslim without a letter
  * stands for its first narration. A missing number never resolves to a neighbour.
  */
 export async function findHadith(database: Database, refs: string[]): Promise<HadithEvidence[]> {
-  const validRefs = refs.filter((ref) => parseHadithRef(ref));
-  if (validRefs.length === 0) return [];
-
-  const rows = await database
-    .selectFrom('hadith')
-    .select(['ref', 'evidence'])
-    .where(
-      'ref',
-      'in',
-      validRefs.flatMap((ref) => [ref, `${ref}a`]),
-    )
-    .execute();
-  const evidenceByRef = new Map(rows.map(({ ref, evidence }) => [ref, evidence]));
-  return validRefs.flatMap((ref) => evidenceByRef.get(ref) ?? evidenceByRef.get(`${ref}a`) ?? []);
+  const alternativesByRef = refs.filter((ref) => parseHadithRef(ref)).map(listAlternatives);
+  const { rows } = await sql<{ evidence: HadithEvidence }>`
+    SELECT evidence FROM hadith WHERE ref = ANY(${alternativesByRef.flat()}) ORDER BY id
+  `.execute(database);
+  return alternativesByRef.flatMap(
+    (alternatives) =>
+      rows.find(({ evidence }) => alternatives.includes(evidence.ref))?.evidence ?? [],
+  );
 }
 
 export function removeNarrationLetter(ref: string): string {

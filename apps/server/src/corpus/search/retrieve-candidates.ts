@@ -1,18 +1,18 @@
 import type { HadithEvidence, QuranEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
-import { parseHadithRef, parseQuranRef } from '@companion/scripture/source-ref';
+import { parseSourceRef, type SourceRef } from '@companion/scripture/source-ref';
 import type { Database } from '../../database/database';
-import type { FiqhTopic } from '../fiqh-topics/fiqh-topic';
+import { listTopicRefs, type FiqhTopic } from '../fiqh-topics/fiqh-topic';
 import { createTopicMatcher, type TopicMatch } from '../fiqh-topics/topic-matcher';
 import { findNamedRefs } from '../named-refs/find-named-refs';
-import { extractNativeTerms, joinTexts } from '../text-analysis/analyze-text';
-import { analyzeContext, analyzeQuery, type AnalyzedQuery } from './analyze-query';
+import { joinTexts } from '../text-analysis/analyze-text';
+import { analyzeContext, analyzeQuery } from './analyze-query';
 import { searchHadith, selectHadith } from './hadith-search';
-import type { IndexQuery, TermWeights } from './postings';
 import { readPassages, searchVerses } from './quran-search';
 import { scoreRefList, type RefScores } from './ref-scores';
 import { selectPassages } from './select-passages';
 import { createSubjectMatcher } from './subject-index';
+import { listVerseQueries, weighTerms } from './weigh-query';
 
 export interface RetrievalRequest {
   /** The user's question first, then any queries that a model rewrote it into. */
@@ -37,47 +37,23 @@ export type Retriever = (request: RetrievalRequest) => Promise<Candidates>;
 const MAX_SOURCE_COUNT = 10;
 const MAX_TOPIC_COUNT = 3;
 
-/** Weights beside the best result of the English text search, which scores 1. */
-const WEIGHTS = {
-  proposedRef: 1.5,
-  topic: 1.5,
-  subject: 1.2,
-  footnotes: 0.4,
-  nativeText: 0.7,
-  context: 0.6,
-};
+/** Scores of the first ref of a curated list, beside the best text search result, which scores 1. */
+const PROPOSED_REF_SCORE = 1.5;
+const MAX_TOPIC_REF_SCORE = 1.5;
+const MAX_SUBJECT_REF_SCORE = 1.2;
 
-/** A repeated term counts for more, with diminishing returns. */
-function weighTerms(terms: string[], contextTerms: string[] = []): TermWeights {
-  const counts = new Map<string, number>();
-  for (const term of terms) counts.set(term, (counts.get(term) ?? 0) + 1);
-  return new Map([
-    ...contextTerms.map((term) => [term, WEIGHTS.context] as const),
-    ...Array.from(counts, ([term, count]) => [term, Math.sqrt(count)] as const),
-  ]);
+interface CuratedList {
+  refs: string[];
+  score: number;
 }
 
-function listVerseQueries(question: AnalyzedQuery, termWeights: TermWeights): IndexQuery[] {
-  const { language, text, nativeTerms } = question;
-  return [
-    { indexName: 'quran-en', termWeights, weight: 1 },
-    { indexName: 'quran-footnotes', termWeights, weight: WEIGHTS.footnotes },
-    {
-      indexName: `quran-${language}`,
-      termWeights: weighTerms(language === 'en' ? [] : nativeTerms),
-      weight: WEIGHTS.nativeText,
-    },
-    {
-      indexName: 'quran-ar',
-      termWeights: weighTerms(isArabic(text) ? extractNativeTerms(text, 'ar') : []),
-      weight: WEIGHTS.nativeText,
-    },
-  ];
-}
-
-/** Arabic script without any of the letters that nearly every Urdu sentence has. */
-function isArabic(text: string): boolean {
-  return /\p{Script=Arabic}/u.test(text) && !/[ٹپچڈڑکگںھہیے]/.test(text);
+function scoreCuratedRefs(lists: CuratedList[], kind: SourceRef['kind']): RefScores[] {
+  return lists.map(({ refs, score }) =>
+    scoreRefList(
+      refs.filter((ref) => parseSourceRef(ref)?.kind === kind),
+      score,
+    ),
+  );
 }
 
 /** Keeps the best match of each topic. */
@@ -92,10 +68,6 @@ function mergeTopicMatches(matches: TopicMatch[]): TopicMatch[] {
         sortedMatches.findIndex(({ topic }) => topic === match.topic) === index,
     )
     .slice(0, MAX_TOPIC_COUNT);
-}
-
-function listTopicRefs({ quranRefs, hadithRefs }: FiqhTopic): string[] {
-  return [...quranRefs, ...hadithRefs];
 }
 
 export async function createRetriever(
@@ -115,30 +87,32 @@ export async function createRetriever(
     const [question, ...rewrittenQueries] = queries;
     if (!question) throw new RangeError('queries.length must be >= 1, received 0');
 
-    const contextQuestions = await analyzeContext(database, question, previousQuestions);
+    const standsAlone = matchTopics(question).some(({ isStrongMatch }) => isStrongMatch);
+    const contextQuestions = standsAlone
+      ? []
+      : await analyzeContext(database, question, previousQuestions);
     const context = contextQuestions.length > 0 ? joinTexts(contextQuestions) : undefined;
+    const allQueries = [...queries, ...contextQuestions];
+
     const topics = mergeTopicMatches([
       ...matchTopics(question, context),
       ...rewrittenQueries.flatMap((query) => matchTopics(query)),
     ]);
-
     const pinnedRefs = [
-      ...[...queries, ...contextQuestions].flatMap(({ text }) => findNamedRefs(text)),
+      ...allQueries.flatMap(({ text }) => findNamedRefs(text)),
       ...topics.flatMap(({ topic, isStrongMatch }) => (isStrongMatch ? listTopicRefs(topic) : [])),
     ];
     const curatedLists = [
-      { refs, score: WEIGHTS.proposedRef },
+      { refs, score: PROPOSED_REF_SCORE },
       ...topics.map(({ topic, score }) => ({
         refs: listTopicRefs(topic),
-        score: WEIGHTS.topic * score,
+        score: MAX_TOPIC_REF_SCORE * score,
       })),
-      ...matchSubjects(joinTexts([...queries, ...contextQuestions])).map((subject) => ({
-        ...subject,
-        score: WEIGHTS.subject * subject.score,
+      ...matchSubjects(joinTexts(allQueries)).map((subject) => ({
+        refs: subject.refs,
+        score: MAX_SUBJECT_REF_SCORE * subject.score,
       })),
     ];
-    const scoreCuratedRefs = (parseRef: (ref: string) => object | undefined): RefScores[] =>
-      curatedLists.map((list) => scoreRefList(list.refs.filter(parseRef), list.score));
 
     const termWeights = weighTerms(joinTexts(queries).terms, context?.terms);
     const [verseScores, hadithScores] = await Promise.all([
@@ -146,17 +120,13 @@ export async function createRetriever(
       searchHadith(database, termWeights),
     ]);
     const passages = selectPassages(
-      { pinnedRefs, curatedScores: scoreCuratedRefs(parseQuranRef), verseScores },
+      { pinnedRefs, curatedScores: scoreCuratedRefs(curatedLists, 'quran'), verseScores },
       MAX_SOURCE_COUNT,
     );
+    const hadithScoreMaps = [...scoreCuratedRefs(curatedLists, 'hadith'), hadithScores];
     const [quran, hadith] = await Promise.all([
       readPassages(database, passages, language),
-      selectHadith(
-        database,
-        pinnedRefs,
-        [...scoreCuratedRefs(parseHadithRef), hadithScores],
-        MAX_SOURCE_COUNT,
-      ),
+      selectHadith(database, pinnedRefs, hadithScoreMaps, MAX_SOURCE_COUNT),
     ]);
     return { quran, hadith, topics };
   };

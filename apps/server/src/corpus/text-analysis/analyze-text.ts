@@ -10,6 +10,8 @@ export interface AnalyzedText {
   lexemes: string[];
   /** `lexemes` without stop words. */
   terms: string[];
+  /** True when the glossary translated the text, which then lacks English word order. */
+  isTranslated: boolean;
 }
 
 /** PostgreSQL has no stemmer for most of our languages, so their words are cut to this length. */
@@ -45,6 +47,7 @@ export async function analyzeTexts(
     return {
       lexemes: words.map(getLexeme),
       terms: words.filter((word) => !GLOSSARIES.en.stopWords.has(word)).map(getLexeme),
+      isTranslated: language !== 'en',
     };
   };
 }
@@ -60,5 +63,6 @@ export function joinTexts(texts: AnalyzedText[]): AnalyzedText {
   return {
     lexemes: texts.flatMap(({ lexemes }) => lexemes),
     terms: texts.flatMap(({ terms }) => terms),
+    isTranslated: texts.some(({ isTranslated }) => isTranslated),
   };
 }

@@ -1,12 +1,12 @@
 import { LANGUAGES, type Language } from '@companion/contracts/language';
 import { z } from 'zod';
-import bengali from './glossary/bengali.json';
-import english from './glossary/english.json';
-import french from './glossary/french.json';
-import malay from './glossary/malay.json';
-import romanized from './glossary/romanized.json';
-import somali from './glossary/somali.json';
-import urdu from './glossary/urdu.json';
+import bengali from './glossaries/bengali.json';
+import english from './glossaries/english.json';
+import french from './glossaries/french.json';
+import malay from './glossaries/malay.json';
+import romanized from './glossaries/romanized.json';
+import somali from './glossaries/somali.json';
+import urdu from './glossaries/urdu.json';
 import { foldRomanization, splitWords } from './split-words';
 
 /**

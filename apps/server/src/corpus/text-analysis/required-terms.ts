@@ -18,7 +18,9 @@ function continuesAt(lexemes: string[], index: number, phrase: string[]): boolea
   return false;
 }
 
-function containsPhrase({ lexemes }: AnalyzedText, phrase: AnalyzedText): boolean {
+function containsPhrase({ lexemes, isTranslated }: AnalyzedText, phrase: AnalyzedText): boolean {
+  if (isTranslated && phrase.terms.length > 1)
+    return phrase.terms.every((term) => lexemes.includes(term));
   return lexemes.some((_, index) => continuesAt(lexemes, index, phrase.lexemes));
 }
 

@@ -5,8 +5,10 @@ const MAX_WORD_LENGTH = 40;
 
 const LATIN_DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 const APOSTROPHE_PATTERN = /[‘’`´ʼʾʿ]/g;
-/** English "wife's", and the French article or pronoun in "l'eau". "D'ua" is one word. */
-const CLITIC_PATTERN = /'s\b|\b(?:[cdjlmnst]|qu)'(?!ua)(?=[aeiouhy])/g;
+/** Without its apostrophe, "I'd" would be Eid, "I'll" an illness and "he'll" Hell. */
+const ENGLISH_CLITIC_PATTERN = /'s\b|(?<=\b(?:i|you|s?he|we|they))'(?:d|ll|m|re|ve)\b/g;
+/** The article or pronoun in "l'eau". "D'ua" is one word. */
+const FRENCH_CLITIC_PATTERN = /\b(?:[cdjlmnst]|qu)'(?!ua)(?=[aeiouhy])/g;
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*/gu;
 
 /** Folds case, diacritics, apostrophes and Arabic letter variants. Punctuation and digits stay. */
@@ -19,7 +21,13 @@ export function foldText(text: string): string {
 }
 
 export function splitWords(text: string): string[] {
-  const words = foldText(text).replace(CLITIC_PATTERN, ' ').replaceAll("'", '').match(WORD_PATTERN);
+  const words = foldText(text)
+    .replace(ENGLISH_CLITIC_PATTERN, ' ')
+    .replace(FRENCH_CLITIC_PATTERN, ' ')
+    // Sa'd narrates hundreds of hadith, which a search for "sad" must not find.
+    .replaceAll("sa'd", 'saad')
+    .replaceAll("'", '')
+    .match(WORD_PATTERN);
   return words?.filter((word) => word.length <= MAX_WORD_LENGTH) ?? [];
 }
 

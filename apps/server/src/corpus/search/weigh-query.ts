@@ -1,0 +1,41 @@
+import { extractNativeTerms } from '../text-analysis/analyze-text';
+import type { AnalyzedQuery } from './analyze-query';
+import type { IndexQuery, TermWeights } from './postings';
+
+/** Weights beside a term of the question in the English text, which has 1. */
+const CONTEXT_TERM_WEIGHT = 0.6;
+const FOOTNOTE_WEIGHT = 0.4;
+const NATIVE_TEXT_WEIGHT = 0.7;
+
+/** A repeated term counts for more, with diminishing returns. */
+export function weighTerms(terms: string[], contextTerms: string[] = []): TermWeights {
+  const counts = new Map<string, number>();
+  for (const term of terms) counts.set(term, (counts.get(term) ?? 0) + 1);
+  return new Map([
+    ...contextTerms.map((term) => [term, CONTEXT_TERM_WEIGHT] as const),
+    ...Array.from(counts, ([term, count]) => [term, Math.sqrt(count)] as const),
+  ]);
+}
+
+/** Arabic script without any of the letters that nearly every Urdu sentence has. */
+function isArabic(text: string): boolean {
+  return /\p{Script=Arabic}/u.test(text) && !/[ٹپچڈڑکگںھہیے]/.test(text);
+}
+
+/** Searches the English text, and also the Qur'an in the language that `question` is written in. */
+export function listVerseQueries(question: AnalyzedQuery, termWeights: TermWeights): IndexQuery[] {
+  const queries: IndexQuery[] = [
+    { indexName: 'quran-en', termWeights, weight: 1 },
+    { indexName: 'quran-footnotes', termWeights, weight: FOOTNOTE_WEIGHT },
+  ];
+  const language = isArabic(question.text) ? 'ar' : question.language;
+  if (language !== 'en') {
+    const nativeTermWeights = weighTerms(extractNativeTerms(question.text, language));
+    queries.push({
+      indexName: `quran-${language}`,
+      termWeights: nativeTermWeights,
+      weight: NATIVE_TEXT_WEIGHT,
+    });
+  }
+  return queries;
+}

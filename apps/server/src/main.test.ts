@@ -1,0 +1,41 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { afterAll, describe, expect, it } from 'vitest';
+import { createDeployment } from '../test/server-process';
+import { EMPTY_CORPUS_DIRECTORY } from '../test/test-database';
+
+const { startProcess, bundleDirectory, testDatabase, close } = await createDeployment(
+  EMPTY_CORPUS_DIRECTORY,
+  true,
+);
+afterAll(close);
+
+describe('the production build', () => {
+  it.each(['DATABASE_URL', 'CHAT_MODEL_BASE_URL', 'IMAGE_MODEL_NAME', 'SPEECH_MODEL_API_KEY'])(
+    'refuses to start without %s',
+    async (name) => {
+      await expect(startProcess({ [name]: '' })).rejects.toThrow(`code 1: ${name} is required`);
+    },
+  );
+
+  it('refuses to start with an incomplete corpus', async () => {
+    await expect(startProcess()).rejects.toThrow(/CORPUS_DIRECTORY .* lacks .*eng-bukhari/);
+  });
+
+  it('has a command that lists reports', async () => {
+    await testDatabase.database
+      .insertInto('reports')
+      .values({ reason: 'unsafe', feature: 'chat', language: 'bn', refs: ['quran:5:6'] })
+      .execute();
+
+    const { stdout } = await promisify(execFile)(
+      process.execPath,
+      [`${bundleDirectory}/list-reports.js`],
+      {
+        env: { ...process.env, DATABASE_URL: testDatabase.url },
+      },
+    );
+
+    expect(stdout).toMatch(/chat.*unsafe.*bn.*quran:5:6/);
+  });
+});

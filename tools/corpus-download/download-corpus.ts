@@ -1,0 +1,113 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { writeFileAtomically } from '../atomic-file';
+
+export interface ManifestEntry {
+  /** Relative to the corpus directory. */
+  path: string;
+  url: string;
+  sha256: string;
+  byteCount: number;
+}
+
+interface DownloadOptions {
+  /** A download fails after this long without receiving a byte. */
+  idleTimeoutMs: number;
+  onProgress: (chunkByteCount: number) => void;
+}
+
+const CONCURRENT_DOWNLOAD_COUNT = 4;
+
+/** The server answered, with something other than the file. */
+class ResponseError extends Error {}
+
+function computeSha256(content: Buffer): string {
+  return createHash('sha256').update(content).digest('hex');
+}
+
+/** The entries whose file is missing or has another checksum. */
+export function listOutdatedEntries(
+  manifest: ManifestEntry[],
+  corpusDirectory: string,
+): ManifestEntry[] {
+  return manifest.filter((entry) => {
+    const filePath = path.join(corpusDirectory, entry.path);
+    return !existsSync(filePath) || computeSha256(readFileSync(filePath)) !== entry.sha256;
+  });
+}
+
+async function fetchContent(
+  { url, byteCount }: ManifestEntry,
+  { idleTimeoutMs, onProgress }: DownloadOptions,
+): Promise<Buffer> {
+  const abortController = new AbortController();
+  const idleTimer = setTimeout(() => {
+    abortController.abort(new Error(`no data received for ${idleTimeoutMs} ms`));
+  }, idleTimeoutMs);
+  try {
+    const response = await fetch(url, { signal: abortController.signal });
+    if (!response.ok || !response.body) throw new ResponseError(`HTTP status ${response.status}`);
+
+    const chunks: Uint8Array[] = [];
+    let receivedByteCount = 0;
+    for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
+      idleTimer.refresh();
+      receivedByteCount += chunk.length;
+      if (receivedByteCount > byteCount)
+        throw new ResponseError(`the response exceeds ${byteCount} bytes`);
+      chunks.push(chunk);
+      onProgress(chunk.length);
+    }
+    return Buffer.concat(chunks);
+  } finally {
+    clearTimeout(idleTimer);
+  }
+}
+
+async function downloadFile(
+  entry: ManifestEntry,
+  corpusDirectory: string,
+  options: DownloadOptions,
+): Promise<void> {
+  const content = await fetchContent(entry, options);
+  const sha256 = computeSha256(content);
+  if (sha256 !== entry.sha256)
+    throw new ResponseError(`SHA-256 must be ${entry.sha256}, received ${sha256}`);
+
+  const filePath = path.join(corpusDirectory, entry.path);
+  writeFileAtomically(filePath, content);
+}
+
+function describeError(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.cause instanceof Error ? `${error.message} (${error.cause.message})` : error.message;
+}
+
+/**
+ * Downloads `entries` and returns one message for each failure. A file is written only once its
+ * checksum matches. A network or disk failure cancels the queue, because the rest would fail alike.
+ */
+export async function downloadCorpus(
+  entries: ManifestEntry[],
+  corpusDirectory: string,
+  options: DownloadOptions,
+): Promise<string[]> {
+  const queue = [...entries];
+  const failures: string[] = [];
+
+  async function drainQueue(): Promise<void> {
+    for (let entry = queue.shift(); entry; entry = queue.shift()) {
+      try {
+        await downloadFile(entry, corpusDirectory, options);
+      } catch (error) {
+        failures.push(`${entry.path}: ${describeError(error)}`);
+        const cancelledCount = error instanceof ResponseError ? 0 : queue.splice(0).length;
+        if (cancelledCount > 0) failures.push(`${cancelledCount} more files were not attempted`);
+      }
+    }
+  }
+
+  await Promise.all(Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, drainQueue));
+  return failures;
+}

@@ -1,0 +1,39 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { readJsonFile } from '../../json-file';
+import { resolveRepositoryPath } from '../../repository-paths';
+import type { GenerateStep } from '../generate-step';
+
+const APP_MANIFEST_PATH = resolveRepositoryPath('apps/mobile/package.json');
+const LICENCE_FILE_PATTERN = /^licen[cs]e/i;
+
+const appManifestSchema = z.object({ dependencies: z.record(z.string(), z.string()) });
+const packageManifestSchema = z.object({ license: z.string() });
+
+function readLicence(name: string): { name: string; licence: string; text: string } {
+  const directory = resolveRepositoryPath('node_modules', name);
+  const { license } = readJsonFile(path.join(directory, 'package.json'), packageManifestSchema);
+  const text = readdirSync(directory)
+    .filter((fileName) => LICENCE_FILE_PATTERN.test(fileName))
+    .flatMap((fileName) =>
+      readFileSync(path.join(directory, fileName), 'utf8')
+        .trim()
+        .split(/\n\s*\n/),
+    )
+    // The files are wrapped for a terminal, which is wider than a phone.
+    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
+  return { name, licence: license, text };
+}
+
+/** The licences of the app's direct dependencies, which include its fonts. */
+export const step: GenerateStep = {
+  outputDirectory: resolveRepositoryPath('apps/mobile/src/features/privacy/generated'),
+  inputPaths: [APP_MANIFEST_PATH, resolveRepositoryPath('package-lock.json')],
+  createFiles() {
+    const { dependencies } = readJsonFile(APP_MANIFEST_PATH, appManifestSchema);
+    const names = Object.keys(dependencies).filter((name) => !name.startsWith('@companion/'));
+    return { 'software-licences.json': JSON.stringify(names.map(readLicence)) };
+  },
+};

@@ -1,0 +1,100 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { globSync } from 'tinyglobby';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { resolveRepositoryPath } from '../repository-paths';
+
+// Prebuild writes into its project, so it runs on a copy.
+const workspaceDirectory = mkdtempSync(path.join(tmpdir(), 'companion-prebuild-'));
+const projectDirectory = path.join(workspaceDirectory, 'apps/mobile');
+
+function runExpo(expoArguments, environment = {}) {
+  execFileSync(resolveRepositoryPath('node_modules/.bin/expo'), expoArguments, {
+    cwd: projectDirectory,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+    stdio: 'pipe',
+  });
+}
+
+function readProjectFile(relativePath) {
+  return readFileSync(path.resolve(projectDirectory, relativePath), 'utf8');
+}
+
+/** Applies Gradle's merge: what the app and its libraries declare, less what the app removes. */
+function listAndroidPermissions() {
+  const libraryNames = Object.keys(JSON.parse(readProjectFile('package.json')).dependencies);
+  const libraryManifests = globSync(
+    libraryNames.map((name) => `${name}/android/src/main/AndroidManifest.xml`),
+    { cwd: resolveRepositoryPath('node_modules'), absolute: true },
+  );
+  const elements = ['android/app/src/main/AndroidManifest.xml', ...libraryManifests].flatMap(
+    (manifestPath) => readProjectFile(manifestPath).match(/<uses-permission[^>]+>/g) ?? [],
+  );
+  const getName = (element) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(element)[1];
+  const removedNames = elements
+    .filter((element) => element.includes('tools:node="remove"'))
+    .map(getName);
+  return [...new Set(elements.map(getName))].filter((name) => !removedNames.includes(name)).sort();
+}
+
+beforeAll(() => {
+  for (const name of ['package.json', 'app.config.ts', 'assets', 'config']) {
+    cpSync(resolveRepositoryPath('apps/mobile', name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
+  }
+  for (const name of ['node_modules', 'packages'])
+    symlinkSync(resolveRepositoryPath(name), path.join(workspaceDirectory, name));
+  runExpo(['prebuild', '--no-install']);
+});
+
+afterAll(() => rmSync(workspaceDirectory, { recursive: true }));
+
+it('requests exactly the Android permissions that the features use', () => {
+  expect(listAndroidPermissions()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'CAMERA',
+    'HIGH_SAMPLING_RATE_SENSORS',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'RECORD_AUDIO',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+    'com.android.vending.BILLING',
+  ]);
+});
+
+it('excludes the app from Android backups', () => {
+  expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(
+    'android:allowBackup="false"',
+  );
+});
+
+it('declares exactly the iOS usage descriptions that are translated', () => {
+  const entries = readProjectFile('ios/IslamicAICompanion/Info.plist').matchAll(
+    /<key>(\w+UsageDescription)<\/key>\s*<string>([^<]*)/g,
+  );
+
+  const usageTexts = Object.fromEntries([...entries].map(([, key, text]) => [key, text]));
+
+  expect(usageTexts).toEqual(JSON.parse(readProjectFile('config/locales/en.json')).ios);
+});
+
+it('declares no iOS background mode', () => {
+  expect(readProjectFile('ios/IslamicAICompanion/Info.plist')).not.toMatch(
+    /UIBackgroundModes<\/key>\s*<array>/,
+  );
+});
+
+it('refuses a store build whose API URL is not HTTPS', () => {
+  const environment = { STORE_BUILD: '1', EXPO_PUBLIC_API_URL: 'http://localhost:8787' };
+
+  expect(() => runExpo(['config'], environment)).toThrow(
+    'EXPO_PUBLIC_API_URL must be an HTTPS URL',
+  );
+});

@@ -1,0 +1,42 @@
+export interface ManualPage {
+  volume: number;
+  page: number;
+  /** Normalized for searching. */
+  text: string;
+}
+
+const HEADER_END_MARKER = '#META#Header#End#';
+/** In OpenITI mARkdown this marker ends its page. */
+const PAGE_MARKER_PATTERN = /PageV(\d+)P(\d+)/g;
+
+/** Folds hamza only on alef, unlike `normalizeArabic`, so that terms tell more pages apart. */
+function normalizeManualText(text: string): string {
+  return text
+    .replace(/[\u064b-\u065f]|\u0670|\u0640/g, '')
+    .replace(/[أإآٱ]/g, 'ا')
+    .replaceAll('ى', 'ي')
+    .replaceAll('ة', 'ه')
+    .replace(/[^\u0621-\u064a]+/g, ' ')
+    .trim();
+}
+
+/** Some editions repeat a page's marker, so its segments are joined. */
+export function parseManualPages(markdown: string): ManualPage[] {
+  const body = markdown.split(HEADER_END_MARKER).at(-1) ?? '';
+  const pages = new Map<string, ManualPage>();
+  let segmentStart = 0;
+  for (const match of body.matchAll(PAGE_MARKER_PATTERN)) {
+    const volume = Number(match[1]);
+    const page = Number(match[2]);
+    const key = `${volume}:${page}`;
+    const segment = normalizeManualText(body.slice(segmentStart, match.index));
+    pages.set(key, { volume, page, text: `${pages.get(key)?.text ?? ''} ${segment}`.trim() });
+    segmentStart = match.index + match[0].length;
+  }
+  return [...pages.values()];
+}
+
+export function findPagesWithTerms(pages: ManualPage[], searchTerms: string[]): ManualPage[] {
+  const normalizedTerms = searchTerms.map(normalizeManualText);
+  return pages.filter(({ text }) => normalizedTerms.every((term) => text.includes(term)));
+}
