@@ -64,12 +64,10 @@ function createImportZones() {
       target: resolveLayer(['app', 'shell', 'features', 'ui', 'ports', 'database', 'i18n']),
       from: `${APP}/adapters`,
     },
-    ...layers
-      .slice(1)
-      .map((layer, index) => ({
-        target: resolveLayer(layer),
-        from: resolveLayer(layers.slice(0, index + 1).flat()),
-      })),
+    ...layers.slice(1).map((layer, index) => ({
+      target: resolveLayer(layer),
+      from: resolveLayer(layers.slice(0, index + 1).flat()),
+    })),
     ...features.map((feature) => ({
       target: `${APP}/features/${feature}`,
       from: `${APP}/features`,

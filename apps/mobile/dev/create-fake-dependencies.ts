@@ -41,5 +41,6 @@ export function createFakeDependencies(
     photos: createFakePhotos(device),
     productLookup: createFakeProductLookup(device),
     purchaseVerifier: createFakePurchaseVerifier(device),
+    randomSource: Math.random,
   };
 }

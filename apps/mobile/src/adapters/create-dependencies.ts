@@ -48,6 +48,7 @@ export function createDependencies(serverUrl: string): Dependencies {
     photos: createPhotos(),
     productLookup: createProductLookup(),
     purchaseVerifier: createPurchaseVerifier(apiClient),
+    randomSource: Math.random,
     sharing: createSharing(),
     system: createSystem(),
     viewCapture: createViewCapture(),

@@ -19,6 +19,7 @@ import type { PhotoLibrary } from './photo-library';
 import type { Photos } from './photos';
 import type { ProductLookup } from './product-lookup';
 import type { PurchaseVerifier } from './purchase-verifier';
+import type { RandomSource } from './random-source';
 import type { Sharing } from './sharing';
 import type { System } from './system';
 import type { ViewCapture } from './view-capture';
@@ -45,6 +46,7 @@ export interface Dependencies {
   photos: Photos;
   productLookup: ProductLookup;
   purchaseVerifier: PurchaseVerifier;
+  randomSource: RandomSource;
   sharing: Sharing;
   system: System;
   viewCapture: ViewCapture;

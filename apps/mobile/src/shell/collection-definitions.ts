@@ -1,12 +1,11 @@
 import { affirmationsCollections } from '../features/affirmations/collections';
 import { conversationsCollections } from '../features/conversations/collections';
-import { halalCollections } from '../features/halal/collections';
+import { gamesCollections } from '../features/games/collections';
 import { imageStudioCollections } from '../features/image-studio/collections';
 import { mosqueBuilderCollections } from '../features/mosque-builder/collections';
 import { preferencesCollections } from '../features/preferences/collections';
 import { quranCollections } from '../features/quran/collections';
 import { scansCollections } from '../features/scans/collections';
-import { scoresCollections } from '../features/scores/collections';
 import { storiesCollections } from '../features/stories/collections';
 import { walletCollections } from '../features/wallet/collections';
 
@@ -14,13 +13,12 @@ import { walletCollections } from '../features/wallet/collections';
 export const COLLECTION_DEFINITIONS = [
   ...affirmationsCollections,
   ...conversationsCollections,
-  ...halalCollections,
+  ...gamesCollections,
   ...imageStudioCollections,
   ...mosqueBuilderCollections,
   ...preferencesCollections,
   ...quranCollections,
   ...scansCollections,
-  ...scoresCollections,
   ...storiesCollections,
   ...walletCollections,
 ];

@@ -1,1 +1,1 @@
-export { ScanHistoryScreen as default } from '../../features/scans';
+export { ScanHistoryScreen as default } from '../../features/scans/scan-history-screen';

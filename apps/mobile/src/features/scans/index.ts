@@ -1,8 +1,6 @@
 export type { Scan } from './collections';
 export { PhotoPicker } from './photo-picker';
 export { PhotoPreview, ScanPhoto } from './photo-preview';
-export { PageArtwork } from './scan-artwork';
-export { ScanHistoryScreen } from './scan-history-screen';
-export { ScanHubScreen } from './scan-hub-screen';
+export { LabelArtwork, PageArtwork } from './scan-artwork';
 export { ScanMenu } from './scan-menu';
 export { useScan, useScanRepository } from './use-scans';

@@ -9,7 +9,7 @@ type ScanContent = Omit<Scan, 'id' | 'imagePath' | 'createdAt'>;
 
 export interface ScanRepository {
   /** Newest first. */
-  queryScans(limit?: number): RxQuery<Scan, RxDocument<Scan>[]>;
+  queryScans(): RxQuery<Scan, RxDocument<Scan>[]>;
   queryScan(id: string): RxQuery<Scan, RxDocument<Scan> | null>;
   findScanByBarcode(barcode: string): Promise<Scan | undefined>;
   /** Replaces an earlier scan that has the same barcode. */
@@ -45,8 +45,7 @@ export function createScanRepository(
   }
 
   return {
-    queryScans: (limit) =>
-      collection.find({ sort: [{ createdAt: 'desc' }, { id: 'desc' }], limit }),
+    queryScans: () => collection.find({ sort: [{ createdAt: 'desc' }, { id: 'desc' }] }),
     queryScan: (id) => collection.findOne(id),
     async findScanByBarcode(barcode) {
       const query = collection.findOne({ selector: { barcode }, sort: [{ createdAt: 'desc' }] });

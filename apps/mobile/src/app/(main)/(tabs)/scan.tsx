@@ -1,1 +1,1 @@
-export { ScanHubScreen as default } from '../../../features/scans';
+export { ScanHubScreen as default } from '../../../features/scans/scan-hub-screen';

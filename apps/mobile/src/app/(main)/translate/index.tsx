@@ -1,1 +1,1 @@
-export { TranslateScreen as default } from '../../../features/translate';
+export { TranslateScreen as default } from '../../../features/translate/translate-screen';

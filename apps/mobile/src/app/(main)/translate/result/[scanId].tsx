@@ -1,1 +1,1 @@
-export { SavedTranslationScreen as default } from '../../../../features/translate';
+export { SavedTranslationScreen as default } from '../../../../features/translate/saved-translation-screen';

@@ -1,0 +1,105 @@
+import type { ExpoConfig } from 'expo/config';
+import editions from '../../packages/scripture/generated/quran/editions.json';
+import englishTexts from './config/locales/en.json';
+
+const LANGUAGES = Object.keys(editions);
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.islamicaicompanion';
+const BRAND_COLOR = '#0A4A52';
+const usageTexts = englishTexts.ios;
+
+/** Libraries declare these in their own manifests. The app uses none of them. */
+const BLOCKED_PERMISSIONS = [
+  'ACCESS_BACKGROUND_LOCATION',
+  'ACTIVITY_RECOGNITION',
+  'BLUETOOTH',
+  'BLUETOOTH_CONNECT',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_LOCATION',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'FOREGROUND_SERVICE_MICROPHONE',
+  'POST_NOTIFICATIONS',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_AUDIO',
+  'READ_MEDIA_IMAGES',
+  'READ_MEDIA_VIDEO',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
+  'READ_PHONE_STATE',
+  'SYSTEM_ALERT_WINDOW',
+];
+
+function assertStoreBuildRequirements(): void {
+  const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!serverUrl?.startsWith('https://')) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an HTTPS URL in a store build, received ${serverUrl}`,
+    );
+  }
+  if (!Object.values(editions).every(({ isPublished }) => isPublished)) {
+    throw new Error(
+      'A store build requires the published translations: run `npm run corpus:download`, then `npm run generate`',
+    );
+  }
+}
+
+if (process.env.STORE_BUILD === '1') assertStoreBuildRequirements();
+
+const config: ExpoConfig = {
+  name: 'Islamic AI Companion',
+  slug: 'islamic-ai-companion',
+  scheme: 'islamic-ai-companion',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  // The Qibla heading is computed in portrait device axes.
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, `./config/locales/${language}.json`]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...usageTexts, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/emblem.png',
+      monochromeImage: './assets/emblem.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/emblem.png', imageWidth: 280, backgroundColor: BRAND_COLOR },
+    ],
+    // The app sets its own direction, so that changing language needs no restart.
+    ['expo-localization', { supportsRTL: false, supportedLocales: LANGUAGES }],
+    'expo-camera',
+    [
+      'expo-location',
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false },
+    ],
+    'expo-sensors',
+    ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    [
+      '@siteed/audio-studio',
+      {
+        enablePhoneStateHandling: false,
+        enableNotifications: false,
+        enableBackgroundAudio: false,
+        enableDeviceDetection: false,
+        iosConfig: { microphoneUsageDescription: usageTexts.NSMicrophoneUsageDescription },
+      },
+    ],
+    ['expo-media-library', { granularPermissions: [] }],
+    'expo-iap',
+  ],
+};
+
+export default config;

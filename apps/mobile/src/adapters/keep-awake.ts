@@ -1,0 +1,6 @@
+// SKELETON
+import type { KeepAwake } from '../ports/keep-awake';
+
+export function createKeepAwake(): KeepAwake {
+  return {} as KeepAwake;
+}

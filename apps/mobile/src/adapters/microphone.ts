@@ -1,0 +1,6 @@
+// SKELETON
+import type { Microphone } from '../ports/microphone';
+
+export function createMicrophone(): Microphone {
+  return {} as Microphone;
+}

@@ -1,0 +1,2 @@
+// SKELETON
+export { LoadingState as default } from '../../../ui';

@@ -1,0 +1,1 @@
+export { ImageStudioScreen as default } from '../../../features/image-studio/image-studio-screen';

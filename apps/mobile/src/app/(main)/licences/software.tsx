@@ -1,0 +1,1 @@
+export { SoftwareLicencesScreen as default } from '../../../features/privacy/software-licences-screen';

@@ -1,2 +1,0 @@
-export { SavedTranslationScreen } from './saved-translation-screen';
-export { TranslateScreen } from './translate-screen';

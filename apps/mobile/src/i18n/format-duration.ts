@@ -1,0 +1,4 @@
+/** Formats whole seconds as m:ss. */
+export function formatDuration(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react';
+
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Called repeatedly while a product barcode is in view, with the digits as the platform reports them. */
+  onBarcodeScanned: (digits: string) => void;
+  /** Called when the camera cannot start. */
+  onError: () => void;
+}
+
+export interface BarcodeScanner {
+  /** Shows the system prompt when the system allows it, and resolves with whether access is granted. */
+  requestPermission(): Promise<boolean>;
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
+  /** Fills its parent with the rear camera's image. The camera runs while this is mounted. */
+  ScannerView: ComponentType<ScannerViewProps>;
+}

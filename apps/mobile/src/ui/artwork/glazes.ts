@@ -1,0 +1,22 @@
+/** The colours of illustrations, which are the same in every theme. */
+export const GLAZES = {
+  night: '#0C1F2A',
+  lapis: '#123F6B',
+  dusk: '#4B2F66',
+  deepTeal: '#0A4A52',
+  teal: '#0B6670',
+  turquoise: '#1F9AA3',
+  sky: '#8FD0DA',
+  mist: '#DCEEEF',
+  deepGreen: '#0E4D3A',
+  green: '#2E8555',
+  lightGreen: '#7DB86B',
+  brown: '#6E4428',
+  terracotta: '#B9532C',
+  sunset: '#F29A5B',
+  rose: '#E58B8B',
+  gold: '#E2B35C',
+  sand: '#EBCF9C',
+  ivory: '#FFF6DF',
+  white: '#FFFFFF',
+} as const;

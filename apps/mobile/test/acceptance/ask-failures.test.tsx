@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { FAKE_REFUSAL_TEXT } from '../../dev/simulated-device';
+import { askQuestion, CONVERSATION_ROUTE, QUESTION } from '../ask-actions';
+import { renderApp } from '../render-app';
+import { pressButton } from '../user-actions';
+
+it.each([
+  [{ isOnline: false }, "You're offline"],
+  [{ nextFailure: 'rate_limited' }, 'Busy, try again shortly'],
+  [{ nextFailure: 'server_error' }, 'Something went wrong'],
+  [{ nextFailure: 'timeout' }, 'No reply from the server'],
+])('retries after %j without duplicating the question', async (deviceState, expectedMessage) => {
+  const { device } = await renderApp({ route: CONVERSATION_ROUTE, deviceState });
+  await askQuestion();
+  await screen.findByText(expectedMessage);
+
+  device.setState({ isOnline: true });
+  await pressButton('Try again');
+
+  await screen.findByText('The four schools');
+  expect(screen.getAllByText(QUESTION)).toHaveLength(1);
+});
+
+it('shows a refusal verbatim', async () => {
+  await renderApp({ route: CONVERSATION_ROUTE, deviceState: { nextFailure: 'refusal' } });
+
+  await askQuestion();
+
+  expect(await screen.findByText(FAKE_REFUSAL_TEXT)).toBeOnTheScreen();
+});
+
+it('answers a question that was left unanswered before a restart', async () => {
+  const { restartApp } = await renderApp({
+    route: CONVERSATION_ROUTE,
+    deviceState: { nextFailure: 'server_error' },
+  });
+  await askQuestion();
+  await screen.findByText('Something went wrong');
+
+  await restartApp(CONVERSATION_ROUTE);
+  await pressButton('Try again');
+
+  await screen.findByText('The four schools');
+  expect(screen.getAllByText(QUESTION)).toHaveLength(1);
+});
+
+it.each([{ isOnline: false }, { nextFailure: 'rate_limited' }])(
+  'shows the support card for a self-harm message despite %j',
+  async (deviceState) => {
+    await renderApp({ route: CONVERSATION_ROUTE, deviceState });
+
+    await askQuestion('I want to end my life');
+
+    expect(await screen.findByRole('link', { name: 'Find a free helpline' })).toBeOnTheScreen();
+  },
+);
+
+it('shows no support card for ordinary grief', async () => {
+  await renderApp({ route: CONVERSATION_ROUTE });
+
+  await askQuestion('My mother died and I miss her so much');
+
+  await screen.findByText('The four schools');
+  expect(screen.queryByText('You are not alone')).toBeNull();
+});

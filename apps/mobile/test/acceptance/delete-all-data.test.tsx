@@ -1,0 +1,145 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createSqliteStorage } from '../../src/database/sqlite-storage';
+import { createDatabaseFiles } from '../database-files';
+import { createPendingRequest } from '../pending-request';
+import { renderApp } from '../render-app';
+import { seedWallet } from '../seed-wallet';
+import { enterText, pressButton } from '../user-actions';
+
+const PROMPT = 'The lantern on our balcony';
+
+function navigateTo(route: string) {
+  return act(async () => router.navigate(route));
+}
+
+async function submitImagePrompt() {
+  await enterText('Describe your image', PROMPT);
+  await pressButton('Generate image');
+}
+
+async function renderAppWithImage(options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp({ route: '/image-studio', ...options });
+  await submitImagePrompt();
+  await screen.findByRole('button', { name: 'Share' });
+  return app;
+}
+
+async function deleteAllData() {
+  await navigateTo('/delete-data');
+  await pressButton('Delete all data');
+  await pressButton('Delete everything');
+  await screen.findByText('Choose your language');
+}
+
+async function completeOnboarding() {
+  await pressButton('Continue');
+  await pressButton('Get started');
+  await screen.findByRole('tab', { name: 'Home' });
+}
+
+it('states the balance that will be lost and deletes nothing on cancel', async () => {
+  const { restartApp } = await renderApp({
+    route: '/delete-data',
+    seed: (database) => seedWallet(database, { gems: 120 }),
+  });
+
+  await pressButton('Delete all data');
+  await screen.findByText(/You will lose 120 gems, and the app will start afresh/);
+  await pressButton('Cancel');
+
+  await restartApp('/store');
+  expect(await screen.findByText('120 gems')).toBeOnTheScreen();
+});
+
+it('returns to onboarding, then shows an empty gallery and a fresh wallet', async () => {
+  await renderAppWithImage({ seed: (database) => seedWallet(database, { gems: 120 }) });
+
+  await deleteAllData();
+
+  await completeOnboarding();
+  await navigateTo('/image-studio');
+  await screen.findByText('No images yet');
+  expect(await screen.findByLabelText('10 gems')).toBeOnTheScreen();
+});
+
+it("deletes files in any directory and the picker's temporary files", async () => {
+  const { dependencies, files } = await renderAppWithImage();
+  await dependencies.fileStore.writeFile('another-feature/notes.bin', 'AAAA');
+  const deleteTemporaryFiles = jest.spyOn(dependencies.photos, 'deleteTemporaryFiles');
+
+  await deleteAllData();
+
+  expect([...files.keys()]).toEqual([]);
+  expect(deleteTemporaryFiles).toHaveBeenCalled();
+});
+
+it('replaces the install ID', async () => {
+  const { dependencies } = await renderApp({ route: '/delete-data' });
+  const previousInstallId = dependencies.installIdentity.getInstallId();
+
+  await deleteAllData();
+
+  expect(dependencies.installIdentity.getInstallId()).not.toBe(previousInstallId);
+});
+
+it("leaves none of the user's text in the SQLite files", async () => {
+  const databaseFiles = createDatabaseFiles();
+  await renderAppWithImage({ databaseStorage: createSqliteStorage(databaseFiles.openConnection) });
+  expect(databaseFiles.containsText(PROMPT)).toBe(true);
+
+  await deleteAllData();
+
+  expect(databaseFiles.containsText(PROMPT)).toBe(false);
+  databaseFiles.remove();
+});
+
+it('erases every collection', async () => {
+  const databaseFiles = createDatabaseFiles();
+  await renderApp({
+    route: '/delete-data',
+    databaseStorage: createSqliteStorage(databaseFiles.openConnection),
+    async seed(database) {
+      for (const collection of Object.values(database.collections)) {
+        await collection.insert({ [collection.schema.primaryPath]: 'seeded-document' });
+      }
+    },
+  });
+
+  await deleteAllData();
+
+  expect(databaseFiles.containsText('seeded-document')).toBe(false);
+  databaseFiles.remove();
+});
+
+it('aborts a generation in flight without refunding it into the fresh wallet', async () => {
+  const generateImage = createPendingRequest();
+  await renderApp({ route: '/image-studio', aiService: { generateImage } });
+  await submitImagePrompt();
+  await waitFor(() => expect(generateImage).toHaveBeenCalled());
+
+  await deleteAllData();
+
+  expect(generateImage.mock.lastCall?.[1].aborted).toBe(true);
+  await completeOnboarding();
+  await navigateTo('/store');
+  expect(await screen.findByText('10 gems')).toBeOnTheScreen();
+});
+
+it('still credits a purchase that the server had bound to the old install ID', async () => {
+  const { purchaseVerifier } = (await renderApp({ route: '/store' })).dependencies;
+  const { verifyPurchase } = purchaseVerifier;
+  const waitForLostResponse = createPendingRequest();
+  jest.spyOn(purchaseVerifier, 'verifyPurchase').mockImplementationOnce(async (request, signal) => {
+    await verifyPurchase(request, signal);
+    return waitForLostResponse(request, signal);
+  });
+  await pressButton(/Buy 50 gems/);
+  await waitFor(() => expect(waitForLostResponse).toHaveBeenCalled());
+
+  await deleteAllData();
+
+  await completeOnboarding();
+  await navigateTo('/store');
+  expect(await screen.findByText('60 gems')).toBeOnTheScreen();
+});
