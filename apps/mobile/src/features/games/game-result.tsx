@@ -1,17 +1,31 @@
-import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactNode } from 'react';
+import Crown from 'lucide-react-native/icons/crown';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, HeroPanel, Rosette, Screen, Text } from '../../ui';
-import { StatisticsRow } from './statistics-row';
+import { Badge, Button, Card, Column, HeroPanel, Notice, Screen, Text } from '../../ui';
+import { useDependencies } from '../../ports/dependencies';
+import { PopIn } from './pop-in';
+import { ResultEmblem } from './result-emblem';
+import { StarRating } from './star-rating';
+import { StatisticsRow, type Statistic } from './statistics-row';
+import { useAnnouncement } from './use-announcement';
 import { useBestScore } from './use-best-score';
 import { useSavedScore, type RoundScore } from './use-saved-score';
+
+const NEW_BEST_DELAY_MS = 700;
 
 interface GameResultProps extends RoundScore {
   screenTitle: string;
   headline: string;
   /** Figures of the round, such as moves and time. */
-  statistics?: { label: string; value: string }[];
+  statistics?: Statistic[];
+  starCount?: number;
+  /** Compares `score` with the rounds at the same `level` instead of all rounds of the game. */
+  isBestPerLevel?: boolean;
   onPlayAgain: () => void;
+  /** Drawn in the footer, below "Play again". */
+  secondaryAction?: ReactNode;
   /** Drawn below the score. */
   children?: ReactNode;
 }
@@ -21,31 +35,77 @@ export function GameResult({
   screenTitle,
   headline,
   statistics = [],
+  starCount,
+  isBestPerLevel = false,
   onPlayAgain,
+  secondaryAction,
   children,
-  ...roundScore
+  game,
+  level,
+  score,
 }: GameResultProps): ReactNode {
   const { t } = useTranslation('games');
-  const savedScore = useSavedScore(roundScore);
-  const bestScore = useBestScore(roundScore.game);
+  const { haptics } = useDependencies();
+  const savedScore = useSavedScore({ game, level, score });
+  const bestScore = useBestScore(game, isBestPerLevel ? level : undefined);
+  const hasPoints = score > 0;
+  const isNewBest = hasPoints && bestScore?.id === savedScore.id;
+  const pointsLabel = t('points', { count: score });
+
+  useAnnouncement(`${headline} ${pointsLabel}`);
+  useEffect(() => {
+    haptics.playEffect(hasPoints ? 'success' : 'impact');
+  }, [haptics, hasPoints]);
+
   return (
-    <Screen title={screenTitle} footer={<Button label={t('playAgain')} onPress={onPlayAgain} />}>
-      <HeroPanel>
-        <Rosette icon={Trophy} />
-        <Text role="heading" variant="title" color="onHero" isCentered>
-          {headline}
-        </Text>
-        <Text variant="display" color="onHero" isCentered>
-          {t('points', { score: roundScore.score })}
-        </Text>
-        {bestScore && (
-          <Text color="onHeroMuted" isCentered>
-            {bestScore.id === savedScore.id ? t('newBest') : t('best', { score: bestScore.score })}
-          </Text>
-        )}
+    <Screen
+      title={screenTitle}
+      footer={
+        <>
+          <Button label={t('playAgain')} icon={RotateCcw} onPress={onPlayAgain} />
+          {secondaryAction}
+        </>
+      }
+    >
+      {savedScore.hasFailed && (
+        <Notice
+          tone="danger"
+          icon={TriangleAlert}
+          title={t('saveFailed.title')}
+          message={t('saveFailed.message')}
+        >
+          <Button variant="secondary" label={t('common:retry')} onPress={savedScore.retrySave} />
+        </Notice>
+      )}
+      <HeroPanel style={{ flexGrow: children ? 0 : 1, justifyContent: 'center' }}>
+        <Column align="center" gap="sm">
+          <ResultEmblem hasPoints={hasPoints} />
+          {starCount !== undefined && <StarRating starCount={starCount} size={40} />}
+          <Column gap="none">
+            <Text role="heading" variant="lead" color="onHero" isCentered>
+              {headline}
+            </Text>
+            <Text variant="display" color="onHero" isCentered>
+              {pointsLabel}
+            </Text>
+          </Column>
+          {isNewBest && (
+            <PopIn delayMs={NEW_BEST_DELAY_MS}>
+              <Badge label={t('newBest')} icon={Crown} tone="success" />
+            </PopIn>
+          )}
+          {!isNewBest && bestScore && bestScore.score > 0 && (
+            <Text color="onHeroMuted" isCentered>
+              {t('best', { score: bestScore.score })}
+            </Text>
+          )}
+        </Column>
       </HeroPanel>
-      {savedScore.hasFailed && <Button label={t('common:retry')} onPress={savedScore.retrySave} />}
-      <StatisticsRow statistics={statistics} />
+      {statistics.length > 0 && (
+        <Card>
+          <StatisticsRow statistics={statistics} />
+        </Card>
+      )}
       {children}
     </Screen>
   );
