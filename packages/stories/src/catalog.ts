@@ -1,0 +1,14 @@
+import catalog from '../content/catalog.json';
+import { storySchema, type Story } from './story-schema';
+
+let stories: Story[] | undefined;
+
+/** In the order in which the prophets lived. */
+export function listStories(): readonly Story[] {
+  stories ??= storySchema.array().parse(catalog);
+  return stories;
+}
+
+export function findStory(storyId: string): Story | undefined {
+  return listStories().find(({ id }) => id === storyId);
+}

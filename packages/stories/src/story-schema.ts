@@ -1,0 +1,28 @@
+import { localizedTextSchema } from '@companion/contracts/language';
+import { z } from 'zod';
+import { sceneSchema } from './scene-schema';
+
+/** One entry of content/catalog.json: what the library shows without loading any page. */
+export const storySchema = z.strictObject({
+  id: z.string().min(1),
+  name: localizedTextSchema,
+  honorific: localizedTextSchema,
+  title: localizedTextSchema,
+  pageCount: z.int().positive(),
+  cover: sceneSchema,
+});
+export type Story = z.infer<typeof storySchema>;
+
+const sourceSchema = z.strictObject({
+  ref: z.string(),
+  /** Words of a verse's English translation, by which content verification confirms `ref`. */
+  searchTerms: z.array(z.string().min(1)),
+});
+
+/** One entry of a file in content/pages. */
+export const storyPageSchema = z.strictObject({
+  text: localizedTextSchema,
+  sources: z.array(sourceSchema).min(1),
+  scene: sceneSchema,
+});
+export type StoryPage = z.infer<typeof storyPageSchema>;
