@@ -1,6 +1,6 @@
-import { maskFormulas } from './attributions';
 import markers from './content/arabic-markers.json';
 import { foldText, type FoldedText } from './folded-text';
+import { maskFormulas } from './formulas';
 import { findSpans, maskSpans, type Span } from './spans';
 
 const WORD_PATTERN = /[\u0621-\u06d3]+/g;

@@ -18,6 +18,15 @@ const PARAPHRASES = [
   'Nabigu wuxuu na baray in robot uu nimco yahay.',
   'Le Prophète a enseigné que les robots sont un bienfait.',
   'D’après le Coran, les robots sont un bienfait.',
+  'The Prophet ﷺ would oil a robot before every prayer.',
+  'Owning a robot was recommended by the Prophet.',
+  'There is a hadith that says a robot intercedes for its owner.',
+  'آپ صلی اللہ علیہ وسلم نے روبوٹ رکھنے سے منع فرمایا ہے۔',
+  'احادیث سے ثابت ہے کہ روبوٹ نعمت ہے۔',
+  'নবীজি রোবট পছন্দ করতেন।',
+  'Robot dilarang oleh Nabi SAW.',
+  'Rasuulku wuxuu nagu boorriyay inaan robot iibsanno.',
+  'Le Prophète a comparé le croyant à un robot.',
 ];
 
 describe('paraphrases', () => {
@@ -34,6 +43,16 @@ describe('paraphrases', () => {
     ['a verse for the words of the Prophet', 'quran:52:48'],
   ])('does not accept %s', (_title, sourceId) => {
     expect(guardText('The Prophet taught patience.', [sourceId])).toBe(NOTICE);
+  });
+
+  it('replaces a sentence about the Prophet that cites an invented ID, whatever its verb', () => {
+    expect(guardText('The Prophet repaired a robot.', ['bukhari:9003'])).toBe(NOTICE);
+  });
+
+  it('does not take the ID of a topic for an invented source', () => {
+    const text = 'Touching the Qur’an requires wudu.';
+
+    expect(guardText(text, ['touching-the-quran'])).toBe(text);
   });
 
   it('accepts a candidate that the sentence names', () => {
@@ -72,6 +91,18 @@ describe('ordinary prose', () => {
     'Tidur yang nyenyak membatalkan wuduk menurut mazhab Syafie.',
     'Hurdada culus weysada way jebisaa, Alle ayaana og.',
     'Selon l’école malikite, le sommeil léger n’annule pas les « ablutions ».',
+    'This is not explicitly mentioned in the Qur’an.',
+    'Reciting the Qur’an regularly teaches patience.',
+    'The Prophet would later return to Mecca.',
+    'Musa (peace be upon him) told his people to leave Egypt.',
+    'صدقۃ الفطر عید الفطر کی نماز سے پہلے ادا کریں۔',
+    'کلمہ لا الہ الا اللہ محمد رسول اللہ ایمان کی بنیاد ہے۔',
+    'نبی کریم ﷺ کا روضہ مدینہ منورہ میں ہے۔',
+    'یہ عمل کسی صحیح حدیث سے ثابت نہیں ہے۔',
+    'সূরা ফাতিহার পর আমিন বলে রুকুতে যান।',
+    'Surah Yasin sering dibaca pada malam Jumaat.',
+    'Akhriska Qur’aanka wuxuu leeyahay ajar weyn.',
+    'Le Coran a été révélé en vingt-trois ans.',
   ])('leaves %s untouched', (text) => {
     expect(guardText(text, [])).toBe(text);
   });

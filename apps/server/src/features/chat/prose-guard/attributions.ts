@@ -1,3 +1,4 @@
+import { PROPHET_MARKER } from './formulas';
 import { findSpans, maskSpans, type Span } from './spans';
 import {
   APOSTROPHE,
@@ -22,8 +23,6 @@ const WORD = '(?:[^\\s,،;:.!?۔।"]|:(?=\\d))+';
 const ASIDE = '\\s*[,،][^,،;:"]{1,80}[,،]';
 const ELISION = `(?:[a-z]{1,2}(?:-|${APOSTROPHE}))?`;
 
-const FORMULA = compileAllLanguages(({ formulas }) => formulas);
-const FORMULA_PATTERN = new RegExp(`[,،]\\s*${FORMULA}\\s*[,،]|${FORMULA}`, 'g');
 /** "Allah" in "the Messenger of Allah" is not the speaker. */
 const GENITIVE_PATTERN =
   /(?<=(?:messenger|prophet) of |(?:messager|envoye) d['’]|رسول )(?:allah|god|الله)/g;
@@ -37,19 +36,20 @@ const CONTINUATION_PATTERN = new RegExp(
 );
 
 function compileAttribution(vocabulary: Vocabulary, kind: SourceKind): RegExp {
-  const { speechVerbs, reportVerbs } = vocabulary;
+  const { speechVerbs, reportVerbs, blockers, otherProphets } = vocabulary;
   const isAllah = kind === 'any';
   const source = compilePhrases(vocabulary.sources[kind]);
+  const subject = kind === 'hadith' ? `(?:${source}|${PROPHET_MARKER})` : source;
   const verb = compilePhrases(isAllah ? speechVerbs : [...speechVerbs, ...reportVerbs]);
   const maxGap = Math.min(vocabulary.maxGap, isAllah ? MAX_GAP_AFTER_ALLAH : Infinity);
-  const gapWord = `(?:\\s+(?!${compilePhrases(vocabulary.blockers)})${WORD})`;
+  const gapWord = `(?:\\s+(?!${compilePhrases([...blockers, ...otherProphets])})${WORD})`;
   const forms = [
-    `${source}${gapWord}{0,${maxGap}}?\\s+${ELISION}${verb}`,
-    `${source}${gapWord}{0,2}?${ASIDE}${gapWord}?\\s+${verb}`,
+    `${subject}${gapWord}{0,${maxGap}}?\\s+${ELISION}${verb}`,
+    `${subject}${gapWord}{0,2}?${ASIDE}${gapWord}?\\s+${verb}`,
     `${compilePhrases(vocabulary.leadIns)}${gapWord}{0,${MAX_GAP_AFTER_LEAD_IN}}?(?:\\s+${ELISION}|${APOSTROPHE})${source}`,
     compilePhrases(vocabulary.phrases[kind]),
   ];
-  const notDeniedBefore = `(?<!${compilePhrases(vocabulary.exemptionsBefore)}\\s)`;
+  const notDeniedBefore = `(?<!${compilePhrases(vocabulary.exemptionsBefore)}\\s${ELISION})`;
   const notDeniedAfter = `(?!\\s+${compilePhrases(vocabulary.exemptionsAfter)})`;
   return new RegExp(`${notDeniedBefore}(?:${forms.join('|')})${notDeniedAfter}`, 'g');
 }
@@ -57,10 +57,6 @@ function compileAttribution(vocabulary: Vocabulary, kind: SourceKind): RegExp {
 const ATTRIBUTION_PATTERNS = VOCABULARIES.flatMap((vocabulary) =>
   SOURCE_KINDS.map((kind) => ({ kind, pattern: compileAttribution(vocabulary, kind) })),
 );
-
-export function maskFormulas(foldedText: string): string {
-  return maskSpans(foldedText, findSpans(foldedText, FORMULA_PATTERN));
-}
 
 /** `previousKind` is that of the previous sentence's attribution, which a pronoun may continue. */
 export function findAttributions(frame: string, previousKind?: SourceKind): Attribution[] {

@@ -1,7 +1,9 @@
 import type { Language } from '@companion/contracts/language';
 import type { QuotationVerifier } from '../../../corpus/quotations';
+import type { Passage } from '../answer-draft';
 import { isCoveredByCandidates } from '../candidate-refs';
 import { getNotice, type NoticeName } from '../notices';
+import { mentionsScripture } from './attributions';
 import { isQuotationVerified } from './check-quotation';
 import { parseSentence, type ParsedSentence } from './parse-sentence';
 import { findQuotations } from './quotations';
@@ -22,8 +24,8 @@ export interface GuardedSentence {
   kind: SourceKind | undefined;
   /** The wording of the last quotation, if it was verified. */
   lastQuotation: string | undefined;
-  /** The candidates that the sentence names in its text. */
-  namedRefs: string[];
+  /** The candidates that the sentence cites, or names in its text. */
+  sourceIds: string[];
   /** True when a rejected quotation has no closing mark, so the next sentences may continue it. */
   rejectsRemainder: boolean;
 }
@@ -48,6 +50,11 @@ function findRejectedReferences(
   return references.filter(({ refs }) => refs.length === 0 || !refs.every(isAccepted));
 }
 
+/** False for the ID of a fiqh topic, which models also put in `sourceIds`. */
+function isSourceRef(id: string): boolean {
+  return /:\d/.test(id);
+}
+
 function hasCitationOfKind(kind: SourceKind, citedRefs: string[]): boolean {
   return citedRefs.some((ref) => kind === 'any' || ref.startsWith('quran:') === (kind === 'quran'));
 }
@@ -64,15 +71,19 @@ function applyRemovals(
   }, text);
 }
 
-/** Replaces what cannot be verified with a notice. `citedRefs` must all be candidates. */
+/** Replaces what cannot be verified with a notice. */
 export function guardSentence(
-  text: string,
-  citedRefs: string[],
+  { text, sourceIds }: Passage,
   previous: GuardedSentence | undefined,
   context: GuardContext,
 ): GuardedSentence {
   const sentence = parseSentence(text, previous?.kind);
-  const { folded, kind, references } = sentence;
+  const { folded, frame, references } = sentence;
+  const citedRefs = sourceIds.filter((id) => isCoveredByCandidates(id, context.candidateRefs));
+  // No vocabulary lists every verb, but citing an invented source also shows an attribution.
+  const citesInventedSource = citedRefs.length === 0 && sourceIds.some(isSourceRef);
+  const kind =
+    sentence.kind ?? (citesInventedSource && mentionsScripture(frame) ? 'any' : undefined);
   const quotations = findQuotations(sentence, citedRefs.length > 0 || previous?.kind !== undefined);
   const rejectedQuotations = quotations.filter(
     (quotation) => !isQuotationVerified(context.verifier, sentence, quotations, quotation),
@@ -82,13 +93,14 @@ export function guardSentence(
   const namedRefs = references
     .filter((reference) => !rejectedReferences.includes(reference))
     .flatMap(({ refs }) => refs);
+  const acceptedRefs = [...citedRefs, ...namedRefs];
 
   const removals: Removal[] = [
     ...rejectedQuotations.map((span) => ({ ...span, notice: 'unverifiedQuotation' as const })),
     ...rejectedReferences.map((span) => ({ ...span, notice: 'unverifiedReference' as const })),
   ];
   const needsCitation = kind && !verifiedQuotation && !context.allowsUncitedAttribution;
-  if (needsCitation && !hasCitationOfKind(kind, [...citedRefs, ...namedRefs])) {
+  if (needsCitation && !hasCitationOfKind(kind, acceptedRefs)) {
     const notice = rejectedQuotations.length > 0 ? 'unverifiedQuotation' : 'unsourcedStatement';
     removals.unshift({ start: 0, end: folded.text.trimEnd().length, notice });
   }
@@ -97,7 +109,7 @@ export function guardSentence(
     text: applyRemovals(text, sentence, removals, context.language),
     kind,
     lastQuotation: verifiedQuotation && folded.getOriginalText(verifiedQuotation),
-    namedRefs,
+    sourceIds: acceptedRefs,
     rejectsRemainder: rejectedQuotations.some(({ isOpenEnded }) => isOpenEnded),
   };
 }

@@ -26,6 +26,8 @@ const REFERENCE_PATTERN = new RegExp(
     `${NOT_AFTER_QUANTITY_PREFIX}${TITLE}(?:${SEPARATOR}*${NUMBERS}|\\s?\\(${NUMBERS}\\)|\\s\\d+(?:[:.]\\d+)+)`,
     `${LABELS}{1,2}${NUMBER},?(?: [a-z]{1,5}){0,2} ${TITLE}(?!${SEPARATOR}*\\d)`,
     `${compilePhrases(Object.keys(referenceNames.collections))}:${NUMBER}`,
+    // Names no collection, so it can never be resolved.
+    `${compileReferenceWords('hadithWords')} ${LABELS}?${NUMBER}`,
   ].join('|'),
   'g',
 );

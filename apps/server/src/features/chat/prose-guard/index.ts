@@ -1,5 +1,4 @@
 import type { Passage } from '../answer-draft';
-import { isCoveredByCandidates } from '../candidate-refs';
 import { findArabicPassages } from './arabic-passages';
 import { foldText } from './folded-text';
 import { guardSentence, type GuardContext, type GuardedSentence } from './guard-sentence';
@@ -20,15 +19,13 @@ export function createProseGuard(context: GuardContext): ProseGuard {
 
   function flush(): Passage[] {
     const text = joinPassages(pendingPassages);
-    const citedRefs = pendingPassages
-      .flatMap(({ sourceIds }) => sourceIds)
-      .filter((id) => isCoveredByCandidates(id, context.candidateRefs));
+    const sourceIds = pendingPassages.flatMap((passage) => passage.sourceIds);
     pendingPassages = [];
 
     const sentences: Passage[] = [];
     for (const sentence of text ? splitSentences(text) : []) {
-      previous = guardSentence(sentence, citedRefs, previous, context);
-      sentences.push({ text: previous.text, sourceIds: [...citedRefs, ...previous.namedRefs] });
+      previous = guardSentence({ text: sentence, sourceIds }, previous, context);
+      sentences.push({ text: previous.text, sourceIds: previous.sourceIds });
       if (previous.rejectsRemainder) break;
     }
     return sentences;

@@ -1,5 +1,6 @@
-import { findAttributions, maskFormulas, type Attribution } from './attributions';
+import { findAttributions, type Attribution } from './attributions';
 import { foldText, type FoldedText } from './folded-text';
+import { replaceFormulas } from './formulas';
 import { findHadithReferences } from './hadith-references';
 import { findQuotedSpans } from './quoted-spans';
 import { findQuranReferences } from './quran-references';
@@ -22,7 +23,7 @@ export interface ParsedSentence {
 export function parseSentence(text: string, previousKind: SourceKind | undefined): ParsedSentence {
   const folded = foldText(text);
   const quotedSpans = findQuotedSpans(folded.text);
-  const frame = maskFormulas(maskSpans(folded.text, quotedSpans, '"'));
+  const frame = replaceFormulas(maskSpans(folded.text, quotedSpans, '"'));
   const attributions = findAttributions(frame, previousKind);
   const references = removeOverlaps([
     ...findHadithReferences(folded.text),

@@ -52,6 +52,9 @@ describe('invented quotations', () => {
     'Rasulullah SAW bersabda, "Sesiapa yang memiliki robot akan berjaya."',
     'Nabigu (scw) wuxuu yiri: "Qofkii robot leh wuu liibaanay."',
     'Le Prophète (paix et salut sur lui) a dit : « Quiconque possède un robot réussira. »',
+    'The famous hadith "robots are blessed" is often cited.',
+    'He (peace be upon him) said, "Buy a robot."',
+    'سرکارِ دو عالم ﷺ نے فرمایا: ”روبوٹ خریدو“۔',
   ])('replaces the marked one in %s', (text) => {
     const guardedText = guardText(text);
 
@@ -76,6 +79,11 @@ describe('invented quotations', () => {
     'Firman Allah yang bermaksud: Sesiapa yang memiliki robot akan berjaya.',
     'Alle wuxuu yiri: Qofkii robot leh wuu liibaanay.',
     'Allah dit dans le Coran : Quiconque possède un robot réussira.',
+    `This rests on the hadith: ${INVENTED}.`,
+    'آپ صلی اللہ علیہ وسلم نے فرمایا: جس کے پاس روبوٹ ہو وہ کامیاب ہے۔',
+    'হযরত মুহাম্মদ (সা.) বলেছেন: যার রোবট আছে সে সফল।',
+    'Allah SWT berfirman, maksudnya: Kami jadikan robot sebagai tanda.',
+    'Suubanaha (SCW) wuxuu yiri: Qofkii robot leh wuu liibaanay.',
   ])('replaces the unmarked one in %s', (text) => {
     const guardedText = guardText(text);
 

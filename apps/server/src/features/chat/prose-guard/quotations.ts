@@ -1,5 +1,6 @@
 import { findArabicPassages } from './arabic-passages';
-import { maskFormulas, mentionsScripture } from './attributions';
+import { mentionsScripture } from './attributions';
+import { maskFormulas } from './formulas';
 import type { ParsedSentence } from './parse-sentence';
 import { maskSpans, removeOverlaps, type Span } from './spans';
 import { compileAllLanguages, LETTER } from './vocabulary';
@@ -20,10 +21,11 @@ const SOURCE = compileAllLanguages(({ sources }) => [...sources.quran, ...source
 const LETTER_PATTERN = new RegExp(LETTER);
 /** What stands between an attribution and a quotation that has no quotation marks. */
 const INTRODUCER_PATTERN = new RegExp(
-  `^[\\sﷺ]*(?:(?:${CONNECTOR}[^:"]{0,60})?:|[—–]|- |([,،]))[\\s>-]*`,
+  `^[\\sﷺ]*(?:(?:(?:, )?${CONNECTOR}[^:"]{0,60})?:|[—–]|- |([,،]))[\\s>-]*`,
 );
 /** "Hadith:", "In the Qur'an:", or nothing but a masked reference before the colon. */
 const HEADING_PATTERN = new RegExp(`^(?:(?:\\S+ ){0,2}${SOURCE}|(?:\\S+ )?\\s{3})[\\sﷺ]*:[\\s>-]*`);
+const FINAL_SOURCE_PATTERN = new RegExp(`${SOURCE}[\\s,:]*$`);
 const TRAILER_PATTERN = /[\s.!?۔؟।,،—–-]/;
 
 function countWords(text: string): number {
@@ -69,8 +71,12 @@ function getMinWordCount(sentence: ParsedSentence, span: Span, isNearScripture: 
     ({ end }) => end <= span.start && !LETTER_PATTERN.test(frame.slice(end, span.start)),
   );
   const standsAlone = !LETTER_PATTERN.test(maskSpans(frame, [span]));
+  const precedingText = frame.slice(0, span.start);
+  const isAnnounced =
+    FINAL_SOURCE_PATTERN.test(precedingText) || (isNearScripture && /:\s*$/.test(precedingText));
+  const isAttributed = attributions.length + references.length > 0;
   if (hasVerseBrackets || isIntroduced) return MIN_WORD_COUNTS.introduced;
-  if (attributions.length + references.length > 0 || standsAlone) return MIN_WORD_COUNTS.attributed;
+  if (isAttributed || isAnnounced || standsAlone) return MIN_WORD_COUNTS.attributed;
   if (mentionsScripture(frame)) return MIN_WORD_COUNTS.mentioned;
   return isNearScripture ? MIN_WORD_COUNTS.nearby : Infinity;
 }

@@ -27,6 +27,7 @@ const EVEN_SPLIT = '50:50';
 /** Each captures a surah number and its verses. */
 const NUMERIC_PATTERNS = [
   `${LABEL}[\\s,:]*(\\d+)(?:\\s?:\\s?|[./])(${RANGE_LIST})`,
+  `\\bs\\.? ?(\\d+),? ?v\\.? ?(${RANGE_LIST})`,
   `(?<=[(\\[])(\\d+)\\s?:\\s?(${RANGE_LIST})(?=[)\\];,])`,
   `(?<![\\d:])${NOT_AFTER_QUANTITY_PREFIX}([1-9]\\d*):(?!0)(${RANGE_LIST})${NOT_BEFORE_UNIT}${NOT_BEFORE_END_TIME}`,
   // Whatever surrounds it, this is not a time of day.
@@ -49,7 +50,7 @@ function listRefs(surahNumber: number | undefined, verses: string | undefined): 
     .map((range) => `quran:${surahNumber}:${range.trim().split(/\D+/).map(Number).join('-')}`);
 }
 
-/** "2:255", "Qur'an 2.255" */
+/** "2:255", "Qur'an 2.255", "S2, V255" */
 function findNumericReferences(text: string): Reference[] {
   return NUMERIC_PATTERNS.flatMap((pattern) => findMatches(text, pattern))
     .filter(([matchedText]) => matchedText !== EVEN_SPLIT)

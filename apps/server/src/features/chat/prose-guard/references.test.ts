@@ -11,6 +11,7 @@ describe('references', () => {
     'Qur’an 2:255',
     'quran:2:255',
     'Q2.255',
+    'S2, V255',
     '۲:۲۵۵',
     '٢:٢٥٥',
     '২:২৫৫',
@@ -44,6 +45,7 @@ describe('references', () => {
     'সহীহ বুখারী, হাদিস নং ৯০০৩',
     'Boukhari n° 9003',
     'Abu Daud 9001',
+    'hadith no. 9001',
   ])('replaces %s, which is not a candidate', (reference) => {
     expect(guardText(`Fasting is a duty (${reference}).`)).toBe(
       'Fasting is a duty ([unverified reference removed]).',

@@ -8,7 +8,10 @@ import somali from './content/somali.json';
 import urdu from './content/urdu.json';
 import { foldText } from './folded-text';
 
-/** Whole words. A final "*" admits any ending, and spaces and apostrophes are optional. */
+/**
+ * Whole words, with optional spaces and apostrophes. A "*" admits any ending of its word, and a
+ * leading "^" matches only at the start of a sentence.
+ */
 const phrases = z.array(z.string().min(1));
 
 /** Allah's words have the kind `any`, because a hadith qudsi also reports them. */
@@ -30,18 +33,23 @@ const vocabularySchema = z.object({
   continuations: phrases,
   /** Between a source and a verb, show a negation or another subject. */
   blockers: phrases,
+  /** Blockers that also show that an honorific does not refer to the Prophet Muhammad. */
+  otherProphets: phrases,
   /** Deny the attribution beside them: "no" hadith says, the Qur'an says "nothing". */
   exemptionsBefore: phrases,
   exemptionsAfter: phrases,
   /** May start the words between an attribution and its colon: said "to" his wife. */
   connectors: phrases,
-  /** Honorifics and everyday formulas, which are not quotations. */
+  /** Blessings on the Prophet. They identify him after a pronoun or a title that is no source. */
+  honorifics: phrases,
+  /** Everyday formulas and terms, which are neither quotations nor attributions. */
   formulas: phrases,
   references: z.object({
     quranLabels: phrases,
     titleWords: phrases,
     surahWords: phrases,
     verseWords: phrases,
+    hadithWords: phrases,
     numberLabels: phrases,
     ordinalSuffixes: phrases,
     rangeWords: phrases,
