@@ -49,6 +49,10 @@ it('joins consecutive numbered verses into one range', () => {
   expect(findRefs(text)).toEqual(['quran:67:1-30']);
 });
 
+it('does not mark a verse as partial when the scripts spell its first word differently', () => {
+  expect(findVerseMatches(getText('quran:2:153'))).toMatchObject([{ isPartial: false }]);
+});
+
 it('marks a fragment as partial', () => {
   const fragment = getText('quran:2:255').split(' ').slice(8, 14).join(' ');
 

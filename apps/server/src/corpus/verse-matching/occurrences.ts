@@ -11,6 +11,10 @@ import { containsWording } from './wording';
 /** Bounds the work that a single common word causes. */
 const MAX_CANDIDATE_COUNT = 150;
 
+function compareWholeVersesFirst(first: Occurrence, second: Occurrence): number {
+  return Number(first.isPartial) - Number(second.isPartial);
+}
+
 /** Returns each range within one surah that contains `letters`, whole verses first. */
 export function findSkeletonOccurrences(skeleton: QuranSkeleton, letters: string): Occurrence[] {
   if (letters === '') return [];
@@ -22,7 +26,7 @@ export function findSkeletonOccurrences(skeleton: QuranSkeleton, letters: string
   }
   return occurrences
     .filter(({ firstVerse, lastVerse }) => firstVerse.surahNumber === lastVerse.surahNumber)
-    .sort((first, second) => Number(first.isPartial) - Number(second.isPartial));
+    .sort(compareWholeVersesFirst);
 }
 
 /** Returns each range that contains exactly these words, in any script, whole verses first. */
@@ -34,10 +38,14 @@ export function findWordingOccurrences(
   const letters = joinSkeletons(words);
   const occurrences = [index.imlai, index.uthmani, index.typed]
     .flatMap((skeleton) => findSkeletonOccurrences(skeleton, letters))
-    .filter(({ isPartial }) => isFragmentAllowed || !isPartial);
-  const occurrenceByRef = new Map(
-    occurrences.map((occurrence) => [formatOccurrenceRef(occurrence), occurrence]),
-  );
+    .filter(({ isPartial }) => isFragmentAllowed || !isPartial)
+    .sort(compareWholeVersesFirst);
+  // A verse that is whole in one script can lack a letter of its skeleton in another.
+  const occurrenceByRef = new Map<string, Occurrence>();
+  for (const occurrence of occurrences) {
+    const ref = formatOccurrenceRef(occurrence);
+    if (!occurrenceByRef.has(ref)) occurrenceByRef.set(ref, occurrence);
+  }
   return [...occurrenceByRef.values()]
     .slice(0, MAX_CANDIDATE_COUNT)
     .filter(({ firstVerse, lastVerse }) =>
