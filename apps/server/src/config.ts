@@ -22,6 +22,9 @@ export interface ServerConfig {
   hashSecret: string | undefined;
   voiceName: string;
   voiceLanguages: Language[];
+  /** Per process. */
+  maxConcurrentCalls: number;
+  callIdleSeconds: number;
 }
 
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
@@ -38,6 +41,8 @@ const serverVariablesSchema = z.object({
   HASH_SECRET: z.string().min(32).optional(),
   VOICE_NAME: z.string().default('onyx'),
   VOICE_LANGUAGES: listSchema.pipe(z.array(languageSchema)).default(['en', 'ur', 'ms', 'fr']),
+  MAX_CONCURRENT_CALLS: z.coerce.number().int().min(0).default(40),
+  CALL_IDLE_SECONDS: z.coerce.number().int().min(60).default(90),
 });
 
 /** Throws a StartupError that names each missing or invalid variable. Empty means unset. */
@@ -67,6 +72,8 @@ export function parseServerConfig(environment: Environment): ServerConfig {
     hashSecret: variables.HASH_SECRET,
     voiceName: variables.VOICE_NAME,
     voiceLanguages: variables.VOICE_LANGUAGES,
+    maxConcurrentCalls: variables.MAX_CONCURRENT_CALLS,
+    callIdleSeconds: variables.CALL_IDLE_SECONDS,
   };
 }
 

@@ -1,10 +1,11 @@
 import type { Sources } from '@companion/contracts/chat';
+import { buildHistory } from '@companion/contracts/chat-history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language-context';
 import type { ChatReply } from '../../ports/chat-service';
 import { useDependencies } from '../../ports/dependencies';
-import { buildHistory, useConversationRepository, type Message } from '../conversations';
+import { useConversationRepository, type Message } from '../conversations';
 import { schoolSetting, useSettingValue } from '../preferences';
 import { useAiRequest, type Request } from '../requests';
 

@@ -1,3 +1,2 @@
-export { buildHistory } from './build-history';
 export type { Conversation, Message } from './collections';
 export { useConversationRepository, useConversations, useMessages } from './use-conversations';

@@ -1,4 +1,32 @@
-// SKELETON (owner: calls). Register full paths (/v1/...). May be async.
+import { CALL_PATH } from '@companion/contracts/calls';
+import { toApiError } from '../../http/api-error';
 import type { Server, ServerContext } from '../../server-context';
+import { admitCall } from './admit-call';
+import { createCallSocket, type CallSocket } from './call-socket';
+import { runCall } from './run-call';
+import { loadVoiceActivityModel } from './voice-activity-model';
 
-export function registerCallRoutes(_server: Server, _context: ServerContext): void {}
+export async function registerCallRoutes(server: Server, context: ServerContext): Promise<void> {
+  const voiceActivityModel = await loadVoiceActivityModel();
+  const activeSockets = new Set<CallSocket>();
+
+  server.get(CALL_PATH, { websocket: true }, async (webSocket, request) => {
+    const socket = createCallSocket(webSocket);
+    try {
+      const call = await admitCall(context, socket, request);
+      if (!call || socket.signal.aborted) return;
+      // Voice activity detection runs on the event loop that every other request shares.
+      if (activeSockets.size >= context.config.maxConcurrentCalls) {
+        return socket.close('rate_limited');
+      }
+      activeSockets.add(socket);
+      await runCall(call, voiceActivityModel);
+    } catch (error) {
+      if (toApiError(error).code === 'rate_limited') return socket.close('rate_limited');
+      request.log.error({ err: error }, 'call failed');
+      socket.close('server_error');
+    } finally {
+      activeSockets.delete(socket);
+    }
+  });
+}

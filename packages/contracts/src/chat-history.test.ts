@@ -1,5 +1,6 @@
-import { historySchema } from '@companion/contracts/chat';
-import { buildHistory } from './build-history';
+import { expect, it } from 'vitest';
+import { historySchema } from './chat';
+import { buildHistory } from './chat-history';
 
 const longConversation = Array.from({ length: 40 }, (_, index) => ({
   role: 'user',

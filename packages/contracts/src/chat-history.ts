@@ -1,8 +1,4 @@
-import {
-  MAX_HISTORY_MESSAGE_COUNT,
-  MAX_HISTORY_TEXT_LENGTH,
-  type HistoryMessage,
-} from '@companion/contracts/chat';
+import { MAX_HISTORY_MESSAGE_COUNT, MAX_HISTORY_TEXT_LENGTH, type HistoryMessage } from './chat';
 
 /** Returns the most recent messages, cut to the API's limits. */
 export function buildHistory(messages: readonly HistoryMessage[]): HistoryMessage[] {
