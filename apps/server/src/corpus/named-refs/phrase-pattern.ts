@@ -1,7 +1,7 @@
 import { foldText } from '../text-analysis/split-words';
 import referenceNames from './reference-names.json';
 
-/** The constants of this directory are regular expression sources, for text after `foldText`. */
+/** The constants of this directory are regular expression sources, for text after `normalizeRefText`. */
 export const LETTER = String.raw`[\p{L}\p{M}]`;
 export const SEPARATOR = String.raw`[\s,،.:(\[-]{0,4}`;
 export const BENGALI_GENITIVE = '(?:ের|র)';
@@ -11,6 +11,10 @@ export function createPhraseSource(phrases: string[]): string {
   const sources = phrases.map((phrase) => foldText(phrase).replace(/[ '.]/g, "[ '.-]{0,2}"));
   return `(?<!${LETTER})(?:${sources.join('|')})${BENGALI_GENITIVE}?(?!${LETTER})`;
 }
+
+export const VERSE_WORD = createPhraseSource(referenceNames.verseWords);
+export const GENITIVE_WORD = createPhraseSource(referenceNames.genitiveWords);
+export const LIST_SEPARATOR = ` ?(?:[,،&]|${createPhraseSource(referenceNames.conjunctions)}) ?`;
 
 /** Such as "hadith no." */
 export const NUMBER_WORDS = `(?:${createPhraseSource(referenceNames.numberWords)}${SEPARATOR}){0,3}`;

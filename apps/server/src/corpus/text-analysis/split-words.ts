@@ -9,17 +9,27 @@ const APOSTROPHE_PATTERN = /[‘’`´ʼʾʿ]/g;
 const ENGLISH_CLITIC_PATTERN = /'s\b|(?<=\b(?:i|you|s?he|we|they))'(?:d|ll|m|re|ve)\b/g;
 /** The article or pronoun in "l'eau". "D'ua" is one word. */
 const FRENCH_CLITIC_PATTERN = /\b(?:[cdjlmnst]|qu)'(?!ua)(?=[aeiouhy])/g;
-const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*/gu;
+/** "2:255" and "2.5" are one word each, so that their parts are not read as counts. */
+const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*|\d+(?:[.,:]\d+)*/gu;
+/** Arabic-Indic, Urdu and Bengali digits, each from 0 to 9. */
+const OTHER_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹০১২৩৪৫৬৭৮৯';
+const OTHER_DIGIT_PATTERN = new RegExp(`[${OTHER_DIGITS}]`, 'g');
 
-/** Folds case, diacritics, apostrophes and Arabic letter variants. Punctuation and digits stay. */
+/** Folds case, diacritics, apostrophes, digits and Arabic letter variants. Punctuation stays. */
 export function foldText(text: string): string {
   return normalizeArabic(text.replace(APOSTROPHE_PATTERN, "'"))
     .toLowerCase()
     .normalize('NFD')
     .replace(LATIN_DIACRITIC_PATTERN, '')
+    .replace(OTHER_DIGIT_PATTERN, (digit) => String(OTHER_DIGITS.indexOf(digit) % 10))
     .replaceAll('œ', 'oe');
 }
 
+export function isNumber(word: string): boolean {
+  return /^\d/.test(word);
+}
+
+/** Numbers count as words. */
 export function splitWords(text: string): string[] {
   const words = foldText(text)
     .replace(ENGLISH_CLITIC_PATTERN, ' ')
