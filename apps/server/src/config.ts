@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { StartupError } from './startup-error';
 
 export type Environment = Record<string, string | undefined>;
-export type ModelPrefix = 'CHAT' | 'VISION' | 'IMAGE' | 'TRANSCRIPTION' | 'SPEECH';
+
+export const MODEL_PREFIXES = ['CHAT', 'VISION', 'IMAGE', 'TRANSCRIPTION', 'SPEECH'] as const;
+export type ModelPrefix = (typeof MODEL_PREFIXES)[number];
 
 export interface ModelConfig {
   baseUrl: string;
@@ -85,25 +87,34 @@ export function parseVariable<Output>(
   return parseVariables(z.object({ [name]: schema }), environment)[name] as Output;
 }
 
-export function parseModelConfig(prefix: ModelPrefix, environment: Environment): ModelConfig {
+function createModelVariablesShape(prefix: ModelPrefix): Record<string, z.ZodType<string>> {
   return {
-    baseUrl: parseVariable(
-      `${prefix}_MODEL_BASE_URL`,
-      z.url({ protocol: /^https?$/ }),
-      environment,
-    ),
-    name: parseVariable(`${prefix}_MODEL_NAME`, z.string(), environment),
-    apiKey: parseVariable(`${prefix}_MODEL_API_KEY`, z.string(), environment),
+    [`${prefix}_MODEL_BASE_URL`]: z.url({ protocol: /^https?$/ }),
+    [`${prefix}_MODEL_NAME`]: z.string(),
+    [`${prefix}_MODEL_API_KEY`]: z.string(),
   };
+}
+
+export function parseModelConfig(prefix: ModelPrefix, environment: Environment): ModelConfig {
+  const variables = parseVariables(z.object(createModelVariablesShape(prefix)), environment);
+  const getValue = (suffix: string): string => variables[`${prefix}_MODEL_${suffix}`] as string;
+  return { baseUrl: getValue('BASE_URL'), name: getValue('NAME'), apiKey: getValue('API_KEY') };
+}
+
+/** Names in one message every variable that the production server requires and lacks. */
+export function assertRequiredVariables(environment: Environment): void {
+  const modelEntries = MODEL_PREFIXES.flatMap((prefix) =>
+    Object.entries(createModelVariablesShape(prefix)),
+  );
+  parseVariables(serverVariablesSchema.extend(Object.fromEntries(modelEntries)), environment);
 }
 
 /** MODEL_PROVIDER_NAME, or else the host names that receive users' requests. */
 export function getModelProviderName(environment: Environment): string {
-  const hostNames = Object.entries(environment).flatMap(([name, value]) =>
-    /^(CHAT|VISION|IMAGE|TRANSCRIPTION|SPEECH)_MODEL_BASE_URL$/.test(name) && value
-      ? [new URL(value).hostname]
-      : [],
-  );
+  const hostNames = MODEL_PREFIXES.flatMap((prefix) => {
+    const baseUrl = environment[`${prefix}_MODEL_BASE_URL`];
+    return baseUrl ? [new URL(baseUrl).hostname] : [];
+  });
   const schema = z.string().default([...new Set(hostNames)].join(', '));
   return parseVariable('MODEL_PROVIDER_NAME', schema, environment);
 }

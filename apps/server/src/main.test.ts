@@ -11,12 +11,19 @@ const { startProcess, bundleDirectory, testDatabase, close } = await createDeplo
 afterAll(close);
 
 describe('the production build', () => {
-  it.each(['DATABASE_URL', 'CHAT_MODEL_BASE_URL', 'IMAGE_MODEL_NAME', 'SPEECH_MODEL_API_KEY'])(
-    'refuses to start without %s',
-    async (name) => {
-      await expect(startProcess({ [name]: '' })).rejects.toThrow(`code 1: ${name} is required`);
-    },
-  );
+  it('refuses to start and names every missing variable', async () => {
+    const names = [
+      'DATABASE_URL',
+      'CHAT_MODEL_BASE_URL',
+      'IMAGE_MODEL_NAME',
+      'SPEECH_MODEL_API_KEY',
+    ];
+    const environment = Object.fromEntries(names.map((name) => [name, '']));
+
+    await expect(startProcess(environment)).rejects.toThrow(
+      `code 1: ${names.map((name) => `${name} is required`).join('\n')}`,
+    );
+  });
 
   it('refuses to start with an incomplete corpus', async () => {
     await expect(startProcess()).rejects.toThrow(/CORPUS_DIRECTORY .* lacks .*eng-bukhari/);

@@ -1,4 +1,9 @@
-import { getModelProviderName, parseModelConfig, parseServerConfig } from './config';
+import {
+  assertRequiredVariables,
+  getModelProviderName,
+  parseModelConfig,
+  parseServerConfig,
+} from './config';
 import { listMissingCorpusFiles } from './corpus';
 import { createPurchaseVerifiers } from './features/purchases/create-purchase-verifiers';
 import { createOpenAiChatModel } from './models/chat-model';
@@ -21,6 +26,7 @@ function assertCorpusIsComplete(corpusDirectory: string): void {
 
 async function runProductionServer(): Promise<void> {
   const environment = process.env;
+  assertRequiredVariables(environment);
   const config = parseServerConfig(environment);
   const rateLimits = parseRateLimits(environment);
   const models = {

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { buildServer } from '../build/build-server';
-import type { Environment } from '../src/config';
+import { MODEL_PREFIXES, type Environment } from '../src/config';
 import { listMissingCorpusFiles } from '../src/corpus';
 import { startMockModelServer, type MockModelServer } from './mock-model-server';
 import { createTestDatabase, EMPTY_CORPUS_DIRECTORY, type TestDatabase } from './test-database';
@@ -76,7 +76,7 @@ export async function createDeployment(
           HOST: '127.0.0.1',
           PORT: '0',
           LOG_LEVEL: 'info',
-          ...modelServer.getEnvironment('CHAT', 'VISION', 'IMAGE', 'TRANSCRIPTION', 'SPEECH'),
+          ...modelServer.getEnvironment(...MODEL_PREFIXES),
           ...environment,
         },
       });
