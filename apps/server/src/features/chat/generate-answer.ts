@@ -7,7 +7,7 @@ import { listSourceRefs } from './candidate-refs';
 import { getNotice } from './notices';
 import type { AnswerStyle } from './prompts/answer-instructions';
 import { createAnswerRequest } from './prompts/answer-request';
-import { guardProse, joinPassages, type GuardContext } from './prose-guard';
+import { guardUncitedText, joinPassages, type GuardContext } from './prose-guard';
 import { resolveCitations } from './resolve-citations';
 import { createSummaryBuilder } from './summary-builder';
 
@@ -22,8 +22,7 @@ export interface AnswerOptions {
 }
 
 function createRefusalEvent(refusalText: string, context: GuardContext): ChatEvent {
-  const passages = [{ text: refusalText, sourceIds: [] }];
-  const text = joinPassages(guardProse(passages, { ...context, allowsUncitedAttribution: true }));
+  const text = guardUncitedText(refusalText, context);
   return { event: 'refusal', data: { text: text || getNotice('refusal', context.language) } };
 }
 

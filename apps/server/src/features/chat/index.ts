@@ -6,7 +6,7 @@ import type { Server, ServerContext } from '../../server-context';
 import { answerQuestion } from './answer-question';
 
 export { answerQuestion };
-export { containsArabicPassage } from './prose-guard';
+export { containsArabicPassage, guardUncitedText } from './prose-guard';
 
 const CHAT_DEADLINE_MS = 120_000;
 

@@ -7,6 +7,7 @@ import {
 import { identifyClient } from '../../http/client';
 import { sendEventStream } from '../../http/event-stream';
 import type { Server, ServerContext } from '../../server-context';
+import { registerFlatJsonParser } from './flat-json-parser';
 import { prepareImage } from './prepare-image';
 import { runVisionTask } from './run-vision-task';
 
@@ -14,11 +15,21 @@ const DEADLINE_MS = 120_000;
 /** Base64 takes four characters for three bytes; the rest is room for the other fields. */
 const BODY_LIMIT = Math.ceil(MAX_IMAGE_BYTE_COUNT / 3) * 4 + 1024;
 
-export function registerVisionRoutes(server: Server, context: ServerContext): void {
+export async function registerVisionRoutes(server: Server, context: ServerContext): Promise<void> {
+  // The plugin's scope keeps the parser from other routes.
+  await server.register(async (scope: Server) => {
+    registerFlatJsonParser(scope);
+    registerTaskRoute(scope, context);
+  });
+}
+
+function registerTaskRoute(server: Server, context: ServerContext): void {
   server.post(
     '/v1/vision',
     {
       bodyLimit: BODY_LIMIT,
+      // Before the body is read, so that a client over its limit cannot fill the memory.
+      onRequest: async (request) => context.rateLimiter.consume('vision', identifyClient(request)),
       schema: {
         summary: 'Translate a photo, read its ingredient list or describe it',
         body: visionRequestSchema,
@@ -30,7 +41,6 @@ export function registerVisionRoutes(server: Server, context: ServerContext): vo
     },
     async (request, reply) => {
       const { task, language, imageBase64 } = request.body;
-      await context.rateLimiter.consume('vision', identifyClient(request));
       const jpeg = await prepareImage(Buffer.from(imageBase64, 'base64'));
       await sendEventStream(reply, { deadlineMs: DEADLINE_MS }, async function* (signal) {
         const { corpus, models } = context;

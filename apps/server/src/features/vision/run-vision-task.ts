@@ -1,20 +1,30 @@
 import type { VisionEvent, VisionRequest } from '@companion/contracts/vision';
 import { ModelRefusalError } from '../../models/chat-model';
+import { guardUncitedText } from '../chat';
 import { formatPhotoContext } from './photo-context';
 import { translatePhoto } from './translate-photo';
 import type { VisionJob } from './vision-job';
 
 const NO_LEGIBLE_TEXT: VisionEvent = { event: 'no_legible_text', data: {} };
 
+/** Checks the model's own words. A transcription or translation must keep what the photo says. */
+function guardModelText(text: string, { corpus, language }: VisionJob): string {
+  return guardUncitedText(text, { verifier: corpus, candidateRefs: [], language });
+}
+
 const TASK_HANDLERS: Record<VisionRequest['task'], (job: VisionJob) => Promise<VisionEvent>> = {
   async translate(job) {
     const segments = await translatePhoto(job);
     return segments.length > 0 ? { event: 'translate', data: { segments } } : NO_LEGIBLE_TEXT;
   },
-  async ingredients({ model, jpeg, language, signal }) {
-    const reading = await model.readLabel(jpeg, language, signal);
-    const isEmpty = reading.transcription.trim() === '' && reading.ingredients.length === 0;
-    return isEmpty ? NO_LEGIBLE_TEXT : { event: 'ingredients', data: reading };
+  async ingredients(job) {
+    const reading = await job.model.readLabel(job.jpeg, job.language, job.signal);
+    const ingredients = reading.ingredients.map((ingredient) => ({
+      ...ingredient,
+      reason: guardModelText(ingredient.reason, job),
+    }));
+    const isEmpty = reading.transcription.trim() === '' && ingredients.length === 0;
+    return isEmpty ? NO_LEGIBLE_TEXT : { event: 'ingredients', data: { ...reading, ingredients } };
   },
   async describe({ corpus, model, jpeg, signal }) {
     const photoContext = formatPhotoContext(corpus, await model.describeImage(jpeg, signal));
@@ -29,7 +39,7 @@ export async function runVisionTask(
   try {
     return await TASK_HANDLERS[task](job);
   } catch (error) {
-    if (error instanceof ModelRefusalError) return { event: 'refusal', data: { text: error.text } };
-    throw error;
+    if (!(error instanceof ModelRefusalError)) throw error;
+    return { event: 'refusal', data: { text: guardModelText(error.text, job) } };
   }
 }

@@ -15,7 +15,7 @@ export interface GuardContext {
   verifier: QuotationVerifier;
   candidateRefs: string[];
   language: Language;
-  /** For a refusal, which cannot cite anything and may name what it declines to say. */
+  /** For text that cannot cite anything. A refusal may name what it declines to say. */
   allowsUncitedAttribution?: boolean;
 }
 

@@ -45,6 +45,12 @@ export function guardProse(passages: Passage[], context: GuardContext): Passage[
   return [...passages.flatMap((passage) => guard.addPassage(passage)), ...guard.flush()];
 }
 
+/** For text that has no way to cite, such as a refusal. Checks its quotations and references. */
+export function guardUncitedText(text: string, context: GuardContext): string {
+  const passages = [{ text, sourceIds: [] }];
+  return joinPassages(guardProse(passages, { ...context, allowsUncitedAttribution: true }));
+}
+
 /** Separates passages with a space, unless they bring their own whitespace. */
 export function joinPassages(passages: Passage[]): string {
   return passages
