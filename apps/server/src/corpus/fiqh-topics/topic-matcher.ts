@@ -26,9 +26,8 @@ interface IndexedTopic {
 
 /** A term that only the topic's answer uses counts for this share of one that its questions use. */
 const ANSWER_TERM_WEIGHT = 0.5;
-/** "Wudu before sleeping" has the words of "wudu after sleeping" and is another question. */
-const QUALIFIERS = ['before', 'after', 'without'];
-const UNKNOWN_QUALIFIER_FACTOR = 0.5;
+/** The lexemes of the acts of worship that a question may ask whether something breaks. */
+const BREAKABLE_ACTS = ['fast', 'wudu', 'prayer'];
 const MIN_CANDIDATE_SCORE = 0.25;
 const MIN_STRONG_SIMILARITY = 0.6;
 
@@ -49,6 +48,39 @@ function mergeSynonyms(terms: string[], requiredTerms: RequiredTerms): Set<strin
   );
 }
 
+function isRequiredTerm({ requiredTerms }: IndexedTopic, term: string): boolean {
+  return requiredTerms.flat().some(({ terms }) => terms.includes(term));
+}
+
+/** "Does touching a dog break the fast?" has the required terms of the topic on dogs and purity. */
+function asksAboutAnotherAct(indexedTopic: IndexedTopic, { terms }: AnalyzedText): boolean {
+  const { questionTerms, answerTerms } = indexedTopic;
+  const acts = BREAKABLE_ACTS.filter((act) => terms.includes(act));
+  return (
+    terms.includes('break') &&
+    acts.length > 0 &&
+    !acts.some((act) => questionTerms.has(act) || answerTerms.has(act))
+  );
+}
+
+/** "Wudu before sleeping" has the required terms of "wudu after sleeping". */
+function reversesOrder(indexedTopic: IndexedTopic, { terms }: AnalyzedText): boolean {
+  return (
+    !indexedTopic.questionTerms.has('before') &&
+    terms.some(
+      (term, index) =>
+        term === 'before' &&
+        [terms[index - 1], terms[index + 1]].every((neighbour = '') =>
+          isRequiredTerm(indexedTopic, neighbour),
+        ),
+    )
+  );
+}
+
+function isNearMiss(indexedTopic: IndexedTopic, question: AnalyzedText): boolean {
+  return asksAboutAnotherAct(indexedTopic, question) || reversesOrder(indexedTopic, question);
+}
+
 function scoreTopic(indexedTopic: IndexedTopic, question: AnalyzedText): TopicMatch {
   const { topic, requiredTerms, variants, questionTerms, answerTerms } = indexedTopic;
   const terms = [...new Set(question.terms)];
@@ -61,12 +93,9 @@ function scoreTopic(indexedTopic: IndexedTopic, question: AnalyzedText): TopicMa
   const similarity = Math.max(
     ...variants.map((variant) => computeCosineSimilarity(mergedTerms, variant)),
   );
-  const qualifierFactor = otherTerms.some((term) => QUALIFIERS.includes(term))
-    ? UNKNOWN_QUALIFIER_FACTOR
-    : 1;
   return {
     topic,
-    score: (qualifierFactor * (coverage + similarity)) / 2,
+    score: (coverage + similarity) / 2,
     isStrongMatch: otherTerms.length === 0 && similarity >= MIN_STRONG_SIMILARITY,
   };
 }
@@ -117,6 +146,7 @@ export async function createTopicMatcher(
     const scoredText = question.terms.length > 0 ? question : conversation;
     return indexedTopics
       .filter(({ requiredTerms }) => matchRequiredTerms(requiredTerms, conversation))
+      .filter((indexedTopic) => !isNearMiss(indexedTopic, question))
       .map((indexedTopic) => scoreTopic(indexedTopic, scoredText))
       .filter(({ score }) => score >= MIN_CANDIDATE_SCORE)
       .sort((left, right) => right.score - left.score)

@@ -87,8 +87,10 @@ export async function createRetriever(
     const [question, ...rewrittenQueries] = queries;
     if (!question) throw new RangeError('queries.length must be >= 1, received 0');
 
-    const standsAlone = matchTopics(question).some(({ isStrongMatch }) => isStrongMatch);
-    const contextQuestions = standsAlone
+    const isSelfContained =
+      findNamedRefs(question.text).length > 0 ||
+      matchTopics(question).some(({ isStrongMatch }) => isStrongMatch);
+    const contextQuestions = isSelfContained
       ? []
       : await analyzeContext(database, question, previousQuestions);
     const context = contextQuestions.length > 0 ? joinTexts(contextQuestions) : undefined;

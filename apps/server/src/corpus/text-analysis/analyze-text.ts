@@ -2,20 +2,24 @@ import type { Language } from '@companion/contracts/language';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { GLOSSARIES } from './glossary';
-import { splitWords } from './split-words';
+import { isNumber, splitWords } from './split-words';
 import { createWordTranslator } from './translate-words';
 
 export interface AnalyzedText {
   /** The English lexeme of every word, in order, for matching phrases. */
   lexemes: string[];
-  /** `lexemes` without stop words. */
+  /** `lexemes` without stop words, and without the numbers that the glossary does not spell out. */
   terms: string[];
   /** True when the glossary translated the text, which then lacks English word order. */
   isTranslated: boolean;
 }
 
-/** PostgreSQL has no stemmer for most of our languages, so their words are cut to this length. */
+/** PostgreSQL has no stemmer for most of our languages, so their words are cut to this many code points. */
 const NATIVE_TERM_LENGTH = 6;
+
+function isTerm(word: string, language: Language | 'ar'): boolean {
+  return !isNumber(word) && (language === 'ar' || !GLOSSARIES[language].stopWords.has(word));
+}
 
 async function stemWords(database: Database, words: string[]): Promise<Map<string, string | null>> {
   const { rows } = await sql<{ word: string; stem: string | null }>`
@@ -46,7 +50,7 @@ export async function analyzeTexts(
     const getLexeme = (word: string): string => stems.get(word) ?? word;
     return {
       lexemes: words.map(getLexeme),
-      terms: words.filter((word) => !GLOSSARIES.en.stopWords.has(word)).map(getLexeme),
+      terms: words.filter((word) => isTerm(word, 'en')).map(getLexeme),
       isTranslated: language !== 'en',
     };
   };
@@ -55,8 +59,8 @@ export async function analyzeTexts(
 /** Terms for searching a text in its own language, without translation. */
 export function extractNativeTerms(text: string, language: Language | 'ar'): string[] {
   return splitWords(text)
-    .filter((word) => language === 'ar' || !GLOSSARIES[language].stopWords.has(word))
-    .map((word) => word.slice(0, NATIVE_TERM_LENGTH));
+    .filter((word) => isTerm(word, language))
+    .map((word) => Array.from(word).slice(0, NATIVE_TERM_LENGTH).join(''));
 }
 
 export function joinTexts(texts: AnalyzedText[]): AnalyzedText {
