@@ -41,9 +41,12 @@ export function listMissingCorpusFiles(corpusDirectory: string): string[] {
 /** Our summaries are left out: their wording must never verify a quotation. */
 async function listHadithTexts(database: Database): Promise<HadithText[]> {
   const rows = await database.selectFrom('hadith').select('evidence').orderBy('id').execute();
-  return rows.flatMap(({ evidence: { ref, arabicText, text, isSummary } }) =>
-    isSummary ? [] : { ref, arabicText, englishText: text, isAdmitted: true },
-  );
+  return rows.map(({ evidence: { ref, arabicText, text, isSummary } }) => ({
+    ref,
+    arabicText,
+    englishText: isSummary ? '' : text,
+    isAdmitted: true,
+  }));
 }
 
 /** Imports what is in `corpusDirectory`, which may not exist. Idempotent and safe across replicas. */

@@ -87,14 +87,25 @@ function isCompanionReport({ grades, text, arabicText }: HadithRow): boolean {
   );
 }
 
+/**
+ * Our summary replaces an English text that changes the ruling. In abudawud:2380 it has "atonement"
+ * where the Arabic has qada, making up the day.
+ */
+const MISTRANSLATED_REFS = ['abudawud:2380'];
+
+function getEnglishText({ ref, text }: HadithRow): Pick<HadithEvidence, 'text' | 'isSummary'> {
+  const summary = MISTRANSLATED_REFS.includes(ref) ? getHadithSummaryEvidence(ref) : undefined;
+  return { text: summary?.text ?? text, isSummary: summary !== undefined };
+}
+
 function admitHadith(row: HadithRow): AdmittedHadith[] {
   const grading = gradeHadith(row.collection, row.grades);
   if (!grading) return [];
 
-  const { ref, text, arabicText, bookTitle } = row;
+  const { ref, arabicText, bookTitle } = row;
   const speaker = isCompanionReport(row) ? 'companion' : grading.speaker;
   return [
-    { evidence: { ref, text, arabicText, isSummary: false, ...grading, speaker }, bookTitle },
+    { evidence: { ref, arabicText, ...getEnglishText(row), ...grading, speaker }, bookTitle },
   ];
 }
 
