@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {
   hadithSummaryFileSchema,
   type HadithSummaryRecord,
@@ -9,9 +10,11 @@ export const HADITH_SUMMARY_DIRECTORY = resolveRepositoryPath(
   'packages/scripture/content/hadith-summaries',
 );
 
-/** A ref repeats when several subjects cite that hadith. */
-export function readHadithSummaryRecords(): HadithSummaryRecord[] {
+export function readHadithSummaryRecords(): (HadithSummaryRecord & { fileName: string })[] {
   return listJsonFiles(HADITH_SUMMARY_DIRECTORY).flatMap((filePath) =>
-    readJsonFile(filePath, hadithSummaryFileSchema),
+    readJsonFile(filePath, hadithSummaryFileSchema).map((record) => ({
+      ...record,
+      fileName: path.basename(filePath),
+    })),
   );
 }

@@ -1,9 +1,15 @@
-export interface ManualPage {
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { MANUAL_IDS, type ManualId } from '../../apps/server/src/corpus/fiqh-topics/manuals';
+
+interface ManualPage {
   volume: number;
   page: number;
   /** Normalized for searching. */
   text: string;
 }
+
+export type PagesByManual = ReadonlyMap<ManualId, ManualPage[]>;
 
 const HEADER_END_MARKER = '#META#Header#End#';
 /** In OpenITI mARkdown this marker ends its page. */
@@ -34,6 +40,15 @@ export function parseManualPages(markdown: string): ManualPage[] {
     segmentStart = match.index + match[0].length;
   }
   return [...pages.values()];
+}
+
+export function readManualPages(corpusDirectory: string): PagesByManual {
+  return new Map(
+    MANUAL_IDS.map((manualId) => {
+      const filePath = path.join(corpusDirectory, 'fiqh', `${manualId}.txt`);
+      return [manualId, parseManualPages(readFileSync(filePath, 'utf8'))];
+    }),
+  );
 }
 
 export function findPagesWithTerms(pages: ManualPage[], searchTerms: string[]): ManualPage[] {

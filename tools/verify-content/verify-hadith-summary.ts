@@ -25,3 +25,13 @@ export function verifyHadithSummary(
     ...absentTerms.map((term) => `summary: ${ref} does not contain the search term "${term}"`),
   ];
 }
+
+/** Two summaries of one hadith could disagree, and only one of them would be shown. */
+export function verifyUniqueSummaries(records: { ref: string; fileName: string }[]): string[] {
+  return records.flatMap((record) => {
+    const firstRecord = records.find(({ ref }) => ref === record.ref) ?? record;
+    return firstRecord === record
+      ? []
+      : `summary: ${record.ref} in ${record.fileName} already has a summary in ${firstRecord.fileName}`;
+  });
+}

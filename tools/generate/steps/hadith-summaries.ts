@@ -6,10 +6,10 @@ export const step: GenerateStep = {
   outputDirectory: resolveRepositoryPath('packages/scripture/generated/hadith-summaries'),
   inputPaths: [HADITH_SUMMARY_DIRECTORY],
   createFiles() {
-    // The last entry of a repeated ref wins, so translated summaries sort last.
-    const entries = readHadithSummaryRecords()
-      .sort((left, right) => Object.keys(left.summary).length - Object.keys(right.summary).length)
-      .map(({ ref, grades, summary }) => [ref, { grades, summary }]);
+    const entries = readHadithSummaryRecords().map(({ ref, grades, summary }) => [
+      ref,
+      { grades, summary },
+    ]);
     return {
       'summaries.json': JSON.stringify(Object.fromEntries(entries)),
       'load-summaries.cjs': "module.exports = () => require('./summaries.json');\n",

@@ -1,0 +1,59 @@
+import { SCHOOLS, type School } from '@companion/contracts/school';
+import type { Citation } from '../../apps/server/src/corpus/fiqh-topics/fiqh-topic';
+import { MANUAL_IDS, MANUALS } from '../../apps/server/src/corpus/fiqh-topics/manuals';
+import type { CheckResult } from './content-check';
+import { findPagesWithTerms, type PagesByManual } from './manual-pages';
+
+type UncheckedCitation = Omit<Citation, 'work'> & { work: string };
+
+interface CitingTopic {
+  id: string;
+  positions: Record<School, { basis: string; citation?: UncheckedCitation }>;
+}
+
+/** Terms that occur together on more pages do not identify a ruling. */
+const MAX_MATCHING_PAGE_COUNT = 3;
+/** These pages of the edition appear to be a modern supplement. */
+const NUR_AL_IDAH_SUPPLEMENT = { firstPage: 117, lastPage: 158 };
+
+function findCitationFailure(
+  school: School,
+  { work, volume, page, endPage = page, searchTerms }: UncheckedCitation,
+  pagesByManual: PagesByManual,
+): string | undefined {
+  const manualId = MANUAL_IDS.find((id) => id === work && MANUALS[id].school === school);
+  if (!manualId) return 'is not a manual of that school';
+
+  const { firstPage, lastPage } = NUR_AL_IDAH_SUPPLEMENT;
+  if (manualId === 'hanafi-nur-al-idah' && endPage >= firstPage && page <= lastPage)
+    return 'is in a modern supplement';
+
+  const matchingPages = findPagesWithTerms(pagesByManual.get(manualId) ?? [], searchTerms);
+  const isLocated = matchingPages.some(
+    (match) => match.volume === volume && match.page >= page && match.page <= endPage,
+  );
+  if (!isLocated) return 'does not contain all of searchTerms';
+  if (matchingPages.length > MAX_MATCHING_PAGE_COUNT) {
+    return `has searchTerms that occur on ${matchingPages.length} pages, more than ${MAX_MATCHING_PAGE_COUNT}`;
+  }
+  return undefined;
+}
+
+/** Checks that the search terms of each citation locate its page in a manual of its own school. */
+export function verifyCitations(topics: CitingTopic[], pagesByManual: PagesByManual): CheckResult {
+  const citations = topics.flatMap(({ id, positions }) =>
+    SCHOOLS.flatMap((school) => {
+      const { citation } = positions[school];
+      return citation ? { id, school, citation } : [];
+    }),
+  );
+  return {
+    counts: { citations: citations.length },
+    failures: citations.flatMap(({ id, school, citation }) => {
+      const failure = findCitationFailure(school, citation, pagesByManual);
+      return failure
+        ? `${id}, ${school}: ${citation.work} ${citation.volume}:${citation.page} ${failure}`
+        : [];
+    }),
+  };
+}
