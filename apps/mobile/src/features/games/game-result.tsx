@@ -3,8 +3,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, Column, HeroPanel, Notice, Screen, Text } from '../../ui';
 import { useDependencies } from '../../ports/dependencies';
+import { Badge, Button, Card, Column, HeroPanel, Notice, Screen, Text } from '../../ui';
 import { PopIn } from './pop-in';
 import { ResultEmblem } from './result-emblem';
 import { StarRating } from './star-rating';
@@ -14,6 +14,8 @@ import { useBestScore } from './use-best-score';
 import { useSavedScore, type RoundScore } from './use-saved-score';
 
 const NEW_BEST_DELAY_MS = 700;
+/** Keeps the layout still while the best score loads. */
+const BEST_SCORE_MIN_HEIGHT = 36;
 
 interface GameResultProps extends RoundScore {
   screenTitle: string;
@@ -89,16 +91,18 @@ export function GameResult({
               {pointsLabel}
             </Text>
           </Column>
-          {isNewBest && (
-            <PopIn delayMs={NEW_BEST_DELAY_MS}>
-              <Badge label={t('newBest')} icon={Crown} tone="success" />
-            </PopIn>
-          )}
-          {!isNewBest && bestScore && bestScore.score > 0 && (
-            <Text color="onHeroMuted" isCentered>
-              {t('best', { score: bestScore.score })}
-            </Text>
-          )}
+          <Column justify="center" style={{ minHeight: BEST_SCORE_MIN_HEIGHT }}>
+            {isNewBest && (
+              <PopIn delayMs={NEW_BEST_DELAY_MS}>
+                <Badge label={t('newBest')} icon={Crown} tone="success" />
+              </PopIn>
+            )}
+            {!isNewBest && bestScore && bestScore.score > 0 && (
+              <Text color="onHeroMuted" isCentered>
+                {t('best', { score: bestScore.score })}
+              </Text>
+            )}
+          </Column>
         </Column>
       </HeroPanel>
       {statistics.length > 0 && (

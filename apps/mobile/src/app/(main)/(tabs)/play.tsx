@@ -1,2 +1,1 @@
-// SKELETON
-export { LoadingState as default } from '../../../ui';
+export { PlayScreen as default } from '../../../features/play/play-screen';

@@ -1,0 +1,1 @@
+export { MemoryRoundScreen as default } from '../../../features/memory-match';

@@ -1,0 +1,1 @@
+export { CardSetPickerScreen as default } from '../../../features/memory-match';

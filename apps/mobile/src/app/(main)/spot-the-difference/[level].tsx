@@ -1,0 +1,1 @@
+export { SpotRoundScreen as default } from '../../../features/spot-the-difference';

@@ -1,0 +1,1 @@
+export { ScenePickerScreen as default } from '../../../features/spot-the-difference';

@@ -1,0 +1,144 @@
+import type { ReactNode } from 'react';
+import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import {
+  createArcadePath,
+  createArchPath,
+  createDomePath,
+  Crescent,
+  GLAZES,
+  Star,
+} from '../../../ui/artwork';
+import { Highlight, Shadow, Stroke } from './details';
+
+export function Mosque(): ReactNode {
+  return (
+    <>
+      <Path d={createDomePath({ x: -35, y: 16, width: 22, height: 20 }, 0.3)} fill={GLAZES.gold} />
+      <Path d={createDomePath({ x: 35, y: 16, width: 22, height: 20 }, 0.3)} fill={GLAZES.gold} />
+      <Stroke d="M0 -34V-41" color={GLAZES.gold} />
+      <Crescent x={0} y={-45} scale={0.3} color={GLAZES.gold} />
+      <Path
+        d={createDomePath({ x: 0, y: 2, width: 44, height: 38 }, 0.55)}
+        fill={GLAZES.turquoise}
+      />
+      <Shadow d="M0 -36C7 -28 34 -23 22 2H10Q18 -20 0 -36Z" />
+      <Highlight d="M-18 -8Q-19 -17 -11 -22" />
+      <Path d="M-23 0H23V16H-23Z" fill={GLAZES.sand} />
+      <Path d="M-48 15H48V50H-48Z" fill={GLAZES.ivory} />
+      <Path d="M-50 14H50V19H-50Z" fill={GLAZES.terracotta} />
+      <Path d="M-15 8H15V50H-15Z" fill={GLAZES.gold} />
+      <Path d={createArchPath({ x: 0, y: 50, width: 23, height: 36 })} fill={GLAZES.ivory} />
+      <Path d={createArchPath({ x: 0, y: 50, width: 17, height: 32 })} fill={GLAZES.teal} />
+      <Path d={createArcadePath({ x: -31, y: 42, width: 27, height: 17 }, 2)} fill={GLAZES.teal} />
+      <Path d={createArcadePath({ x: 31, y: 42, width: 27, height: 17 }, 2)} fill={GLAZES.teal} />
+      <Path d="M-50 47H50V50H-50Z" fill={GLAZES.sand} />
+    </>
+  );
+}
+
+export function Minaret(): ReactNode {
+  return (
+    <>
+      <Crescent x={0} y={-46} scale={0.25} color={GLAZES.gold} />
+      <Path
+        d={createDomePath({ x: 0, y: -27, width: 15, height: 16 }, 0.6)}
+        fill={GLAZES.turquoise}
+      />
+      <Path d="M-7 -27H7V-10H9L11 50H-11L-9 -10H-7Z" fill={GLAZES.ivory} />
+      <Shadow d="M4 -27H7V-10H9L11 50H6Z" />
+      <Path
+        d="M-13 -14H13V-9L9 -5H-9L-13 -9ZM-15 14H15V19L10 24H-10L-15 19Z"
+        fill={GLAZES.terracotta}
+      />
+      <Stroke d="M-8 -27H8M-13 -14H13M-15 14H15M-12 49H12" color={GLAZES.gold} />
+      <Path d={createArchPath({ x: 0, y: -15, width: 5, height: 9 })} fill={GLAZES.teal} />
+      <Path d={createArchPath({ x: 0, y: 11, width: 6, height: 12 })} fill={GLAZES.teal} />
+      <Path d={createArchPath({ x: 0, y: 48, width: 9, height: 17 })} fill={GLAZES.teal} />
+    </>
+  );
+}
+
+export function House(): ReactNode {
+  return (
+    <>
+      <Path
+        d="M-42 -40H-34V-35H-27V-40H-19V-35H-12V-40H-4V-35H3V-40H11V40H-42Z"
+        fill={GLAZES.ivory}
+      />
+      <Path d="M11 -6H42V40H11Z" fill={GLAZES.sunset} />
+      <Shadow d="M11 -6H17V40H11ZM-42 35H42V40H-42Z" />
+      <Stroke d="M-41 -4H10M11 -7H42" color={GLAZES.terracotta} width={3} />
+      <Path
+        d={createArcadePath({ x: -15.5, y: -11, width: 38, height: 17 }, 2)}
+        fill={GLAZES.turquoise}
+      />
+      <Path d={createArchPath({ x: -15, y: 40, width: 22, height: 34 })} fill={GLAZES.lapis} />
+      <Path d={createArchPath({ x: 29, y: 22, width: 12, height: 18 })} fill={GLAZES.brown} />
+      <Circle cx={-9} cy={26} r={1.6} fill={GLAZES.gold} />
+    </>
+  );
+}
+
+export function Fountain(): ReactNode {
+  return (
+    <>
+      <Stroke
+        d="M0 -20Q-3 -52 -20 -34M0 -20Q3 -52 20 -34M-25 -12Q-39 -10 -38 16M25 -12Q39 -10 38 16"
+        color={GLAZES.turquoise}
+        width={4}
+      />
+      <Stroke d="M0 -26V-42M-25 -27L-26 -24M25 -27L26 -24" color={GLAZES.sky} width={4} />
+      <Path d="M-48 20H48L44 38Q0 50 -44 38Z" fill={GLAZES.teal} />
+      <Ellipse cy={20} rx={48} ry={9} fill={GLAZES.ivory} />
+      <Ellipse cy={20} rx={42} ry={6} fill={GLAZES.sky} />
+      <Path d="M-3 -24H3L5 12L11 22H-11L-5 12Z" fill={GLAZES.terracotta} />
+      <Path d="M-27 -12H27Q22 3 0 3Q-22 3 -27 -12Z" fill={GLAZES.gold} />
+      <Stroke d="M-27 -12H27" color={GLAZES.ivory} width={3} />
+      {[-32, -16, 0, 16, 32].map((x) => (
+        <Star key={x} x={x} y={36.5 - Math.abs(x) / 12} scale={0.8} />
+      ))}
+    </>
+  );
+}
+
+export function Tent(): ReactNode {
+  return (
+    <>
+      <Stroke d="M-17 -22V-30M17 -22V-30M-42 2L-49 31M42 2L49 31" color={GLAZES.brown} />
+      <Path d="M-38 0H38L42 32H-42Z" fill={GLAZES.ivory} />
+      <Stroke d="M-39 19H39M-40 25H40" color={GLAZES.terracotta} width={2.5} />
+      <Path d="M-21 0H21V32H-21Z" fill={GLAZES.night} />
+      <Path
+        d="M-22 0H-3Q-8 15 -18 20L-16 32H-22ZM22 0H3Q8 15 18 20L16 32H22Z"
+        fill={GLAZES.crimson}
+      />
+      <Path d="M-45 3Q-26 -8 -17 -26Q0 -13 17 -26Q26 -8 45 3Z" fill={GLAZES.brown} />
+      <Stroke
+        d="M-28 -8Q-20 -10 -16 -15Q0 -7 16 -15Q20 -10 28 -8"
+        color={GLAZES.sand}
+        width={2.5}
+      />
+      <Path d={`M-45 1v3${'l4.5 5l4.5 -5'.repeat(10)}v-3Z`} fill={GLAZES.gold} />
+    </>
+  );
+}
+
+export function Well(): ReactNode {
+  return (
+    <>
+      <Stroke d="M-26 16V-26M26 16V-26M-26 -16H35V-7H41" color={GLAZES.brown} width={4} />
+      <Path d="M-24 -48H24L39 -24H-39Z" fill={GLAZES.terracotta} />
+      <Stroke d="M-27 -40H27M-32 -32H32" color={GLAZES.sunset} width={1.5} />
+      <Stroke d="M0 -16V-8M-7 -2Q0 -13 7 -2" color={GLAZES.brown} width={1.5} />
+      <Path d="M-9 -2H9L6 11H-6Z" fill={GLAZES.turquoise} />
+      <Rect x={-32} y={18} width={64} height={30} rx={3} fill={GLAZES.gold} />
+      <Stroke
+        d="M-31 35H31M-16 24V35M0 35V47M16 24V35M-22 35V47M22 35V47"
+        color={GLAZES.brown}
+        width={1.5}
+        opacity={0.6}
+      />
+      <Rect x={-36} y={15} width={72} height={9} rx={4} fill={GLAZES.terracotta} />
+    </>
+  );
+}

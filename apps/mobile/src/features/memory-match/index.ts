@@ -1,0 +1,3 @@
+export { CardFan } from './card-artwork';
+export { CardSetPickerScreen } from './card-set-picker-screen';
+export { MemoryRoundScreen } from './memory-round-screen';

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../i18n/format-duration';
+import { useLanguage } from '../../i18n/language-context';
+import { Button, Screen, Text } from '../../ui';
+import { computeStarCount, GameResult, LevelRoute, PopIn, StatisticsRow } from '../games';
+import { CARD_SETS, type CardSet } from './card-sets';
+import { MemoryBoard } from './memory-board';
+import { computeScore, countMoves, PAIR_COUNT } from './memory-reducer';
+import { useMemoryRound } from './use-memory-round';
+
+const PICKER_ROUTE = '/memory-match';
+
+interface MemoryRoundProps {
+  cardSet: CardSet;
+  onPlayAgain: () => void;
+}
+
+function MemoryRound({ cardSet, onPlayAgain }: MemoryRoundProps): ReactNode {
+  const { t } = useTranslation('memory-match');
+  const title = cardSet.title[useLanguage()];
+  const { state, elapsedSeconds, isResultVisible, flipCard } = useMemoryRound(cardSet);
+  const moves = { label: t('moves'), value: String(countMoves(state)) };
+  const pairs = { label: t('pairs'), value: `${state.matchedMotifs.length}/${PAIR_COUNT}` };
+  const time = { label: t('games:time'), value: formatDuration(elapsedSeconds) };
+  const lastMatch = state.matchedMotifs.at(-1);
+
+  if (isResultVisible) {
+    const score = computeScore(state, elapsedSeconds);
+    return (
+      <GameResult
+        game="memory"
+        level={cardSet.level}
+        score={score}
+        starCount={computeStarCount(score)}
+        isBestPerLevel
+        screenTitle={title}
+        headline={t('complete')}
+        statistics={[moves, time]}
+        onPlayAgain={onPlayAgain}
+        secondaryAction={
+          <Button
+            variant="secondary"
+            label={t('otherCards')}
+            onPress={() => router.dismissTo(PICKER_ROUTE)}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <Screen title={title} layout="fixed">
+      <StatisticsRow statistics={[moves, pairs, time]} />
+      <MemoryBoard state={state} cardSet={cardSet} onFlip={flipCard} />
+      <PopIn key={lastMatch}>
+        <Text variant="label" color={lastMatch ? 'success' : 'textMuted'} isCentered>
+          {lastMatch ? t('match', { name: t(`games:motifs.${lastMatch}`) }) : t('prompt')}
+        </Text>
+      </PopIn>
+    </Screen>
+  );
+}
+
+export function MemoryRoundScreen(): ReactNode {
+  return (
+    <LevelRoute
+      levels={CARD_SETS}
+      pickerRoute={PICKER_ROUTE}
+      renderRound={(cardSet, restartRound) => (
+        <MemoryRound cardSet={cardSet} onPlayAgain={restartRound} />
+      )}
+    />
+  );
+}

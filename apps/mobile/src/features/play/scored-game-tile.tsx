@@ -1,0 +1,32 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Row } from '../../ui';
+import { GameTile, useBestScore, type Game } from '../games';
+
+interface ScoredGameTileProps {
+  game: Game;
+  route: string;
+  artwork: ReactNode;
+}
+
+export function ScoredGameTile({ game, route, artwork }: ScoredGameTileProps): ReactNode {
+  const { t } = useTranslation('play');
+  const bestScore = useBestScore(game);
+  const bestLabel = bestScore && t('games:best', { score: bestScore.score });
+  return (
+    <GameTile
+      title={t(`${game}.title`)}
+      subtitle={t(`${game}.subtitle`)}
+      route={route}
+      artwork={artwork}
+      statusLabel={bestLabel}
+    >
+      {bestLabel !== undefined && (
+        <Row>
+          <Badge label={bestLabel} icon={Trophy} tone="primary" />
+        </Row>
+      )}
+    </GameTile>
+  );
+}

@@ -1,0 +1,2 @@
+export { ScenePickerScreen } from './scene-picker-screen';
+export { SpotRoundScreen } from './spot-round-screen';
