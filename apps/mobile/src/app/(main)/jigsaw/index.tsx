@@ -1,0 +1,1 @@
+export { LandmarksScreen as default } from '../../../features/jigsaw';
