@@ -1,0 +1,66 @@
+import { Stack, useRouter } from 'expo-router';
+import Hammer from 'lucide-react-native/icons/hammer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, LoadingState, Row, Screen, Text } from '../../../ui';
+import { PLOTS } from '../city-plan';
+import { CityMap } from './city-map';
+import { MosqueSheet } from './mosque-sheet';
+import { useCity, type City } from './use-city';
+
+function CityFooter({ city }: { city: City }): ReactNode {
+  const { t } = useTranslation('mosque-builder');
+  const router = useRouter();
+
+  if (city.isMoving) {
+    return (
+      <>
+        <Text aria-live="polite" variant="caption" weight="medium" isCentered>
+          {t('city.choosePlot')}
+        </Text>
+        <Button variant="secondary" label={t('common:cancel')} onPress={city.clearSelection} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Row justify="center">
+        <Text variant="caption" weight="medium" isCentered>
+          {city.mosques.length + city.draftCount === 0
+            ? t('city.empty')
+            : t('city.progress', { built: city.mosques.length, total: PLOTS.length })}
+        </Text>
+        {city.draftCount > 0 && (
+          <Text variant="caption" color="textMuted" isCentered>
+            {t('city.drafts', { drafts: city.draftCount })}
+          </Text>
+        )}
+      </Row>
+      <Button
+        icon={Hammer}
+        label={t('city.build')}
+        onPress={() => router.navigate('/mosques/workshop')}
+      />
+    </>
+  );
+}
+
+export function CityScreen(): ReactNode {
+  const { t } = useTranslation('mosque-builder');
+  const city = useCity();
+  return (
+    <Screen title={t('city.title')} layout="bare" footer={city && <CityFooter city={city} />}>
+      {/* On iOS a pan from left to right would otherwise swipe back. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      {city ? <CityMap city={city} /> : <LoadingState />}
+      {city?.selectedMosque && !city.isMoving && (
+        <MosqueSheet
+          mosque={city.selectedMosque}
+          isCityFull={city.freePlots.length === 0}
+          onMove={city.startMove}
+          onClose={city.clearSelection}
+        />
+      )}
+    </Screen>
+  );
+}

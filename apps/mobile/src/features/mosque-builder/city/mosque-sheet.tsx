@@ -1,0 +1,62 @@
+import { useRouter } from 'expo-router';
+import Move from 'lucide-react-native/icons/move';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Row, Sheet, Text } from '../../../ui';
+import { MosquePicture } from '../artwork/mosque-picture';
+import type { Mosque } from '../collections';
+import { DeleteMosqueSheet } from '../delete-mosque-sheet';
+import { useDisplayName } from '../mosque-name';
+
+interface MosqueSheetProps {
+  mosque: Mosque;
+  isCityFull: boolean;
+  onMove: () => void;
+  onClose: () => void;
+}
+
+export function MosqueSheet({ mosque, isCityFull, onMove, onClose }: MosqueSheetProps): ReactNode {
+  const { t } = useTranslation('mosque-builder');
+  const router = useRouter();
+  const name = useDisplayName(mosque.name);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  function openEditor(): void {
+    onClose();
+    router.navigate(`/mosques/${mosque.id}`);
+  }
+
+  if (isConfirmingDeletion) return <DeleteMosqueSheet mosque={mosque} onClose={onClose} />;
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <Card isPadded={false}>
+        <MosquePicture grid={mosque.grid} />
+      </Card>
+      <Button icon={Paintbrush} label={t('city.edit')} onPress={openEditor} />
+      <Row wraps>
+        <Button
+          icon={Move}
+          label={t('city.move')}
+          variant="secondary"
+          isDisabled={isCityFull}
+          onPress={onMove}
+          style={{ flexGrow: 1 }}
+        />
+        <Button
+          icon={Trash}
+          label={t('common:delete')}
+          variant="danger"
+          onPress={() => setIsConfirmingDeletion(true)}
+          style={{ flexGrow: 1 }}
+        />
+      </Row>
+      {isCityFull && (
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('city.noFreePlot')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
