@@ -16,8 +16,12 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test,dev}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    // RxDB waits on timers, so fake ones must keep advancing.
-    fakeTimers: { advanceTimers: true },
+    fakeTimers: {
+      // RxDB waits on timers, so fake ones must keep advancing.
+      advanceTimers: true,
+      // StatusBar keeps its last handle, and passing a fake one to Node's clearImmediate stalls the event loop.
+      doNotFake: ['setImmediate', 'clearImmediate'],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

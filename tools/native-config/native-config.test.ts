@@ -82,7 +82,16 @@ it('declares exactly the iOS usage descriptions that are translated', () => {
 
   const usageTexts = Object.fromEntries([...entries].map(([, key, text]) => [key, text]));
 
-  expect(usageTexts).toEqual(JSON.parse(readProjectFile('config/locales/en.json')).ios);
+  expect(usageTexts).toEqual({
+    ...JSON.parse(readProjectFile('config/locales/en.json')).ios,
+    NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
+  });
+});
+
+it("strips the dev launcher's local network permission from iOS release builds", () => {
+  expect(readProjectFile('ios/IslamicAICompanion.xcodeproj/project.pbxproj')).toContain(
+    'Strip Local Network Keys for Release',
+  );
 });
 
 it('declares no iOS background mode', () => {

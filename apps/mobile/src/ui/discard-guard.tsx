@@ -4,9 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './confirm-sheet';
 
-/** Asks before the user leaves a screen that holds unsent input. */
-export function DiscardGuard({ hasDraft }: { hasDraft: boolean }): ReactNode {
-  const { t } = useTranslation();
+interface DiscardGuardProps {
+  hasDraft: boolean;
+  /** A namespace with its own `discard` texts. */
+  namespace?: string;
+}
+
+/** Asks before the user leaves a screen that holds unsaved work. */
+export function DiscardGuard({ hasDraft, namespace }: DiscardGuardProps): ReactNode {
+  const { t } = useTranslation(namespace);
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasDraft, ({ data }) => setBlockedAction(data.action));

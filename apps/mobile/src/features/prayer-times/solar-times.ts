@@ -65,7 +65,10 @@ export function computeSolarTimes(
 
   parameters.madhab = adhan.Madhab.Hanafi;
   const asrHanafi = new adhan.PrayerTimes(coordinates, date, parameters).asr;
-  return { fajr, sunrise, dhuhr, asr, asrHanafi, maghrib, isha };
+  const times = { fajr, sunrise, dhuhr, asr, asrHanafi, maghrib, isha };
+  // adhan's rounding to the minute leaves the milliseconds.
+  for (const time of Object.values(times)) time.setUTCMilliseconds(0);
+  return times;
 }
 
 /** A twilight time that stays the same under a larger angle came from the high-latitude rule. */
