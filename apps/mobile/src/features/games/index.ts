@@ -9,6 +9,7 @@ export { Stroke } from './motifs/details';
 export { Motif, motifNameSchema, MOTIFS, type MotifName } from './motifs/motif';
 export { PopIn } from './pop-in';
 export { computeStarCount, deductPenalty } from './scoring';
+export { appendSeenId, sortUnseenFirst } from './seen-items';
 export { shuffleItems } from './shuffle-items';
 export { StarRating } from './star-rating';
 export { StatisticsRow } from './statistics-row';
