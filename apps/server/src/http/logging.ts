@@ -52,6 +52,8 @@ export function createLoggerOptions(
   return {
     level,
     stream,
+    // @fastify/websocket logs the URL of an upgrade request to an HTTP route under this key.
+    redact: { paths: ['path'], remove: true },
     serializers: {
       req: (request) => ({ method: request.method, route: request.routeOptions.url }),
       res: (reply) => ({ statusCode: reply.statusCode }),

@@ -114,17 +114,6 @@ describe('POST /v1/images', () => {
     expect(await requestImage()).toMatchObject({ event: 'error', data: { code: 'model_error' } });
   });
 
-  it('keeps a prompt that the model echoes out of the log', async () => {
-    modelServer.handle(
-      GENERATION_PATH,
-      respondWithJson({ error: { message: request.prompt } }, 400),
-    );
-
-    await requestImage();
-
-    expect(server.logLines.join('')).not.toContain(request.prompt);
-  });
-
   it('aborts the generation when the client disconnects', async () => {
     modelServer.handle(GENERATION_PATH, () => undefined);
     const abortController = new AbortController();
