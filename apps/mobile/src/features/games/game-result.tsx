@@ -1,10 +1,9 @@
 import Crown from 'lucide-react-native/icons/crown';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/dependencies';
-import { Badge, Button, Card, Column, HeroPanel, Notice, Screen, Text } from '../../ui';
+import { Badge, Button, Card, Column, HeroPanel, Notice, Row, Screen, Text } from '../../ui';
 import { PopIn } from './pop-in';
 import { ResultEmblem } from './result-emblem';
 import { StarRating } from './star-rating';
@@ -26,7 +25,7 @@ interface GameResultProps extends RoundScore {
   /** Compares `score` with the rounds at the same `level` instead of all rounds of the game. */
   isBestPerLevel?: boolean;
   onPlayAgain: () => void;
-  /** Drawn in the footer, below "Play again". */
+  /** Drawn in the footer, beside "Play again". */
   secondaryAction?: ReactNode;
   /** Drawn below the score. */
   children?: ReactNode;
@@ -63,10 +62,12 @@ export function GameResult({
     <Screen
       title={screenTitle}
       footer={
-        <>
-          <Button label={t('playAgain')} icon={RotateCcw} onPress={onPlayAgain} />
-          {secondaryAction}
-        </>
+        <Row gap="sm">
+          {secondaryAction && <Column fills>{secondaryAction}</Column>}
+          <Column fills>
+            <Button label={t('playAgain')} onPress={onPlayAgain} />
+          </Column>
+        </Row>
       }
     >
       {savedScore.hasFailed && (

@@ -21,23 +21,26 @@ export function MemoryBoard({ state, cardSet, onFlip }: MemoryBoardProps): React
   const { width, height, onLayout } = useBoardArea();
   const cardWidth = computeCardLength(width);
   const cardHeight = Math.min(computeCardLength(height), cardWidth * MAX_CARD_HEIGHT_RATIO);
+  const cards = state.cards.map((motif, cardIndex) => (
+    <MemoryCard
+      key={cardIndex}
+      cardIndex={cardIndex}
+      motif={motif}
+      status={getCardStatus(state, cardIndex)}
+      cardSet={cardSet}
+      width={cardWidth}
+      height={cardHeight}
+      onFlip={onFlip}
+    />
+  ));
 
   return (
-    <Column fills justify="center" onLayout={onLayout}>
-      <Row gap="sm" justify="center" wraps>
-        {state.cards.map((motif, cardIndex) => (
-          <MemoryCard
-            key={cardIndex}
-            cardIndex={cardIndex}
-            motif={motif}
-            status={getCardStatus(state, cardIndex)}
-            cardSet={cardSet}
-            width={cardWidth}
-            height={cardHeight}
-            onFlip={onFlip}
-          />
-        ))}
-      </Row>
+    <Column fills gap="sm" align="center" justify="center" onLayout={onLayout}>
+      {Array.from({ length: GRID_SIZE }, (_, rowIndex) => (
+        <Row key={rowIndex} gap="sm">
+          {cards.slice(rowIndex * GRID_SIZE, (rowIndex + 1) * GRID_SIZE)}
+        </Row>
+      ))}
     </Column>
   );
 }

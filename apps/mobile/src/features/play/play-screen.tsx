@@ -21,10 +21,21 @@ export function PlayScreen(): ReactNode {
   return (
     <TabScreen title={t('common:tabs.play')} headerAction={<GemBalance />}>
       <TileGrid>
-        <ScoredGameTile game="millionaire" route="/millionaire" artwork={<MillionaireArtwork />} />
-        <ScoredGameTile game="scramble" route="/word-scramble" artwork={<ScrambleArtwork />} />
+        <ScoredGameTile
+          game="millionaire"
+          title={t('millionaire:title')}
+          route="/millionaire"
+          artwork={<MillionaireArtwork />}
+        />
+        <ScoredGameTile
+          game="scramble"
+          title={t('word-scramble:title')}
+          route="/word-scramble"
+          artwork={<ScrambleArtwork />}
+        />
         <ScoredGameTile
           game="memory"
+          title={t('memory-match:title')}
           route="/memory-match"
           artwork={
             <CardFan
@@ -34,8 +45,18 @@ export function PlayScreen(): ReactNode {
             />
           }
         />
-        <ScoredGameTile game="spot" route="/spot-the-difference" artwork={<SpotArtwork />} />
-        <ScoredGameTile game="puzzle" route="/jigsaw" artwork={<JigsawArtwork />} />
+        <ScoredGameTile
+          game="spot"
+          title={t('spot-the-difference:title')}
+          route="/spot-the-difference"
+          artwork={<SpotArtwork />}
+        />
+        <ScoredGameTile
+          game="puzzle"
+          title={t('jigsaw:title')}
+          route="/jigsaw"
+          artwork={<JigsawArtwork />}
+        />
         <GameTile
           title={t('builder.title')}
           subtitle={t('builder.subtitle')}

@@ -6,17 +6,18 @@ import { GameTile, useBestScore, type Game } from '../games';
 
 interface ScoredGameTileProps {
   game: Game;
+  title: string;
   route: string;
   artwork: ReactNode;
 }
 
-export function ScoredGameTile({ game, route, artwork }: ScoredGameTileProps): ReactNode {
+export function ScoredGameTile({ game, title, route, artwork }: ScoredGameTileProps): ReactNode {
   const { t } = useTranslation('play');
   const bestScore = useBestScore(game);
   const bestLabel = bestScore && t('games:best', { score: bestScore.score });
   return (
     <GameTile
-      title={t(`${game}.title`)}
+      title={title}
       subtitle={t(`${game}.subtitle`)}
       route={route}
       artwork={artwork}
