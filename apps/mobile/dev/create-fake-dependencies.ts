@@ -29,7 +29,7 @@ export function createFakeDependencies(
     ...hostPorts,
     ...createFakeSystemPorts(device),
     aiService: createFakeAiService(device),
-    audioPlayer: createFakeAudioPlayer(device),
+    audioPlayer: createFakeAudioPlayer(),
     barcodeScanner: createFakeBarcodeScanner(device),
     billing: createFakeBilling(device),
     cameraPreview: createFakeCameraPreview(device),

@@ -15,6 +15,7 @@ export interface DeviceState {
   position: { latitude: number; longitude: number } | null;
   magneticHeading: number;
   compassCondition: 'accurate' | 'inaccurate' | 'interference' | 'absent';
+  microphoneInput: 'question' | 'silence' | 'phone_call';
   /** Null selects the first sample. */
   samplePhotoId: string | null;
   nextFailure: ApiErrorCode | 'refusal' | null;
@@ -25,6 +26,7 @@ export interface DeviceState {
   sharedItems: string[];
   openedUrls: string[];
   hapticEffects: HapticEffect[];
+  wakeLockCount: number;
 }
 
 export type SimulatedDevice = StoreApi<DeviceState>;
@@ -39,6 +41,7 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
     position: { latitude: 51.5074, longitude: -0.1278 },
     magneticHeading: 80,
     compassCondition: 'accurate',
+    microphoneInput: 'question',
     samplePhotoId: null,
     nextFailure: null,
     languageCodes: ['en'],
@@ -47,6 +50,7 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
     sharedItems: [],
     openedUrls: [],
     hapticEffects: [],
+    wakeLockCount: 0,
     ...initialState,
   }));
 }

@@ -3,6 +3,7 @@ import { createApiClient } from '../../src/adapters/http/api-client';
 import { createViewCapture } from '../../src/adapters/view-capture';
 import type { Dependencies } from '../../src/ports/dependencies';
 import { createFakeDependencies } from '../create-fake-dependencies';
+import { createFakeMicrophone } from '../fakes/microphone';
 import type { SimulatedDevice } from '../simulated-device';
 import {
   createBrowserCryptography,
@@ -10,6 +11,7 @@ import {
   loadBrowserFileStore,
 } from './browser-ports';
 import { interceptRequests } from './intercept-requests';
+import { loadSampleSpeech } from './load-sample-speech';
 
 export async function createPreviewDependencies(
   device: SimulatedDevice,
@@ -25,5 +27,9 @@ export async function createPreviewDependencies(
 
   const apiClient = createApiClient(serverUrl, dependencies.installIdentity);
   interceptRequests(apiClient.baseUrl, device);
-  return { ...dependencies, aiService: createAiService(apiClient) };
+  return {
+    ...dependencies,
+    aiService: createAiService(apiClient),
+    microphone: createFakeMicrophone(device, loadSampleSpeech),
+  };
 }

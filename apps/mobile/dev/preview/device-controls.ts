@@ -52,6 +52,11 @@ export const DEVICE_CONTROLS = [
     Interference: 'interference',
     Absent: 'absent',
   }),
+  defineControl('Microphone', 'microphoneInput', {
+    Question: 'question',
+    Silence: 'silence',
+    'Phone call': 'phone_call',
+  }),
   defineControl('Location permission', 'isLocationAllowed', PERMISSION_OPTIONS),
   defineControl('Camera permission', 'isCameraAllowed', PERMISSION_OPTIONS),
   defineControl('Microphone permission', 'isMicrophoneAllowed', PERMISSION_OPTIONS),

@@ -3,9 +3,11 @@ import {
   setAudioModeAsync,
   type AudioPlayer as NativePlayer,
   type AudioStatus,
+  type InterruptionMode,
 } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { AudioPlayer, Playback, PlaybackListener } from '../ports/audio-player';
 
 interface PlaybackSource {
@@ -13,6 +15,14 @@ interface PlaybackSource {
   keepAudioSessionActive: boolean;
   prepare(): Promise<void>;
   dispose?(): void;
+}
+
+function setPlaybackMode(interruptionMode: InterruptionMode): Promise<void> {
+  return setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: false,
+    interruptionMode,
+  });
 }
 
 function startPlayback(source: PlaybackSource, listener: PlaybackListener): Playback {
@@ -86,12 +96,7 @@ export function createAudioPlayer(): AudioPlayer {
         uri,
         keepAudioSessionActive: false,
         // A call leaves the session in its recording category, so the mode is set every time.
-        prepare: () =>
-          setAudioModeAsync({
-            playsInSilentMode: true,
-            shouldPlayInBackground: false,
-            interruptionMode: 'doNotMix',
-          }),
+        prepare: () => setPlaybackMode('doNotMix'),
       };
       return startPlayback(source, listener);
     },
@@ -105,6 +110,9 @@ export function createAudioPlayer(): AudioPlayer {
         async prepare() {
           file.create();
           file.write(wav);
+          // On Android the player would take audio focus from the microphone, which pauses it.
+          // On iOS any mode would replace the microphone's session category.
+          if (Platform.OS === 'android') await setPlaybackMode('mixWithOthers');
         },
         dispose() {
           if (file.exists) file.delete();

@@ -1,2 +1,4 @@
-// SKELETON
-export interface KeepAwake {}
+export interface KeepAwake {
+  /** Keeps the screen on until the returned function is called. Locks may overlap. */
+  acquireLock(): () => void;
+}

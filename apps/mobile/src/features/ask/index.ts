@@ -1,1 +1,2 @@
+export { listSourceRefs } from './answer/list-source-refs';
 export { SupportCard } from './support-card';

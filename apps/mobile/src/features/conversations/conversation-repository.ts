@@ -22,6 +22,8 @@ export interface ConversationRepository {
   queryConversations(): RxQuery<Conversation, RxDocument<Conversation>[]>;
   /** Oldest first. */
   queryMessages(conversationId: string): RxQuery<Message, RxDocument<Message>[]>;
+  /** The user's messages in every conversation, in no particular order. */
+  listQuestionsSince(date: Date): Promise<Message[]>;
   /** The first message creates its conversation and gives it a title. */
   addMessage(message: NewMessage): Promise<void>;
   savePhotoContext(messageId: string, photoContext: string): Promise<void>;
@@ -66,6 +68,8 @@ export function createConversationRepository(
   return {
     queryConversations: () => conversations.find({ sort: [{ updatedAt: 'desc' }] }),
     queryMessages,
+    listQuestionsSince: (date) =>
+      messages.find({ selector: { role: 'user', createdAt: { $gte: date.toISOString() } } }).exec(),
 
     // The conversation is written first and deleted last, so that a crash orphans no message.
     async addMessage({ photo, viaVoice = false, ...message }) {
