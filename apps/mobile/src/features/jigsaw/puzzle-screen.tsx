@@ -1,25 +1,27 @@
-import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { LevelRoute } from '../games';
 import { GRID_SIZES } from './grid';
 import { PuzzleRound } from './puzzle-round';
 import { useRouteLandmark } from './use-route-landmark';
 
+const LEVELS = GRID_SIZES.map((gridSize) => ({ level: gridSize }));
+
 export function PuzzleScreen(): ReactNode {
-  const params = useLocalSearchParams();
   const landmark = useRouteLandmark();
-  const gridSize = GRID_SIZES.find((size) => String(size) === params.gridSize);
-  const [roundIndex, setRoundIndex] = useState(0);
-  if (!landmark || !gridSize) return <Redirect href="/jigsaw" />;
+  if (!landmark) return <Redirect href="/jigsaw" />;
 
   return (
     <>
       {/* On iOS the swipe-back gesture would take over a drag that starts near the edge. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <PuzzleRound
-        key={`${landmark.id}:${gridSize}:${roundIndex}`}
-        landmark={landmark}
-        gridSize={gridSize}
-        onPlayAgain={() => setRoundIndex(roundIndex + 1)}
+      <LevelRoute
+        key={landmark.id}
+        levels={LEVELS}
+        pickerRoute="/jigsaw"
+        renderRound={({ level }, restartRound) => (
+          <PuzzleRound landmark={landmark} gridSize={level} onPlayAgain={restartRound} />
+        )}
       />
     </>
   );

@@ -3,7 +3,6 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n/language-context';
 import { Badge, Button, Chip, Row, Screen, Text } from '../../ui';
 import { useBestScore } from '../games';
 import { GRID_SIZES, type GridSize } from './grid';
@@ -13,7 +12,6 @@ import { useSolvedPuzzles } from './use-solved-puzzles';
 
 export function SetupScreen(): ReactNode {
   const { t } = useTranslation('jigsaw');
-  const language = useLanguage();
   const router = useRouter();
   const landmark = useRouteLandmark();
   const { getSolvedSizes } = useSolvedPuzzles();
@@ -43,9 +41,7 @@ export function SetupScreen(): ReactNode {
   );
   return (
     <Screen title={t('title')} footer={footer}>
-      <LandmarkCard landmark={landmark}>
-        <Text>{landmark.fact[language]}</Text>
-      </LandmarkCard>
+      <LandmarkCard landmark={landmark} />
       <Text variant="caption" color="textMuted">
         {t('instructions')}
       </Text>
