@@ -31,5 +31,5 @@ export function getFill(ink: Ink, color: PaintColor): string {
   return ink === 'body' || ink === 'accent' ? PALETTE[color][ink] : CONSTANT_FILLS[ink];
 }
 
-/** Darker than ivory and lighter than the other paints, so that every paint stands out. */
+/** From top to bottom. Neither is a paint, so a mosque of any colour shows against them. */
 export const SKY_COLORS = ['#7CC4DD', '#C2E6EA'] as const;

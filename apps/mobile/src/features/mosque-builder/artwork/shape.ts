@@ -24,6 +24,9 @@ export interface Shape {
 
 export type DrawPiece = (piece: Piece) => Shape[];
 
-export function repeatShape(xOffsets: number[], shape: Shape): Shape[] {
-  return xOffsets.map((x) => ({ ...shape, x }));
+export function repeatShape(
+  xOffsets: number[],
+  { ink, outline, y, width, height }: Shape,
+): Shape[] {
+  return xOffsets.map((x) => ({ ink, outline, x, y, width, height }));
 }

@@ -52,17 +52,18 @@ export function drawSupport(): Shape[] {
   ];
 }
 
+/** Whole numbers, which are much faster than fractions to format into a path. */
 function listCourseHeights(piece: Piece, courseHeight: number): number[] {
   const courseCount = getFaceHeight(piece) / courseHeight;
-  return Array.from({ length: courseCount }, (_, index) => index * courseHeight);
+  return Array.from({ length: courseCount }, (_, index) => Math.floor(index * courseHeight));
 }
 
 function drawBricks(piece: Piece): Shape[] {
   return listCourseHeights(piece, COURSE_HEIGHT).flatMap((y, index) => {
-    const jointOffsets = index % 2 === 0 ? [-42, -8, 25] : [-25, 8, 42];
+    const jointOffsets = index % 2 === 0 ? [-38, 12] : [-13, 37];
     return [
       { ink: 'shade', outline: box, y, width: 100, height: 2 },
-      ...repeatShape(jointOffsets, { ink: 'shade', outline: box, y, width: 2, height: 12.5 }),
+      ...repeatShape(jointOffsets, { ink: 'shade', outline: box, y, width: 2, height: 13 }),
     ];
   });
 }

@@ -10,13 +10,21 @@ export const CITY_COLORS = {
   water: '#55BFD0',
 } as const;
 
-/** A lawn inside a pavement, under `children`. Coordinates run from 0 to `BLOCK_SIZE`. */
-export function BlockDrawing({ children }: { children: ReactNode }): ReactNode {
-  const lawnSize = BLOCK_SIZE - 12;
+interface BlockDrawingProps {
+  groundColor?: string;
+  children: ReactNode;
+}
+
+/** The ground inside a pavement, under `children`. Coordinates run from 0 to `BLOCK_SIZE`. */
+export function BlockDrawing({
+  groundColor = CITY_COLORS.lawn,
+  children,
+}: BlockDrawingProps): ReactNode {
+  const groundSize = BLOCK_SIZE - 12;
   return (
     <Svg width={BLOCK_SIZE} height={BLOCK_SIZE}>
       <Rect width={BLOCK_SIZE} height={BLOCK_SIZE} rx={14} fill={CITY_COLORS.pavement} />
-      <Rect x={6} y={6} width={lawnSize} height={lawnSize} rx={9} fill={CITY_COLORS.lawn} />
+      <Rect x={6} y={6} width={groundSize} height={groundSize} rx={9} fill={groundColor} />
       {children}
     </Svg>
   );

@@ -10,7 +10,8 @@ import { IconButton } from '../../../ui';
 import { useBoardArea } from '../../games';
 import { HOUSING_BLOCKS, type CityPosition } from '../city-plan';
 import { CITY_COLORS } from './block-drawing';
-import { CITY_HEIGHT, CITY_WIDTH } from './city-geometry';
+import { CITY_HEIGHT, CITY_WIDTH, STREET_WIDTH } from './city-geometry';
+import { CityStatus } from './city-status';
 import { FreePlot } from './free-plot';
 import { HousingBlock } from './housing-block';
 import { MosquePlot } from './mosque-plot';
@@ -24,6 +25,8 @@ const CITY_STYLE: ViewStyle = {
   position: 'absolute',
   width: CITY_WIDTH,
   height: CITY_HEIGHT,
+  borderRadius: STREET_WIDTH,
+  backgroundColor: CITY_COLORS.street,
   overflow: 'hidden',
 };
 
@@ -37,9 +40,9 @@ export function CityMap({ city }: { city: City }): ReactNode {
   const { onLayout, ...viewport } = useBoardArea();
   const { gesture, cityStyle, zoomBy } = useCityCamera(viewport, city.cameraTarget);
   return (
-    <View onLayout={onLayout} style={styles.container}>
+    <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.viewport}>
+        <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
           <Animated.View testID="city" style={[CITY_STYLE, cityStyle]}>
             <Streets />
             {HOUSING_BLOCKS.map((block) => (
@@ -64,31 +67,32 @@ export function CityMap({ city }: { city: City }): ReactNode {
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.zoomControls}>
-        <IconButton
-          icon={ZoomIn}
-          label={t('city.zoomIn')}
-          variant="secondary"
-          onPress={() => zoomBy(ZOOM_STEP)}
-        />
+      <View style={styles.controls}>
         <IconButton
           icon={ZoomOut}
           label={t('city.zoomOut')}
           variant="secondary"
           onPress={() => zoomBy(1 / ZOOM_STEP)}
         />
+        <CityStatus city={city} />
+        <IconButton
+          icon={ZoomIn}
+          label={t('city.zoomIn')}
+          variant="secondary"
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { flex: 1 },
-  viewport: { flex: 1, direction: 'ltr', overflow: 'hidden', backgroundColor: CITY_COLORS.street },
-  zoomControls: {
-    position: 'absolute',
-    end: theme.spacing.md,
-    bottom: theme.spacing.md,
+  viewport: { flex: 1, direction: 'ltr', overflow: 'hidden', backgroundColor: CITY_COLORS.lawn },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: theme.spacing.sm,
+    paddingTop: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
   },
 }));

@@ -2,8 +2,7 @@ import { Stack, useRouter } from 'expo-router';
 import Hammer from 'lucide-react-native/icons/hammer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, LoadingState, Row, Screen, Text } from '../../../ui';
-import { PLOTS } from '../city-plan';
+import { Button, LoadingState, Screen } from '../../../ui';
 import { CityMap } from './city-map';
 import { MosqueSheet } from './mosque-sheet';
 import { useCity, type City } from './use-city';
@@ -13,35 +12,14 @@ function CityFooter({ city }: { city: City }): ReactNode {
   const router = useRouter();
 
   if (city.isMoving) {
-    return (
-      <>
-        <Text aria-live="polite" variant="caption" weight="medium" isCentered>
-          {t('city.choosePlot')}
-        </Text>
-        <Button variant="secondary" label={t('common:cancel')} onPress={city.clearSelection} />
-      </>
-    );
+    return <Button variant="secondary" label={t('common:cancel')} onPress={city.clearSelection} />;
   }
   return (
-    <>
-      <Row justify="center">
-        <Text variant="caption" weight="medium" isCentered>
-          {city.mosques.length + city.draftCount === 0
-            ? t('city.empty')
-            : t('city.progress', { built: city.mosques.length, total: PLOTS.length })}
-        </Text>
-        {city.draftCount > 0 && (
-          <Text variant="caption" color="textMuted" isCentered>
-            {t('city.drafts', { drafts: city.draftCount })}
-          </Text>
-        )}
-      </Row>
-      <Button
-        icon={Hammer}
-        label={t('city.build')}
-        onPress={() => router.navigate('/mosques/workshop')}
-      />
-    </>
+    <Button
+      icon={Hammer}
+      label={t('city.build')}
+      onPress={() => router.navigate('/mosques/workshop')}
+    />
   );
 }
 

@@ -2,12 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
-import { Touchable } from '../../../ui';
+import { createStarPath, Touchable } from '../../../ui';
 import { Bush, PlacedGroup } from '../../../ui/artwork';
 import { drawMosque, MOSQUE_HEIGHT, MOSQUE_WIDTH } from '../artwork/draw-pieces';
 import { LayerPaths } from '../artwork/layer-paths';
+import { SKY_COLORS } from '../artwork/palette';
 import type { CityPosition } from '../city-plan';
 import type { Mosque } from '../collections';
 import { MosqueName, useDisplayName } from '../mosque-name';
@@ -17,6 +18,7 @@ import { BLOCK_SIZE, getBlockFrame } from './city-geometry';
 const MARGIN = 11;
 const GROUND_Y = 143;
 const MOSQUE_SCALE = (BLOCK_SIZE - 2 * MARGIN) / MOSQUE_WIDTH;
+const STAR_PATH = createStarPath(BLOCK_SIZE / 2, 82, 70);
 
 /** The delay lets the editor's screen transition end first. */
 const ARRIVAL_ANIMATION = ZoomIn.springify().delay(200);
@@ -41,12 +43,14 @@ export const MosquePlot = memo(function MosquePlot({
         aria-label={t('city.plot', { name, row: mosque.cityY + 1, column: mosque.cityX + 1 })}
         onPress={() => onPress(mosque.id)}
       >
-        <BlockDrawing>
+        <BlockDrawing groundColor={SKY_COLORS[0]}>
+          <Path d={STAR_PATH} fill={SKY_COLORS[1]} />
           <Rect
             x={6}
             y={GROUND_Y - 8}
             width={BLOCK_SIZE - 12}
-            height={22}
+            height={39}
+            rx={8}
             fill={CITY_COLORS.courtyard}
           />
           <PlacedGroup x={MARGIN} y={GROUND_Y - MOSQUE_HEIGHT * MOSQUE_SCALE} scale={MOSQUE_SCALE}>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Row, Sheet, Text } from '../../../ui';
 import { MosquePicture } from '../artwork/mosque-picture';
 import type { Mosque } from '../collections';
-import { DeleteMosqueSheet } from '../delete-mosque-sheet';
+import { DeleteConfirmation } from '../delete-confirmation';
 import { useDisplayName } from '../mosque-name';
 
 interface MosqueSheetProps {
@@ -28,7 +28,14 @@ export function MosqueSheet({ mosque, isCityFull, onMove, onClose }: MosqueSheet
     router.navigate(`/mosques/${mosque.id}`);
   }
 
-  if (isConfirmingDeletion) return <DeleteMosqueSheet mosque={mosque} onClose={onClose} />;
+  // Both steps use one Sheet, because iOS cannot present a modal while it dismisses another.
+  if (isConfirmingDeletion) {
+    return (
+      <Sheet title={t('delete.title')} onClose={onClose}>
+        <DeleteConfirmation mosque={mosque} onClose={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={name} onClose={onClose}>
       <Card isPadded={false}>

@@ -18,6 +18,12 @@ const MIN_GROUND_HEIGHT = 10;
 /** The ground's share of the height that the grid leaves free. */
 const GROUND_RATIO = 0.4;
 
+/** A whole number, so that no seam shows between pieces. The keyboard can reduce `height` to 0. */
+function computeCellSize(width: number, height: number): number {
+  const fittingSize = Math.min(width / COLUMN_COUNT, (height - MIN_GROUND_HEIGHT) / ROW_COUNT);
+  return Math.max(1, Math.floor(fittingSize));
+}
+
 interface EditorCanvasProps {
   grid: MosqueGrid;
   dispatch: Dispatch<EditorAction>;
@@ -28,10 +34,7 @@ export const EditorCanvas = memo(function EditorCanvas({
   dispatch,
 }: EditorCanvasProps): ReactNode {
   const { width, height, onLayout } = useBoardArea();
-  // A whole number, so that no seam shows between two pieces.
-  const cellSize = Math.floor(
-    Math.min(width / COLUMN_COUNT, (height - MIN_GROUND_HEIGHT) / ROW_COUNT),
-  );
+  const cellSize = computeCellSize(width, height);
   const freeHeight = height - cellSize * ROW_COUNT;
   const groundHeight = Math.max(MIN_GROUND_HEIGHT, Math.round(freeHeight * GROUND_RATIO));
   const left = Math.round((width - cellSize * COLUMN_COUNT) / 2);

@@ -89,13 +89,14 @@ function Editor({ initialDesign, isInCity }: EditorProps): ReactNode {
         </Row>
       </View>
       <EditorSheet editor={editor} />
-      <DiscardGuard hasDraft={autosave.hasFailed} />
+      <DiscardGuard namespace="mosque-builder" hasDraft={autosave.hasFailed} />
     </Screen>
   );
 }
 
 /** An unknown `mosqueId` starts a new mosque, from `templateId` or from an empty grid. */
 export function EditorScreen(): ReactNode {
+  const { t } = useTranslation();
   const { mosqueId, templateId } = useLocalSearchParams<{
     mosqueId: string;
     templateId?: string;
@@ -105,7 +106,7 @@ export function EditorScreen(): ReactNode {
   if (mosque === undefined) {
     return (
       <Screen title="">
-        <LoadingState />
+        <LoadingState message={t('loading')} />
       </Screen>
     );
   }

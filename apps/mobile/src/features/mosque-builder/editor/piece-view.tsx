@@ -13,7 +13,7 @@ function getTopRow({ row, rowSpan }: Piece): number {
 }
 
 /** Fills its parent. */
-export function PieceDrawing({ piece }: { piece: Piece }): ReactNode {
+function PieceDrawing({ piece }: { piece: Piece }): ReactNode {
   const viewBox = [piece.column, getTopRow(piece), piece.columnSpan, piece.rowSpan]
     .map((cellCount) => cellCount * CELL_UNITS)
     .join(' ');

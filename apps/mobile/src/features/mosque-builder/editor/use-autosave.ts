@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFailureToast } from '../../../ui';
 import type { MosqueDesign } from '../collections';
 import { useMosqueRepository } from '../use-mosque-repository';
 
@@ -13,6 +14,7 @@ export interface Autosave {
  */
 export function useAutosave({ id, name, grid }: MosqueDesign): Autosave {
   const repository = useMosqueRepository();
+  const showFailure = useFailureToast();
   const [hasFailed, setHasFailed] = useState(false);
   const previousDesign = useRef({ name, grid });
 
@@ -20,11 +22,12 @@ export function useAutosave({ id, name, grid }: MosqueDesign): Autosave {
     repository.saveDesign({ id, name, grid }).then(
       () => setHasFailed(false),
       (error: unknown) => {
-        console.warn(error);
+        // The toast also shows when the editor closed before the write failed.
+        showFailure(error);
         setHasFailed(true);
       },
     );
-  }, [repository, id, name, grid]);
+  }, [repository, showFailure, id, name, grid]);
 
   useEffect(() => {
     if (previousDesign.current.name === name && previousDesign.current.grid === grid) return;

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../../database/use-live-query';
-import { LoadingState, Screen, spacing, Text } from '../../../ui';
+import { LoadingState, Screen, Sheet, spacing, Text } from '../../../ui';
 import { isPlaced } from '../city-plan';
 import type { Mosque } from '../collections';
-import { DeleteMosqueSheet } from '../delete-mosque-sheet';
+import { DeleteConfirmation } from '../delete-confirmation';
 import { useMosqueRepository } from '../use-mosque-repository';
 import { DraftRow } from './draft-row';
 import { TemplateSection } from './template-section';
@@ -16,6 +16,11 @@ export function WorkshopScreen(): ReactNode {
   const mosques = useLiveQuery(useMosqueRepository().queryMosques());
   const drafts = mosques?.filter((mosque) => !isPlaced(mosque));
   const [draftToDelete, setDraftToDelete] = useState<Mosque>();
+
+  function closeSheet(): void {
+    setDraftToDelete(undefined);
+  }
+
   return (
     <Screen title={t('workshop.title')} layout="bare">
       {drafts ? (
@@ -41,7 +46,9 @@ export function WorkshopScreen(): ReactNode {
         <LoadingState />
       )}
       {draftToDelete && (
-        <DeleteMosqueSheet mosque={draftToDelete} onClose={() => setDraftToDelete(undefined)} />
+        <Sheet title={t('delete.title')} onClose={closeSheet}>
+          <DeleteConfirmation mosque={draftToDelete} onClose={closeSheet} />
+        </Sheet>
       )}
     </Screen>
   );
