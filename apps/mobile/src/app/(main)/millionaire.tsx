@@ -1,0 +1,1 @@
+export { MillionaireScreen as default } from '../../features/millionaire';

@@ -1,0 +1,1 @@
+export { MillionaireScreen } from './millionaire-screen';
