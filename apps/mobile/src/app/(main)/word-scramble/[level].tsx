@@ -1,0 +1,1 @@
+export { ScrambleRoundScreen as default } from '../../../features/word-scramble';

@@ -1,0 +1,1 @@
+export { ScrambleLevelScreen as default } from '../../../features/word-scramble';

@@ -1,0 +1,2 @@
+export { ScrambleLevelScreen } from './level-screen';
+export { ScrambleRoundScreen } from './round-screen';

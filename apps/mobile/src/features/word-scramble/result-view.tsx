@@ -1,0 +1,69 @@
+import Check from 'lucide-react-native/icons/check';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../i18n/format-duration';
+import { useLanguage } from '../../i18n/language-context';
+import { Button, Card, Column, Icon, Row, Text } from '../../ui';
+import { GameResult } from '../games';
+import {
+  computeSpeedBonus,
+  computeWordPoints,
+  countStars,
+  type ScrambleRound,
+} from './scramble-round';
+import type { Level } from './word-lists';
+import { computePuzzlePoints } from './word-puzzle';
+
+interface ResultViewProps {
+  level: Level;
+  round: ScrambleRound;
+  elapsedSeconds: number;
+  onPlayAgain: () => void;
+  onChangeLevel: () => void;
+}
+
+export function ResultView({
+  level,
+  round,
+  elapsedSeconds,
+  onPlayAgain,
+  onChangeLevel,
+}: ResultViewProps): ReactNode {
+  const { t } = useTranslation('word-scramble');
+  const language = useLanguage();
+  const speedBonus = computeSpeedBonus(round, elapsedSeconds);
+  return (
+    <GameResult
+      game="scramble"
+      level={level}
+      score={computeWordPoints(round) + speedBonus}
+      screenTitle={t('title')}
+      headline={t('finished')}
+      statistics={[
+        { label: t('time'), value: formatDuration(elapsedSeconds) },
+        { label: t('speedBonus'), value: speedBonus.toLocaleString(language) },
+      ]}
+      onPlayAgain={onPlayAgain}
+      starCount={countStars(round)}
+      isBestPerLevel
+      secondaryAction={
+        <Button variant="secondary" label={t('changeLevel')} onPress={onChangeLevel} />
+      }
+    >
+      <Card>
+        {round.puzzles.map((puzzle) => (
+          <Row key={puzzle.word.id} accessible>
+            <Icon icon={puzzle.hintCount > 0 ? Lightbulb : Check} size={18} color="primary" />
+            <Column align="flex-start" fills>
+              <Text variant="label">{puzzle.word.text}</Text>
+            </Column>
+            <Text variant="caption" color="textMuted">
+              {t('games:points', { count: computePuzzlePoints(puzzle) })}
+            </Text>
+          </Row>
+        ))}
+      </Card>
+    </GameResult>
+  );
+}
