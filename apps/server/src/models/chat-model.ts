@@ -1,10 +1,12 @@
-import { ContentFilterFinishReasonError } from 'openai/error';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ChatCompletionMessageParam } from 'openai/resources';
 import type { z } from 'zod';
 import type { ModelConfig } from '../config';
 import { ApiError } from '../http/api-error';
 import { createOpenAiClient, toModelError } from './openai-client';
+import { ModelRefusalError, streamCompletion } from './stream-completion';
+
+export { ModelRefusalError };
 
 export interface JsonRequest<Output> {
   /** Names the task and its schema, such as "search_queries". */
@@ -17,7 +19,7 @@ export interface JsonRequest<Output> {
   schema: z.ZodType<Output>;
 }
 
-/** An incomplete output is the JSON received so far; its last value may be cut short. */
+/** An incomplete output ends with the last finished object in one of its top-level arrays. */
 type JsonSnapshot<Output> =
   { isComplete: false; output: unknown } | { isComplete: true; output: Output };
 
@@ -31,16 +33,8 @@ export interface ChatModel {
   ): AsyncIterable<JsonSnapshot<Output>>;
 }
 
-export class ModelRefusalError extends Error {
-  /** `text` is empty when the provider's content filter stopped the output. */
-  constructor(readonly text: string) {
-    super('model refused the request');
-  }
-}
-
 /** Our heartbeats keep the app waiting, so the server must notice a silent model itself. */
 const STALL_TIMEOUT_MS = 25_000;
-const MAX_OUTPUT_LENGTH = 40_000;
 
 function buildMessages(request: JsonRequest<unknown>): ChatCompletionMessageParam[] {
   const { instructions, input, imageUrl } = request;
@@ -59,6 +53,15 @@ function buildMessages(request: JsonRequest<unknown>): ChatCompletionMessagePara
   ];
 }
 
+/** Returns undefined unless the last finished object in `text` is an item of a top-level array. */
+function parseFinishedItems(text: string): unknown {
+  try {
+    return JSON.parse(`${text.slice(0, text.lastIndexOf('}') + 1)}]}`);
+  } catch {
+    return undefined;
+  }
+}
+
 export function createOpenAiChatModel(
   config: ModelConfig,
   stallTimeoutMs = STALL_TIMEOUT_MS,
@@ -69,46 +72,25 @@ export function createOpenAiChatModel(
     request: JsonRequest<Output>,
     signal: AbortSignal,
   ): AsyncGenerator<JsonSnapshot<Output>> {
-    const stream = client.chat.completions.stream(
-      {
-        model: config.name,
-        store: false,
-        messages: buildMessages(request),
-        response_format: zodResponseFormat(request.schema, request.name),
-      },
-      { signal },
-    );
-    let stallError: ApiError | undefined;
-    const stallTimer = setTimeout(() => {
-      stallError = new ApiError('timeout', `model sent nothing for ${stallTimeoutMs} ms`);
-      stream.abort();
-    }, stallTimeoutMs);
-
+    const parameters = {
+      model: config.name,
+      store: false,
+      messages: buildMessages(request),
+      response_format: zodResponseFormat(request.schema, request.name),
+    };
+    let text = '';
     try {
-      let outputLength = 0;
-      for await (const chunk of stream) {
-        stallTimer.refresh();
-        outputLength += chunk.choices[0]?.delta.content?.length ?? 0;
-        if (outputLength > MAX_OUTPUT_LENGTH) {
-          throw new ApiError(
-            'model_error',
-            `model output exceeded ${MAX_OUTPUT_LENGTH} characters`,
-          );
+      for await (const delta of streamCompletion(client, parameters, { signal, stallTimeoutMs })) {
+        if (text === '' && /^\s*[^\s{]/.test(delta)) {
+          throw new ApiError('model_error', 'model output is not a JSON object');
         }
-        const output = stream.currentChatCompletionSnapshot?.choices[0]?.message.parsed;
+        text += delta;
+        const output = delta.includes('}') && parseFinishedItems(text);
         if (output) yield { isComplete: false, output };
       }
-      const message = (await stream.finalChatCompletion()).choices[0]?.message;
-      if (message?.refusal) throw new ModelRefusalError(message.refusal);
-      yield { isComplete: true, output: request.schema.parse(message?.parsed) };
+      yield { isComplete: true, output: request.schema.parse(JSON.parse(text)) };
     } catch (error) {
-      if (error instanceof ModelRefusalError) throw error;
-      if (error instanceof ContentFilterFinishReasonError) throw new ModelRefusalError('');
-      throw stallError ?? toModelError(error);
-    } finally {
-      clearTimeout(stallTimer);
-      // Output that fails to parse ends the iteration without closing the connection.
-      stream.abort();
+      throw error instanceof ModelRefusalError ? error : toModelError(error);
     }
   }
 

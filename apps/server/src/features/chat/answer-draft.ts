@@ -26,15 +26,10 @@ export type AnswerDraft = z.infer<typeof answerDraftSchema>;
 
 const partialDraftSchema = z.object({
   refusal: z.literal('').nullish(),
-  summary: z.array(z.unknown()),
+  summary: proseSchema,
 });
 
 /** The summary passages of an unfinished draft that can no longer change; none after a refusal. */
 export function getFinishedPassages(partialDraft: unknown): Passage[] {
-  const draft = partialDraftSchema.safeParse(partialDraft).data;
-  if (!draft) return [];
-  const isSummaryOpen = Object.keys(partialDraft as object).at(-1) === 'summary';
-  return (
-    proseSchema.safeParse(isSummaryOpen ? draft.summary.slice(0, -1) : draft.summary).data ?? []
-  );
+  return partialDraftSchema.safeParse(partialDraft).data?.summary ?? [];
 }

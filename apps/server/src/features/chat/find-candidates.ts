@@ -1,5 +1,6 @@
 import { MAX_QUESTION_LENGTH, type ChatRequest } from '@companion/contracts/chat';
 import type { Candidates, Corpus } from '../../corpus';
+import { ApiError } from '../../http/api-error';
 import type { ChatModel } from '../../models/chat-model';
 import { createRewriteRequest, type SearchPlan } from './prompts/rewrite-request';
 
@@ -17,12 +18,16 @@ export function retrieveCandidates(
     photoContext,
     ...searchPlan.queries.slice(0, MAX_REWRITTEN_QUERY_COUNT),
   ];
-  return corpus.retrieveCandidates({
-    queries: queries.filter(Boolean).map((query) => query.slice(0, MAX_QUESTION_LENGTH)),
-    refs: searchPlan.refs.slice(0, MAX_PROPOSED_REF_COUNT),
-    language,
-    previousQuestions: history.filter(({ role }) => role === 'user').map(({ text }) => text),
-  });
+  return corpus
+    .retrieveCandidates({
+      queries: queries.filter(Boolean).map((query) => query.slice(0, MAX_QUESTION_LENGTH)),
+      refs: searchPlan.refs.slice(0, MAX_PROPOSED_REF_COUNT),
+      language,
+      previousQuestions: history.filter(({ role }) => role === 'user').map(({ text }) => text),
+    })
+    .catch((cause: unknown) => {
+      throw new ApiError('server_error', 'searching the database failed', { cause });
+    });
 }
 
 /** Resolves to undefined when the model fails or is slow: the first search then has to do. */

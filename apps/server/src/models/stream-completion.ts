@@ -1,0 +1,64 @@
+import type OpenAI from 'openai';
+import type { ChatCompletionCreateParamsStreaming } from 'openai/resources';
+import { ApiError } from '../http/api-error';
+
+export class ModelRefusalError extends Error {
+  /** `text` is empty when the provider's content filter stopped the output. */
+  constructor(readonly text: string) {
+    super('model refused the request');
+  }
+}
+
+interface StreamOptions {
+  signal: AbortSignal;
+  stallTimeoutMs: number;
+}
+
+const MAX_OUTPUT_LENGTH = 40_000;
+
+/**
+ * Yields the text of a completion, and throws unless the model finishes it. The client's own
+ * `stream()` helper parses all the JSON again for each token, which takes quadratic time.
+ */
+export async function* streamCompletion(
+  client: OpenAI,
+  parameters: Omit<ChatCompletionCreateParamsStreaming, 'stream'>,
+  { signal, stallTimeoutMs }: StreamOptions,
+): AsyncGenerator<string> {
+  // `timeout` covers only the wait for the response headers.
+  const stream = await client.chat.completions.create(
+    { ...parameters, stream: true },
+    { signal, timeout: stallTimeoutMs },
+  );
+  let isStalled = false;
+  const stallTimer = setTimeout(() => {
+    isStalled = true;
+    stream.controller.abort();
+  }, stallTimeoutMs);
+
+  let refusal = '';
+  let contentLength = 0;
+  let finishReason: string | undefined;
+  try {
+    // An abort ends this loop without an error, and leaving the loop closes the connection.
+    for await (const { choices } of stream) {
+      stallTimer.refresh();
+      const { delta, finish_reason } = choices[0] ?? {};
+      finishReason = finish_reason ?? finishReason;
+      refusal += delta?.refusal ?? '';
+      contentLength += delta?.content?.length ?? 0;
+      if (contentLength + refusal.length > MAX_OUTPUT_LENGTH) {
+        throw new ApiError('model_error', `model output exceeded ${MAX_OUTPUT_LENGTH} characters`);
+      }
+      if (delta?.content) yield delta.content;
+    }
+  } finally {
+    clearTimeout(stallTimer);
+  }
+
+  if (isStalled) throw new ApiError('timeout', `model sent nothing for ${stallTimeoutMs} ms`);
+  if (refusal || finishReason === 'content_filter') throw new ModelRefusalError(refusal);
+  if (!finishReason || finishReason === 'length') {
+    throw new ApiError('model_error', 'model output is incomplete');
+  }
+}
