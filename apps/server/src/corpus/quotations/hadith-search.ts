@@ -1,4 +1,4 @@
-import { createTextIndex } from './text-index';
+import { createTextIndex, type TextIndex } from './text-index';
 
 export interface HadithText {
   ref: string;
@@ -7,11 +7,17 @@ export interface HadithText {
   isAdmitted: boolean;
 }
 
+/** Not inlined: a closure over `hadithTexts` would keep 70 MB alive as long as the search. */
+function indexField(
+  hadithTexts: HadithText[],
+  field: 'arabicText' | 'englishText',
+): TextIndex<string> {
+  return createTextIndex(hadithTexts.map((hadith) => [hadith.ref, hadith[field]]));
+}
+
 /** The returned function lists the hadith whose Arabic or English text contains a wording. */
 export function createHadithSearch(hadithTexts: HadithText[]): (text: string) => string[] {
-  const indexes = (['arabicText', 'englishText'] as const).map((field) =>
-    createTextIndex(hadithTexts.map((hadith) => [hadith.ref, hadith[field]])),
-  );
+  const indexes = [indexField(hadithTexts, 'arabicText'), indexField(hadithTexts, 'englishText')];
   return (text) =>
     indexes
       .flatMap((index) => index.findOccurrences(text))
