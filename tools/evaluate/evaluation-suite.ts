@@ -6,7 +6,7 @@ export interface EvaluationResult<Input, Prediction> {
   prediction: Prediction;
 }
 
-export interface Predictor<Input, Prediction> {
+interface Predictor<Input, Prediction> {
   predict(record: Input): Prediction | Promise<Prediction>;
   close?(): Promise<void>;
 }

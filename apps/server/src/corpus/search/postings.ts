@@ -65,6 +65,28 @@ export async function replaceIndex(
   await insertRows(database, 'postings', rows);
 }
 
+interface WeightedPostings {
+  /** In ascending order of document ID. */
+  entries: Buffer;
+  weight: number;
+}
+
+/** Returns each document's score at the index of its ID. */
+function sumWeights(rows: WeightedPostings[]): Float64Array {
+  const lastIds = rows.map(({ entries }) =>
+    entries.readUInt32LE(entries.length - ENTRY_BYTE_COUNT),
+  );
+  const scores = new Float64Array(Math.max(0, ...lastIds) + 1);
+  for (const { entries, weight } of rows) {
+    for (let offset = 0; offset < entries.length; offset += ENTRY_BYTE_COUNT) {
+      const documentId = entries.readUInt32LE(offset);
+      const termScore = weight * entries.readFloatLE(offset + WEIGHT_BYTE_OFFSET);
+      scores[documentId] = (scores[documentId] ?? 0) + termScore;
+    }
+  }
+  return scores;
+}
+
 /** The BM25 scores of the `limit` best documents, by ID. The indexes must share their document IDs. */
 export async function searchIndexes(
   database: Database,
@@ -78,22 +100,23 @@ export async function searchIndexes(
       weight: weight * termWeight,
     })),
   );
-  const { rows } = await sql<{ entries: Buffer; weight: number }>`
+  const { rows } = await sql<WeightedPostings>`
     SELECT entries, weight
     FROM jsonb_to_recordset(${JSON.stringify(queryRows)}::jsonb)
       AS query(index_name text, term text, weight float8)
     JOIN postings USING (index_name, term)
   `.execute(database);
 
-  const scores = new Map<number, number>();
-  for (const { entries, weight } of rows) {
-    for (let offset = 0; offset < entries.length; offset += ENTRY_BYTE_COUNT) {
-      const documentId = entries.readUInt32LE(offset);
-      const termScore = weight * entries.readFloatLE(offset + WEIGHT_BYTE_OFFSET);
-      scores.set(documentId, (scores.get(documentId) ?? 0) + termScore);
-    }
-  }
+  const scores = sumWeights(rows);
   // Documents that tie with the last one are all kept.
-  const minScore = Float64Array.from(scores.values()).sort().at(-limit) ?? 0;
-  return new Map([...scores].filter(([, score]) => score >= minScore));
+  const minScore =
+    scores
+      .filter((score) => score > 0)
+      .sort()
+      .at(-limit) ?? Number.MIN_VALUE;
+  const bestScores = new Map<number, number>();
+  scores.forEach((score, documentId) => {
+    if (score >= minScore) bestScores.set(documentId, score);
+  });
+  return bestScores;
 }

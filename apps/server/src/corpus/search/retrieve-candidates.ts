@@ -14,7 +14,7 @@ import { selectPassages } from './select-passages';
 import { createSubjectMatcher } from './subject-index';
 import { listVerseQueries, weighTerms } from './weigh-query';
 
-export interface RetrievalRequest {
+interface RetrievalRequest {
   /** The user's question first, then any queries that a model rewrote it into. */
   queries: string[];
   /** The user's language, which is that of the Qur'an translations in the result. */
@@ -87,9 +87,10 @@ export async function createRetriever(
     const [question, ...rewrittenQueries] = queries;
     if (!question) throw new RangeError('queries.length must be >= 1, received 0');
 
+    const questionRefs = findNamedRefs(question.text);
+    const questionTopics = matchTopics(question);
     const isSelfContained =
-      findNamedRefs(question.text).length > 0 ||
-      matchTopics(question).some(({ isStrongMatch }) => isStrongMatch);
+      questionRefs.length > 0 || questionTopics.some(({ isStrongMatch }) => isStrongMatch);
     const contextQuestions = isSelfContained
       ? []
       : await analyzeContext(database, question, previousQuestions);
@@ -97,11 +98,12 @@ export async function createRetriever(
     const allQueries = [...queries, ...contextQuestions];
 
     const topics = mergeTopicMatches([
-      ...matchTopics(question, context),
+      ...(context ? matchTopics(question, context) : questionTopics),
       ...rewrittenQueries.flatMap((query) => matchTopics(query)),
     ]);
     const pinnedRefs = [
-      ...allQueries.flatMap(({ text }) => findNamedRefs(text)),
+      ...questionRefs,
+      ...[...rewrittenQueries, ...contextQuestions].flatMap(({ text }) => findNamedRefs(text)),
       ...topics.flatMap(({ topic, isStrongMatch }) => (isStrongMatch ? listTopicRefs(topic) : [])),
     ];
     const curatedLists = [

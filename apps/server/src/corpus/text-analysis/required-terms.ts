@@ -21,7 +21,11 @@ function continuesAt(lexemes: string[], index: number, phrase: string[]): boolea
 function containsPhrase({ lexemes, isTranslated }: AnalyzedText, phrase: AnalyzedText): boolean {
   if (isTranslated && phrase.terms.length > 1)
     return phrase.terms.every((term) => lexemes.includes(term));
-  return lexemes.some((_, index) => continuesAt(lexemes, index, phrase.lexemes));
+  // Most phrases are absent, and the first condition rejects them far more cheaply than the second.
+  return (
+    phrase.lexemes.every((lexeme) => lexemes.includes(lexeme)) &&
+    lexemes.some((_, index) => continuesAt(lexemes, index, phrase.lexemes))
+  );
 }
 
 /** The phrases of each group that `text` contains, or undefined when a group has none. */
