@@ -10,6 +10,7 @@ import { renderApp } from '../render-app';
 import { pressButton } from '../user-actions';
 
 const FIRST_PIECE = 'Piece from row 1, column 1';
+const FRAME_DURATION_MS = 16;
 
 /** A constant random source leaves the pieces in reading order. */
 function renderPuzzle(options = {}) {
@@ -165,12 +166,18 @@ describe('dragging', () => {
     });
     const { handlerTag } = getByGestureTestId('piece-0');
     const initialCommitCount = onRender.mock.calls.length;
+    jest.useFakeTimers();
 
     // fireGestureHandler emits a whole gesture at once, which React would batch into one commit.
     for (let frame = 1; frame <= 60; frame += 1) {
       const event = { handlerTag, state: State.ACTIVE, translationX: frame, translationY: -frame };
-      act(() => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+      act(() => {
+        DeviceEventEmitter.emit('onGestureHandlerEvent', event);
+        // Runs whatever the frame passed to scheduleOnRN.
+        jest.advanceTimersByTime(FRAME_DURATION_MS);
+      });
     }
+    jest.useRealTimers();
 
     expect(initialCommitCount).toBeGreaterThan(0);
     expect(onRender).toHaveBeenCalledTimes(initialCommitCount);

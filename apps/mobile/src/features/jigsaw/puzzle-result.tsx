@@ -46,7 +46,7 @@ export function PuzzleResult({
       onPlayAgain={onPlayAgain}
       secondaryAction={
         <Button
-          variant="plain"
+          variant="secondary"
           label={t('chooseAnother')}
           onPress={() => router.dismissTo('/jigsaw')}
         />
