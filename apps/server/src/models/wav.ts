@@ -3,7 +3,10 @@ import wavefile from 'wavefile';
 /** Returns a mono 16-bit WAV file. */
 export function encodeWav(samples: Int16Array, sampleRate: number): Buffer {
   const wav = new wavefile.WaveFile();
-  wav.fromScratch(1, sampleRate, '16', samples);
+  wav.fromScratch(1, sampleRate, '16', []);
+  // The bytes are already little-endian PCM. Packing them again would block for 4 ms per second.
+  const bytes = new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
+  Object.assign(wav.data, { samples: bytes });
   return Buffer.from(wav.toBuffer());
 }
 

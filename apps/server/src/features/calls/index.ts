@@ -4,17 +4,18 @@ import type { Server, ServerContext } from '../../server-context';
 import { admitCall } from './admit-call';
 import { createCallSocket, type CallSocket } from './call-socket';
 import { runCall } from './run-call';
-import { loadVoiceActivityModel } from './voice-activity-model';
+import { getVoiceActivityModel } from './voice-activity-model';
 
-export async function registerCallRoutes(server: Server, context: ServerContext): Promise<void> {
-  const voiceActivityModel = await loadVoiceActivityModel();
+export function registerCallRoutes(server: Server, context: ServerContext): void {
   const activeSockets = new Set<CallSocket>();
 
   server.get(CALL_PATH, { websocket: true }, async (webSocket, request) => {
     const socket = createCallSocket(webSocket);
     try {
       const call = await admitCall(context, socket, request);
-      if (!call || socket.signal.aborted) return;
+      if (!call) return;
+      const voiceActivityModel = await getVoiceActivityModel();
+      if (socket.signal.aborted) return;
       // Voice activity detection runs on the event loop that every other request shares.
       if (activeSockets.size >= context.config.maxConcurrentCalls) {
         return socket.close('rate_limited');

@@ -21,7 +21,6 @@ export function runCall(call: AdmittedCall, model: VoiceActivityModel): Promise<
   async function processInput(input: CallInput): Promise<Int16Array | undefined> {
     switch (input.type) {
       case 'audio':
-        if (detector?.hasSpeech()) lastActivityTime = performance.now();
         return detector?.addSamples(input.samples);
       case 'end_utterance':
         return detector?.getUtterance();
@@ -51,7 +50,10 @@ export function runCall(call: AdmittedCall, model: VoiceActivityModel): Promise<
   return new Promise((resolve, reject) => {
     async function handleInput(input: CallInput): Promise<void> {
       const utterance = await processInput(input);
-      if (!utterance || socket.signal.aborted) return;
+      if (!detector?.hasSpeech()) return;
+      lastActivityTime = performance.now();
+      turnRunner.prepareTurn().catch(reject);
+      if (!utterance) return;
       detector = undefined;
       // Not awaited, so that a later input can cancel the turn.
       turnRunner.runTurn(utterance).catch(reject);

@@ -8,6 +8,8 @@ import { answerUtterance } from './answer-utterance';
 const TURN_DEADLINE_MS = 30_000;
 
 interface TurnRunner {
+  /** Checks the next turn's limits once, while the user still speaks, so the reply does not wait. */
+  prepareTurn(): Promise<void>;
   /** Reports a model failure to the client. Rejects only when the call cannot continue. */
   runTurn(utterance: Int16Array): Promise<void>;
   /** Aborts the model requests of the current turn, which then sends nothing more. */
@@ -25,6 +27,17 @@ export function createTurnRunner(call: AdmittedCall): TurnRunner {
   const { context, socket, client, lease, request, log } = call;
   let { history } = request;
   let currentTurn: AbortController | undefined;
+  let limitCheck: Promise<void> | undefined;
+
+  async function checkLimits(): Promise<void> {
+    if (await lease.isCurrent()) await context.rateLimiter.consume('call_turn', client);
+    else socket.close('replaced');
+  }
+
+  function prepareTurn(): Promise<void> {
+    limitCheck ??= checkLimits();
+    return limitCheck;
+  }
 
   async function sendReply(utterance: Int16Array, turn: AbortController): Promise<void> {
     const { signal } = turn;
@@ -57,12 +70,14 @@ export function createTurnRunner(call: AdmittedCall): TurnRunner {
   }
 
   return {
+    prepareTurn,
     async runTurn(utterance) {
       const turn = new AbortController();
       currentTurn = turn;
       socket.sendEvent({ type: 'turn_started' });
-      if (!(await lease.isCurrent())) return socket.close('replaced');
-      await context.rateLimiter.consume('call_turn', client);
+      const preparation = prepareTurn();
+      limitCheck = undefined;
+      await preparation;
       if (!turn.signal.aborted) await sendReply(utterance, turn);
     },
     cancelTurn: () => currentTurn?.abort(),

@@ -19,7 +19,7 @@ export interface VoiceActivityModel {
 }
 
 /** Loads Silero VAD. All calls share the session, and each scorer keeps its own recurrent state. */
-export async function loadVoiceActivityModel(): Promise<VoiceActivityModel> {
+async function loadVoiceActivityModel(): Promise<VoiceActivityModel> {
   // One window is too little work to divide between threads.
   env.wasm.numThreads = 1;
   const modelPath = createRequire(import.meta.url).resolve(MODEL_SPECIFIER);
@@ -44,4 +44,15 @@ export async function loadVoiceActivityModel(): Promise<VoiceActivityModel> {
       };
     },
   };
+}
+
+let modelPromise: Promise<VoiceActivityModel> | undefined;
+
+/** Loads the model on first use, so that a process without calls saves over 100 MB. */
+export function getVoiceActivityModel(): Promise<VoiceActivityModel> {
+  modelPromise ??= loadVoiceActivityModel().catch((error: unknown) => {
+    modelPromise = undefined;
+    throw error;
+  });
+  return modelPromise;
 }
