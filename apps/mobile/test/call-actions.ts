@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { createFakeAnswer } from '../dev/fakes/chat-service';
 import { getLocalDate } from '../src/features/wallet/local-date';
 import type { CallServiceEvent, DisconnectReason } from '../src/ports/call-service';
@@ -31,6 +32,7 @@ export async function renderCall({ gems = 10, usedFreeSeconds = 0, ...options }:
   const startCall = jest.fn().mockReturnValue(connection);
   const startCapture = jest.fn().mockResolvedValue(undefined);
   const playClip = jest.fn().mockReturnValue(playback);
+  const addAppStateListener = jest.mocked(AppState.addEventListener).mockClear();
   const app = await renderApp({
     route: CALL_ROUTE,
     seed: (database) =>
@@ -76,6 +78,8 @@ export async function renderCall({ gems = 10, usedFreeSeconds = 0, ...options }:
         startCapture.mock.lastCall[0].onSamples(new Int16Array(1600));
       }
     },
+    setAppState: (appState: AppStateStatus) =>
+      act(async () => addAppStateListener.mock.calls.forEach(([, listener]) => listener(appState))),
     receivePhoneCall: () => act(async () => startCapture.mock.lastCall[0].onInterruption()),
     finishClip: () => act(async () => playClip.mock.lastCall[1].onFinish()),
     failClip: () => act(async () => playClip.mock.lastCall[1].onError(new Error('decode failed'))),

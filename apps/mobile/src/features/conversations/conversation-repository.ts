@@ -75,12 +75,17 @@ export function createConversationRepository(
     async addMessage({ photo, viaVoice = false, ...message }) {
       const conversation = await conversations.findOne(message.conversationId).exec();
       const createdAt = createNextTimestamp(conversation?.updatedAt);
-      await conversations.incrementalUpsert({
-        id: message.conversationId,
-        title: conversation?.title ?? createTitle(message.text),
-        createdAt: conversation?.createdAt ?? createdAt,
-        updatedAt: createdAt,
-      });
+      // Not `incrementalUpsert`, which after one failed write rejects every retry for that ID.
+      if (conversation) {
+        await conversation.patch({ updatedAt: createdAt });
+      } else {
+        await conversations.insert({
+          id: message.conversationId,
+          title: createTitle(message.text),
+          createdAt,
+          updatedAt: createdAt,
+        });
+      }
       const id = cryptography.createUuid();
       const storedPhoto = photo && (await savePhoto(id, photo));
       await messages.insert({ ...message, id, viaVoice, createdAt, photo: storedPhoto });
