@@ -6,7 +6,8 @@ import { sceneSchema } from './scene-schema';
 export const storySchema = z.strictObject({
   id: z.string().min(1),
   name: localizedTextSchema,
-  honorific: localizedTextSchema,
+  /** Absent when `name` ends with the ligature ﷺ. */
+  honorific: localizedTextSchema.optional(),
   title: localizedTextSchema,
   pageCount: z.int().positive(),
   cover: sceneSchema,
@@ -15,8 +16,8 @@ export type Story = z.infer<typeof storySchema>;
 
 const sourceSchema = z.strictObject({
   ref: z.string(),
-  /** Words of a verse's English translation, by which content verification confirms `ref`. */
-  searchTerms: z.array(z.string().min(1)),
+  /** Words of the source's English text, by which content verification confirms `ref`. */
+  searchTerms: z.array(z.string().min(1)).min(1),
 });
 
 /** One entry of a file in content/pages. */
