@@ -3,7 +3,7 @@ import { beginFakeRequest, type SimulatedDevice } from '../simulated-device';
 import { createFakeCallService } from './call-service';
 import { createFakeChatService } from './chat-service';
 import { createFakeImageService } from './image-service';
-import { createFakeNarrationService } from './narration-service';
+import { createFakeNarrationService, FAKE_VOICE } from './narration-service';
 import { createFakeVisionService } from './vision-service';
 
 export const FAKE_MODEL_PROVIDER_NAME = 'Sample Model Provider';
@@ -17,8 +17,7 @@ export function createFakeAiService(device: SimulatedDevice): AiService {
     vision: createFakeVisionService(device),
     getServerInfo: async () => ({
       modelProviderName: FAKE_MODEL_PROVIDER_NAME,
-      voiceName: 'sample',
-      voiceLanguages: ['en', 'ur', 'ms', 'fr'],
+      ...FAKE_VOICE,
     }),
     async sendReport() {
       beginFakeRequest(device);

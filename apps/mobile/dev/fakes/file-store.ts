@@ -1,4 +1,5 @@
 import type { FileStore } from '../../src/ports/file-store';
+import { encodeBase64 } from './encode-base64';
 
 const MIME_TYPES: Record<string, string> = {
   jpg: 'image/jpeg',
@@ -8,10 +9,7 @@ const MIME_TYPES: Record<string, string> = {
 
 function createDataUri(path: string, content: Uint8Array | string): string {
   const mimeType = MIME_TYPES[path.slice(path.lastIndexOf('.') + 1)] ?? 'application/octet-stream';
-  const base64 =
-    typeof content === 'string'
-      ? content
-      : btoa(Array.from(content, (byte) => String.fromCharCode(byte)).join(''));
+  const base64 = typeof content === 'string' ? content : encodeBase64(content);
   return `data:${mimeType};base64,${base64}`;
 }
 

@@ -2,4 +2,10 @@ export { ConsentProvider, useEnsureConsent } from './consent-context';
 export { consentedProviderSetting } from './consent-setting';
 export { ReportButton } from './report-button';
 export { RequestErrorNotice } from './request-error-notice';
-export { useAiRequest, useRequest, type Request, type RequestErrorCode } from './use-request';
+export {
+  classifyError,
+  useAiRequest,
+  useRequest,
+  type Request,
+  type RequestErrorCode,
+} from './use-request';

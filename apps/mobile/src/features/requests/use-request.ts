@@ -24,7 +24,7 @@ export interface Request<Input, Output> {
 
 type SendRequest<Input, Output> = (input: Input, signal: AbortSignal) => Promise<Output>;
 
-async function classifyError(
+export async function classifyError(
   error: unknown,
   connectivity: Connectivity,
 ): Promise<RequestErrorCode> {

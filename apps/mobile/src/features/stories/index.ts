@@ -1,0 +1,2 @@
+export { LibraryScreen } from './library/library-screen';
+export { StoryScreen } from './reader/story-screen';

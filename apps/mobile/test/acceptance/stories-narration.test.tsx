@@ -1,0 +1,263 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { FAKE_NARRATION_DURATION_MS } from '../../dev/fakes/narration-service';
+import { createPendingRequest } from '../pending-request';
+import { renderApp } from '../render-app';
+import { findPageText } from '../story-actions';
+import { pressButton, pressControl } from '../user-actions';
+
+const ROUTE = '/stories/nuh';
+
+async function renderStory(options = {}) {
+  const app = await renderApp({ route: ROUTE, ...options });
+  const { aiService, audioPlayer } = app.dependencies;
+  const createNarration = aiService.narrate;
+  const narrate = jest.spyOn(aiService, 'narrate');
+  return {
+    ...app,
+    createNarration,
+    narrate,
+    playFile: jest.spyOn(audioPlayer, 'playFile'),
+    listRequestedPages: () => narrate.mock.calls.map(([{ pageIndex }]) => pageIndex),
+  };
+}
+
+function findButton(name: string) {
+  return screen.findByRole('button', { name });
+}
+
+async function startNarration() {
+  await pressButton('Listen');
+  await findButton('Pause');
+}
+
+async function advanceTime(durationMs = FAKE_NARRATION_DURATION_MS) {
+  await act(async () => jest.advanceTimersByTime(durationMs));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('playback', () => {
+  it('requests the open page and prefetches the next, without asking for consent', async () => {
+    const { narrate } = await renderStory({
+      settings: { language: 'fr', consentedProvider: null },
+    });
+
+    await pressButton('Écouter');
+
+    expect(narrate.mock.calls.map(([request]) => request)).toEqual([
+      { storyId: 'nuh', pageIndex: 0, language: 'fr' },
+      { storyId: 'nuh', pageIndex: 1, language: 'fr' },
+    ]);
+  });
+
+  it('turns each page when its audio ends, and downloads each page once', async () => {
+    const { listRequestedPages } = await renderStory();
+    await startNarration();
+
+    for (const pageIndex of [0, 1, 2, 3, 4, 5]) {
+      await findPageText(pageIndex);
+      await advanceTime();
+    }
+
+    expect(screen.getByText('The end')).toBeOnTheScreen();
+    expect(listRequestedPages()).toEqual([0, 1, 2, 3, 4, 5]);
+  });
+
+  it('keeps the page while paused', async () => {
+    await renderStory();
+    await startNarration();
+
+    await pressButton('Pause');
+    await advanceTime();
+
+    expect(screen.getByText('Page 1 of 6')).toBeOnTheScreen();
+  });
+
+  it('resumes where it was paused', async () => {
+    await renderStory();
+    await startNarration();
+    await advanceTime(FAKE_NARRATION_DURATION_MS / 2);
+    await pressButton('Pause');
+
+    await pressButton('Listen');
+    await advanceTime(FAKE_NARRATION_DURATION_MS / 2);
+
+    expect(screen.getByText('Page 2 of 6')).toBeOnTheScreen();
+  });
+
+  it('continues on a page that the user turns to', async () => {
+    await renderStory();
+    await startNarration();
+
+    await pressButton('Next page');
+    await advanceTime();
+
+    expect(screen.getByText('Page 3 of 6')).toBeOnTheScreen();
+  });
+
+  it('stays silent on a page that the user turns to while paused', async () => {
+    const { playFile } = await renderStory();
+    await startNarration();
+    await pressButton('Pause');
+
+    await pressButton('Next page');
+
+    expect(playFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers to listen again after the system pauses the audio', async () => {
+    const { playFile } = await renderStory();
+    await startNarration();
+
+    act(() => playFile.mock.calls[0][1].onPlayingChange(false));
+
+    expect(await findButton('Listen')).toBeOnTheScreen();
+  });
+
+  it('pauses while a cited verse is open', async () => {
+    const { playFile } = await renderStory();
+    await startNarration();
+
+    await pressControl('link', /71:5/);
+    await advanceTime();
+
+    expect(playFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the screen on only while it plays', async () => {
+    const { device } = await renderStory();
+    await startNarration();
+    const playingLockCount = device.getState().wakeLockCount;
+
+    await pressButton('Pause');
+
+    expect([playingLockCount, device.getState().wakeLockCount]).toEqual([1, 0]);
+  });
+});
+
+describe('downloads', () => {
+  it('aborts a download that the user cancels', async () => {
+    const { narrate } = await renderStory({ aiService: { narrate: createPendingRequest() } });
+    await pressButton('Listen');
+
+    await pressButton('Preparing…');
+
+    expect(narrate.mock.calls[0][1].aborted).toBe(true);
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
+  it('waits for an unfinished prefetch instead of repeating it', async () => {
+    const { narrate, createNarration, listRequestedPages } = await renderStory();
+    narrate.mockImplementationOnce(createNarration).mockImplementation(createPendingRequest());
+    await startNarration();
+
+    await advanceTime();
+
+    expect(await findButton('Preparing…')).toBeOnTheScreen();
+    expect(listRequestedPages()).toEqual([0, 1]);
+  });
+
+  it('caches nothing when a download fails', async () => {
+    const { files } = await renderStory({ deviceState: { nextFailure: 'unreachable' } });
+
+    await pressButton('Listen');
+
+    await findButton('Try again');
+    expect(files.size).toBe(0);
+  });
+
+  it.each(['rate_limited', 'timeout', 'model_error'])(
+    'plays on a retry after %s',
+    async (nextFailure) => {
+      await renderStory({ deviceState: { nextFailure } });
+      await pressButton('Listen');
+
+      await pressButton('Try again');
+
+      expect(await findButton('Pause')).toBeOnTheScreen();
+    },
+  );
+
+  it('explains that the language has no voice', async () => {
+    await renderStory({ settings: { language: 'so' } });
+
+    await pressButton('Dhegayso');
+
+    expect(await screen.findByText(/weli cod akhriya looma hayo/)).toBeOnTheScreen();
+  });
+});
+
+describe('cache', () => {
+  it('plays a cached page offline after a restart', async () => {
+    const { device, restartApp } = await renderStory();
+    await startNarration();
+    device.setState({ isOnline: false });
+    await restartApp(ROUTE);
+
+    await pressButton('Listen');
+
+    expect(await findButton('Pause')).toBeOnTheScreen();
+  });
+
+  it('keeps the text readable at the first uncached page while offline', async () => {
+    const { device } = await renderStory();
+    await startNarration();
+    device.setState({ isOnline: false });
+
+    await advanceTime();
+    await advanceTime();
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(await findPageText(2)).toBeOnTheScreen();
+  });
+
+  it('replaces all cached audio when the server has a new voice', async () => {
+    const { files, narrate, createNarration } = await renderStory();
+    await startNarration();
+    narrate.mockImplementation(async (...parameters) => ({
+      ...(await createNarration(...parameters)),
+      voiceName: 'new',
+    }));
+
+    await advanceTime();
+
+    await waitFor(() => expect(files.size).toBe(1));
+  });
+
+  it('does not reuse audio of a different text', async () => {
+    const { device, narrate, createNarration, restartApp } = await renderStory();
+    narrate.mockImplementation(async (...parameters) => ({
+      ...(await createNarration(...parameters)),
+      text: 'An older version of the page.',
+    }));
+    await startNarration();
+    device.setState({ isOnline: false });
+    await restartApp(ROUTE);
+
+    await pressButton('Listen');
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
+
+  it('downloads a page again when its file cannot be played', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const { playFile, listRequestedPages } = await renderStory();
+    await startNarration();
+    act(() => playFile.mock.calls[0][1].onError(new Error('unsupported format')));
+
+    await pressButton('Try again');
+
+    expect(listRequestedPages()).toEqual([0, 1, 0]);
+  });
+
+  it('reports audio that cannot be saved', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const { dependencies } = await renderStory();
+    jest.spyOn(dependencies.fileStore, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressButton('Listen');
+
+    expect(await screen.findByText(/free storage/)).toBeOnTheScreen();
+  });
+});
