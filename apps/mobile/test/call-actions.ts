@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createFakeAnswer } from '../dev/fakes/chat-service';
 import { getLocalDate } from '../src/features/wallet/local-date';

@@ -11,6 +11,10 @@ import {
 import { renderApp } from '../render-app';
 import { pressButton } from '../user-actions';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+afterEach(() => jest.useRealTimers());
+
 describe('a call', () => {
   it('starts from Ask and ends in a conversation with the spoken turn and its sources', async () => {
     await renderApp({ route: '/ask' });
@@ -170,6 +174,16 @@ describe('with a balance of zero', () => {
 
     expect(await screen.findByText('0 gems')).toBeOnTheScreen();
     expect(call.startCall).not.toHaveBeenCalled();
+  });
+
+  it('offers the call again once gems are added', async () => {
+    const call = await renderCall({ gems: 0, usedFreeSeconds: 180 });
+    await screen.findByText("You're out of gems");
+
+    jest.useFakeTimers({ now: Date.now() + DAY_MS });
+    await call.setAppState('active');
+
+    expect(await screen.findByRole('button', { name: 'Call again' })).toBeOnTheScreen();
   });
 });
 

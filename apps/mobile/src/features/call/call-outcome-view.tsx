@@ -23,6 +23,7 @@ const OUTCOME_ICONS = {
   replaced: PhoneOff,
   invalid_message: PhoneOff,
   no_gems: Gem,
+  gems_added: Gem,
   time_limit: Hourglass,
   idle_timeout: Hourglass,
   language_unsupported: Languages,
@@ -90,10 +91,7 @@ function OutcomeActions({ call, outcome, onOpenConversation }: CallOutcomeViewPr
       onPress: () => router.push(`/store?required=${CALL_MINUTE_COST_GEMS}`),
     },
     {
-      isOffered:
-        hasCallMessage(outcome) &&
-        outcome !== 'language_unsupported' &&
-        !(lacksGems && needsSupport),
+      isOffered: hasCallMessage(outcome) && outcome !== 'language_unsupported' && !lacksGems,
       label: t('actions.callAgain'),
       onPress: call.startCall,
     },

@@ -8,7 +8,7 @@ import { useDependencies } from '../../ports/dependencies';
 import { useConversationRepository } from '../conversations';
 import { schoolSetting, useSettingValue } from '../preferences';
 import { useEnsureConsent, useRequest, type RequestErrorCode } from '../requests';
-import { useWalletRepository } from '../wallet';
+import { CALL_MINUTE_COST_GEMS, useWallet, useWalletRepository } from '../wallet';
 import { canAffordCall } from './call-meter';
 import { createCallSession, type CallSession, type SessionEndReason } from './call-session';
 import { INITIAL_CALL_STATE, reduceCallState, type CallState } from './call-state';
@@ -17,8 +17,8 @@ import { useMessageWriter, type MessageWriter } from './use-message-writer';
 /** How long a message about self-harm also affects calls in other conversations. */
 const SUPPORT_PERIOD_MS = 24 * 60 * 60 * 1000;
 
-/** Why a call ended or could not start. */
-export type CallOutcome = SessionEndReason | RequestErrorCode | 'microphone_denied';
+/** Why a call ended or could not start. `no_gems` becomes `gems_added` when the balance rises. */
+export type CallOutcome = SessionEndReason | RequestErrorCode | 'microphone_denied' | 'gems_added';
 
 export interface Call {
   state: CallState;
@@ -39,6 +39,7 @@ export function useCall(conversationId: string): Call {
   const dependencies = useDependencies();
   const conversations = useConversationRepository();
   const wallet = useWalletRepository();
+  const hasGems = (useWallet()?.gems ?? 0) >= CALL_MINUTE_COST_GEMS;
   const ensureConsent = useEnsureConsent();
   const language = useLanguage();
   const school = useSettingValue(schoolSetting);
@@ -88,8 +89,9 @@ export function useCall(conversationId: string): Call {
   useEffect(() => startFirstCall(), []);
 
   function getOutcome(): CallOutcome | undefined {
-    if (request.state.status === 'success') return request.state.output;
-    return request.state.status === 'error' ? request.state.code : undefined;
+    if (request.state.status === 'error') return request.state.code;
+    if (request.state.status !== 'success') return undefined;
+    return request.state.output === 'no_gems' && hasGems ? 'gems_added' : request.state.output;
   }
 
   return {
