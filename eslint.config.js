@@ -113,7 +113,14 @@ export default defineConfig(
     files: [`${APP}/**`, 'packages/*/src/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_MISSING_IN_HERMES,
+        {
+          property: 'incrementalUpsert',
+          message: 'After one failed write it rejects every retry. Use upsert.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         'crypto',

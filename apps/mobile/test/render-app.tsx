@@ -1,5 +1,4 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { createHash, randomUUID } from 'node:crypto';
 import { createFakeDependencies } from '../dev/create-fake-dependencies';
 import { FAKE_MODEL_PROVIDER_NAME } from '../dev/fakes/ai-service';
 import { createFakeFileStore } from '../dev/fakes/file-store';
@@ -11,6 +10,7 @@ import type { AiService } from '../src/ports/ai-service';
 import type { Dependencies } from '../src/ports/dependencies';
 import { App } from '../src/shell/app';
 import { createLibsqlConnection } from './libsql-connection';
+import { nodeCryptography } from './node-cryptography';
 
 interface RenderAppOptions extends Partial<Omit<Dependencies, 'aiService'>> {
   route?: string;
@@ -36,10 +36,7 @@ export async function renderApp({
   const device = createSimulatedDevice(deviceState);
   const files = new Map<string, string>();
   const fakes = createFakeDependencies(device, {
-    cryptography: {
-      createUuid: randomUUID,
-      computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
-    },
+    cryptography: nodeCryptography,
     databaseStorage: createSqliteStorage(() => createLibsqlConnection()),
     fileStore: createFakeFileStore(files),
     viewCapture: { captureView: async () => btoa('captured view') },

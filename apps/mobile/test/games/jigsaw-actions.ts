@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl } from '../user-actions';
 
 /** Starts at /jigsaw. */
-export async function startJigsaw(gridSize = 3) {
+async function startJigsaw(gridSize = 3) {
   await pressButton(/^Badshahi Mosque/);
   await pressControl('radio', `${gridSize}×${gridSize}`);
   await pressButton('Start puzzle');

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { SqliteConnection } from './sqlite-connection';
 
 export interface ConnectionQueue {
@@ -21,7 +22,7 @@ export function createConnectionQueue(
   openConnection: () => Promise<SqliteConnection>,
 ): ConnectionQueue {
   let configuredConnection: SqliteConnection | undefined;
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const runExclusively = pLimit(1);
 
   async function getConnection(): Promise<SqliteConnection> {
     if (configuredConnection) return configuredConnection;
@@ -32,14 +33,7 @@ export function createConnectionQueue(
   }
 
   return {
-    enqueue(operation) {
-      const result = lastOperation.then(getConnection).then(operation);
-      // The caller receives the rejection through `result`; it must not fail later operations.
-      lastOperation = result.catch(() => undefined);
-      return result;
-    },
-    async waitUntilIdle() {
-      await lastOperation;
-    },
+    enqueue: (operation) => runExclusively(async () => operation(await getConnection())),
+    waitUntilIdle: () => runExclusively(() => undefined),
   };
 }

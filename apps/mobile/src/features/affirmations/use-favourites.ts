@@ -19,7 +19,7 @@ export function useFavourites(): Favourites {
     favouriteIds: documents?.map(({ id }) => id),
     setFavourite(id, isFavourite) {
       collection
-        .incrementalUpsert({ id, isFavourite, updatedAt: new Date().toISOString() })
+        .upsert({ id, isFavourite, updatedAt: new Date().toISOString() })
         .catch(showFailure);
     },
   };

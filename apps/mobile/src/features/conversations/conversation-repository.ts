@@ -75,7 +75,6 @@ export function createConversationRepository(
     async addMessage({ photo, viaVoice = false, ...message }) {
       const conversation = await conversations.findOne(message.conversationId).exec();
       const createdAt = createNextTimestamp(conversation?.updatedAt);
-      // Not `incrementalUpsert`, which after one failed write rejects every retry for that ID.
       if (conversation) {
         await conversation.patch({ updatedAt: createdAt });
       } else {

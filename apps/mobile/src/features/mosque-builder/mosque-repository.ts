@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { RxDatabase, RxDocument, RxQuery } from 'rxdb';
 import { getCollection, purgeRemovedDocuments } from '../../database/collection-definition';
 import { isAtPosition, isPlaced, listFreePlots, type CityPosition } from './city-plan';
@@ -18,14 +19,8 @@ export interface MosqueRepository {
 
 function createMosqueRepository(database: RxDatabase): MosqueRepository {
   const collection = getCollection(database, mosqueCollection);
-  let lastWrite: Promise<unknown> = Promise.resolve();
-
-  /** RxDB has no transaction, so the queue keeps two writes from taking the same free plot. */
-  function enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = lastWrite.then(write);
-    lastWrite = result.catch(() => undefined);
-    return result;
-  }
+  // RxDB has no transaction, so the queue keeps two writes from taking the same free plot.
+  const enqueueWrite = pLimit(1);
 
   function queryMosques(): RxQuery<Mosque, RxDocument<Mosque>[]> {
     return collection.find({ sort: [{ updatedAt: 'desc' }, { id: 'desc' }] });

@@ -29,7 +29,7 @@ export async function saveSetting<Value>(
   { key }: Pick<Setting<Value>, 'key'>,
   value: Value,
 ): Promise<void> {
-  await getCollection(database, settingCollection).incrementalUpsert({
+  await getCollection(database, settingCollection).upsert({
     key,
     json: JSON.stringify(value),
   });

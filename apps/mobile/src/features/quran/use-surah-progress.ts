@@ -20,7 +20,7 @@ export function useSurahProgress(): SurahProgress {
     if (completedNumbers.has(surahNumber) === isCompleted) return;
     haptics.playEffect(isCompleted ? 'success' : 'impact');
     collection
-      .incrementalUpsert({
+      .upsert({
         id: String(surahNumber),
         number: surahNumber,
         completed: isCompleted,

@@ -31,7 +31,7 @@ export function useCurrentPage(
     setPageIndex(nextPageIndex);
     haptics.playEffect(isClosingPage ? 'success' : 'selection');
     collection
-      .incrementalUpsert({
+      .upsert({
         storyId: story.id,
         page: isClosingPage ? 0 : nextPageIndex,
         finished: isFinishedRef.current,
