@@ -19,7 +19,7 @@ export async function buildServer(
     target: 'node20',
     format: 'esm',
     charset: 'utf8',
-    external: Object.keys(packageJson.dependencies).filter(
+    external: Object.keys({ ...packageJson.dependencies, ...packageJson.devDependencies }).filter(
       (name) => !name.startsWith('@companion/'),
     ),
     logLevel: 'warning',
