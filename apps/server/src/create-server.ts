@@ -1,4 +1,3 @@
-import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import {
   serializerCompiler,
@@ -20,6 +19,7 @@ import { identifyClient } from './http/client';
 import { handleError } from './http/handle-error';
 import { createLoggerOptions, type LogStream } from './http/logging';
 import { registerOpenApi } from './http/open-api';
+import { registerWebSockets } from './http/web-sockets';
 import { registerCounterCleanup } from './rate-limits/counter-cleanup';
 import type { RateLimits } from './rate-limits/rate-limit-config';
 import { createRateLimiter } from './rate-limits/rate-limiter';
@@ -72,7 +72,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   });
 
   await registerOpenApi(server);
-  await server.register(websocket, { options: { maxPayload: MAX_BODY_BYTES } });
+  await registerWebSockets(server, MAX_BODY_BYTES);
   registerCounterCleanup(server, database);
 
   server.addHook('onRequest', (request, _reply, done) => {

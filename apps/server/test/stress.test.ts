@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { startCall } from './call-client';
+import { resetCallModels } from './call-models';
 import { CHAT_REQUEST, createDraft, readChatEvents, respondWithDraft } from './chat-fixtures';
 import { startDatabaseProxy } from './database-proxy';
 import { postJson, streamEvents, waitForEvent } from './http-client';
@@ -8,6 +10,8 @@ import type { CompletionOptions } from './mock-chat-completion';
 import { createDeployment, type ServerProcess } from './server-process';
 
 const LIMITS = { CHAT_INSTALL_LIMIT: '7', CHAT_IP_LIMIT: '10', CHAT_DAILY_BUDGET: '20' };
+/** Includes importing the whole corpus on a busy machine. */
+const STARTUP_TIMEOUT_MS = 600_000;
 
 const { modelServer, testDatabase, startProcess, close } = await createDeployment();
 const proxy = await startDatabaseProxy(testDatabase.url);
@@ -21,10 +25,9 @@ beforeAll(async () => {
     startProcess({ ...LIMITS, TRUSTED_PROXIES: '127.0.0.1' }),
     startProcess({ DATABASE_URL: proxy.url }),
   ]);
-});
+}, STARTUP_TIMEOUT_MS);
 beforeEach(async () => {
-  modelServer.requests.length = 0;
-  configureModel({});
+  resetCallModels(modelServer);
   await testDatabase.database.deleteFrom('rate_limits').execute();
 });
 afterAll(() => Promise.all([close(), proxy.stop()]));
@@ -151,17 +154,40 @@ describe('one process', () => {
     expect(abortFlags).toEqual(Array(20).fill(true));
     expect(await isAnswered(server)).toBe(true);
   });
+});
 
-  it('finishes an open request after SIGTERM, refusing new ones, and exits with 0', async () => {
-    const drainingServer = await startProcess();
+describe('a process that receives SIGTERM', () => {
+  let drainingServer: ServerProcess;
+
+  beforeEach(async () => {
+    drainingServer = await startProcess();
+  }, STARTUP_TIMEOUT_MS);
+
+  /** Resolves once the process refuses new connections. */
+  async function sendSigterm() {
+    drainingServer.childProcess.kill('SIGTERM');
+    await vi.waitFor(() => expect(fetch(`${drainingServer.url}/health`)).rejects.toThrow(), 20_000);
+  }
+
+  it('finishes an open request and exits with 0', async () => {
     const resumeModel = pauseModel();
     const events = await openStream(drainingServer);
 
-    drainingServer.childProcess.kill('SIGTERM');
-    await vi.waitFor(() => expect(fetch(`${drainingServer.url}/health`)).rejects.toThrow(), 30_000);
+    await sendSigterm();
     resumeModel();
 
     expect(await waitForEvent(events, 'answer')).toMatchObject({ data: { language: 'en' } });
+    expect(await drainingServer.exitCode).toBe(0);
+  });
+
+  it('continues an open call and exits with 0 when it ends', async () => {
+    const call = await startCall(drainingServer.url);
+
+    await sendSigterm();
+    const events = await call.runTurn();
+    await call.close();
+
+    expect(events.map(({ type }) => type)).toContain('answer');
     expect(await drainingServer.exitCode).toBe(0);
   });
 });

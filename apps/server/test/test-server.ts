@@ -63,6 +63,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     async close() {
       const closing = server.close();
       server.server.closeAllConnections();
+      for (const client of server.websocketServer.clients) client.terminate();
       await closing;
       await Promise.all([testDatabase.close(), sharedCorpus.close()]);
     },
