@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import seedrandom from 'seedrandom';
 import {
   completeScrambleRound,
@@ -63,6 +64,16 @@ it('locks the first letter with a hint', async () => {
   await pressButton('Hint');
 
   expect(screen.getByLabelText(`Box 1: ${getAnswerLetters()[0]}`)).toBeDisabled();
+});
+
+it('asks before leaving a round that has points', async () => {
+  await renderScramble({ route: '/word-scramble' });
+  await pressButton('Easy');
+  pressLetters(getAnswerLetters());
+
+  await act(async () => router.back());
+
+  expect(screen.getByText('Leave this round?')).toBeOnTheScreen();
 });
 
 it('starts with an unseen word on Play again', async () => {

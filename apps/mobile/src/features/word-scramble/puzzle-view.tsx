@@ -4,7 +4,18 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, HeroPanel, Icon, IconButton, Row, Screen, spacing, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  DiscardGuard,
+  HeroPanel,
+  Icon,
+  IconButton,
+  Row,
+  Screen,
+  spacing,
+  Text,
+} from '../../ui';
 import { AnswerSlots } from './answer-slots';
 import { PuzzleFeedback } from './puzzle-feedback';
 import { computeWordPoints, type ScrambleAction, type ScrambleRound } from './scramble-round';
@@ -103,6 +114,7 @@ export function PuzzleView({ round, puzzle, dispatch }: PuzzleViewProps): ReactN
           onPlace={(tileIndex) => dispatch({ type: 'placeTile', tileIndex })}
         />
       </Column>
+      <DiscardGuard hasDraft={computeWordPoints(round) > 0} namespace="word-scramble" />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import { Column, Row, spacing, Touchable } from '../../ui';
-import { useBoardArea } from '../games';
+import { Column, Rosette, Row, spacing, Touchable } from '../../ui';
+import { PopIn, useBoardArea } from '../games';
 import { LetterTile } from './letter-tile';
-import type { WordPuzzle } from './word-puzzle';
+import { getPuzzleStatus, type WordPuzzle } from './word-puzzle';
 
 const MAX_COLUMN_COUNT = 5;
 const MAX_TILE_WIDTH = 64;
@@ -15,18 +16,23 @@ interface ScrambledTilesProps {
   onPlace: (tileIndex: number) => void;
 }
 
-export function ScrambledTiles({
-  puzzle: { word, tiles, placedIndexes },
-  onPlace,
-}: ScrambledTilesProps): ReactNode {
+export function ScrambledTiles({ puzzle, onPlace }: ScrambledTilesProps): ReactNode {
   const { t } = useTranslation('word-scramble');
   const { width, onLayout } = useBoardArea();
+  const { word, tiles, placedIndexes } = puzzle;
+  const isSolved = getPuzzleStatus(puzzle) === 'solved';
   const tileWidth = Math.min(MAX_TILE_WIDTH, width / MAX_COLUMN_COUNT - spacing.sm);
   const rowCount = Math.ceil(tiles.length / MAX_COLUMN_COUNT);
   const gridWidth = Math.ceil(tiles.length / rowCount) * (tileWidth + spacing.sm);
   return (
-    <Column align="center" onLayout={onLayout}>
-      <Row key={word.id} gap="sm" justify="center" wraps style={{ width: gridWidth }}>
+    <Column align="center" justify="center" onLayout={onLayout}>
+      <Row
+        key={word.id}
+        gap="sm"
+        justify="center"
+        wraps
+        style={{ width: gridWidth, opacity: isSolved ? 0 : 1 }}
+      >
         {tiles.map((letter, tileIndex) => {
           const isPlaced = placedIndexes.includes(tileIndex);
           return (
@@ -46,6 +52,13 @@ export function ScrambledTiles({
           );
         })}
       </Row>
+      {isSolved && (
+        <Column style={{ position: 'absolute' }}>
+          <PopIn>
+            <Rosette icon={Check} size={2 * tileWidth} />
+          </PopIn>
+        </Column>
+      )}
     </Column>
   );
 }

@@ -19,16 +19,8 @@ const wordSchema = z
   .transform((word) => ({ ...word, id: word.text }));
 export type Word = z.infer<typeof wordSchema>;
 
-// Metro evaluates an import on first use, so each function loads only its own language.
-const CONTENT_LOADERS: Record<Language, () => unknown> = {
-  en: () => en,
-  ur: () => ur,
-  bn: () => bn,
-  ms: () => ms,
-  so: () => so,
-  fr: () => fr,
-};
+const CONTENT_BY_LANGUAGE: Record<Language, unknown> = { en, ur, bn, ms, so, fr };
 
 export function listWords(language: Language): Word[] {
-  return wordSchema.array().parse(CONTENT_LOADERS[language]());
+  return wordSchema.array().parse(CONTENT_BY_LANGUAGE[language]);
 }
