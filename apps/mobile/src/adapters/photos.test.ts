@@ -2,8 +2,12 @@ import { Platform } from 'react-native';
 import ImagePicker from 'react-native-image-crop-picker';
 import { createPhotos } from './photos';
 
-const PICTURES_URI = 'file:///storage/emulated/10/Android/data/app.companion/files/Pictures';
-const TEMPORARY_URI = 'file:///tmp';
+const LABELS = { title: 'Recadrer', confirm: 'Terminé', cancel: 'Annuler' };
+const TEMPORARY_URI = 'file:///cache/react-native-image-crop-picker';
+const ANDROID_EXTERNAL_URIS = [
+  'file:///storage/emulated/10/Android/data/app.companion/files/Pictures',
+  'file:///storage/emulated/10/Android/data/app.companion/cache/temp',
+];
 /** The directories that hold a file of the picker. */
 const mockUsedDirectories = new Set<string>();
 
@@ -15,12 +19,14 @@ jest.mock('react-native-image-crop-picker', () => ({
 }));
 jest.mock('expo-file-system', () => ({
   Paths: {
+    cache: 'file:///cache',
     document: {
       uri: 'file:///data/user/10/app.companion/files/',
       parentDirectory: { name: 'app.companion' },
     },
   },
-  Directory: function (uri: string) {
+  Directory: function (...segments: string[]) {
+    const uri = segments.join('/');
     return { exists: mockUsedDirectories.has(uri), delete: () => mockUsedDirectories.delete(uri) };
   },
 }));
@@ -29,6 +35,7 @@ const picker = ImagePicker as unknown as Record<
   'openCamera' | 'openPicker' | 'openCropper' | 'clean',
   jest.Mock
 >;
+const openCropper = Platform.OS === 'ios' ? picker.openCamera : picker.openCropper;
 const ORIGINAL_IMAGE = { width: 6000, height: 3000, format: 'heic', hasExif: true };
 type SimulatedImage = typeof ORIGINAL_IMAGE;
 
@@ -65,13 +72,15 @@ async function simulatePicker(options: PickerOptions) {
     ...fitImage(cropped, options.compressImageMaxWidth, options.compressImageMaxHeight),
     ...(isEncodedAgain && { format: 'jpeg', hasExif: false }),
   };
-  mockUsedDirectories.add(Platform.OS === 'ios' ? TEMPORARY_URI : PICTURES_URI);
+  mockUsedDirectories.add(TEMPORARY_URI);
+  if (Platform.OS === 'android')
+    ANDROID_EXTERNAL_URIS.forEach((uri) => mockUsedDirectories.add(uri));
   const description = JSON.stringify(image);
   return { ...image, path: description, data: options.includeBase64 ? btoa(description) : null };
 }
 
 async function selectImage(source: 'camera' | 'library') {
-  const selection = await createPhotos().selectPhoto(source);
+  const selection = await createPhotos().selectPhoto(source, LABELS);
   return selection.status === 'selected' ? JSON.parse(atob(selection.photo.base64)) : undefined;
 }
 
@@ -99,8 +108,19 @@ it('converts a HEIC photo to a JPEG without EXIF data', async () => {
 it('lets the user crop freely', async () => {
   await selectImage('camera');
 
-  const openCropper = Platform.OS === 'ios' ? picker.openCamera : picker.openCropper;
   expect(openCropper).toHaveBeenCalledWith(expect.objectContaining({ freeStyleCropEnabled: true }));
+});
+
+it("labels the cropper in the user's language", async () => {
+  await selectImage('camera');
+
+  expect(openCropper).toHaveBeenCalledWith(
+    expect.objectContaining({
+      cropperToolbarTitle: 'Recadrer',
+      cropperChooseText: 'Terminé',
+      cropperCancelText: 'Annuler',
+    }),
+  );
 });
 
 it('leaves no file behind after a selection', async () => {
@@ -117,6 +137,16 @@ it('deletes the files of a selection that an earlier process never finished', as
   expect([...mockUsedDirectories]).toEqual([]);
 });
 
+it('deletes its files without the storage permission of Android 10', async () => {
+  if (Platform.OS === 'android')
+    picker.clean.mockRejectedValue({ code: 'E_NO_LIBRARY_PERMISSION' });
+  await simulatePicker({});
+
+  await createPhotos().deleteTemporaryFiles();
+
+  expect([...mockUsedDirectories]).toEqual([]);
+});
+
 it.each([
   ['E_PICKER_CANCELLED', 'cancelled'],
   ['E_NO_CAMERA_PERMISSION', 'denied'],
@@ -124,12 +154,12 @@ it.each([
 ])('reports %s as %s', async (code, status) => {
   picker.openCamera.mockRejectedValue(Object.assign(new Error(code), { code }));
 
-  expect(await createPhotos().selectPhoto('camera')).toEqual({ status });
+  expect(await createPhotos().selectPhoto('camera', LABELS)).toEqual({ status });
 });
 
 it('rejects when the file is unreadable', async () => {
   const error = Object.assign(new Error('no data'), { code: 'E_NO_IMAGE_DATA_FOUND' });
   picker.openPicker.mockRejectedValue(error);
 
-  await expect(createPhotos().selectPhoto('library')).rejects.toBe(error);
+  await expect(createPhotos().selectPhoto('library', LABELS)).rejects.toBe(error);
 });

@@ -3,17 +3,12 @@ import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ImagePicker, { type Image, type Options } from 'react-native-image-crop-picker';
 import { z } from 'zod';
-import type { Photos, PhotoSelection, PhotoSource } from '../ports/photos';
+import type { CropperLabels, Photos, PhotoSelection, PhotoSource } from '../ports/photos';
+
+type PhotoOptions = Options & { mediaType: 'photo' };
 
 /** A quality below 1 makes Android encode a new JPEG, which drops EXIF data and converts HEIC. */
 const JPEG_OPTIONS = { mediaType: 'photo', compressImageQuality: 0.9 } as const;
-const CROP_OPTIONS = {
-  ...JPEG_OPTIONS,
-  freeStyleCropEnabled: true,
-  includeBase64: true,
-  compressImageMaxWidth: MAX_IMAGE_SIDE,
-  compressImageMaxHeight: MAX_IMAGE_SIDE,
-};
 /** Keeps detail for a tight crop without decoding a 100-megapixel photo in full. */
 const MAX_UNCROPPED_SIDE = 2 * MAX_IMAGE_SIDE;
 
@@ -28,10 +23,23 @@ export function createPhotos(): Photos {
   return { selectPhoto, deleteTemporaryFiles };
 }
 
-async function selectPhoto(source: PhotoSource): Promise<PhotoSelection> {
+function createCropOptions({ title, confirm, cancel }: CropperLabels): PhotoOptions {
+  return {
+    ...JPEG_OPTIONS,
+    freeStyleCropEnabled: true,
+    includeBase64: true,
+    compressImageMaxWidth: MAX_IMAGE_SIDE,
+    compressImageMaxHeight: MAX_IMAGE_SIDE,
+    cropperToolbarTitle: title,
+    cropperChooseText: confirm,
+    cropperCancelText: cancel,
+  };
+}
+
+async function selectPhoto(source: PhotoSource, labels: CropperLabels): Promise<PhotoSelection> {
   try {
     const selectImage = Platform.OS === 'ios' ? selectImageOnIos : selectImageOnAndroid;
-    const { data, width, height } = await selectImage(source);
+    const { data, width, height } = await selectImage(source, createCropOptions(labels));
     if (!data) throw new Error(`image picker returned no data for source ${source}`);
     return { status: 'selected', photo: { base64: data, width, height } };
   } catch (error) {
@@ -45,9 +53,9 @@ async function selectPhoto(source: PhotoSource): Promise<PhotoSelection> {
 }
 
 /** Without `width` and `height`, iOS reduces the crop to 200 x 200 pixels. */
-function selectImageOnIos(source: PhotoSource): Promise<Image> {
+function selectImageOnIos(source: PhotoSource, cropOptions: PhotoOptions): Promise<Image> {
   return openSource(source, {
-    ...CROP_OPTIONS,
+    ...cropOptions,
     cropping: true,
     width: MAX_IMAGE_SIDE,
     height: MAX_IMAGE_SIDE,
@@ -55,37 +63,39 @@ function selectImageOnIos(source: PhotoSource): Promise<Image> {
 }
 
 /** Android's cropper cannot decode HEIC, and it stretches the crop to any `width` and `height`. */
-async function selectImageOnAndroid(source: PhotoSource): Promise<Image> {
+async function selectImageOnAndroid(
+  source: PhotoSource,
+  cropOptions: PhotoOptions,
+): Promise<Image> {
   const { path } = await openSource(source, {
     ...JPEG_OPTIONS,
     compressImageMaxWidth: MAX_UNCROPPED_SIDE,
     compressImageMaxHeight: MAX_UNCROPPED_SIDE,
   });
-  return ImagePicker.openCropper({ ...CROP_OPTIONS, path });
+  return ImagePicker.openCropper({ ...cropOptions, path });
 }
 
-function openSource(
-  source: PhotoSource,
-  options: Options & { mediaType: 'photo' },
-): Promise<Image> {
+function openSource(source: PhotoSource, options: PhotoOptions): Promise<Image> {
   return source === 'camera' ? ImagePicker.openCamera(options) : ImagePicker.openPicker(options);
 }
 
 async function deleteTemporaryFiles(): Promise<void> {
-  await ImagePicker.clean();
-  if (Platform.OS !== 'android') return;
-  const picturesDirectory = getAndroidPicturesDirectory();
-  if (picturesDirectory.exists) picturesDirectory.delete();
+  if (Platform.OS === 'ios') return ImagePicker.clean();
+  // `clean` skips the external directories, and up to Android 10 it asks for storage permission.
+  for (const directory of listAndroidDirectories()) {
+    if (directory.exists) directory.delete();
+  }
 }
 
-/**
- * The app-private `getExternalFilesDir(DIRECTORY_PICTURES)`, which the picker writes to and
- * `clean` skips. No library exposes its path, so it is derived from the document directory's.
- */
-function getAndroidPicturesDirectory(): Directory {
+/** Where the picker leaves crops, captures and copies of the originals with their EXIF data. */
+function listAndroidDirectories(): Directory[] {
+  // No library exposes the app's external directory, so it is derived from the document directory.
   const userId = /\/user\/(\d+)\//.exec(Paths.document.uri)?.[1] ?? '0';
   const packageName = Paths.document.parentDirectory.name;
-  return new Directory(
-    `file:///storage/emulated/${userId}/Android/data/${packageName}/files/Pictures`,
-  );
+  const externalUri = `file:///storage/emulated/${userId}/Android/data/${packageName}`;
+  return [
+    new Directory(Paths.cache, 'react-native-image-crop-picker'),
+    new Directory(externalUri, 'files', 'Pictures'),
+    new Directory(externalUri, 'cache', 'temp'),
+  ];
 }

@@ -10,9 +10,16 @@ export interface Photo {
 export type PhotoSelection =
   { status: 'selected'; photo: Photo } | { status: 'cancelled' } | { status: 'denied' };
 
+/** The native cropper shows English unless it is given these. */
+export interface CropperLabels {
+  title: string;
+  confirm: string;
+  cancel: string;
+}
+
 export interface Photos {
   /** Opens the camera or the library, then the cropper. Rejects when the file is unreadable. */
-  selectPhoto(source: PhotoSource): Promise<PhotoSelection>;
+  selectPhoto(source: PhotoSource, labels: CropperLabels): Promise<PhotoSelection>;
   /** Deletes every file that the picker has written. */
   deleteTemporaryFiles(): Promise<void>;
 }

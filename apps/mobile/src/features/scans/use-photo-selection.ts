@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/dependencies';
 import type { Photo, PhotoSource } from '../../ports/photos';
 
@@ -11,12 +12,18 @@ interface PhotoSelectionControls {
 }
 
 export function usePhotoSelection(onPhotoSelected: (photo: Photo) => void): PhotoSelectionControls {
+  const { t } = useTranslation('scans');
   const { photos } = useDependencies();
   const [state, setState] = useState<SelectionState>({ status: 'idle' });
 
   function selectPhoto(source: PhotoSource): void {
     setState({ status: 'selecting', source });
-    photos.selectPhoto(source).then(
+    const labels = {
+      title: t('picker.crop'),
+      confirm: t('common:done'),
+      cancel: t('common:cancel'),
+    };
+    photos.selectPhoto(source, labels).then(
       (selection) => {
         setState(selection.status === 'denied' ? { status: 'denied', source } : { status: 'idle' });
         if (selection.status === 'selected') onPhotoSelected(selection.photo);
