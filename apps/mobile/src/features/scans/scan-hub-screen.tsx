@@ -22,7 +22,7 @@ export function ScanHubScreen(): ReactNode {
           isPadded={false}
           aria-label={t(`hub.${kind}.title`)}
           accessibilityHint={t(`hub.${kind}.description`)}
-          onPress={() => router.push(route)}
+          onPress={() => router.navigate(route)}
         >
           <Artwork />
           <Row style={{ padding: spacing.lg }}>
@@ -39,7 +39,7 @@ export function ScanHubScreen(): ReactNode {
           icon={Clock}
           title={t('history.title')}
           subtitle={t('history.description')}
-          onPress={() => router.push('/scan-history')}
+          onPress={() => router.navigate('/scan-history')}
         />
       </ListGroup>
     </TabScreen>

@@ -33,7 +33,7 @@ export function ScanRow({ scan }: { scan: Scan }): ReactNode {
   return (
     <Card isPadded={false} style={{ marginBottom: spacing.md }}>
       <Row gap="none">
-        <Touchable style={styles.summary} onPress={() => router.push(`/${kind}/result/${id}`)}>
+        <Touchable style={styles.summary} onPress={() => router.navigate(`/${kind}/result/${id}`)}>
           <Thumbnail imagePath={scan.imagePath} />
           <Column gap="xs" fills>
             <Text

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import type { Photo } from '../../ports/photos';
-import { Button, Chip, LoadingState, Row, Screen, Section } from '../../ui';
+import { Button, Chip, Column, LoadingState, Row, Screen, Section } from '../../ui';
 import { RequestErrorNotice } from '../requests';
 import { PhotoPreview } from '../scans';
 import type { PhotoTranslation } from './use-photo-translation';
@@ -22,13 +22,14 @@ export function LanguageStep({
   const startTranslation = (): void => request.start({ photo, language });
 
   if (state.status === 'pending') {
+    // Cancel is not in the footer, where the second tap of a double tap would land on it.
     return (
-      <Screen
-        title={t('title')}
-        footer={<Button variant="secondary" label={t('common:cancel')} onPress={request.reset} />}
-      >
+      <Screen title={t('title')}>
+        <Column gap="none">
+          <LoadingState message={t('language.pending')} />
+          <Button variant="secondary" label={t('common:cancel')} onPress={request.reset} />
+        </Column>
         <PhotoPreview photo={photo} />
-        <LoadingState message={t('language.pending')} />
       </Screen>
     );
   }
