@@ -58,6 +58,26 @@ describe('buying a pack', () => {
     expect(requestPurchase).toHaveBeenCalledTimes(1);
   });
 
+  it('reports the credit when a recovery redeems the purchase before the sheet closes', async () => {
+    const { billing, device } = await renderStore();
+    const { requestPurchase } = billing;
+    let closeSheet = () => {};
+    jest.spyOn(billing, 'requestPurchase').mockImplementation(async (productId) => {
+      const outcome = await requestPurchase(productId);
+      await new Promise<void>((resolve) => (closeSheet = resolve));
+      return outcome;
+    });
+    await pressButton(BUY_BUTTON);
+    await act(async () => device.setState({ isOnline: false }));
+    await act(async () => device.setState({ isOnline: true }));
+    await screen.findByText('60 gems');
+
+    await act(async () => closeSheet());
+
+    await waitFor(() => expect(device.getState().hapticEffects).toContain('success'));
+    expect(screen.queryByText(/no gems were added/)).not.toBeOnTheScreen();
+  });
+
   it('adds nothing when the user cancels', async () => {
     const { billing } = await renderStore();
     billing.setSheetResponse('cancelled');

@@ -15,6 +15,8 @@ export function createPurchaseProcessor(dependencies: PurchaseDependencies): Pur
   const { billing } = dependencies;
   const abortController = new AbortController();
   const activeRedemptions = new Map<string, Promise<PurchaseResult>>();
+  /** By transaction ID, since the last purchase sheet opened. */
+  const recentCredits = new Map<string, PurchaseResult>();
 
   /** Concurrent reports of one transaction share one redemption. */
   async function redeemOnce(transaction: StoreTransaction): Promise<PurchaseResult> {
@@ -28,7 +30,9 @@ export function createPurchaseProcessor(dependencies: PurchaseDependencies): Pur
         activeRedemptions.delete(transactionId),
       );
     activeRedemptions.set(transactionId, redemption);
-    return redemption;
+    const result = await redemption;
+    if (result.status === 'credited') recentCredits.set(transactionId, result);
+    return result;
   }
 
   function redeemTransactions(transactions: StoreTransaction[]): Promise<PurchaseResult[]> {
@@ -42,10 +46,14 @@ export function createPurchaseProcessor(dependencies: PurchaseDependencies): Pur
   }
 
   async function buyProduct(productId: string): Promise<PurchaseResult[]> {
+    recentCredits.clear();
     const outcome = await billing.requestPurchase(productId);
     switch (outcome.status) {
-      case 'created':
-        return redeemTransactions([outcome.transaction]);
+      case 'created': {
+        // Returning from the sheet starts a recovery, which can credit the transaction first.
+        const credit = recentCredits.get(outcome.transaction.transactionId);
+        return [credit ?? (await redeemOnce(outcome.transaction))];
+      }
       case 'already_owned':
         return recoverPurchases();
       case 'deferred':
