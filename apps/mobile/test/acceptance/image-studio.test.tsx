@@ -126,6 +126,20 @@ describe('paying for an image', () => {
   });
 });
 
+it('keeps the screen on during generation', async () => {
+  const { device } = await renderStudio({ aiService: { generateImage: createPendingRequest() } });
+
+  await submitPrompt();
+
+  expect(device.getState().wakeLockCount).toBe(1);
+});
+
+it('lets the screen lock after generation', async () => {
+  const { device } = await renderGeneratedImage();
+
+  expect(device.getState().wakeLockCount).toBe(0);
+});
+
 it.each([
   ['a prophet', 'Prophet Musa by the sea', /we do not depict/],
   ['a person', 'Une femme qui prie', /does not draw people/],
