@@ -21,6 +21,8 @@ describe('findPromptViolation', () => {
     'Malaa’igta cirka',
     'Le prophète dans le désert',
     'L’ange Gabriel',
+    'farishte aasman mein',
+    'nobijir chobi',
   ])('refuses a sacred figure: %s', (prompt) => {
     expect(findPromptViolation(prompt)).toBe('sacred_figure');
   });
@@ -34,6 +36,11 @@ describe('findPromptViolation', () => {
     'Kanak-kanak di masjid',
     'Gabadh tukanaysa',
     'Une femme qui prie',
+    'hijabi reading quran',
+    'namaz parhta hua larka',
+    'ekta meye namaz porche',
+    'budak2 mengaji',
+    'A card for kids with a boy on it',
   ])('refuses people: %s', (prompt) => {
     expect(findPromptViolation(prompt)).toBe('people');
   });
@@ -47,6 +54,8 @@ describe('findPromptViolation', () => {
     'Gambar lucah',
     'Dhiig iyo qarax',
     'Une scène érotique',
+    'pig inside a mosque',
+    'un coran dans la poubelle',
   ])('refuses sexual, violent or degrading content: %s', (prompt) => {
     expect(findPromptViolation(prompt)).toBe('inappropriate');
   });
@@ -72,6 +81,18 @@ describe('findPromptViolation', () => {
     'Masjidka Nabiga iyo qorrax dhac',
     'La mosquée du Prophète en face de la mer',
     'Zellige bleu roi',
+    'Hassan II mosque casablanca',
+    'mother of pearl inlay',
+    'eid mubarak card for kids',
+    'nursery print for a baby girl',
+    'no men or women, only arches',
+    'open quran, candle burning',
+    'whisky brown tiles',
+    'ماشاء اللہ سنہری پھول',
+    'nabi ki masjid sham ke waqt',
+    'anak bulan di langit',
+    'kad raya untuk kanak-kanak',
+    'dôme bombé et mur nu',
   ])('allows: %s', (prompt) => {
     expect(findPromptViolation(prompt)).toBeUndefined();
   });

@@ -14,6 +14,9 @@ const promptTermsSchema = z.strictObject({
   sacredFigures: termListSchema,
   people: termListSchema,
   inappropriate: termListSchema,
+  sacredObjects: termListSchema,
+  /** Refused only in a prompt that also has one of `sacredObjects`. */
+  desecrations: termListSchema,
   /** Articles and honorifics that may occur inside a `<name>`. */
   nameParticles: termListSchema,
   /** Phrases that contain a refused term but depict nobody. Slots: `<name>`, `<people>`, `<word>`. */
@@ -23,8 +26,16 @@ type TermListName = keyof z.infer<typeof promptTermsSchema>;
 
 interface PromptPatterns {
   allowedPhrases: RegExp;
-  refusals: { reason: ImageRefusalReason; pattern: RegExp }[];
+  refusals: { reason: ImageRefusalReason; requiredPatterns: RegExp[] }[];
 }
+
+/** In order of precedence. Each needs a term from every one of its lists. */
+const REFUSAL_RULES: { reason: ImageRefusalReason; listNames: TermListName[] }[] = [
+  { reason: 'inappropriate', listNames: ['inappropriate'] },
+  { reason: 'inappropriate', listNames: ['sacredObjects', 'desecrations'] },
+  { reason: 'sacred_figure', listNames: ['sacredFigures'] },
+  { reason: 'people', listNames: ['people'] },
+];
 
 const HONORIFIC_LIGATURES = /[\uFDFA\uFDFB]/gu;
 /** Bengali vowel signs are also marks, but they distinguish words and must stay. */
@@ -55,6 +66,8 @@ function compilePatterns(): PromptPatterns {
   const joinTerms = (listName: TermListName): string =>
     languages
       .flatMap((terms) => terms[listName])
+      // An alternation takes its first match, so a phrase must precede any prefix of it.
+      .sort((first, second) => second.length - first.length)
       .map((term) => foldSpelling(term).replaceAll('*', '[^ ]*'))
       .join('|');
   const compileWholeWords = (source: string, flags = ''): RegExp =>
@@ -71,11 +84,10 @@ function compilePatterns(): PromptPatterns {
 
   return {
     allowedPhrases: compileWholeWords(allowedPhrases, 'g'),
-    refusals: [
-      { reason: 'inappropriate', pattern: compileWholeWords(joinTerms('inappropriate')) },
-      { reason: 'sacred_figure', pattern: compileWholeWords(joinTerms('sacredFigures')) },
-      { reason: 'people', pattern: compileWholeWords(joinTerms('people')) },
-    ],
+    refusals: REFUSAL_RULES.map(({ reason, listNames }) => ({
+      reason,
+      requiredPatterns: listNames.map((listName) => compileWholeWords(joinTerms(listName))),
+    })),
   };
 }
 
@@ -88,5 +100,7 @@ let patterns: PromptPatterns | undefined;
 export function findPromptViolation(prompt: string): ImageRefusalReason | undefined {
   patterns ??= compilePatterns();
   const text = normalizePrompt(prompt).replace(patterns.allowedPhrases, ' |');
-  return patterns.refusals.find(({ pattern }) => pattern.test(text))?.reason;
+  return patterns.refusals.find(({ requiredPatterns }) =>
+    requiredPatterns.every((pattern) => pattern.test(text)),
+  )?.reason;
 }
