@@ -1,7 +1,39 @@
 import { loadStoryPages } from '@companion/stories/story-pages';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { FAKE_NARRATION_DURATION_MS } from '../dev/fakes/narration-service';
+import { renderApp } from './render-app';
+import { pressButton } from './user-actions';
 
 /** Waits for a page of the story of Nuh to be open. Queries skip the pages beneath it. */
 export function findPageText(pageIndex: number, language = 'en') {
   return screen.findByText(loadStoryPages('nuh')[pageIndex].text[language]);
+}
+
+export const STORY_ROUTE = '/stories/nuh';
+
+export async function renderStory(options = {}) {
+  const app = await renderApp({ route: STORY_ROUTE, ...options });
+  const { aiService, audioPlayer } = app.dependencies;
+  const createNarration = aiService.narrate;
+  const narrate = jest.spyOn(aiService, 'narrate');
+  return {
+    ...app,
+    createNarration,
+    narrate,
+    playFile: jest.spyOn(audioPlayer, 'playFile'),
+    listRequestedPages: () => narrate.mock.calls.map(([{ pageIndex }]) => pageIndex),
+  };
+}
+
+export function findButton(name: string) {
+  return screen.findByRole('button', { name });
+}
+
+export async function startNarration() {
+  await pressButton('Listen');
+  await findButton('Pause');
+}
+
+export async function advanceTime(durationMs = FAKE_NARRATION_DURATION_MS) {
+  await act(async () => jest.advanceTimersByTime(durationMs));
 }

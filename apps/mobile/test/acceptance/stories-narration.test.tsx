@@ -1,38 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_NARRATION_DURATION_MS } from '../../dev/fakes/narration-service';
 import { createPendingRequest } from '../pending-request';
-import { renderApp } from '../render-app';
-import { findPageText } from '../story-actions';
+import {
+  advanceTime,
+  findButton,
+  findPageText,
+  renderStory,
+  startNarration,
+} from '../story-actions';
 import { pressButton, pressControl } from '../user-actions';
-
-const ROUTE = '/stories/nuh';
-
-async function renderStory(options = {}) {
-  const app = await renderApp({ route: ROUTE, ...options });
-  const { aiService, audioPlayer } = app.dependencies;
-  const createNarration = aiService.narrate;
-  const narrate = jest.spyOn(aiService, 'narrate');
-  return {
-    ...app,
-    createNarration,
-    narrate,
-    playFile: jest.spyOn(audioPlayer, 'playFile'),
-    listRequestedPages: () => narrate.mock.calls.map(([{ pageIndex }]) => pageIndex),
-  };
-}
-
-function findButton(name: string) {
-  return screen.findByRole('button', { name });
-}
-
-async function startNarration() {
-  await pressButton('Listen');
-  await findButton('Pause');
-}
-
-async function advanceTime(durationMs = FAKE_NARRATION_DURATION_MS) {
-  await act(async () => jest.advanceTimersByTime(durationMs));
-}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -167,7 +143,7 @@ describe('downloads', () => {
     expect(files.size).toBe(0);
   });
 
-  it.each(['rate_limited', 'timeout', 'model_error'])(
+  it.each(['offline', 'rate_limited', 'timeout', 'model_error'])(
     'plays on a retry after %s',
     async (nextFailure) => {
       await renderStory({ deviceState: { nextFailure } });
@@ -185,79 +161,5 @@ describe('downloads', () => {
     await pressButton('Dhegayso');
 
     expect(await screen.findByText(/weli cod akhriya looma hayo/)).toBeOnTheScreen();
-  });
-});
-
-describe('cache', () => {
-  it('plays a cached page offline after a restart', async () => {
-    const { device, restartApp } = await renderStory();
-    await startNarration();
-    device.setState({ isOnline: false });
-    await restartApp(ROUTE);
-
-    await pressButton('Listen');
-
-    expect(await findButton('Pause')).toBeOnTheScreen();
-  });
-
-  it('keeps the text readable at the first uncached page while offline', async () => {
-    const { device } = await renderStory();
-    await startNarration();
-    device.setState({ isOnline: false });
-
-    await advanceTime();
-    await advanceTime();
-
-    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
-    expect(await findPageText(2)).toBeOnTheScreen();
-  });
-
-  it('replaces all cached audio when the server has a new voice', async () => {
-    const { files, narrate, createNarration } = await renderStory();
-    await startNarration();
-    narrate.mockImplementation(async (...parameters) => ({
-      ...(await createNarration(...parameters)),
-      voiceName: 'new',
-    }));
-
-    await advanceTime();
-
-    await waitFor(() => expect(files.size).toBe(1));
-  });
-
-  it('does not reuse audio of a different text', async () => {
-    const { device, narrate, createNarration, restartApp } = await renderStory();
-    narrate.mockImplementation(async (...parameters) => ({
-      ...(await createNarration(...parameters)),
-      text: 'An older version of the page.',
-    }));
-    await startNarration();
-    device.setState({ isOnline: false });
-    await restartApp(ROUTE);
-
-    await pressButton('Listen');
-
-    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
-  });
-
-  it('downloads a page again when its file cannot be played', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    const { playFile, listRequestedPages } = await renderStory();
-    await startNarration();
-    act(() => playFile.mock.calls[0][1].onError(new Error('unsupported format')));
-
-    await pressButton('Try again');
-
-    expect(listRequestedPages()).toEqual([0, 1, 0]);
-  });
-
-  it('reports audio that cannot be saved', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    const { dependencies } = await renderStory();
-    jest.spyOn(dependencies.fileStore, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
-
-    await pressButton('Listen');
-
-    expect(await screen.findByText(/free storage/)).toBeOnTheScreen();
   });
 });

@@ -26,5 +26,7 @@ export function NarrationButton({ narration }: { narration: NarrationControls })
   if (state.status === 'playing') {
     return <Button label={t('narration.pause')} icon={Pause} onPress={pause} style={FILL_STYLE} />;
   }
-  return <Button label={t('narration.play')} icon={Play} onPress={play} style={FILL_STYLE} />;
+  const isOffline = state.status === 'error' && state.code === 'offline';
+  const label = isOffline ? t('common:retry') : t('narration.play');
+  return <Button label={label} icon={Play} onPress={play} style={FILL_STYLE} />;
 }

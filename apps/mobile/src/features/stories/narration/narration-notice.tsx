@@ -1,4 +1,5 @@
 import VolumeOff from 'lucide-react-native/icons/volume-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui';
@@ -13,5 +14,9 @@ export function NarrationNotice({ code, onRetry }: NarrationNoticeProps): ReactN
   const { t } = useTranslation('stories');
   if (code === 'language_unsupported')
     return <Notice icon={VolumeOff} message={t('narration.noVoice')} />;
+  if (code === 'offline') {
+    // One line, with the retry on the narration button, leaves a small phone room for the text.
+    return <Notice tone="warning" icon={WifiOff} title={t('requests:errors.offline.title')} />;
+  }
   return <RequestErrorNotice code={code} onRetry={onRetry} />;
 }
