@@ -12,30 +12,32 @@ import yunus from '../content/pages/yunus.json';
 import yusuf from '../content/pages/yusuf.json';
 import { storyPageSchema, type StoryPage } from './story-schema';
 
-/** Functions, because Metro evaluates an import where it is first read: here, one story at a time. */
-const CONTENT_LOADERS = new Map<string, () => unknown>([
-  ['adam', () => adam],
-  ['nuh', () => nuh],
-  ['hud', () => hud],
-  ['salih', () => salih],
-  ['ibrahim', () => ibrahim],
-  ['ismail', () => ismail],
-  ['yusuf', () => yusuf],
-  ['musa', () => musa],
-  ['sulayman', () => sulayman],
-  ['yunus', () => yunus],
-  ['isa', () => isa],
-  ['muhammad', () => muhammad],
-]);
+/** Metro evaluates this module, and so these files, when the first story opens. */
+const CONTENT_BY_STORY_ID = new Map<string, unknown>(
+  Object.entries({
+    adam,
+    hud,
+    ibrahim,
+    isa,
+    ismail,
+    muhammad,
+    musa,
+    nuh,
+    salih,
+    sulayman,
+    yunus,
+    yusuf,
+  }),
+);
 
 const pagesByStoryId = new Map<string, StoryPage[]>();
 
 /** Returns an empty array for an unknown `storyId`. */
 export function loadStoryPages(storyId: string): readonly StoryPage[] {
-  const loadContent = CONTENT_LOADERS.get(storyId);
-  if (!loadContent) return [];
+  const content = CONTENT_BY_STORY_ID.get(storyId);
+  if (content === undefined) return [];
 
-  const pages = pagesByStoryId.get(storyId) ?? storyPageSchema.array().parse(loadContent());
+  const pages = pagesByStoryId.get(storyId) ?? storyPageSchema.array().parse(content);
   pagesByStoryId.set(storyId, pages);
   return pages;
 }
