@@ -28,10 +28,13 @@ async function waitUntilReady(url: string, { signal }: ProcessGroup): Promise<bo
 
 await runCommand(async () => {
   const mode = modeSchema.parse(process.argv[2]);
-  const { PORT = '8787', APP_PORT = '8081', REACT_NATIVE_PACKAGER_HOSTNAME } = process.env;
+  const apiPort = process.env.PORT ?? '8787';
+  const appPort = process.env.APP_PORT ?? '8081';
   const hostName =
-    mode === 'device' ? (REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress()) : 'localhost';
-  const apiUrl = `http://${hostName}:${PORT}`;
+    mode === 'device'
+      ? (process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress())
+      : 'localhost';
+  const apiUrl = `http://${hostName}:${apiPort}`;
   // First, so that a missing PostgreSQL is reported before the download.
   const databaseUrl = await prepareDevDatabase();
   await prepareData();
@@ -42,11 +45,11 @@ await runCommand(async () => {
     HOST: mode === 'device' ? '0.0.0.0' : 'localhost',
     LOG_LEVEL: 'warn',
     ...process.env,
-    PORT,
+    PORT: apiPort,
     DATABASE_URL: databaseUrl,
     CORPUS_DIRECTORY: getCorpusDirectory(),
   });
-  if (!(await waitUntilReady(`http://localhost:${PORT}/health`, processGroup))) return;
+  if (!(await waitUntilReady(`http://localhost:${apiPort}/health`, processGroup))) return;
   console.log(`API: ${apiUrl}\nOpenAPI: ${apiUrl}/openapi.json`);
   if (mode === 'server') return;
 
@@ -56,7 +59,7 @@ await runCommand(async () => {
   );
   processGroup.startProcess(
     'apps/mobile',
-    [expoPath, 'start', ...expoArguments, '--port', APP_PORT],
+    [expoPath, 'start', ...expoArguments, '--port', appPort],
     {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
@@ -65,7 +68,7 @@ await runCommand(async () => {
       ...process.env,
     },
   );
-  if (await waitUntilReady(`http://localhost:${APP_PORT}/status`, processGroup)) {
-    console.log(`${label}: http://${hostName}:${APP_PORT}`);
+  if (await waitUntilReady(`http://localhost:${appPort}/status`, processGroup)) {
+    console.log(`${label}: http://${hostName}:${appPort}`);
   }
 });

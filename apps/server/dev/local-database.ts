@@ -10,11 +10,11 @@ const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 
 /** DATABASE_URL, or else the local server. Debian's asks for no password only on its socket. */
 function getAdminUrl(): string {
-  const { DATABASE_URL, PGHOST, PGUSER = userInfo().username } = process.env;
-  if (DATABASE_URL) return parseVariable('DATABASE_URL', z.url(), process.env);
+  if (process.env.DATABASE_URL) return parseVariable('DATABASE_URL', z.url(), process.env);
   const hasSocket = existsSync(`${DEBIAN_SOCKET_DIRECTORY}/.s.PGSQL.5432`);
-  const host = PGHOST ?? (hasSocket ? DEBIAN_SOCKET_DIRECTORY : 'localhost');
-  return `postgres:///postgres?${new URLSearchParams({ host, user: PGUSER }).toString()}`;
+  const host = process.env.PGHOST ?? (hasSocket ? DEBIAN_SOCKET_DIRECTORY : 'localhost');
+  const user = process.env.PGUSER ?? userInfo().username;
+  return `postgres:///postgres?${new URLSearchParams({ host, user }).toString()}`;
 }
 
 async function runAsAdmin(action: (database: Database) => Promise<unknown>): Promise<void> {

@@ -1,10 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import {
-  CHAT_REQUEST,
-  createDraft,
-  readChatEvents,
-  respondWithDraft,
-} from '../../../test/chat-fixtures';
+import { CHAT_REQUEST, createDraft, respondWithDraft } from '../../../test/chat-fixtures';
 import { setUpChatHarness } from '../../../test/chat-harness';
 import { streamEvents, waitForEvent } from '../../../test/http-client';
 import { respondWithJson } from '../../../test/mock-model-server';
