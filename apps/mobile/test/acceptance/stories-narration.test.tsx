@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { FAKE_NARRATION_DURATION_MS } from '../../dev/fakes/narration-service';
 import { createPendingRequest } from '../pending-request';
 import {
