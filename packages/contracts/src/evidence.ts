@@ -26,7 +26,7 @@ export const hadithEvidenceSchema = z.object({
   /** Empty for Bukhari and Muslim, whose compilers are the graders. */
   grades: z.array(hadithGradeSchema),
   isDisputed: z.boolean(),
-  speaker: z.enum(['prophet', 'companion', 'successor']),
+  speaker: z.enum(['prophet', 'companion', 'successor', 'companionOrSuccessor']),
   /** Model-written, in the answer's language; present only when that is not English. */
   explanation: z.string().optional(),
 });

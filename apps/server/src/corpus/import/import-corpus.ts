@@ -15,7 +15,7 @@ import { importQuran, listVerseRows } from './import-quran';
 import { getHadithFiles } from './read-hadith';
 
 /** Increment when a change to the code alters the imported rows or their terms. */
-const IMPORT_VERSION = 2;
+const IMPORT_VERSION = 3;
 
 interface CorpusPart {
   name: string;

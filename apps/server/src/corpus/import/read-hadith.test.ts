@@ -67,7 +67,7 @@ describe('readAdmittedHadith', () => {
   it.each([
     ['prophet', { text: 'Synthetic row with the word Prophet' }],
     ['prophet', { arabicText: 'نص تجريبي فيه كلمة النَّبِيّ' }],
-    ['companion', { text: 'Synthetic row without that word' }],
+    ['companionOrSuccessor', { text: 'Synthetic row without that word' }],
   ])('sets the speaker %s for the ungraded row %j', (expectedSpeaker, texts) => {
     const [hadith] = readCollection('bukhari', [{ hadithnumber: 1, ...texts }]);
 

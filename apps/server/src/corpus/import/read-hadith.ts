@@ -75,10 +75,10 @@ export function readHadithRows(corpusDirectory: string, collection: HadithCollec
 const ARABIC_PROPHET_PATTERN = /صلي الله|النبي|رسول الله|نبي الله|رفعه|يبلغ به|روايه/;
 const ENGLISH_PROPHET_PATTERN = /prophet|messenger|apostle|ﷺ/i;
 /** Such an entry only gives another chain for the previous hadith, whose speaker it does not name. */
-const CROSS_REFERENCE_PATTERN = /hadith|chain|narration|transmit|same|as above/i;
+const CROSS_REFERENCE_PATTERN = /hadith|chain|narration|transmit|same|similar|as above/i;
 
 /** Bukhari and Muslim have no grades to mark a companion's words, so the text must decide. */
-function isCompanionReport({ grades, text, arabicText }: HadithRow): boolean {
+function isNarratorReport({ grades, text, arabicText }: HadithRow): boolean {
   return (
     grades.length === 0 &&
     !ENGLISH_PROPHET_PATTERN.test(text) &&
@@ -103,7 +103,7 @@ function admitHadith(row: HadithRow): AdmittedHadith[] {
   if (!grading) return [];
 
   const { ref, arabicText, bookTitle } = row;
-  const speaker = isCompanionReport(row) ? 'companion' : grading.speaker;
+  const speaker = isNarratorReport(row) ? 'companionOrSuccessor' : grading.speaker;
   return [
     { evidence: { ref, arabicText, ...getEnglishText(row), ...grading, speaker }, bookTitle },
   ];
