@@ -71,6 +71,13 @@ it('times out after 30 s of silence', async () => {
   expect(await sendQuestion()).toMatchObject({ code: 'timeout' });
 });
 
+it('times out when the response body ignores the abort signal', async () => {
+  const read = () => new Promise(() => undefined);
+  global.fetch = async () => ({ ok: true, status: 200, body: { getReader: () => ({ read }) } });
+
+  expect(await sendQuestion()).toMatchObject({ code: 'timeout' });
+});
+
 it('waits longer than 30 s while heartbeats arrive', async () => {
   mockStream([': heartbeat\n\n', ': heartbeat\n\n', formatEvent('answer', answer)], 20_000);
 

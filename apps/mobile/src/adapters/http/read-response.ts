@@ -11,6 +11,25 @@ async function readApiError(response: Response): Promise<ApiError> {
 }
 
 /**
+ * On iOS, when the connection fails between the headers and the first read, expo/fetch never
+ * settles the read and no longer listens to `signal`.
+ */
+function readChunk(
+  reader: ReadableStreamDefaultReader<Uint8Array>,
+  signal: AbortSignal,
+): Promise<ReadableStreamReadResult<Uint8Array>> {
+  return new Promise((resolve, reject) => {
+    const rejectRead = (): void => reject(new Error('The request was aborted'));
+    if (signal.aborted) rejectRead();
+    signal.addEventListener('abort', rejectRead);
+    reader
+      .read()
+      .finally(() => signal.removeEventListener('abort', rejectRead))
+      .then(resolve, reject);
+  });
+}
+
+/**
  * Sends a request and passes each chunk of a successful response to `onChunk`. Rejects with an
  * ApiError, also when no byte arrives for SILENCE_TIMEOUT_MS.
  */
@@ -31,7 +50,9 @@ export async function readResponse(
 
     const reader = response.body?.getReader();
     if (!reader) return;
-    for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    for (;;) {
+      const result = await readChunk(reader, abortController.signal);
+      if (result.done) return;
       clearTimeout(silenceTimer);
       silenceTimer = setTimeout(abortRequest, SILENCE_TIMEOUT_MS);
       onChunk(result.value);
