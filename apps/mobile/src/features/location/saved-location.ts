@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Position } from '../../ports/location';
 import { findNearestCity, type City } from './cities';
 import { computeDistanceKm } from './geodesy';
+import { resolveTimeZone } from './resolve-time-zone';
 
 /** The typical distance between someone in a city and its centre. */
 const CITY_ACCURACY_KM = 5;
@@ -17,7 +18,7 @@ export const savedLocationSchema = z.object({
   /** Absent for a device position that is far from every listed city. */
   cityName: z.string().optional(),
   countryCode: z.string(),
-  /** Absent for a device position, which uses the device's time zone. */
+  /** Absent for a device position and for a zone that the device lacks; the device's zone applies. */
   timeZone: z.string().optional(),
   /** The device position for which `cityName` and `countryCode` were looked up. */
   lookupCoordinates: z.object({ latitude: z.number(), longitude: z.number() }).optional(),
@@ -33,7 +34,7 @@ export function createLocationFromCity(city: City): SavedLocation {
     accuracyKm: CITY_ACCURACY_KM,
     cityName: name,
     countryCode,
-    timeZone,
+    timeZone: resolveTimeZone(timeZone),
   };
 }
 
