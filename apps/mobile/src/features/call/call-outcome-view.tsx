@@ -56,7 +56,7 @@ function OutcomeMessage({ call, outcome }: OutcomeProps): ReactNode {
     minutes: MAX_CALL_SECONDS / 60,
     price: t('wallet:gems', { count: CALL_MINUTE_COST_GEMS }),
     languages: call.voiceLanguages
-      .map((language) => t(`languages.${language}`))
+      .map((language) => t(`languages.${language}Name`))
       .join(`${t('listSeparator')} `),
   };
   return (
