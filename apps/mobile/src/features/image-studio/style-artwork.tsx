@@ -2,9 +2,9 @@ import type { ImageStyle } from '@companion/contracts/images';
 import { useId, type ReactNode } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createStarPath } from '../../ui';
-import { ARTWORK_COLORS } from './artwork-colors';
+import { GLAZES } from '../../ui/artwork';
 
-const { dusk, gold, green, ivory, lapis, night, sunset, turquoise } = ARTWORK_COLORS;
+const { deepGreen, dusk, gold, ivory, lapis, night, sunset, turquoise } = GLAZES;
 
 const LARGE_STAR_GRID = [0, 50, 100];
 const SMALL_STAR_GRID = [25, 75];
@@ -62,7 +62,7 @@ function MosqueArtwork(): ReactNode {
 function CalligraphyArtwork(): ReactNode {
   return (
     <G>
-      <Rect width={100} height={100} fill={green} />
+      <Rect width={100} height={100} fill={deepGreen} />
       <Rect x={7} y={7} width={86} height={86} rx={3} fill="none" stroke={gold} strokeWidth={0.8} />
       <Path d={FLOURISH_PATH} fill={gold} />
       <Path d="M39 43L45 49L39 55L33 49Z" fill={gold} />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { createStarPath } from '../../ui';
-import { createArcadePath, createDomePath, GLAZES, Sky, Star } from '../../ui/artwork';
-import { Motif, Stroke, TILE_ARTWORK_SIZE, TileBackground } from '../games';
+import { createArcadePath, createDomePath, GLAZES, Sky, Star, Stroke } from '../../ui/artwork';
+import { Motif, TileBackground } from '../games';
 
 export const WIDE_ARTWORK_SIZE = { width: 360, height: 120 };
 

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { Sky } from '../../ui/artwork';
-import { Motif, MOTIFS, Stroke } from '../games';
+import { Sky, Stroke } from '../../ui/artwork';
+import { Motif, MOTIFS } from '../games';
 import { applyChange, findChange, type Difference } from './differences';
-import { SCENE_SIZE, type Scene, type SceneObject } from './scene-schema';
+import { type Scene, type SceneObject } from './scene-schema';
 
 function ObjectArtwork({ motif, x, y, scale, isMirrored }: SceneObject): ReactNode {
   const centerY = y - (MOTIFS[motif].height * scale) / 2;

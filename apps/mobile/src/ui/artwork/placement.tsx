@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { G } from 'react-native-svg';
 
-/** Where an object's origin goes: the centre of a sky object, the base of one that stands. */
+/** Where an object's origin goes: by default the centre of a sky object and the base of any other. */
 export interface Placement {
   x: number;
   y: number;

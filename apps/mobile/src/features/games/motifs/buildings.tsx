@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, Path } from 'react-native-svg';
 import {
   createArcadePath,
   createArchPath,
   createDomePath,
   Crescent,
   GLAZES,
+  Highlight,
+  Shade,
   Star,
+  Stroke,
+  Well,
 } from '../../../ui/artwork';
-import { Highlight, Shadow, Stroke } from './details';
 
 export function Mosque(): ReactNode {
   return (
@@ -21,7 +24,7 @@ export function Mosque(): ReactNode {
         d={createDomePath({ x: 0, y: 2, width: 44, height: 38 }, 0.55)}
         fill={GLAZES.turquoise}
       />
-      <Shadow d="M0 -36C7 -28 34 -23 22 2H10Q18 -20 0 -36Z" />
+      <Shade d="M0 -36C7 -28 34 -23 22 2H10Q18 -20 0 -36Z" />
       <Highlight d="M-18 -8Q-19 -17 -11 -22" />
       <Path d="M-23 0H23V16H-23Z" fill={GLAZES.sand} />
       <Path d="M-48 15H48V50H-48Z" fill={GLAZES.ivory} />
@@ -45,7 +48,7 @@ export function Minaret(): ReactNode {
         fill={GLAZES.turquoise}
       />
       <Path d="M-7 -27H7V-10H9L11 50H-11L-9 -10H-7Z" fill={GLAZES.ivory} />
-      <Shadow d="M4 -27H7V-10H9L11 50H6Z" />
+      <Shade d="M4 -27H7V-10H9L11 50H6Z" />
       <Path
         d="M-13 -14H13V-9L9 -5H-9L-13 -9ZM-15 14H15V19L10 24H-10L-15 19Z"
         fill={GLAZES.terracotta}
@@ -66,7 +69,7 @@ export function House(): ReactNode {
         fill={GLAZES.ivory}
       />
       <Path d="M11 -6H42V40H11Z" fill={GLAZES.sunset} />
-      <Shadow d="M11 -6H17V40H11ZM-42 35H42V40H-42Z" />
+      <Shade d="M11 -6H17V40H11ZM-42 35H42V40H-42Z" />
       <Stroke d="M-41 -4H10M11 -7H42" color={GLAZES.terracotta} width={3} />
       <Path
         d={createArcadePath({ x: -15.5, y: -11, width: 38, height: 17 }, 2)}
@@ -101,44 +104,6 @@ export function Fountain(): ReactNode {
   );
 }
 
-export function Tent(): ReactNode {
-  return (
-    <>
-      <Stroke d="M-17 -22V-30M17 -22V-30M-42 2L-49 31M42 2L49 31" color={GLAZES.brown} />
-      <Path d="M-38 0H38L42 32H-42Z" fill={GLAZES.ivory} />
-      <Stroke d="M-39 19H39M-40 25H40" color={GLAZES.terracotta} width={2.5} />
-      <Path d="M-21 0H21V32H-21Z" fill={GLAZES.night} />
-      <Path
-        d="M-22 0H-3Q-8 15 -18 20L-16 32H-22ZM22 0H3Q8 15 18 20L16 32H22Z"
-        fill={GLAZES.crimson}
-      />
-      <Path d="M-45 3Q-26 -8 -17 -26Q0 -13 17 -26Q26 -8 45 3Z" fill={GLAZES.brown} />
-      <Stroke
-        d="M-28 -8Q-20 -10 -16 -15Q0 -7 16 -15Q20 -10 28 -8"
-        color={GLAZES.sand}
-        width={2.5}
-      />
-      <Path d={`M-45 1v3${'l4.5 5l4.5 -5'.repeat(10)}v-3Z`} fill={GLAZES.gold} />
-    </>
-  );
-}
-
-export function Well(): ReactNode {
-  return (
-    <>
-      <Stroke d="M-26 16V-26M26 16V-26M-26 -16H35V-7H41" color={GLAZES.brown} width={4} />
-      <Path d="M-24 -48H24L39 -24H-39Z" fill={GLAZES.terracotta} />
-      <Stroke d="M-27 -40H27M-32 -32H32" color={GLAZES.sunset} width={1.5} />
-      <Stroke d="M0 -16V-8M-7 -2Q0 -13 7 -2" color={GLAZES.brown} width={1.5} />
-      <Path d="M-9 -2H9L6 11H-6Z" fill={GLAZES.turquoise} />
-      <Rect x={-32} y={18} width={64} height={30} rx={3} fill={GLAZES.gold} />
-      <Stroke
-        d="M-31 35H31M-16 24V35M0 35V47M16 24V35M-22 35V47M22 35V47"
-        color={GLAZES.brown}
-        width={1.5}
-        opacity={0.6}
-      />
-      <Rect x={-36} y={15} width={72} height={9} rx={4} fill={GLAZES.terracotta} />
-    </>
-  );
+export function WellMotif(): ReactNode {
+  return <Well x={0} y={46} scale={1.4} />;
 }

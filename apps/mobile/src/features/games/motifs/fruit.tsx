@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { GLAZES, PlacedGroup, Star } from '../../../ui/artwork';
-import { Highlight, Stroke } from './details';
+import { GLAZES, Highlight, PlacedGroup, Stroke } from '../../../ui/artwork';
 
 const LEAF_PATH = 'M0 0Q12 -18 34 -8Q20 10 0 0Z';
 const GRAPE_ROW_LENGTHS = [4, 3, 3, 2, 1];
@@ -83,39 +82,6 @@ export function Olives(): ReactNode {
       <Ellipse cx={-14} cy={20} rx={16} ry={22} fill={GLAZES.lightGreen} />
       <Ellipse cx={17} cy={20} rx={15} ry={21} transform="rotate(-14)" fill={GLAZES.dusk} />
       <Highlight d="M-23 19Q-23 11 -19 7M13 15Q11 8 14 3" />
-    </>
-  );
-}
-
-export function Dates(): ReactNode {
-  return (
-    <>
-      {[
-        { x: -25, y: -3, angle: -25 },
-        { x: 25, y: -3, angle: 25 },
-        { x: 0, y: -3, angle: 5 },
-        { x: -13, y: -17, angle: -30 },
-        { x: 13, y: -20, angle: 35 },
-      ].map(({ x, y, angle }) => (
-        <G key={x} transform={`translate(${x} ${y}) rotate(${angle})`}>
-          <Rect
-            x={-17}
-            y={-9}
-            width={34}
-            height={18}
-            rx={9}
-            fill={GLAZES.brown}
-            stroke={GLAZES.terracotta}
-            strokeWidth={1.5}
-          />
-          <Stroke d="M-10 -3Q-2 -6 8 -4M-4 2H10" color={GLAZES.sunset} width={1.5} opacity={0.7} />
-        </G>
-      ))}
-      <Path d="M-47 4H47Q42 26 17 30L20 36H-20L-17 30Q-42 26 -47 4Z" fill={GLAZES.turquoise} />
-      <Stroke d="M-47 4H47" color={GLAZES.teal} width={4} />
-      {[-22, 0, 22].map((x) => (
-        <Star key={x} x={x} y={17} scale={1.1} />
-      ))}
     </>
   );
 }

@@ -1,29 +1,18 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { createArchPath, createDomePath, GLAZES, PlacedGroup, Star } from '../../../ui/artwork';
+import {
+  createArchPath,
+  createDomePath,
+  GLAZES,
+  Highlight,
+  PlacedGroup,
+  Shade,
+  Star,
+  Stroke,
+} from '../../../ui/artwork';
 import { createStarPath } from '../../../ui/star-path';
-import { Highlight, Shadow, Stroke } from './details';
 
 const BEAD_COUNT = 17;
-
-export function Lantern(): ReactNode {
-  return (
-    <>
-      <Circle cy={8} r={34} fill={GLAZES.gold} fillOpacity={0.2} />
-      <Circle cy={-44} r={4.5} fill="none" stroke={GLAZES.gold} strokeWidth={2.5} />
-      <Path
-        d={createDomePath({ x: 0, y: -16, width: 36, height: 26 }, 0.15)}
-        fill={GLAZES.terracotta}
-      />
-      <Path d="M-25 -16H25L18 35L11 40L18 50H-18L-11 40L-18 35Z" fill={GLAZES.terracotta} />
-      <Path d="M-20 -10H-13L-11 30H-15ZM20 -10H13L11 30H15Z" fill={GLAZES.gold} />
-      <Path d={createArchPath({ x: 0, y: 30, width: 17, height: 41 })} fill={GLAZES.ivory} />
-      <Path d="M0 6Q10 24 0 25Q-10 24 0 6Z" fill={GLAZES.sunset} />
-      <Stroke d="M-25 -16H25M-18 35H18M-17 48H17" color={GLAZES.gold} width={4} />
-      <Star x={0} y={-26} scale={0.8} />
-    </>
-  );
-}
 
 export function PrayerMat(): ReactNode {
   return (
@@ -100,7 +89,7 @@ export function Teapot(): ReactNode {
         d="M-13 -18H13C16 -4 30 2 30 18Q29 34 14 38L19 45H-19L-14 38Q-29 34 -30 18C-30 2 -16 -4 -13 -18Z"
         fill={GLAZES.turquoise}
       />
-      <Shadow d="M13 -18C16 -4 30 2 30 18Q29 34 14 38H2C32 24 12 4 6 -18Z" />
+      <Shade d="M13 -18C16 -4 30 2 30 18Q29 34 14 38H2C32 24 12 4 6 -18Z" />
       <Path d={createDomePath({ x: 0, y: -18, width: 28, height: 21 }, 0.2)} fill={GLAZES.gold} />
       <Circle cy={-41} r={4} fill={GLAZES.terracotta} />
       <Stroke d="M-15 -17H15M-18 43H18" color={GLAZES.terracotta} width={4} />
@@ -138,7 +127,7 @@ export function Jug(): ReactNode {
       <Path d="M-30 2H30Q32 11 29 20H-29Q-32 11 -30 2Z" fill={GLAZES.ivory} />
       <Stroke d={`M-27 15${'l5.4 -8l5.4 8'.repeat(5)}`} color={GLAZES.teal} width={2.5} />
       <Stroke d="M-12 -25H11M-24 28H24" color={GLAZES.gold} width={3} />
-      <Shadow d="M16 -18C42 2 30 32 15 48H5C24 24 26 2 10 -18Z" />
+      <Shade d="M16 -18C42 2 30 32 15 48H5C24 24 26 2 10 -18Z" />
     </>
   );
 }

@@ -1,30 +1,19 @@
 import type { ComponentType, ReactNode } from 'react';
 import { z } from 'zod';
-import { PlacedGroup, type Placement } from '../../../ui/artwork';
-import { Bee, Butterfly, Camel, Cat, Elephant, Fish, Hoopoe, Sheep, Whale } from './animals';
-import { Fountain, House, Minaret, Mosque, Tent, Well } from './buildings';
 import {
-  Bananas,
   Dates,
-  Fig,
-  Grapes,
-  Honey,
-  Olives,
-  Orange,
-  Pomegranate,
-  Watermelon,
-} from './fruit';
-import {
-  Beads,
-  BookStand,
-  Flowers,
-  Jug,
+  Fish,
+  Hoopoe,
   Lantern,
-  PrayerMat,
-  StarTile,
-  TeaGlass,
-  Teapot,
-} from './household';
+  PlacedGroup,
+  Sheep,
+  Tent,
+  type Placement,
+} from '../../../ui/artwork';
+import { Bee, Butterfly, CamelMotif, Cat, ElephantMotif, Whale } from './animals';
+import { Fountain, House, Minaret, Mosque, WellMotif } from './buildings';
+import { Bananas, Fig, Grapes, Honey, Olives, Orange, Pomegranate, Watermelon } from './fruit';
+import { Beads, BookStand, Flowers, Jug, PrayerMat, StarTile, TeaGlass, Teapot } from './household';
 import {
   Birds,
   BushMotif,
@@ -40,7 +29,7 @@ import { Trophy } from './trophy';
 
 interface MotifDefinition {
   /** SVG content, centred on the origin, that fits a 100-unit square. */
-  Shape: ComponentType;
+  Shape: ComponentType<Placement>;
   width: number;
   height: number;
   /** True when the mirror image has a clearly different outline. */
@@ -56,7 +45,7 @@ export const MOTIFS = {
   bookStand: { Shape: BookStand, width: 100, height: 80, isDirectional: false },
   bush: { Shape: BushMotif, width: 96, height: 50, isDirectional: false },
   butterfly: { Shape: Butterfly, width: 96, height: 80, isDirectional: false },
-  camel: { Shape: Camel, width: 98, height: 92, isDirectional: true },
+  camel: { Shape: CamelMotif, width: 98, height: 92, isDirectional: true },
   cat: { Shape: Cat, width: 80, height: 96, isDirectional: true },
   cloud: { Shape: CloudMotif, width: 100, height: 44, isDirectional: false },
   compass: { Shape: Compass, width: 84, height: 100, isDirectional: false },
@@ -64,7 +53,7 @@ export const MOTIFS = {
   cypress: { Shape: CypressMotif, width: 32, height: 100, isDirectional: false },
   dates: { Shape: Dates, width: 98, height: 72, isDirectional: false },
   dhow: { Shape: Dhow, width: 100, height: 94, isDirectional: true },
-  elephant: { Shape: Elephant, width: 100, height: 76, isDirectional: true },
+  elephant: { Shape: ElephantMotif, width: 100, height: 62, isDirectional: true },
   fig: { Shape: Fig, width: 94, height: 86, isDirectional: true },
   fish: { Shape: Fish, width: 98, height: 60, isDirectional: true },
   flowers: { Shape: Flowers, width: 76, height: 96, isDirectional: false },
@@ -92,7 +81,7 @@ export const MOTIFS = {
   tent: { Shape: Tent, width: 100, height: 64, isDirectional: false },
   trophy: { Shape: Trophy, width: 90, height: 96, isDirectional: false },
   watermelon: { Shape: Watermelon, width: 100, height: 50, isDirectional: false },
-  well: { Shape: Well, width: 84, height: 96, isDirectional: false },
+  well: { Shape: WellMotif, width: 84, height: 96, isDirectional: false },
   whale: { Shape: Whale, width: 100, height: 78, isDirectional: true },
 } satisfies Record<string, MotifDefinition>;
 
@@ -105,7 +94,7 @@ export function Motif({ name, ...placement }: Placement & { name: MotifName }): 
   const { Shape } = MOTIFS[name];
   return (
     <PlacedGroup {...placement}>
-      <Shape />
+      <Shape x={0} y={0} />
     </PlacedGroup>
   );
 }

@@ -9,10 +9,10 @@ import {
   GLAZES,
   Palm,
   Star,
+  Stroke,
   Tree,
 } from '../../../ui/artwork';
 import { createStarPath } from '../../../ui/star-path';
-import { Stroke } from './details';
 
 export function PalmMotif(): ReactNode {
   return <Palm x={-5} y={50} scale={1.1} />;

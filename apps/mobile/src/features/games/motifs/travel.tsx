@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { GLAZES } from '../../../ui/artwork';
+import { GLAZES, Stroke } from '../../../ui/artwork';
 import { createStarPath } from '../../../ui/star-path';
-import { Stroke } from './details';
 
 export function Dhow(): ReactNode {
   return (

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
-import { GLAZES } from '../../../ui/artwork';
+import { GLAZES, Highlight, Shade, Stroke } from '../../../ui/artwork';
 import { createStarPath } from '../../../ui/star-path';
-import { Highlight, Shadow, Stroke } from './details';
 
 export function Trophy(): ReactNode {
   return (
@@ -12,7 +11,7 @@ export function Trophy(): ReactNode {
         d="M-28 -43H28Q30 4 6 12Q3 25 15 31H-15Q-3 25 -6 12Q-30 4 -28 -43Z"
         fill={GLAZES.gold}
       />
-      <Shadow d="M19 -43H28Q30 4 6 12Q3 25 15 31H5Q-1 22 1 11Q20 0 19 -43Z" />
+      <Shade d="M19 -43H28Q30 4 6 12Q3 25 15 31H5Q-1 22 1 11Q20 0 19 -43Z" />
       <Rect x={-32} y={-48} width={64} height={8} rx={4} fill={GLAZES.sand} />
       <Highlight d="M-21 -33Q-21 -14 -15 -5" />
       <Path d={createStarPath(0, -19, 13)} fill={GLAZES.ivory} />

@@ -8,6 +8,7 @@ import {
   GLAZES,
   PlacedGroup,
   Sky,
+  Stroke,
   Sun,
   Tree,
   type Placement,
@@ -21,7 +22,6 @@ import {
   placeShapes,
   repeatShape,
 } from './parts/shape-paths';
-import { Stroke } from './parts/stroke';
 
 const STONE = '#F2DDB0';
 const STONE_SHADE = '#C9A26B';
@@ -46,12 +46,13 @@ function DomeOfTheRock(): ReactNode {
       <Path d="M144 166l26-10h80l26 10Z" fill="#8A9AA8" />
       <Path d="M140 166l40-3h60l40 3v56H140Z" fill={GLAZES.ivory} />
       <Path d="M140 166l40-3h60l40 3v32H140Z" fill="#2B8FC7" />
-      <Stroke d="M140 170l40-3h60l40 3" color={GLAZES.lapis} width={7} />
+      <Stroke d="M140 170l40-3h60l40 3" color={GLAZES.lapis} width={7} strokeLinecap="butt" />
       <Stroke
         d="M140 170l40-3h60l40 3"
         color={GLAZES.white}
         width={2.5}
         strokeDasharray="1 1.5 3 1"
+        strokeLinecap="butt"
       />
       <Path
         d={placeShapes(
@@ -61,7 +62,7 @@ function DomeOfTheRock(): ReactNode {
         fill={GLAZES.lapis}
         stroke="#FBC93D"
       />
-      <Stroke d={repeatShape('h7v16h-7z', [144, 202], 11, 12.5)} color="#B7B3AA" />
+      <Stroke d={repeatShape('h7v16h-7z', [144, 202], 11, 12.5)} color="#B7B3AA" width={1} />
       <Path
         d={`M201 222${createWindowShape(18, 24)}`}
         fill={GLAZES.deepGreen}

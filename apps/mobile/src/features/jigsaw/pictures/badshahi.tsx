@@ -8,6 +8,7 @@ import {
   GLAZES,
   PlacedGroup,
   Sky,
+  Stroke,
   Sun,
   Tree,
   type Placement,
@@ -17,7 +18,6 @@ import { Domes, type DomeStyle } from './parts/domes';
 import { Minarets, type MinaretStyle } from './parts/minarets';
 import { CloudBank, Sunburst } from './parts/scenery';
 import { createEllipseShape, placeShapes, repeatShape } from './parts/shape-paths';
-import { Stroke } from './parts/stroke';
 
 const SANDSTONE = '#CB5B3C';
 const SANDSTONE_SHADE = '#9A3B2B';
@@ -127,7 +127,6 @@ function Garden(): ReactNode {
         d="M150 292v-24M150 292q-5-26-13-4M150 292q5-26 13-4M143 258h14"
         color={GLAZES.white}
         width={1.4}
-        strokeLinecap="round"
       />
       <Minarets
         {...MINARET}

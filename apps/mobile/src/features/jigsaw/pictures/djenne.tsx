@@ -6,6 +6,7 @@ import {
   Palm,
   PlacedGroup,
   Sky,
+  Stroke,
   Sun,
   Tree,
   type Placement,
@@ -13,7 +14,6 @@ import {
 import { PICTURE_SIZE } from '../grid';
 import { CloudBank, Sunburst } from './parts/scenery';
 import { createEllipseShape, placeShapes, repeatShape } from './parts/shape-paths';
-import { Stroke } from './parts/stroke';
 
 const MUD = '#C9854A';
 const MUD_LIGHT = '#E3A867';
@@ -30,7 +30,6 @@ function Tower(placement: Placement): ReactNode {
         d={beamRows.map((y, index) => `M${-24 - index} ${y}H${24 + index}`).join('')}
         color={TIMBER}
         width={2}
-        strokeLinecap="round"
       />
       <Path
         d="M-25 0l5-98l3-3l1-18q3-16 7 0h3q6-40 12 0h3q4-16 7 0l1 18l3 3l5 98Z"
@@ -49,7 +48,6 @@ function Tower(placement: Placement): ReactNode {
         d={beamRows.map((y) => repeatShape('l-2.5 1.5', [-10, y], 3, 9)).join('')}
         color={TIMBER}
         width={2.6}
-        strokeLinecap="round"
       />
       <Ellipse cy={-142} rx={2.6} ry={3.4} fill={GLAZES.white} />
     </PlacedGroup>
@@ -62,12 +60,7 @@ function QiblaWall(): ReactNode {
       <Path d="M22 152H278v76H22Z" fill={MUD} />
       <Path d={repeatShape('l1-76h4l2 76z', [25, 228], 19, 13.8)} fill={MUD_SHADE} />
       <Path d={repeatShape('l1-78q3-22 6 0l1 78z', [20, 228], 19, 13.8)} fill={MUD_LIGHT} />
-      <Stroke
-        d={repeatShape('l-3 1m3 15l-3 1', [25, 162], 19, 13.8)}
-        color={TIMBER}
-        width={2}
-        strokeLinecap="round"
-      />
+      <Stroke d={repeatShape('l-3 1m3 15l-3 1', [25, 162], 19, 13.8)} color={TIMBER} width={2} />
       <Tower x={76} y={228} scale={0.92} />
       <Tower x={150} y={228} scale={1.14} />
       <Tower x={224} y={228} scale={0.92} />

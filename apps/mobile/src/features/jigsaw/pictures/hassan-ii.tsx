@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
-import { Bird, GLAZES, PlacedGroup, Sky, Sun, type Placement } from '../../../ui/artwork';
+import { Bird, GLAZES, PlacedGroup, Sky, Stroke, Sun, type Placement } from '../../../ui/artwork';
 import { PICTURE_SIZE } from '../grid';
 import { CloudBank, Sunburst } from './parts/scenery';
 import {
@@ -9,7 +9,6 @@ import {
   placeShapes,
   repeatShape,
 } from './parts/shape-paths';
-import { Stroke } from './parts/stroke';
 
 const MARBLE = '#FBEBCB';
 const MARBLE_SHADE = '#D5B48A';
@@ -101,7 +100,7 @@ function Wave(placement: Placement): ReactNode {
         d="M-22-16C-14-32 0-35 11-31c9 3 13 12 7 18q-1-5-5-3q0-6-6-4q-1-6-7-3q-3-4-8 0q-6-1-14 7Z"
         fill={GLAZES.white}
       />
-      <Stroke d="M-24-3q10-4 16-14M-12-2q6-3 9-10" color="#A6E3E0" strokeLinecap="round" />
+      <Stroke d="M-24-3q10-4 16-14M-12-2q6-3 9-10" color="#A6E3E0" width={1} />
     </PlacedGroup>
   );
 }
@@ -113,12 +112,7 @@ function Ocean(): ReactNode {
       <Path d={repeatShape(createWindowShape(8, 9), [28, 246], 17, 16)} fill={GLAZES.brown} />
       <Path d={repeatShape('q10-8 20 0q-10 5-20 0z', [6, 247], 15, 20)} fill={GLAZES.white} />
       <Path d="M0 270q25-10 50 0t50 0t50 0t50 0t50 0t50 0v30H0Z" fill="#125A94" />
-      <Stroke
-        d="M84 254h32M90 260h22M132 256h30M236 258h24M2 222h16"
-        color="#A6E3E0"
-        width={1.5}
-        strokeLinecap="round"
-      />
+      <Stroke d="M84 254h32M90 260h22M132 256h30M236 258h24M2 222h16" color="#A6E3E0" width={1.5} />
       <Wave x={30} y={301} scale={1.45} />
       <Wave x={136} y={301} scale={0.9} />
       <Wave x={280} y={301} scale={1.1} />

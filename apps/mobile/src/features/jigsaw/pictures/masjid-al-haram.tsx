@@ -8,6 +8,7 @@ import {
   PlacedGroup,
   Sky,
   Star,
+  Stroke,
   type Placement,
 } from '../../../ui/artwork';
 import { PICTURE_SIZE } from '../grid';
@@ -15,7 +16,6 @@ import { Domes, type DomeStyle } from './parts/domes';
 import { Minarets, type MinaretStyle } from './parts/minarets';
 import { CloudBank, StarField } from './parts/scenery';
 import { placeShapes, repeatShape } from './parts/shape-paths';
-import { Stroke } from './parts/stroke';
 
 const MARBLE_SHADE = '#C9BBA8';
 const CLOUD = { color: '#7F86C2', shadeColor: '#5B62A3' };
@@ -51,6 +51,7 @@ function ClockTower(): ReactNode {
         color={GLAZES.ivory}
         width={2.4}
         strokeDasharray="3 3"
+        strokeLinecap="butt"
       />
     </>
   );
@@ -109,13 +110,19 @@ function Kaaba(): ReactNode {
   return (
     <>
       <Path d="M84 254l52 18l62-16l-50 30l-96-14Z" fill="#8F94B5" fillOpacity={0.55} />
-      <Stroke d="M196 238c48-6 62 18 10 20" color="#A8A4B5" width={8} />
-      <Stroke d="M196 234c48-6 62 18 10 20" color={GLAZES.white} width={4} />
+      <Stroke d="M196 238c48-6 62 18 10 20" color="#A8A4B5" width={8} strokeLinecap="butt" />
+      <Stroke d="M196 234c48-6 62 18 10 20" color={GLAZES.white} width={4} strokeLinecap="butt" />
       <Path d="M82 250l54 12l64-12v6l-64 15l-54-15Z" fill={GLAZES.white} />
       <Path d="M84 170l52-9V266l-52-14Z" fill="#262B36" />
       <Path d="M136 161l62 9v82l-62 14Z" fill="#0D1017" />
-      <Stroke d="M84 190l52-4l62 4" color={GLAZES.gold} width={10} />
-      <Stroke d="M86 190l50-4l60 4" color="#4A3818" width={5} strokeDasharray="1 1.5 4 1 1 1 6 3" />
+      <Stroke d="M84 190l52-4l62 4" color={GLAZES.gold} width={10} strokeLinecap="butt" />
+      <Stroke
+        d="M86 190l50-4l60 4"
+        color="#4A3818"
+        width={5}
+        strokeDasharray="1 1.5 4 1 1 1 6 3"
+        strokeLinecap="butt"
+      />
       <Path
         d={
           'M147 206h21v39l-21 4Z' +
@@ -123,7 +130,11 @@ function Kaaba(): ReactNode {
         }
         fill={GLAZES.gold}
       />
-      <Stroke d="M150 210h15v33l-15 2.5ZM150 216h15M150 222h15M157.5 222v22" color="#8A6423" />
+      <Stroke
+        d="M150 210h15v33l-15 2.5ZM150 216h15M150 222h15M157.5 222v22"
+        color="#8A6423"
+        width={1}
+      />
       <Ellipse
         cx={136}
         cy={247}

@@ -10,6 +10,7 @@ import {
   Palm,
   PlacedGroup,
   Sky,
+  Stroke,
   Sun,
   type Placement,
 } from '../../../ui/artwork';
@@ -18,7 +19,6 @@ import { Domes } from './parts/domes';
 import { Minarets, type MinaretStyle } from './parts/minarets';
 import { CloudBank, Sunburst } from './parts/scenery';
 import { createWindowShape, repeatShape } from './parts/shape-paths';
-import { Stroke } from './parts/stroke';
 
 const STONE = '#F3DDB9';
 const STONE_SHADE = '#D3AE86';
@@ -59,7 +59,13 @@ function Umbrella(placement: Placement): ReactNode {
         d="M0-50V-87Q12-83 26-85Q7-70 0-50M-2-50Q-14-70-50-78Q-36-79-26-85Q-8-70-2-50"
         fill="#E7DCCD"
       />
-      <Stroke d="M-36-76Q0-86 36-76" color={GLAZES.turquoise} width={2} strokeDasharray="2 2" />
+      <Stroke
+        d="M-36-76Q0-86 36-76"
+        color={GLAZES.turquoise}
+        width={2}
+        strokeDasharray="2 2"
+        strokeLinecap="butt"
+      />
       <Path d="M-6-55h12l-3 12h-6ZM-4-36h8v5h-8Z" fill="#C8932F" />
     </PlacedGroup>
   );
@@ -93,9 +99,9 @@ function PrayerHall(): ReactNode {
       />
       <Path d={repeatShape('l3-4l3 4l-3 4z', [110, 147.5], 11, 7)} fill="#7CCB96" />
       <Path d={'M0 182H300V238H0Z' + repeatShape('v-3l3-3l3 3v3z', [1, 182], 34, 9)} fill={STONE} />
-      <Stroke d="M0 189H300" color={STONE_SHADE} width={3} />
+      <Stroke d="M0 189H300" color={STONE_SHADE} width={3} strokeLinecap="butt" />
       <Path d={arcade} fill="#7A4B36" stroke={GLAZES.white} strokeWidth={3.5} />
-      <Stroke d={arcade} color="#5B6068" width={3.5} strokeDasharray="3 3" />
+      <Stroke d={arcade} color="#5B6068" width={3.5} strokeDasharray="3 3" strokeLinecap="butt" />
       <Path d="M131 186h38v52h-38Z" fill={GLAZES.ivory} />
       <Path d={createArchPath({ x: 150, y: 237, width: 26, height: 44 })} fill={GLAZES.deepGreen} />
       <Path d="M141 237v-25h8.5v25ZM150.5 237v-25h8.5v25Z" fill={GLAZES.gold} />

@@ -7,6 +7,7 @@ import {
   PlacedGroup,
   Sky,
   Star,
+  Stroke,
   Sun,
   type Placement,
 } from '../../../ui/artwork';
@@ -15,7 +16,6 @@ import { Domes, type DomeStyle } from './parts/domes';
 import { Minarets, type MinaretStyle } from './parts/minarets';
 import { CloudBank, StarField } from './parts/scenery';
 import { createEllipseShape, placeShapes, repeatShape } from './parts/shape-paths';
-import { Stroke } from './parts/stroke';
 
 const MARBLE_SHADE = '#B3B4E2';
 const LAMPLIGHT = '#F2B347';

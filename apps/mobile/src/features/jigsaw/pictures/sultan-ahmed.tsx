@@ -9,6 +9,7 @@ import {
   Cypress,
   GLAZES,
   Sky,
+  Stroke,
   Sun,
   Tree,
 } from '../../../ui/artwork';
@@ -17,7 +18,6 @@ import { Domes, type DomeStyle } from './parts/domes';
 import { Minarets, type MinaretStyle } from './parts/minarets';
 import { CloudBank } from './parts/scenery';
 import { createWindowShape, placeShapes, repeatShape } from './parts/shape-paths';
-import { Stroke } from './parts/stroke';
 
 const STONE = '#F6E1CE';
 const STONE_SHADE = '#C4A2A8';
@@ -175,7 +175,6 @@ export function SultanAhmed(): ReactNode {
         d="M152 284v-28M152 284q-8-36-20-2M152 284q8-36 20-2"
         color={GLAZES.white}
         width={1.6}
-        strokeLinecap="round"
       />
       <Tulips points="10,278 30,270 48,282 24,294" color="#E63B3B" shadeColor="#A51F33" />
       <Tulips points="70,278 90,286 108,298" color="#FFCB45" shadeColor="#DB8F22" />

@@ -10,7 +10,7 @@ import {
   PROFILES,
   type Profile,
 } from './outlines';
-import { CELL_UNITS, repeatShape, type DrawPiece, type Ink, type Shape } from './shape';
+import { CELL_UNITS, repeatAtOffsets, type DrawPiece, type Ink, type Shape } from './shape';
 
 /** The greatest ratio of horizontal to vertical scale, for a wide dome with little headroom. */
 const MAX_STRETCH = 1.25;
@@ -56,7 +56,7 @@ function drawDrum(
     { ink: 'body', outline: box, y: 0, width: width + 10, height: 2 },
     { ink: 'shade', outline: box, y: 2, width, height: height - 5 },
     { ink: 'accent', outline: box, y: height - 3, width: width + 5, height: 3.5 },
-    ...repeatShape(ornamentOffsets, { ...ornament, y: 3.5, width: 6, height: height - 8 }),
+    ...repeatAtOffsets(ornamentOffsets, { ...ornament, y: 3.5, width: 6, height: height - 8 }),
   ];
 }
 
@@ -68,7 +68,13 @@ function drawRoofTier(y: number, width: number): Shape[] {
     { ...eaves, ink: 'light', width: width * 0.45 },
     { ink: 'gold', outline: box, y, width, height: 2 },
     { ink: 'accent', outline: box, y: y + 17, width: width * 0.5, height: 8 },
-    ...repeatShape(ventOffsets, { ink: 'opening', outline: arch, y: y + 17, width: 5, height: 6 }),
+    ...repeatAtOffsets(ventOffsets, {
+      ink: 'opening',
+      outline: arch,
+      y: y + 17,
+      width: 5,
+      height: 6,
+    }),
   ];
 }
 
@@ -76,7 +82,7 @@ function drawRoofTier(y: number, width: number): Shape[] {
 function drawCanopy(width: number, height: number): Shape[] {
   const postX = width / 2 - 3;
   return [
-    ...repeatShape([-postX, postX], { ink: 'accent', outline: box, y: 0, width: 6, height }),
+    ...repeatAtOffsets([-postX, postX], { ink: 'accent', outline: box, y: 0, width: 6, height }),
     { ink: 'accent', outline: box, y: height - 4, width, height: 4 },
   ];
 }

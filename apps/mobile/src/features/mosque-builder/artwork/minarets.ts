@@ -2,7 +2,7 @@ import type { Neighbor, Piece } from '../layout-pieces';
 import type { Variant } from '../mosque-grid';
 import { drawFinial, drawShell } from './domes';
 import { arch, box, createTrapezoidOutline, diamond, PROFILES, slantedBand } from './outlines';
-import { repeatShape, type DrawPiece, type Shape } from './shape';
+import { repeatAtOffsets, type DrawPiece, type Shape } from './shape';
 import { isMasonryNeighbor } from './walls';
 
 interface MinaretDesign {
@@ -30,7 +30,7 @@ function drawBalcony(y: number, shaftWidth: number): Shape[] {
     { ink: 'body', outline: corbel, y, width, height: 10 },
     { ink: 'shade', outline: corbel, y, width, height: 10 },
     { ink: 'accent', outline: box, y: y + 10, width, height: 10 },
-    ...repeatShape(studOffsets, { ink: 'shade', outline: box, y: y + 12, width: 5, height: 6 }),
+    ...repeatAtOffsets(studOffsets, { ink: 'shade', outline: box, y: y + 12, width: 5, height: 6 }),
   ];
 }
 
@@ -86,7 +86,13 @@ const PAVILION: MinaretDesign = {
   crown: [
     ...drawBalcony(0, 42),
     ...drawShaft(20, 42, 24),
-    ...repeatShape([-13, 0, 13], { ink: 'opening', outline: arch, y: 20, width: 9, height: 20 }),
+    ...repeatAtOffsets([-13, 0, 13], {
+      ink: 'opening',
+      outline: arch,
+      y: 20,
+      width: 9,
+      height: 20,
+    }),
     { ink: 'body', outline: createTrapezoidOutline(1, 0.6), y: 43, width: 62, height: 7 },
     ...drawShell('accent', PROFILES.onion, { y: 50, width: 44, height: 31 }),
     ...drawFinial(79, 21),
@@ -96,14 +102,20 @@ const PAVILION: MinaretDesign = {
 const SQUARE: MinaretDesign = {
   shaftWidth: 64,
   ornaments: [
-    ...repeatShape([-11, 11], { ink: 'opening', outline: arch, y: 28, width: 13, height: 24 }),
-    ...repeatShape([-16, 0, 16], { ink: 'accent', outline: diamond, y: 58, width: 14, height: 18 }),
-    ...repeatShape([-8, 8], { ink: 'accent', outline: diamond, y: 70, width: 14, height: 18 }),
+    ...repeatAtOffsets([-11, 11], { ink: 'opening', outline: arch, y: 28, width: 13, height: 24 }),
+    ...repeatAtOffsets([-16, 0, 16], {
+      ink: 'accent',
+      outline: diamond,
+      y: 58,
+      width: 14,
+      height: 18,
+    }),
+    ...repeatAtOffsets([-8, 8], { ink: 'accent', outline: diamond, y: 70, width: 14, height: 18 }),
   ],
   crown: [
     ...drawShaft(0, 64, 24),
     { ink: 'accent', outline: box, y: 6, width: 64, height: 12 },
-    ...repeatShape([-26, 26], { ink: 'body', outline: arch, y: 23, width: 12, height: 13 }),
+    ...repeatAtOffsets([-26, 26], { ink: 'body', outline: arch, y: 23, width: 12, height: 13 }),
     ...drawShaft(24, 32, 38),
     { ink: 'opening', outline: arch, y: 26, width: 13, height: 23 },
     { ink: 'accent', outline: box, y: 54, width: 32, height: 5 },
@@ -124,7 +136,7 @@ const SPIRAL: MinaretDesign = {
   crown: [
     ...drawBalcony(0, 40),
     ...drawShaft(20, 30, 28),
-    ...repeatShape([-7, 7], { ink: 'opening', outline: arch, y: 20, width: 8, height: 21 }),
+    ...repeatAtOffsets([-7, 7], { ink: 'opening', outline: arch, y: 20, width: 8, height: 21 }),
     { ink: 'accent', outline: box, y: 46, width: 38, height: 5 },
     ...drawShell('body', PROFILES.ribbed, { y: 51, width: 38, height: 30 }),
     ...drawFinial(79, 21),

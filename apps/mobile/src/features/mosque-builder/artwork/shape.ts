@@ -24,7 +24,7 @@ export interface Shape {
 
 export type DrawPiece = (piece: Piece) => Shape[];
 
-export function repeatShape(
+export function repeatAtOffsets(
   xOffsets: number[],
   { ink, outline, y, width, height }: Shape,
 ): Shape[] {

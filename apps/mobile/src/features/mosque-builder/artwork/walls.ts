@@ -1,7 +1,7 @@
 import type { Neighbor, Piece } from '../layout-pieces';
 import type { Variant } from '../mosque-grid';
 import { arch, box, diamond, ellipse, openArch, star } from './outlines';
-import { CELL_UNITS, repeatShape, type DrawPiece, type Shape } from './shape';
+import { CELL_UNITS, repeatAtOffsets, type DrawPiece, type Shape } from './shape';
 
 const PARAPET_HEIGHT = 25;
 const COURSE_HEIGHT = 12.5;
@@ -22,7 +22,7 @@ function drawParapet(y: number, above: Neighbor): Shape[] {
     { ink: 'body', outline: box, y, width: 100, height: above === 'sky' ? 13 : PARAPET_HEIGHT },
     { ink: 'accent', outline: box, y: y + 3, width: 100, height: 6 },
     { ink: 'shade', outline: box, y, width: 100, height: 3 },
-    ...(above === 'sky' ? repeatShape([-40, -20, 0, 20, 40], merlon) : []),
+    ...(above === 'sky' ? repeatAtOffsets([-40, -20, 0, 20, 40], merlon) : []),
   ];
 }
 
@@ -47,7 +47,7 @@ export function drawSupport(): Shape[] {
   return [
     { ink: 'body', outline: openArch, y: 0, width: 100, height: 100 },
     { ink: 'shade', outline: box, y: 95, width: 100, height: 5 },
-    ...repeatShape([-45, 45], { ink: 'gold', outline: box, y: 46, width: 10, height: 5 }),
+    ...repeatAtOffsets([-45, 45], { ink: 'gold', outline: box, y: 46, width: 10, height: 5 }),
     { ink: 'shade', outline: box, x: -43, y: 0, width: 4, height: 46 },
   ];
 }
@@ -63,7 +63,7 @@ function drawBricks(piece: Piece): Shape[] {
     const jointOffsets = index % 2 === 0 ? [-38, 12] : [-13, 37];
     return [
       { ink: 'shade', outline: box, y, width: 100, height: 2 },
-      ...repeatShape(jointOffsets, { ink: 'shade', outline: box, y, width: 2, height: 13 }),
+      ...repeatAtOffsets(jointOffsets, { ink: 'shade', outline: box, y, width: 2, height: 13 }),
     ];
   });
 }
@@ -80,8 +80,8 @@ function drawTiles(piece: Piece): Shape[] {
     { ink: 'accent', outline: star, y: centerY - 29, width: 58, height: 58 },
     { ink: 'opening', outline: star, y: centerY - 17, width: 34, height: 34 },
     { ink: 'gold', outline: ellipse, y: centerY - 7, width: 14, height: 14 },
-    ...repeatShape([-36, 36], { ...corner, y: centerY + 14 }),
-    ...repeatShape([-36, 36], { ...corner, y: centerY - 30 }),
+    ...repeatAtOffsets([-36, 36], { ...corner, y: centerY + 14 }),
+    ...repeatAtOffsets([-36, 36], { ...corner, y: centerY - 30 }),
   ];
 }
 

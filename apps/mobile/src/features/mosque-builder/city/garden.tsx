@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { createStarPath } from '../../../ui';
-import { Bush, Cypress, GLAZES, Palm, Tree } from '../../../ui/artwork';
+import { Bush, Cypress, GLAZES, Palm, Stroke, Tree } from '../../../ui/artwork';
 import type { CityPosition } from '../city-plan';
 import { BlockDrawing, CITY_COLORS } from './block-drawing';
 
@@ -25,12 +25,10 @@ function FountainGarden(): ReactNode {
       <Path d="M90 5V175M5 96H175" stroke={pavement} strokeWidth={12} />
       <Circle cx={90} cy={96} r={36} fill={pavement} />
       <Path d={createStarPath(90, 96, 28)} fill={water} stroke={GLAZES.teal} strokeWidth={3} />
-      <Path
+      <Stroke
         d="M90 100V76M90 96Q88 72 78 90M90 96Q92 72 102 90"
-        fill="none"
-        stroke={GLAZES.white}
-        strokeWidth={2.4}
-        strokeLinecap="round"
+        color={GLAZES.white}
+        width={2.4}
       />
       <Tree x={42} y={70} scale={0.9} />
       <Tree x={138} y={70} scale={0.9} />

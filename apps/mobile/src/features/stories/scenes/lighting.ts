@@ -1,5 +1,5 @@
 import type { SkyName } from '@companion/stories/scene-schema';
-import { COLORS } from './colors';
+import { GLAZES } from '../../../ui/artwork';
 
 interface Lighting {
   skyColors: readonly [top: string, middle: string, horizon: string];
@@ -9,18 +9,18 @@ interface Lighting {
 }
 
 export const LIGHTINGS: Record<SkyName, Lighting> = {
-  dawn: { skyColors: ['#7FB4CF', '#F3C9B8', '#F9BE86'], tintColor: COLORS.sunset, tintAmount: 0.1 },
-  day: { skyColors: ['#58B4CE', '#9AD6DE', '#E6F3EA'], tintColor: COLORS.white, tintAmount: 0 },
-  noon: { skyColors: ['#86C8D2', '#DDEBD6', '#FDEAB8'], tintColor: COLORS.flame, tintAmount: 0.08 },
+  dawn: { skyColors: ['#7FB4CF', '#F3C9B8', '#F9BE86'], tintColor: GLAZES.sunset, tintAmount: 0.1 },
+  day: { skyColors: ['#58B4CE', '#9AD6DE', '#E6F3EA'], tintColor: GLAZES.white, tintAmount: 0 },
+  noon: { skyColors: ['#86C8D2', '#DDEBD6', '#FDEAB8'], tintColor: GLAZES.flame, tintAmount: 0.08 },
   sunset: {
     skyColors: ['#86558A', '#EE9384', '#FCC77C'],
-    tintColor: COLORS.terracotta,
+    tintColor: GLAZES.terracotta,
     tintAmount: 0.18,
   },
-  dusk: { skyColors: ['#1F2F5E', '#624682', '#DE8F84'], tintColor: COLORS.dusk, tintAmount: 0.34 },
+  dusk: { skyColors: ['#1F2F5E', '#624682', '#DE8F84'], tintColor: GLAZES.dusk, tintAmount: 0.34 },
   night: { skyColors: ['#0B1B33', '#143A66', '#2C6690'], tintColor: '#1A2C80', tintAmount: 0.62 },
   storm: { skyColors: ['#22323F', '#4A6272', '#8FA6A6'], tintColor: '#22323F', tintAmount: 0.25 },
-  dust: { skyColors: ['#6B4A3A', '#B9824F', '#E8C088'], tintColor: COLORS.brown, tintAmount: 0.18 },
+  dust: { skyColors: ['#6B4A3A', '#B9824F', '#E8C088'], tintColor: GLAZES.brown, tintAmount: 0.18 },
 };
 
 export interface LandscapeProps {

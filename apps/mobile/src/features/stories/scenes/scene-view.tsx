@@ -2,12 +2,10 @@ import { SCENE_HEIGHT, SCENE_WIDTH, type Scene } from '@companion/stories/scene-
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import { PlacedGroup, Sky } from '../../../ui/artwork';
-import { COLORS } from './colors';
+import { GLAZES, PlacedGroup, Sky, Stroke } from '../../../ui/artwork';
 import { LANDSCAPES } from './landscapes';
 import { createLightingFunction, LIGHTINGS } from './lighting';
 import { OBJECTS, SKY_OBJECT_NAMES } from './objects';
-import { Stroke } from './shapes';
 
 /** Every landscape covers the scene below this line. */
 const SKY_HEIGHT = 190;
@@ -41,7 +39,7 @@ export const SceneView = memo(function SceneView({ scene }: { scene: Scene }): R
       >
         <Sky width={SCENE_WIDTH} height={SKY_HEIGHT} colors={lighting.skyColors} />
         {scene.sky === 'night' && (
-          <Stroke d={STAR_FIELD_PATH} color={COLORS.ivory} width={1.4} opacity={0.55} />
+          <Stroke d={STAR_FIELD_PATH} color={GLAZES.ivory} width={1.4} opacity={0.55} />
         )}
         {renderObjects(scene.objects.filter(({ name }) => SKY_OBJECT_NAMES.has(name)))}
         <Landscape applyLighting={createLightingFunction(lighting)} />

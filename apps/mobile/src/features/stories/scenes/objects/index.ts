@@ -14,7 +14,7 @@ import {
   Blanket,
   Chest,
   Cradle,
-  Lantern,
+  HangingLantern,
   Letter,
   OilLamp,
   Ropes,
@@ -31,10 +31,19 @@ import {
   House,
   Palace,
   RockHouse,
-  Tent,
+  TentObject,
   Tower,
 } from './dwellings';
-import { Camel, Elephant, FatCow, Giraffe, PackCamel, Ram, Sheep, ThinCow } from './mammals';
+import {
+  CamelObject,
+  ElephantObject,
+  FatCow,
+  Giraffe,
+  PackCamelObject,
+  Ram,
+  SheepObject,
+  ThinCow,
+} from './mammals';
 import {
   Bricks,
   EarlyMosque,
@@ -58,11 +67,11 @@ import {
   Seaweed,
   Wheat,
 } from './plants';
-import { Dates, FruitBowl, Jar, Meal, Sacks, Waterskin } from './provisions';
-import { Fish, Whale, WhaleTail } from './sea-life';
+import { DatesObject, FruitBowl, Jar, Meal, Sacks, Waterskin } from './provisions';
+import { FishSchool, Whale, WhaleTail } from './sea-life';
 import { Ark, ArkFrame, Logs, Ship } from './ships';
-import { Ant, Bluebird, Hoopoe, Serpent } from './small-animals';
-import { Anthill, Clay, Fire, Mountain, Rock, Spring, Trail, Well } from './terrain';
+import { Ant, Bluebird, HoopoeObject, Serpent } from './small-animals';
+import { Anthill, Clay, Fire, Mountain, Rock, Spring, Trail, WellObject } from './terrain';
 import { Birds, BrightSun, Moon, Rain, RainCloud, Rays, StormCloud, Swell, Wind } from './weather';
 
 /** Each object is drawn around its origin. The shared artwork takes that origin as a placement. */
@@ -77,7 +86,7 @@ export const OBJECTS: Record<ObjectName, ComponentType<Placement>> = {
   bluebird: Bluebird,
   bricks: Bricks,
   bush: Bush,
-  camel: Camel,
+  camel: CamelObject,
   chest: Chest,
   clay: Clay,
   cloud: Cloud,
@@ -85,14 +94,14 @@ export const OBJECTS: Record<ObjectName, ComponentType<Placement>> = {
   cradle: Cradle,
   crescent: Crescent,
   cypress: Cypress,
-  dates: Dates,
+  dates: DatesObject,
   dryWheat: DryWheat,
   earlyMosque: EarlyMosque,
   egyptianPalace: EgyptianPalace,
-  elephant: Elephant,
+  elephant: ElephantObject,
   fatCow: FatCow,
   fire: Fire,
-  fish: Fish,
+  fish: FishSchool,
   flowers: Flowers,
   fortress: Fortress,
   fruitBowl: FruitBowl,
@@ -100,11 +109,11 @@ export const OBJECTS: Record<ObjectName, ComponentType<Placement>> = {
   giraffe: Giraffe,
   gourdVine: GourdVine,
   granary: Granary,
-  hoopoe: Hoopoe,
+  hoopoe: HoopoeObject,
   house: House,
   jar: Jar,
   kaaba: Kaaba,
-  lantern: Lantern,
+  lantern: HangingLantern,
   leaves: Leaves,
   letter: Letter,
   logs: Logs,
@@ -113,7 +122,7 @@ export const OBJECTS: Record<ObjectName, ComponentType<Placement>> = {
   moon: Moon,
   mountain: Mountain,
   oilLamp: OilLamp,
-  packCamel: PackCamel,
+  packCamel: PackCamelObject,
   palace: Palace,
   palm: Palm,
   pedestal: Pedestal,
@@ -132,7 +141,7 @@ export const OBJECTS: Record<ObjectName, ComponentType<Placement>> = {
   sandals: Sandals,
   seaweed: Seaweed,
   serpent: Serpent,
-  sheep: Sheep,
+  sheep: SheepObject,
   ship: Ship,
   shirt: Shirt,
   spring: Spring,
@@ -142,7 +151,7 @@ export const OBJECTS: Record<ObjectName, ComponentType<Placement>> = {
   stormCloud: StormCloud,
   sun: BrightSun,
   swell: Swell,
-  tent: Tent,
+  tent: TentObject,
   thinCow: ThinCow,
   throne: Throne,
   tower: Tower,
@@ -151,7 +160,7 @@ export const OBJECTS: Record<ObjectName, ComponentType<Placement>> = {
   tree: Tree,
   underwaterRays: Rays,
   waterskin: Waterskin,
-  well: Well,
+  well: WellObject,
   whale: Whale,
   whaleTail: WhaleTail,
   wheat: Wheat,

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { PlacedGroup } from '../../../../ui/artwork';
-import { COLORS } from '../colors';
-import { Shadow, Stroke } from '../shapes';
+import { GLAZES, PlacedGroup, Shadow, Stroke } from '../../../../ui/artwork';
 
 function Leaf({
   x,
@@ -19,7 +17,7 @@ function Leaf({
     <>
       <G transform={`translate(${x} ${y}) rotate(${angle})`}>
         <Path d="M-11 0Q0 -10 11 0Q0 10 -11 0Z" fill={color} />
-        <Stroke d="M-14 0H6" color={COLORS.deepGreen} width={0.8} />
+        <Stroke d="M-14 0H6" color={GLAZES.deepGreen} width={0.8} />
       </G>
     </>
   );
@@ -28,11 +26,11 @@ function Leaf({
 export function Leaves(): ReactNode {
   return (
     <>
-      <Leaf x={-44} y={-24} angle={30} color={COLORS.lightGreen} />
-      <Leaf x={-6} y={-6} angle={-25} color={COLORS.gold} />
-      <Leaf x={-36} y={22} angle={70} color={COLORS.gold} />
-      <Leaf x={32} y={18} angle={40} color={COLORS.lightGreen} />
-      <Leaf x={-62} y={66} angle={-10} color={COLORS.gold} />
+      <Leaf x={-44} y={-24} angle={30} color={GLAZES.lightGreen} />
+      <Leaf x={-6} y={-6} angle={-25} color={GLAZES.gold} />
+      <Leaf x={-36} y={22} angle={70} color={GLAZES.gold} />
+      <Leaf x={32} y={18} angle={40} color={GLAZES.lightGreen} />
+      <Leaf x={-62} y={66} angle={-10} color={GLAZES.gold} />
     </>
   );
 }
@@ -53,19 +51,19 @@ export function FruitTree(): ReactNode {
       <Shadow radius={26} />
       <Path
         d="M-7 0Q-2 -18 -5 -28L-16 -42L-12 -44L0 -33L11 -46L15 -43L5 -28Q3 -14 8 0Z"
-        fill={COLORS.brown}
+        fill={GLAZES.brown}
       />
       <Path
         d="M-28 -35A15 15 0 0 1 -33 -62A19 19 0 0 1 -10 -82A19 19 0 0 1 22 -79A16 16 0 0 1 35 -60A14 14 0 0 1 24 -35Q0 -42 -28 -35Z"
-        fill={COLORS.deepGreen}
+        fill={GLAZES.deepGreen}
       />
       <Path
         d="M-30 -43A12 12 0 0 1 -31 -62A18 18 0 0 1 -9 -81A18 18 0 0 1 20 -77A14 14 0 0 1 14 -52A16 16 0 0 1 -10 -47A13 13 0 0 1 -30 -43Z"
-        fill={COLORS.green}
+        fill={GLAZES.green}
       />
       <Path
         d="M-24 -68q2 -8 10 -8q-2 8 -10 8ZM-6 -62q2 -7 9 -7q-2 7 -9 7ZM-26 -54q2 -6 8 -5q-2 6 -8 5Z"
-        fill={COLORS.lightGreen}
+        fill={GLAZES.lightGreen}
       />
       {FRUIT_POSITIONS.map(([x, y], index) => (
         <Circle
@@ -73,7 +71,7 @@ export function FruitTree(): ReactNode {
           cx={x}
           cy={y}
           r={3.3}
-          fill={index % 2 === 0 ? COLORS.sunset : COLORS.flame}
+          fill={index % 2 === 0 ? GLAZES.sunset : GLAZES.flame}
         />
       ))}
     </>
@@ -83,13 +81,13 @@ export function FruitTree(): ReactNode {
 export function BentPalm(): ReactNode {
   return (
     <>
-      <Path d="M-5 0Q-2 -38 26 -58L29 -54Q6 -34 4 0Z" fill={COLORS.brown} />
+      <Path d="M-5 0Q-2 -38 26 -58L29 -54Q6 -34 4 0Z" fill={GLAZES.brown} />
       {[-62, -36, -10, 16, 44].map((angle, index) => (
         <Path
           key={angle}
           d="M0 0Q18 -13 44 2Q34 -1 30 2Q24 -2 19 1Q10 -2 0 0Z"
           transform={`translate(26 -56) rotate(${angle})`}
-          fill={index % 2 === 0 ? COLORS.deepGreen : COLORS.green}
+          fill={index % 2 === 0 ? GLAZES.deepGreen : GLAZES.green}
         />
       ))}
     </>
@@ -101,21 +99,21 @@ export function Flowers(): ReactNode {
     <>
       <Stroke
         d="M0 0V-20M-3 0Q-6 -8 -12 -13M3 0Q8 -6 12 -11"
-        color={COLORS.deepGreen}
+        color={GLAZES.deepGreen}
         width={1.2}
       />
-      <Path d="M0 0Q-12 0 -15 -6Q-5 -7 0 0ZM0 -6Q2 -14 8 -15Q8 -8 0 -6Z" fill={COLORS.deepGreen} />
+      <Path d="M0 0Q-12 0 -15 -6Q-5 -7 0 0ZM0 -6Q2 -14 8 -15Q8 -8 0 -6Z" fill={GLAZES.deepGreen} />
       {[
-        { x: 0, y: -22, color: COLORS.rose },
-        { x: -13, y: -14, color: COLORS.ivory },
-        { x: 13, y: -12, color: COLORS.sunset },
+        { x: 0, y: -22, color: GLAZES.rose },
+        { x: -13, y: -14, color: GLAZES.ivory },
+        { x: 13, y: -12, color: GLAZES.sunset },
       ].map(({ x, y, color }) => (
         <PlacedGroup key={x} x={x} y={y}>
           <Path
             d="M-2 -2.6A2.5 2.5 0 1 1 2 -2.6A2.5 2.5 0 1 1 3 1A2.5 2.5 0 1 1 0 3.2A2.5 2.5 0 1 1 -3 1A2.5 2.5 0 1 1 -2 -2.6Z"
             fill={color}
           />
-          <Circle r={1.8} fill={COLORS.flame} />
+          <Circle r={1.8} fill={GLAZES.flame} />
         </PlacedGroup>
       ))}
     </>
@@ -127,18 +125,18 @@ export function Reeds(): ReactNode {
     <>
       <Path
         d="M-14 0Q-16 -30 -30 -48Q-10 -32 -8 0ZM6 0Q10 -34 28 -50Q16 -26 13 0Z"
-        fill={COLORS.deepGreen}
+        fill={GLAZES.deepGreen}
       />
       <Path
         d="M-6 0Q-8 -26 -16 -40Q0 -26 0 0ZM12 0Q20 -20 34 -26Q22 -14 19 0ZM-22 0Q-24 -14 -34 -22Q-18 -16 -16 0Z"
-        fill={COLORS.green}
+        fill={GLAZES.green}
       />
       <Stroke
         d="M2 0Q0 -40 4 -76M-9 0Q-8 -36 -13 -64M8 0Q10 -30 17 -62"
-        color={COLORS.green}
+        color={GLAZES.green}
         width={1.6}
       />
-      <Stroke d="M2.5 -56L3.5 -70M-11 -46L-12.5 -58M14 -46L16 -57" color={COLORS.brown} width={5} />
+      <Stroke d="M2.5 -56L3.5 -70M-11 -46L-12.5 -58M14 -46L16 -57" color={GLAZES.brown} width={5} />
     </>
   );
 }
@@ -146,9 +144,9 @@ export function Reeds(): ReactNode {
 export function Lotus(): ReactNode {
   return (
     <>
-      <Path d="M0 0L22 -3C16 -9 -22 -8 -22 0C-22 7 16 8 22 2Z" fill={COLORS.green} />
-      <Path d="M0 -2Q-14 -2 -16 -13Q-5 -12 0 -2Q5 -12 16 -13Q14 -2 0 -2Z" fill={COLORS.rose} />
-      <Path d="M0 -2Q-10 -10 0 -21Q10 -10 0 -2Z" fill={COLORS.ivory} />
+      <Path d="M0 0L22 -3C16 -9 -22 -8 -22 0C-22 7 16 8 22 2Z" fill={GLAZES.green} />
+      <Path d="M0 -2Q-14 -2 -16 -13Q-5 -12 0 -2Q5 -12 16 -13Q14 -2 0 -2Z" fill={GLAZES.rose} />
+      <Path d="M0 -2Q-10 -10 0 -21Q10 -10 0 -2Z" fill={GLAZES.ivory} />
     </>
   );
 }
@@ -172,11 +170,11 @@ function Sheaf({ color }: { color: string }): ReactNode {
 }
 
 export function Wheat(): ReactNode {
-  return <Sheaf color={COLORS.deepGreen} />;
+  return <Sheaf color={GLAZES.deepGreen} />;
 }
 
 export function DryWheat(): ReactNode {
-  return <Sheaf color={COLORS.wood} />;
+  return <Sheaf color={GLAZES.wood} />;
 }
 
 const GOURD_LEAF_POSITIONS = [
@@ -195,28 +193,28 @@ export function GourdVine(): ReactNode {
   return (
     <>
       <Shadow radius={54} />
-      <Stroke d="M34 0Q52 -50 18 -70Q-20 -86 -52 -56" color={COLORS.deepGreen} width={4} />
+      <Stroke d="M34 0Q52 -50 18 -70Q-20 -86 -52 -56" color={GLAZES.deepGreen} width={4} />
       <Stroke
         d="M-52 -56q-12 14 -4 20q7 2 5 -5M-26 -72V-54M10 -68V-46M36 -4q16 -8 22 0q2 7 -5 5"
-        color={COLORS.green}
+        color={GLAZES.green}
         width={1.3}
       />
       {GOURD_LEAF_POSITIONS.map(([x, y], index) => (
         <G key={x} transform={`translate(${x} ${y}) rotate(${x * 1.4})`}>
           <Path
             d="M0 9Q-14 14 -16 2Q-18 -8 -8 -8Q-6 -15 0 -18Q6 -15 8 -8Q18 -8 16 2Q14 14 0 9Z"
-            fill={index % 2 === 0 ? COLORS.green : COLORS.lightGreen}
+            fill={index % 2 === 0 ? GLAZES.green : GLAZES.lightGreen}
           />
           <Stroke
             d="M0 9V-11M0 6L-10 -2M0 6L10 -2"
-            color={COLORS.deepGreen}
+            color={GLAZES.deepGreen}
             width={0.9}
             opacity={0.6}
           />
         </G>
       ))}
-      <Path d="M-29 -55h6q2 7 1 10a9 9 0 1 1 -8 0q-1 -3 1 -10Z" fill={COLORS.gold} />
-      <Path d="M7 -47h6q2 6 1 9a8 8 0 1 1 -8 0q-1 -3 1 -9Z" fill={COLORS.sunset} />
+      <Path d="M-29 -55h6q2 7 1 10a9 9 0 1 1 -8 0q-1 -3 1 -10Z" fill={GLAZES.gold} />
+      <Path d="M7 -47h6q2 6 1 9a8 8 0 1 1 -8 0q-1 -3 1 -9Z" fill={GLAZES.sunset} />
     </>
   );
 }
@@ -224,10 +222,10 @@ export function GourdVine(): ReactNode {
 export function Seaweed(): ReactNode {
   return (
     <>
-      <Path d="M-4 0Q-14 -16 -5 -30T-6 -62Q10 -44 2 -28T4 0Z" fill={COLORS.green} />
+      <Path d="M-4 0Q-14 -16 -5 -30T-6 -62Q10 -44 2 -28T4 0Z" fill={GLAZES.green} />
       <Path
         d="M6 0Q4 -14 13 -22T18 -46Q28 -28 18 -18T13 0ZM-14 0Q-24 -10 -19 -20T-24 -38Q-10 -30 -13 -18T-7 0Z"
-        fill={COLORS.turquoise}
+        fill={GLAZES.turquoise}
       />
     </>
   );
@@ -238,7 +236,7 @@ export function Coral(): ReactNode {
     <>
       <Stroke
         d="M0 0V-28M0 -8Q-14 -10 -14 -24M0 -14Q12 -14 13 -30M-13 -17L-22 -20M10 -19L20 -20M0 -24L-5 -34"
-        color={COLORS.rose}
+        color={GLAZES.rose}
         width={4.5}
       />
     </>

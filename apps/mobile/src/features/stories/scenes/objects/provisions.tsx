@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
-import { PlacedGroup } from '../../../../ui/artwork';
-import { COLORS } from '../colors';
-import { Shadow, Stroke } from '../shapes';
+import { Circle, Path, Rect } from 'react-native-svg';
+import { Dates, GLAZES, PlacedGroup, Shadow, Stroke } from '../../../../ui/artwork';
 
 export function Jar(): ReactNode {
   return (
@@ -10,10 +8,10 @@ export function Jar(): ReactNode {
       <Shadow radius={16} />
       <Path
         d="M-8 0C-22 -14 -18 -28 -7 -32V-37L-10 -41H10L7 -37V-32C18 -28 22 -14 8 0Z"
-        fill={COLORS.terracotta}
+        fill={GLAZES.terracotta}
       />
-      <Path d="M3 0Q16 -18 4 -32H7C18 -28 22 -14 8 0Z" fill={COLORS.brown} opacity={0.35} />
-      <Stroke d="M-14 -20l5 4l4.5 -4l4.5 4l4.5 -4l4.5 4l5 -4" color={COLORS.ivory} width={1.4} />
+      <Path d="M3 0Q16 -18 4 -32H7C18 -28 22 -14 8 0Z" fill={GLAZES.brown} opacity={0.35} />
+      <Stroke d="M-14 -20l5 4l4.5 -4l4.5 4l4.5 -4l4.5 4l5 -4" color={GLAZES.ivory} width={1.4} />
     </>
   );
 }
@@ -22,39 +20,22 @@ export function Waterskin(): ReactNode {
   return (
     <>
       <Shadow radius={22} />
-      <Stroke d="M-16 -18Q-12 -44 12 -30" color={COLORS.darkWood} width={1.5} />
+      <Stroke d="M-16 -18Q-12 -44 12 -30" color={GLAZES.darkWood} width={1.5} />
       <Path
         d="M-18 -2C-28 -18 -8 -26 6 -26L14 -37L22 -31L16 -21C22 -4 4 3 -18 -2Z"
-        fill={COLORS.wood}
+        fill={GLAZES.wood}
       />
-      <Stroke d="M9 -30L18 -24" color={COLORS.ivory} width={2} />
-      <Stroke d="M-15 -7l3 1m4 1h3m4 0l3 -1m4 -1l3 -2" color={COLORS.sand} width={1} />
+      <Stroke d="M9 -30L18 -24" color={GLAZES.ivory} width={2} />
+      <Stroke d="M-15 -7l3 1m4 1h3m4 0l3 -1m4 -1l3 -2" color={GLAZES.sand} width={1} />
     </>
   );
 }
 
-export function Dates(): ReactNode {
+export function DatesObject(): ReactNode {
   return (
     <>
-      <Shadow radius={24} />
-      {[
-        [-13, -14],
-        [0, -14],
-        [13, -14],
-        [-7, -20],
-        [6, -20],
-      ].map(([x, y], index) => (
-        <Ellipse
-          key={x}
-          cx={x}
-          cy={y}
-          rx={7}
-          ry={4.5}
-          fill={index % 2 === 0 ? COLORS.brown : COLORS.darkWood}
-        />
-      ))}
-      <Path d="M-25 -13H25Q21 0 10 0H-10Q-21 0 -25 -13Z" fill={COLORS.turquoise} />
-      <Stroke d="M-18 -8H18" color={COLORS.ivory} width={1.2} />
+      <Shadow radius={20} />
+      <Dates x={0} y={-17} scale={0.48} />
     </>
   );
 }
@@ -63,19 +44,19 @@ export function FruitBowl(): ReactNode {
   return (
     <>
       <Shadow radius={24} />
-      <Circle cx={-1} cy={-31} r={8} fill={COLORS.lightGreen} />
-      <Circle cx={-14} cy={-23} r={9} fill={COLORS.rose} />
-      <Circle cx={2} cy={-21} r={8} fill={COLORS.flame} />
+      <Circle cx={-1} cy={-31} r={8} fill={GLAZES.lightGreen} />
+      <Circle cx={-14} cy={-23} r={9} fill={GLAZES.rose} />
+      <Circle cx={2} cy={-21} r={8} fill={GLAZES.flame} />
       {[
         [13, -28],
         [19, -25],
         [14, -21],
         [23, -20],
       ].map(([x, y]) => (
-        <Circle key={x} cx={x} cy={y} r={4} fill={COLORS.dusk} />
+        <Circle key={x} cx={x} cy={y} r={4} fill={GLAZES.dusk} />
       ))}
-      <Path d="M-28 -18H28Q24 -5 8 -4L12 0H-12L-8 -4Q-24 -5 -28 -18Z" fill={COLORS.teal} />
-      <Stroke d="M-21 -13H21" color={COLORS.gold} width={1.5} />
+      <Path d="M-28 -18H28Q24 -5 8 -4L12 0H-12L-8 -4Q-24 -5 -28 -18Z" fill={GLAZES.teal} />
+      <Stroke d="M-21 -13H21" color={GLAZES.gold} width={1.5} />
     </>
   );
 }
@@ -84,11 +65,11 @@ export function Meal(): ReactNode {
   return (
     <>
       <Shadow radius={60} />
-      <Stroke d="M-46 -14V-2M46 -14V-2" color={COLORS.brown} width={5} />
-      <Rect x={-58} y={-21} width={116} height={7} rx={3} fill={COLORS.wood} />
+      <Stroke d="M-46 -14V-2M46 -14V-2" color={GLAZES.brown} width={5} />
+      <Rect x={-58} y={-21} width={116} height={7} rx={3} fill={GLAZES.wood} />
       <Path
         d="M-40 -22H40V-10L30 -6L20 -10L10 -6L0 -10L-10 -6L-20 -10L-30 -6L-40 -10Z"
-        fill={COLORS.ivory}
+        fill={GLAZES.ivory}
       />
       <PlacedGroup x={0} y={-21} scale={0.75}>
         <FruitBowl />
@@ -96,8 +77,8 @@ export function Meal(): ReactNode {
       <PlacedGroup x={39} y={-21} scale={0.7}>
         <Jar />
       </PlacedGroup>
-      <Path d="M-52 -21a14 12 0 0 1 28 0Z" fill={COLORS.ochre} />
-      <Stroke d="M-44 -28l2 3M-39 -30l2 4M-33 -29l2 3" color={COLORS.ivory} width={1.2} />
+      <Path d="M-52 -21a14 12 0 0 1 28 0Z" fill={GLAZES.ochre} />
+      <Stroke d="M-44 -28l2 3M-39 -30l2 4M-33 -29l2 3" color={GLAZES.ivory} width={1.2} />
     </>
   );
 }
@@ -111,10 +92,10 @@ export function Sacks(): ReactNode {
         { x: -14, scale: 1 },
       ].map(({ x, scale }) => (
         <PlacedGroup key={x} x={x} y={0} scale={scale}>
-          <Path d="M-15 -34Q0 -54 15 -34Z" fill={COLORS.flame} />
-          <Path d="M-17 0Q-24 -16 -15 -32H15Q24 -16 17 0Z" fill={COLORS.wood} />
-          <Rect x={-18} y={-36} width={36} height={8} rx={4} fill={COLORS.ochre} />
-          <Stroke d="M0 -7V-22M-4 -20l4 4l4 -4M-4 -15l4 4l4 -4" color={COLORS.sand} width={1.2} />
+          <Path d="M-15 -34Q0 -54 15 -34Z" fill={GLAZES.flame} />
+          <Path d="M-17 0Q-24 -16 -15 -32H15Q24 -16 17 0Z" fill={GLAZES.wood} />
+          <Rect x={-18} y={-36} width={36} height={8} rx={4} fill={GLAZES.ochre} />
+          <Stroke d="M0 -7V-22M-4 -20l4 4l4 -4M-4 -15l4 4l4 -4" color={GLAZES.sand} width={1.2} />
         </PlacedGroup>
       ))}
     </>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Circle, Ellipse, G, Path } from 'react-native-svg';
-import { COLORS } from '../colors';
-import { Shadow, Stroke } from '../shapes';
+import { Circle, Ellipse, Path } from 'react-native-svg';
+import { GLAZES, Hoopoe, Shadow, Stroke } from '../../../../ui/artwork';
 
 export function Ant(): ReactNode {
   return (
@@ -9,15 +8,15 @@ export function Ant(): ReactNode {
       <Shadow radius={24} />
       <Stroke
         d="M-2 -13L-10 -8L-13 0M1 -12L0 -6L3 0M4 -13L11 -8L15 0M15 -24Q14 -34 20 -35M18 -23Q22 -31 28 -29"
-        color={COLORS.darkWood}
+        color={GLAZES.darkWood}
         width={1.5}
       />
-      <Ellipse cx={-15} cy={-16} rx={11} ry={8} fill={COLORS.brown} />
-      <Ellipse cx={1} cy={-15} rx={7} ry={4.5} fill={COLORS.darkWood} />
-      <Circle cx={14} cy={-19} r={7} fill={COLORS.brown} />
-      <Stroke d="M-21 -19Q-17 -22 -12 -21" color={COLORS.clay} width={1.5} />
-      <Circle cx={16.5} cy={-20} r={2.4} fill={COLORS.ivory} />
-      <Circle cx={17.2} cy={-20} r={1.2} fill={COLORS.charcoal} />
+      <Ellipse cx={-15} cy={-16} rx={11} ry={8} fill={GLAZES.brown} />
+      <Ellipse cx={1} cy={-15} rx={7} ry={4.5} fill={GLAZES.darkWood} />
+      <Circle cx={14} cy={-19} r={7} fill={GLAZES.brown} />
+      <Stroke d="M-21 -19Q-17 -22 -12 -21" color={GLAZES.clay} width={1.5} />
+      <Circle cx={16.5} cy={-20} r={2.4} fill={GLAZES.ivory} />
+      <Circle cx={17.2} cy={-20} r={1.2} fill={GLAZES.charcoal} />
     </>
   );
 }
@@ -25,72 +24,46 @@ export function Ant(): ReactNode {
 export function Bluebird(): ReactNode {
   return (
     <>
-      <Path d="M2 -4Q6 -22 20 -30Q20 -12 12 0Z" fill={COLORS.lapis} />
+      <Path d="M2 -4Q6 -22 20 -30Q20 -12 12 0Z" fill={GLAZES.lapis} />
       <Path
         d="M-32 4L-14 3Q-2 -2 10 -5Q16 -14 23 -8Q26 -5 24 -1Q18 16 -10 12L-27 17Z"
-        fill={COLORS.turquoise}
+        fill={GLAZES.turquoise}
       />
-      <Path d="M24 -1Q18 16 -10 12Q10 8 16 -2Z" fill={COLORS.ivory} />
+      <Path d="M24 -1Q18 16 -10 12Q10 8 16 -2Z" fill={GLAZES.ivory} />
       <Path
         d="M8 0Q4 -24 -24 -30Q-24 -22 -19 -19Q-22 -14 -15 -11Q-16 -4 -6 4Z"
-        fill={COLORS.teal}
+        fill={GLAZES.teal}
       />
-      <Stroke d="M-14 -19L-3 -11M-11 -10L-2 -5" color={COLORS.sky} width={1} />
-      <Path d="M24 -8L30 -5L24 -3Z" fill={COLORS.sunset} />
-      <Circle cx={20} cy={-6} r={1.1} fill={COLORS.charcoal} />
+      <Stroke d="M-14 -19L-3 -11M-11 -10L-2 -5" color={GLAZES.sky} width={1} />
+      <Path d="M24 -8L30 -5L24 -3Z" fill={GLAZES.sunset} />
+      <Circle cx={20} cy={-6} r={1.1} fill={GLAZES.charcoal} />
     </>
   );
 }
 
-export function Hoopoe(): ReactNode {
-  return (
-    <>
-      <Stroke d="M-2 -12V0h4M5 -12L6 0h4" color={COLORS.darkWood} width={1.4} />
-      {[-75, -52, -29, -6, 17].map((angle) => (
-        <G key={angle} transform={`translate(13 -44) rotate(${angle})`}>
-          <Path d="M0 0Q-6 -14 0 -23Q6 -14 0 0Z" fill={COLORS.sunset} />
-          <Path d="M-2.8 -17L0 -24L2.8 -17Z" fill={COLORS.charcoal} />
-        </G>
-      ))}
-      <Path
-        d="M-16 -20L-40 -10L-37 -4L-12 -13ZM20 -45Q34 -44 43 -35Q32 -41 20 -40Z"
-        fill={COLORS.charcoal}
-      />
-      <Stroke d="M-30 -13L-28 -9" color={COLORS.white} width={2.4} />
-      <Path
-        d="M-20 -18Q-8 -34 5 -36Q4 -50 14 -50Q24 -49 21 -38Q24 -12 0 -10Q-12 -10 -20 -18Z"
-        fill={COLORS.sunset}
-      />
-      <Path d="M-25 -15Q-12 -34 4 -32Q14 -26 5 -17Q-6 -11 -25 -15Z" fill={COLORS.charcoal} />
-      <Stroke
-        d="M-1 -30Q3 -24 0 -17M-8 -27Q-5 -22 -7 -16M-15 -22L-14 -16"
-        color={COLORS.white}
-        width={2.2}
-      />
-      <Circle cx={16} cy={-44} r={1.4} fill={COLORS.charcoal} />
-    </>
-  );
+export function HoopoeObject(): ReactNode {
+  return <Hoopoe x={0} y={-34} scale={0.74} />;
 }
 
 export function Serpent(): ReactNode {
   return (
     <>
       <Shadow radius={48} />
-      <Stroke d="M-52 -6Q-42 -2 -36 -12" color={COLORS.green} width={7} />
+      <Stroke d="M-52 -6Q-42 -2 -36 -12" color={GLAZES.green} width={7} />
       <Stroke
         d="M-38 -10C-28 -34 -18 -26 -14 -14S6 -2 14 -10C26 -24 4 -40 14 -56Q18 -62 26 -61"
-        color={COLORS.green}
+        color={GLAZES.green}
         width={11}
       />
       <Stroke
         d="M-33 -20l3 3M-20 -25l-2 4M-11 -11l-3 2M2 -8v4M15 -17l4 1M12 -34l4 -1M10 -49l4 1"
-        color={COLORS.gold}
+        color={GLAZES.gold}
         width={2.2}
       />
-      <Stroke d="M38 -59h7l3 -3m-3 3l3 3" color={COLORS.terracotta} width={1.2} />
-      <Ellipse cx={28} cy={-61} rx={11} ry={7.5} fill={COLORS.green} />
-      <Circle cx={30} cy={-63} r={2.2} fill={COLORS.ivory} />
-      <Circle cx={30.6} cy={-63} r={1.1} fill={COLORS.charcoal} />
+      <Stroke d="M38 -59h7l3 -3m-3 3l3 3" color={GLAZES.terracotta} width={1.2} />
+      <Ellipse cx={28} cy={-61} rx={11} ry={7.5} fill={GLAZES.green} />
+      <Circle cx={30} cy={-63} r={2.2} fill={GLAZES.ivory} />
+      <Circle cx={30.6} cy={-63} r={1.1} fill={GLAZES.charcoal} />
     </>
   );
 }

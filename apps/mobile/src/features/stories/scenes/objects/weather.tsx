@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { Bird, Cloud, Sun } from '../../../../ui/artwork';
-import { COLORS } from '../colors';
-import { Stroke } from '../shapes';
+import { Bird, Cloud, GLAZES, Stroke, Sun } from '../../../../ui/artwork';
 
 export function BrightSun(): ReactNode {
-  return <Sun x={0} y={0} color={COLORS.sunlight} />;
+  return <Sun x={0} y={0} color={GLAZES.sunlight} />;
 }
 
 export function Moon(): ReactNode {
   return (
     <>
-      <Circle r={30} fill={COLORS.ivory} opacity={0.1} />
-      <Circle r={23} fill={COLORS.ivory} opacity={0.16} />
-      <Circle r={17} fill={COLORS.ivory} />
-      <Circle cx={-6} cy={-5} r={4} fill={COLORS.sand} opacity={0.6} />
-      <Circle cx={7} cy={3} r={2.5} fill={COLORS.sand} opacity={0.6} />
-      <Circle cx={-2} cy={9} r={2} fill={COLORS.sand} opacity={0.6} />
+      <Circle r={30} fill={GLAZES.ivory} opacity={0.1} />
+      <Circle r={23} fill={GLAZES.ivory} opacity={0.16} />
+      <Circle r={17} fill={GLAZES.ivory} />
+      <Circle cx={-6} cy={-5} r={4} fill={GLAZES.sand} opacity={0.6} />
+      <Circle cx={7} cy={3} r={2.5} fill={GLAZES.sand} opacity={0.6} />
+      <Circle cx={-2} cy={9} r={2} fill={GLAZES.sand} opacity={0.6} />
     </>
   );
 }
@@ -29,7 +27,7 @@ export function Rays(): ReactNode {
           key={index}
           d="M0 0L-44 -420H44Z"
           transform={`rotate(${index * 30})`}
-          fill={COLORS.ivory}
+          fill={GLAZES.ivory}
           opacity={0.13}
         />
       ))}
@@ -50,10 +48,10 @@ export function Birds(): ReactNode {
 export function StormCloud(): ReactNode {
   return (
     <>
-      <Cloud x={-22} y={-3} scale={1.1} color={COLORS.slate} />
-      <Cloud x={24} y={-1} color={COLORS.slate} isMirrored />
+      <Cloud x={-22} y={-3} scale={1.1} color={GLAZES.darkSlate} />
+      <Cloud x={24} y={-1} color={GLAZES.darkSlate} isMirrored />
       <G opacity={0.45}>
-        <Cloud x={0} y={2} scale={0.75} color={COLORS.charcoal} />
+        <Cloud x={0} y={2} scale={0.75} color={GLAZES.charcoal} />
       </G>
     </>
   );
@@ -64,12 +62,12 @@ export function RainCloud(): ReactNode {
     <>
       <Stroke
         d="M-26 18l-3 8M-12 20l-3 8M2 18l-3 8M16 20l-3 8M30 18l-3 8M-24 36l-3 8M-9 38l-3 8M6 36l-3 8M20 38l-3 8M-20 54l-3 8M10 54l-3 8"
-        color={COLORS.white}
+        color={GLAZES.white}
         width={1.6}
         opacity={0.8}
       />
-      <Cloud x={12} y={-3} scale={1.15} color={COLORS.slate} isMirrored />
-      <Cloud x={-6} y={2} scale={1.2} color={COLORS.mist} />
+      <Cloud x={12} y={-3} scale={1.15} color={GLAZES.darkSlate} isMirrored />
+      <Cloud x={-6} y={2} scale={1.2} color={GLAZES.mist} />
     </>
   );
 }
@@ -83,7 +81,7 @@ const RAIN_PATH = Array.from(
 export function Rain(): ReactNode {
   return (
     <>
-      <Stroke d={RAIN_PATH} color={COLORS.mist} width={1.1} opacity={0.45} />
+      <Stroke d={RAIN_PATH} color={GLAZES.mist} width={1.1} opacity={0.45} />
     </>
   );
 }
@@ -93,7 +91,7 @@ export function Wind(): ReactNode {
     <>
       <Stroke
         d="M-60 -8Q-20 -2 22 -10C44 -16 38 -38 22 -34C12 -30 16 -20 24 -22M-72 6Q-10 10 48 2C70 0 70 26 54 24C46 22 46 14 52 13M-44 20Q-16 24 14 19"
-        color={COLORS.ivory}
+        color={GLAZES.ivory}
         width={2.4}
         opacity={0.85}
       />
@@ -107,18 +105,18 @@ export function Swell(): ReactNode {
     <>
       <Path
         d="M-200 -16Q-160 -42 -120 -14Q-80 10 -30 -6Q10 -18 50 -4Q100 8 130 -18Q166 -44 200 -18V70H-200Z"
-        fill={COLORS.turquoise}
+        fill={GLAZES.turquoise}
       />
       <Stroke
         d="M-200 -16Q-160 -42 -120 -14Q-80 10 -30 -6Q10 -18 50 -4Q100 8 130 -18Q166 -44 200 -18"
-        color={COLORS.mist}
+        color={GLAZES.mist}
         width={3.5}
       />
-      <Path d="M-200 20Q-150 -4 -100 18T0 18T100 18T200 12V70H-200Z" fill={COLORS.teal} />
-      <Path d="M-200 40Q-150 58 -100 40T0 42T100 42T200 40V70H-200Z" fill={COLORS.deepTeal} />
+      <Path d="M-200 20Q-150 -4 -100 18T0 18T100 18T200 12V70H-200Z" fill={GLAZES.teal} />
+      <Path d="M-200 40Q-150 58 -100 40T0 42T100 42T200 40V70H-200Z" fill={GLAZES.deepTeal} />
       <Stroke
         d="M-172 -12q14 -8 28 0M146 -10q14 -12 30 -6M-64 36q14 4 28 0M36 22q14 -5 28 0"
-        color={COLORS.sky}
+        color={GLAZES.sky}
         width={1.6}
         opacity={0.7}
       />
