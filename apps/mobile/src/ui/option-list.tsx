@@ -37,7 +37,7 @@ export function OptionList<Value extends string | number>({
             trailing={
               <Icon
                 icon={isSelected ? CircleCheck : Circle}
-                color={isSelected ? 'primary' : 'border'}
+                color={isSelected ? 'primary' : 'textMuted'}
               />
             }
           />

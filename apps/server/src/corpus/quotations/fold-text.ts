@@ -1,7 +1,6 @@
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { foldCharacters } from '@companion/scripture/fold-characters';
 
-/** Apostrophes, and the accents of Latin letters once they are decomposed. */
-const IGNORED_PATTERN = /['’‘`ʿʾ]|[\u0300-\u036f]/g;
+const APOSTROPHE_PATTERN = /['’‘`ʿʾ]/g;
 const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]/gu;
 
 const foldedCodesByCode = new Array<number[] | undefined>(0x10000);
@@ -14,17 +13,15 @@ export function foldText(text: string): string {
   const codes: number[] = [];
   for (let index = 0; index < text.length; index += 1) {
     const code = text.charCodeAt(index);
-    const foldedCodes = (foldedCodesByCode[code] ??= foldCharacter(text.charAt(index)));
+    const foldedCodes = (foldedCodesByCode[code] ??= getFoldedCodes(text.charAt(index)));
     for (const foldedCode of foldedCodes) codes.push(foldedCode);
   }
   return Buffer.from(new Uint16Array(codes).buffer).toString('utf16le');
 }
 
-function foldCharacter(character: string): number[] {
-  return normalizeArabic(character)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(IGNORED_PATTERN, '')
+function getFoldedCodes(character: string): number[] {
+  return foldCharacters(character)
+    .replace(APOSTROPHE_PATTERN, '')
     .replace(SEPARATOR_PATTERN, ' ')
     .split('')
     .map((foldedCharacter) => foldedCharacter.charCodeAt(0));

@@ -1,9 +1,8 @@
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { foldCharacters } from '@companion/scripture/fold-characters';
 
 /** Longer runs of letters are not words, and would only cost time in the glossary. */
 const MAX_WORD_LENGTH = 40;
 
-const LATIN_DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 const APOSTROPHE_PATTERN = /[‘’`´ʼʾʿ]/g;
 /** Without its apostrophe, "I'd" would be Eid, "I'll" an illness and "he'll" Hell. */
 const ENGLISH_CLITIC_PATTERN = /'s\b|(?<=\b(?:i|you|s?he|we|they))'(?:d|ll|m|re|ve)\b/g;
@@ -11,18 +10,10 @@ const ENGLISH_CLITIC_PATTERN = /'s\b|(?<=\b(?:i|you|s?he|we|they))'(?:d|ll|m|re|
 const FRENCH_CLITIC_PATTERN = /\b(?:[cdjlmnst]|qu)'(?!ua)(?=[aeiouhy])/g;
 /** "2:255" and "2.5" are one word each, so that their parts are not read as counts. */
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*|\d+(?:[.,:]\d+)*/gu;
-/** Arabic-Indic, Urdu and Bengali digits, each from 0 to 9. */
-const OTHER_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹০১২৩৪৫৬৭৮৯';
-const OTHER_DIGIT_PATTERN = new RegExp(`[${OTHER_DIGITS}]`, 'g');
 
 /** Folds case, diacritics, apostrophes, digits and Arabic letter variants. Punctuation stays. */
 export function foldText(text: string): string {
-  return normalizeArabic(text.replace(APOSTROPHE_PATTERN, "'"))
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(LATIN_DIACRITIC_PATTERN, '')
-    .replace(OTHER_DIGIT_PATTERN, (digit) => String(OTHER_DIGITS.indexOf(digit) % 10))
-    .replaceAll('œ', 'oe');
+  return foldCharacters(text.replace(APOSTROPHE_PATTERN, "'")).replaceAll('œ', 'oe');
 }
 
 export function isNumber(word: string): boolean {

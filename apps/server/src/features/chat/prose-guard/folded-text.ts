@@ -1,4 +1,4 @@
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { foldCharacters } from '@companion/scripture/fold-characters';
 import type { Span } from './spans';
 
 /** Lower-case text with ASCII digits and no accents, in which all patterns are matched. */
@@ -8,20 +8,11 @@ export interface FoldedText {
   getOriginalText: (span: Span) => string;
 }
 
-/** The Arabic, Urdu and Bengali zeros. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x9e6];
-
-function foldCharacter(character: string): string {
+function getReplacement(character: string): string {
   if (character < '\u0080') return character.toLowerCase();
   // Normalization would expand the honorific and attach it to the preceding word.
   if (character === 'ﷺ') return ' ﷺ ';
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((first) => codePoint >= first && codePoint <= first + 9);
-  if (zero !== undefined) return String(codePoint - zero);
-  return normalizeArabic(character)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+  return foldCharacters(character);
 }
 
 export function foldText(original: string): FoldedText {
@@ -29,7 +20,7 @@ export function foldText(original: string): FoldedText {
   const originalOffsets: number[] = [];
   let offset = 0;
   for (const character of original) {
-    text += foldCharacter(character);
+    text += getReplacement(character);
     while (originalOffsets.length < text.length) originalOffsets.push(offset);
     offset += character.length;
   }

@@ -1,8 +1,6 @@
-/** `end` is exclusive. */
-export interface Span {
-  start: number;
-  end: number;
-}
+import type { Span } from '../../../corpus/verse-matching/span';
+
+export type { Span };
 
 export function getMatchSpan(match: RegExpExecArray): Span {
   return { start: match.index, end: match.index + match[0].length };
