@@ -1,7 +1,8 @@
+import { MAX_IMAGE_PROMPT_LENGTH } from '@companion/contracts/images';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Screen, spacing, Text } from '../../ui';
+import { Button, Notice, Row, Screen, spacing, Text } from '../../ui';
 import { RequestErrorNotice } from '../requests';
 import { GemBalance, GemIcon, IMAGE_COST_GEMS } from '../wallet';
 import { CalligraphyPicker } from './calligraphy-picker';
@@ -14,7 +15,7 @@ import { useImageStudio } from './use-image-studio';
 export function ImageStudioScreen(): ReactNode {
   const { t } = useTranslation('image-studio');
   const studio = useImageStudio();
-  const { draft, errorCode, updateDraft, submitDraft } = studio;
+  const { draft, errorCode, promptProblem, updateDraft, submitDraft } = studio;
 
   // No link leads away during generation, because a covered screen cannot be captured.
   if (studio.isGenerating) {
@@ -28,8 +29,15 @@ export function ImageStudioScreen(): ReactNode {
     );
   }
 
+  // On a small phone the prompt field is below the fold, so its problem is shown in the footer.
   const footer = (
     <>
+      {promptProblem && (
+        <Notice
+          tone="warning"
+          message={t(`problems.${promptProblem}`, { maxLength: MAX_IMAGE_PROMPT_LENGTH })}
+        />
+      )}
       {errorCode ? (
         <RequestErrorNotice code={errorCode} onRetry={submitDraft} />
       ) : (
@@ -45,6 +53,7 @@ export function ImageStudioScreen(): ReactNode {
   );
   return (
     <Screen
+      layout="form"
       title={t('title')}
       headerAction={
         <Row style={{ marginEnd: spacing.sm }}>
@@ -60,11 +69,7 @@ export function ImageStudioScreen(): ReactNode {
           onSelect={(calligraphyText) => updateDraft({ calligraphyText })}
         />
       )}
-      <PromptField
-        draft={draft}
-        problem={studio.promptProblem}
-        onChange={(prompt) => updateDraft({ prompt })}
-      />
+      <PromptField draft={draft} onChange={(prompt) => updateDraft({ prompt })} />
       <RecentImages />
     </Screen>
   );

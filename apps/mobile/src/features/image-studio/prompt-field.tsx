@@ -1,18 +1,16 @@
-import { MAX_IMAGE_PROMPT_LENGTH, type ImageRequest } from '@companion/contracts/images';
+import type { ImageRequest } from '@companion/contracts/images';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column, Icon, Text, TextField, TOUCH_TARGET_SIZE, Touchable } from '../../ui';
-import type { PromptProblem } from './use-image-studio';
 
 interface PromptFieldProps {
   draft: ImageRequest;
-  problem: PromptProblem | undefined;
   onChange: (prompt: string) => void;
 }
 
-export function PromptField({ draft, problem, onChange }: PromptFieldProps): ReactNode {
+export function PromptField({ draft, onChange }: PromptFieldProps): ReactNode {
   const { t } = useTranslation('image-studio');
   const isCalligraphy = draft.style === 'calligraphy';
   const example = t(`examples.${draft.style}`);
@@ -26,14 +24,11 @@ export function PromptField({ draft, problem, onChange }: PromptFieldProps): Rea
         multiline
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
-        errorMessage={problem && t(`problems.${problem}`, { maxLength: MAX_IMAGE_PROMPT_LENGTH })}
         style={{ minHeight: 84 }}
       />
-      {!problem && (
-        <Text variant="caption" color="textMuted">
-          {t(isCalligraphy ? 'prompt.calligraphyHint' : 'prompt.hint')}
-        </Text>
-      )}
+      <Text variant="caption" color="textMuted">
+        {t(isCalligraphy ? 'prompt.calligraphyHint' : 'prompt.hint')}
+      </Text>
       {draft.prompt === '' && (
         <Touchable onPress={() => onChange(example)} style={styles.example}>
           <Icon icon={Lightbulb} size={18} color="primary" />
