@@ -8,7 +8,7 @@ import type { GenerateStep } from '../generate-step';
 const APP_MANIFEST_PATH = resolveRepositoryPath('apps/mobile/package.json');
 const LICENCE_FILE_PATTERN = /^licen[cs]e/i;
 
-const appManifestSchema = z.object({ dependencies: z.record(z.string(), z.string()) });
+const workspaceManifestSchema = z.object({ dependencies: z.record(z.string(), z.string()) });
 const packageManifestSchema = z.object({ license: z.string() });
 
 function readLicence(name: string): { name: string; licence: string; text: string } {
@@ -24,7 +24,18 @@ function readLicence(name: string): { name: string; licence: string; text: strin
     // The files are wrapped for a terminal, which is wider than a phone.
     .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
     .join('\n\n');
-  return { name, licence: license, text };
+  // A few packages name their licence but ship no copy of it.
+  return { name, licence: license, text: text || `https://spdx.org/licenses/${license}.html` };
+}
+
+/** Includes the dependencies of the workspaces that `manifestPath` depends on. */
+function listDependencyNames(manifestPath: string): string[] {
+  const { dependencies } = readJsonFile(manifestPath, workspaceManifestSchema);
+  return Object.keys(dependencies).flatMap((name) =>
+    name.startsWith('@companion/')
+      ? listDependencyNames(resolveRepositoryPath('node_modules', name, 'package.json'))
+      : [name],
+  );
 }
 
 /** The licences of the app's direct dependencies, which include its fonts. */
@@ -32,8 +43,7 @@ export const step: GenerateStep = {
   outputDirectory: resolveRepositoryPath('apps/mobile/src/features/privacy/generated'),
   inputPaths: [APP_MANIFEST_PATH, resolveRepositoryPath('package-lock.json')],
   createFiles() {
-    const { dependencies } = readJsonFile(APP_MANIFEST_PATH, appManifestSchema);
-    const names = Object.keys(dependencies).filter((name) => !name.startsWith('@companion/'));
+    const names = [...new Set(listDependencyNames(APP_MANIFEST_PATH))].sort();
     return { 'software-licences.json': JSON.stringify(names.map(readLicence)) };
   },
 };

@@ -1,12 +1,18 @@
 import { getTranslatorCredit } from '@companion/scripture/quran-text';
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { renderApp } from '../render-app';
 import { pressButton, pressControl } from '../user-actions';
 
-it('names the third parties that receive data', async () => {
+it.each([
+  ['call audio', /microphone’s sound goes to our server/],
+  ['narration', /which story, page and language/],
+  ['the product lookup', /Open Food Facts/],
+  ["the platform's own traffic", Platform.OS === 'ios' ? /iCloud/ : /ML Kit/],
+])('discloses %s', async (_topic, expectedText) => {
   await renderApp({ route: '/privacy' });
 
-  expect(await screen.findByText(/Open Food Facts.*ML Kit/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it("credits the Qur'an translators", async () => {

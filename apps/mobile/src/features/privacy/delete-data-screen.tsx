@@ -17,7 +17,6 @@ import {
   Section,
   StarBadge,
   Text,
-  useFailureToast,
 } from '../../ui';
 import { useWallet } from '../wallet';
 import { useDeleteAllData } from './use-delete-all-data';
@@ -32,8 +31,7 @@ const ITEM_ICONS = {
 export function DeleteDataScreen(): ReactNode {
   const { t } = useTranslation('privacy');
   const wallet = useWallet();
-  const deleteAllData = useDeleteAllData();
-  const showFailure = useFailureToast();
+  const { isDeleting, deleteAllData } = useDeleteAllData();
   const [isConfirming, setIsConfirming] = useState(false);
   if (!wallet) return <LoadingState />;
 
@@ -46,6 +44,7 @@ export function DeleteDataScreen(): ReactNode {
           variant="danger"
           icon={Trash}
           label={t('deletion.title')}
+          isLoading={isDeleting}
           onPress={() => setIsConfirming(true)}
         />
       }
@@ -66,7 +65,7 @@ export function DeleteDataScreen(): ReactNode {
           title={t('deletion.confirmTitle')}
           message={t('deletion.confirmMessage', { gemLoss })}
           confirmLabel={t('deletion.confirm')}
-          onConfirm={() => void deleteAllData().catch(showFailure)}
+          onConfirm={deleteAllData}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,8 +1,11 @@
 import Barcode from 'lucide-react-native/icons/barcode';
 import Camera from 'lucide-react-native/icons/camera';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Cloud from 'lucide-react-native/icons/cloud';
 import Flag from 'lucide-react-native/icons/flag';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -10,6 +13,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import {
   Column,
   HeroPanel,
@@ -28,13 +32,17 @@ import {
 const TOPIC_ICONS: Record<string, Record<string, IconGlyph>> = {
   sent: {
     questions: MessageCircle,
+    calls: Phone,
     photos: Camera,
     narration: Volume2,
     barcodes: Barcode,
     purchases: Receipt,
+    reports: Flag,
     installId: KeyRound,
+    // Android's backup is off in app.config.ts, and iOS reads barcodes without ML Kit.
+    ...(Platform.OS === 'ios' ? { backup: Cloud } : { scannerMetrics: ChartColumn }),
   },
-  kept: { server: Server, reports: Flag, provider: Sparkles },
+  kept: { server: Server, provider: Sparkles },
 };
 
 export function PrivacyScreen(): ReactNode {

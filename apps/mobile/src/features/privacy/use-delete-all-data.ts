@@ -1,14 +1,23 @@
+import { useState } from 'react';
 import { useResetApp } from '../../database/reset-context';
+import { useFailureToast } from '../../ui';
 import { usePurchaseProcessor } from '../store';
 import { createWalletRepository, useWalletRepository } from '../wallet';
 
+interface DataDeletion {
+  isDeleting: boolean;
+  deleteAllData: () => void;
+}
+
 /** Only the claims of paid, uncredited purchases survive, so that those are still credited. */
-export function useDeleteAllData(): () => Promise<void> {
+export function useDeleteAllData(): DataDeletion {
   const resetApp = useResetApp();
   const purchaseProcessor = usePurchaseProcessor();
   const walletRepository = useWalletRepository();
+  const showFailure = useFailureToast();
+  const [isDeleting, setIsDeleting] = useState(false);
 
-  return async () => {
+  async function startReset(): Promise<void> {
     // From here on, no purchase can be credited to the wallet that is about to be erased.
     await purchaseProcessor.stopProcessing();
     const { purchaseClaims } = await walletRepository.getWallet();
@@ -17,5 +26,15 @@ export function useDeleteAllData(): () => Promise<void> {
       const newWalletRepository = createWalletRepository(database);
       for (const claim of purchaseClaims) await newWalletRepository.addPurchaseClaim(claim);
     });
-  };
+  }
+
+  function deleteAllData(): void {
+    setIsDeleting(true);
+    startReset().catch((error: unknown) => {
+      setIsDeleting(false);
+      showFailure(error);
+    });
+  }
+
+  return { isDeleting, deleteAllData };
 }
