@@ -18,3 +18,15 @@ for (const name of new Set([...FIRST_STEP_NAMES, ...listModuleNames(STEPS_DIRECT
     await runStep({ ...step, inputPaths: [...step.inputPaths, ...COMMON_INPUT_PATHS] });
   });
 }
+
+if (process.env.STORE_BUILD === '1') {
+  await runCommand(async () => {
+    // Imported here because the module reads the generated files.
+    const { hasPublishedTranslations } = await import('@companion/scripture/quran-text');
+    if (!hasPublishedTranslations()) {
+      throw new Error(
+        'A store build requires the published translations: run `npm run corpus:download`',
+      );
+    }
+  });
+}

@@ -2,11 +2,13 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { LANGUAGES } from '@companion/contracts/language';
 import { globSync } from 'tinyglobby';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { resolveRepositoryPath } from '../repository-paths';
 
-// Prebuild writes into its project, so it runs on a copy.
+// Prebuild writes into its project, so it runs on a copy. As on EAS Build, the copy has no
+// generated data.
 const workspaceDirectory = mkdtempSync(path.join(tmpdir(), 'companion-prebuild-'));
 const projectDirectory = path.join(workspaceDirectory, 'apps/mobile');
 
@@ -45,8 +47,7 @@ beforeAll(() => {
       recursive: true,
     });
   }
-  for (const name of ['node_modules', 'packages'])
-    symlinkSync(resolveRepositoryPath(name), path.join(workspaceDirectory, name));
+  symlinkSync(resolveRepositoryPath('node_modules'), path.join(workspaceDirectory, 'node_modules'));
   runExpo(['prebuild', '--no-install']);
 });
 
@@ -86,6 +87,26 @@ it('declares exactly the iOS usage descriptions that are translated', () => {
     ...JSON.parse(readProjectFile('config/locales/en.json')).ios,
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
   });
+});
+
+it.each(LANGUAGES)('bundles the iOS usage descriptions in %s', (language) => {
+  expect(
+    readProjectFile(`ios/IslamicAICompanion/Supporting/${language}.lproj/InfoPlist.strings`),
+  ).toContain('NSCameraUsageDescription');
+});
+
+it('allows cleartext HTTP in Android debug builds only', () => {
+  const attribute = 'android:usesCleartextTraffic="true"';
+
+  expect(readProjectFile('android/app/src/debug/AndroidManifest.xml')).toContain(attribute);
+  expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).not.toContain(attribute);
+});
+
+it('allows cleartext HTTP on iOS to the local network only', () => {
+  const infoPlist = readProjectFile('ios/IslamicAICompanion/Info.plist');
+
+  expect(infoPlist).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true/);
+  expect(infoPlist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
 });
 
 it("strips the dev launcher's local network permission from iOS release builds", () => {
