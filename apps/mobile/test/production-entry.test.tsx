@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRegistry } from 'react-native';
 import { createFakeAnswer } from '../dev/fakes/chat-service';
 import { askQuestion } from './ask-actions';
@@ -33,6 +34,7 @@ jest.mock('expo-iap', () => ({
   purchaseErrorListener: () => ({ remove() {} }),
   purchaseUpdatedListener: () => ({ remove() {} }),
 }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
 jest.mock('@siteed/audio-studio', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-media-library', () => ({}));
@@ -55,6 +57,12 @@ function loadRootComponent() {
   const [, getRootComponent] = registerComponent.mock.lastCall;
   return getRootComponent();
 }
+
+it('holds the splash screen before the first render', () => {
+  loadRootComponent();
+
+  expect(preventAutoHideAsync).toHaveBeenCalled();
+});
 
 it('onboards and answers a question through the production adapters', async () => {
   global.fetch = async (url) => new Response(RESPONSE_BODIES[url]);
