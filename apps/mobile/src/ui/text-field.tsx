@@ -7,6 +7,7 @@ import { Column } from './stack';
 import { Text } from './text';
 import { TOUCH_TARGET_SIZE } from './theme/tokens';
 import { getFontStyle } from './theme/typography';
+import { useAnnouncement } from './use-announcement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -26,6 +27,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { theme } = useUnistyles();
   const language = detectScriptLanguage(value, useLanguage());
+  useAnnouncement(errorMessage);
   return (
     <Column gap="xs">
       {!isLabelHidden && <Text variant="label">{label}</Text>}

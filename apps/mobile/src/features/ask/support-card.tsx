@@ -3,7 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/dependencies';
-import { Button, Card, Row, StarBadge, Text, useFailureToast } from '../../ui';
+import { Button, Card, Row, StarBadge, Text, useFailureToast, useAnnouncement } from '../../ui';
 
 const HELPLINE_DIRECTORY_URL = 'https://findahelpline.com';
 
@@ -12,8 +12,9 @@ export function SupportCard(): ReactNode {
   const { t } = useTranslation('ask');
   const { system } = useDependencies();
   const showFailure = useFailureToast();
+  useAnnouncement(t('support.message'));
   return (
-    <Card role="alert" aria-live="polite">
+    <Card role="alert">
       <Row>
         <StarBadge icon={Heart} tone="accent" />
         <Text role="heading" variant="heading">

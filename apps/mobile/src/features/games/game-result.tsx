@@ -3,12 +3,22 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../ports/dependencies';
-import { Badge, Button, Card, Column, HeroPanel, Notice, Row, Screen, Text } from '../../ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  HeroPanel,
+  Notice,
+  Row,
+  Screen,
+  Text,
+  useAnnouncement,
+} from '../../ui';
 import { PopIn } from './pop-in';
 import { ResultEmblem } from './result-emblem';
 import { StarRating } from './star-rating';
 import { StatisticsRow, type Statistic } from './statistics-row';
-import { useAnnouncement } from './use-announcement';
 import { useBestScore } from './use-best-score';
 import { useSavedScore, type RoundScore } from './use-saved-score';
 

@@ -5,7 +5,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Row, StarBadge, Text, type IconGlyph } from '../../ui';
+import {
+  Button,
+  Card,
+  Column,
+  Row,
+  StarBadge,
+  Text,
+  useAnnouncement,
+  type IconGlyph,
+} from '../../ui';
 import type { RequestErrorCode } from './use-request';
 
 /** The codes that have a message of their own. */
@@ -28,12 +37,14 @@ interface RequestErrorNoticeProps {
 export function RequestErrorNotice({ code, onRetry }: RequestErrorNoticeProps): ReactNode {
   const { t } = useTranslation('requests');
   const messageKey = code in ERROR_ICONS ? code : 'server_error';
+  const title = t(`errors.${messageKey}.title`);
+  useAnnouncement(title);
   return (
-    <Card role="alert" aria-live="polite">
+    <Card role="alert">
       <Row>
         <StarBadge icon={ERROR_ICONS[code] ?? TriangleAlert} tone="warning" />
         <Column gap="none" fills>
-          <Text variant="label">{t(`errors.${messageKey}.title`)}</Text>
+          <Text variant="label">{title}</Text>
           <Text variant="caption" color="textMuted">
             {t(`errors.${messageKey}.message`)}
           </Text>

@@ -5,8 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../i18n/format-duration';
-import { Icon, Row, Text } from '../../ui';
-import { PopIn, useAnnouncement } from '../games';
+import { Icon, Row, Text, useAnnouncement } from '../../ui';
+import { PopIn } from '../games';
 import { DIFFERENCE_COUNT } from './scene-schema';
 
 interface RoundProgressProps {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../ui';
-import { useAnnouncement } from '../games';
+import { Text, useAnnouncement } from '../../ui';
 import {
   computePuzzlePoints,
   getPuzzleStatus,
