@@ -1,17 +1,22 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { z } from 'zod';
-import type { CityRow } from '../../../apps/mobile/src/features/location/city-data-format';
+import type { CityArea } from '../../../apps/mobile/src/features/location/city-data-format';
+import additionalNames from './additional-names.json';
 import regionNames from './region-names.json';
 
 const MIN_POPULATION = 15_000;
 const CAPITAL_FEATURE_CODE = 'PPLC';
 const AIRPORT_CODE_PATTERN = /^[A-Z]{3}$/;
+/** GeoNames romanizes names in caseless scripts by machine, in lower case: "kai luo", "alqahrt". */
+const MACHINE_ROMANIZATION_PATTERN = /^\P{Lu}*[a-z]\P{Lu}*$/u;
 
 /** The district "City of London" repeats the names and population of London itself. */
 const DUPLICATE_LONDON_ID = '2643741';
 
 const REGION_NAMES: Record<string, string> = regionNames;
+/** By "<name>, <country code>": current and local names that the 2013 GeoNames export lacks. */
+const ADDITIONAL_NAMES: Record<string, string[]> = additionalNames;
 
 const geoNamesPackageSchema = z.object({ file: z.string(), fields: z.array(z.string()) });
 
@@ -31,7 +36,11 @@ const geoNamesRecordSchema = z.object({
 type GeoNamesRecord = z.infer<typeof geoNamesRecordSchema>;
 
 export interface SourceCity {
-  row: CityRow;
+  name: string;
+  latitude: number;
+  longitude: number;
+  population: number;
+  area: CityArea;
   primaryNames: string[];
   alternateNames: string[];
 }
@@ -51,32 +60,35 @@ function readGeoNamesRecords(): GeoNamesRecord[] {
     });
 }
 
-/** GeoNames codes US states by their postal abbreviation, and most other regions by a number. */
-function getRegionName({ country, adminCode }: GeoNamesRecord): string {
-  return country === 'US' ? adminCode : (REGION_NAMES[`${country}.${adminCode}`] ?? '');
+function toCityArea({ country, adminCode, tz }: GeoNamesRecord): CityArea {
+  return {
+    region: REGION_NAMES[`${country}.${adminCode}`] ?? '',
+    // GeoNames codes US states by their postal abbreviation, and most other regions by a number.
+    regionCode: country === 'US' ? adminCode : '',
+    countryCode: country,
+    timeZone: tz,
+  };
 }
 
-/** Three decimals locate a city centre within about 100 m. */
-function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(3));
+function listAlternateNames({ name, country, alternativeNames }: GeoNamesRecord): string[] {
+  return alternativeNames
+    .split(',')
+    .filter(
+      (alias) => !AIRPORT_CODE_PATTERN.test(alias) && !MACHINE_ROMANIZATION_PATTERN.test(alias),
+    )
+    .concat(ADDITIONAL_NAMES[`${name}, ${country}`] ?? []);
 }
 
 function toSourceCity(record: GeoNamesRecord): SourceCity {
-  const { name, asciiname, alternativeNames, country, lat, lon, tz, population } = record;
+  const { name, asciiname, lat, lon, population } = record;
   return {
-    row: [
-      name,
-      getRegionName(record),
-      country,
-      roundCoordinate(lat),
-      roundCoordinate(lon),
-      tz,
-      population,
-    ],
+    name,
+    latitude: lat,
+    longitude: lon,
+    population,
+    area: toCityArea(record),
     primaryNames: [name, asciiname],
-    alternateNames: alternativeNames
-      .split(',')
-      .filter((alias) => !AIRPORT_CODE_PATTERN.test(alias)),
+    alternateNames: listAlternateNames(record),
   };
 }
 

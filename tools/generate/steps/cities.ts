@@ -1,6 +1,8 @@
 import { LANGUAGES } from '@companion/contracts/language';
 import {
+  COORDINATE_SCALE,
   toCitySearchKey,
+  type CityTable,
   type NameIndex,
 } from '../../../apps/mobile/src/features/location/city-data-format';
 import { resolveRepositoryPath } from '../../repository-paths';
@@ -10,30 +12,44 @@ import type { GenerateStep } from '../generate-step';
 /** The scripts of the app's languages. */
 const SEARCHABLE_KEY_PATTERN = /^(?:[a-z]+|\p{Script=Arabic}+|\p{Script=Bengali}+)$/u;
 
-const LOADER_DECLARATION = `import type { CityRow, NameIndex } from '../city-data-format';
+const LOADER_DECLARATION = `import type { CityTable, NameIndex } from '../city-data-format';
 declare const cityData: {
-  loadRows(): readonly CityRow[];
+  loadTable(): CityTable;
   loadCountryNames(): Record<string, Record<string, string>>;
   nameIndexLoaders: Record<string, () => NameIndex>;
 };
 export = cityData;
 `;
 
+function createCityTable(cities: SourceCity[]): CityTable {
+  const areasByKey = new Map(cities.map(({ area }) => [JSON.stringify(area), area]));
+  const areaKeys = [...areasByKey.keys()];
+  return {
+    names: cities.map(({ name }) => name),
+    latitudes: cities.map(({ latitude }) => Math.round(latitude * COORDINATE_SCALE)),
+    longitudes: cities.map(({ longitude }) => Math.round(longitude * COORDINATE_SCALE)),
+    populationsInThousands: cities.map(({ population }) => Math.ceil(population / 1000)),
+    areaIndexes: cities.map(({ area }) => areaKeys.indexOf(JSON.stringify(area))),
+    areas: [...areasByKey.values()],
+  };
+}
+
+function listSearchKeys(names: string[]): string[] {
+  return [...new Set(names.map(toCitySearchKey))].filter((key) => SEARCHABLE_KEY_PATTERN.test(key));
+}
+
 function createNameIndexes(cities: SourceCity[]): Map<string, NameIndex> {
   const indexesByLetter = new Map<string, NameIndex>();
   cities.forEach((city, rowIndex) => {
-    for (const field of ['primaryNames', 'alternateNames'] as const) {
-      const keys = city[field]
-        .map(toCitySearchKey)
-        .filter((key) => SEARCHABLE_KEY_PATTERN.test(key));
-      for (const key of new Set(keys)) {
-        const nameIndex = indexesByLetter.get(key.charAt(0)) ?? {
-          primaryNames: '\n',
-          alternateNames: '\n',
-        };
-        nameIndex[field] += `${key}\t${rowIndex}\n`;
-        indexesByLetter.set(key.charAt(0), nameIndex);
-      }
+    const primaryKeys = listSearchKeys(city.primaryNames);
+    for (const key of listSearchKeys([...city.primaryNames, ...city.alternateNames])) {
+      const field = primaryKeys.includes(key) ? 'primaryNames' : 'alternateNames';
+      const nameIndex = indexesByLetter.get(key.charAt(0)) ?? {
+        primaryNames: '\n',
+        alternateNames: '\n',
+      };
+      nameIndex[field] += `${key}\t${rowIndex}\n`;
+      indexesByLetter.set(key.charAt(0), nameIndex);
     }
   });
   return indexesByLetter;
@@ -45,7 +61,7 @@ function createCountryNames(
   language: string,
 ): Record<string, string | undefined> {
   const displayNames = new Intl.DisplayNames(language, { type: 'region' });
-  const countryCodes = new Set(cities.map(({ row: [, , countryCode] }) => countryCode));
+  const countryCodes = new Set(cities.map(({ area }) => area.countryCode));
   return Object.fromEntries([...countryCodes].map((code) => [code, displayNames.of(code)]));
 }
 
@@ -59,7 +75,7 @@ function createLoaderSource(letters: string[]): string {
     (letter) => `    '${letter}': () => require('./${getNameIndexPath(letter)}'),`,
   );
   return `module.exports = {
-  loadRows: () => require('./rows.json'),
+  loadTable: () => require('./table.json'),
   loadCountryNames: () => require('./country-names.json'),
   nameIndexLoaders: {
 ${loaders.join('\n')}
@@ -82,7 +98,7 @@ export const step: GenerateStep = {
       createCountryNames(cities, language),
     ]);
     return {
-      'rows.json': JSON.stringify(cities.map(({ row }) => row)),
+      'table.json': JSON.stringify(createCityTable(cities)),
       'country-names.json': JSON.stringify(Object.fromEntries(countryNames)),
       ...Object.fromEntries(
         [...nameIndexes].map(([letter, nameIndex]) => [

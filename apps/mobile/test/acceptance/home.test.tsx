@@ -61,11 +61,11 @@ describe('home', () => {
   it('starts without reading the city list when the user has not moved', async () => {
     const { restartApp } = await renderApp(OFFLINE);
     await screen.findByText('Near London');
-    const loadRows = jest.spyOn(cityData, 'loadRows');
+    const loadTable = jest.spyOn(cityData, 'loadTable');
 
     await restartApp();
     await screen.findByText('Near London');
 
-    expect(loadRows).not.toHaveBeenCalled();
+    expect(loadTable).not.toHaveBeenCalled();
   });
 });

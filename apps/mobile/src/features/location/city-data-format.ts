@@ -1,15 +1,32 @@
 import { normalizeArabic } from '@companion/scripture/arabic-normalization';
 
-/** The generated city list holds these rows in descending order of population. */
-export type CityRow = [
-  name: string,
-  region: string,
-  countryCode: string,
-  latitude: number,
-  longitude: number,
-  timeZone: string,
-  population: number,
-];
+/** What the cities of one part of a country have in common. */
+export interface CityArea {
+  /** The state or province; empty for most countries. */
+  region: string;
+  /** The postal abbreviation of a US state; otherwise empty. */
+  regionCode: string;
+  countryCode: string;
+  timeZone: string;
+}
+
+/**
+ * The generated city list, largest city first. It is stored by column, because Hermes compiles
+ * each array literal to its own instructions.
+ */
+export interface CityTable {
+  names: string[];
+  /** In degrees times COORDINATE_SCALE, as are `longitudes`. */
+  latitudes: number[];
+  longitudes: number[];
+  populationsInThousands: number[];
+  /** Indexes into `areas`. */
+  areaIndexes: number[];
+  areas: CityArea[];
+}
+
+/** Hundredths of a degree locate a city centre within 800 m, or 2 seconds of solar time. */
+export const COORDINATE_SCALE = 100;
 
 /**
  * The search keys that share a first letter. Each field has "<key>\t<row index>" between newlines, in
@@ -21,13 +38,22 @@ export interface NameIndex {
 }
 
 /** Latin letters that Unicode does not decompose into a base letter and a mark. */
-const BASE_LETTERS: Record<string, string> = { ı: 'i', ł: 'l', ø: 'o', đ: 'd', ß: 'ss' };
+const BASE_LETTERS: Record<string, string> = {
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ə: 'a',
+  ǝ: 'a',
+  ß: 'ss',
+};
 
 /** Keeps only letters, without case, diacritics or the differences of Arabic and Urdu keyboards. */
 export function toCitySearchKey(name: string): string {
   return normalizeArabic(name)
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[ıłøđß]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+    .replace(/[ıłøđðəǝß]/g, (letter) => BASE_LETTERS[letter] ?? letter)
     .replace(/[^\p{Ll}\p{Lo}\u09be-\u09cc]/gu, ''); // The range holds the Bengali vowel signs.
 }
