@@ -89,10 +89,29 @@ describe('reader', () => {
     expect(await screen.findByText(getQuranEvidence('quran:2:255', 'en').text)).toBeOnTheScreen();
   });
 
+  it('opens at the verse of a reference typed into the search', async () => {
+    await openRoute('/quran');
+    await enterText('Search by name or number', '2:255');
+
+    await pressButton('Read Al-Baqara');
+
+    expect(await screen.findByText(getQuranEvidence('quran:2:255', 'en').text)).toBeOnTheScreen();
+  });
+
   it('shows the surah list for a surah that does not exist', async () => {
     await openRoute('/quran/115');
 
     expect(await screen.findByRole('checkbox', { name: 'Al-Fatiha' })).toBeOnTheScreen();
+  });
+
+  it('goes to a distant verse', async () => {
+    await openRoute('/quran/2');
+    await pressButton('Go to verse');
+
+    await enterText('Verse number (1–286)', '282');
+    await pressButton('Go');
+
+    expect(await screen.findByRole('button', { name: 'Copy verse 282' })).toBeOnTheScreen();
   });
 
   it('names the range when the requested verse does not exist', async () => {

@@ -1,7 +1,8 @@
 import { SURAH_COUNT } from '@companion/scripture/surahs';
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,7 +18,7 @@ import {
   TextField,
 } from '../../ui';
 import { formatProgress } from './format-progress';
-import { searchSurahs } from './search-surahs';
+import { parseReference, preloadSurahNames, searchSurahs } from './search-surahs';
 import { SurahRow } from './surah-row';
 import { useSurahProgress } from './use-surah-progress';
 
@@ -37,12 +38,12 @@ function ProgressHeader({ completedCount }: { completedCount: number }): ReactNo
             {t('progress.count', { completed: completedCount, total: SURAH_COUNT })}
           </Text>
         </Column>
-        <ProgressBar
-          label={t('progress.label')}
-          fraction={completedCount / SURAH_COUNT}
-          color="ornament"
-        />
       </HeroPanel>
+      <ProgressBar
+        label={t('progress.label')}
+        fraction={completedCount / SURAH_COUNT}
+        color="success"
+      />
       <Text variant="caption" color="textMuted" isCentered>
         {t('progress.hint')}
       </Text>
@@ -54,6 +55,14 @@ export function SurahListScreen(): ReactNode {
   const { t } = useTranslation('quran');
   const [query, setQuery] = useState('');
   const { completedNumbers, setCompleted } = useSurahProgress();
+
+  useEffect(preloadSurahNames, []);
+
+  function openReader(surahNumber: number): void {
+    const verseNumber = parseReference(query)?.verseNumber;
+    router.push(`/quran/${surahNumber}${verseNumber ? `?verse=${verseNumber}` : ''}`);
+  }
+
   return (
     <Screen title={t('title')} layout="bare">
       <View style={styles.searchField}>
@@ -76,6 +85,7 @@ export function SurahListScreen(): ReactNode {
             surah={item}
             isCompleted={completedNumbers.has(item.number)}
             onCompletedChange={(isCompleted) => setCompleted(item.number, isCompleted)}
+            onRead={() => openReader(item.number)}
           />
         )}
         ListHeaderComponent={

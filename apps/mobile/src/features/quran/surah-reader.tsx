@@ -1,8 +1,8 @@
 import { SURAH_COUNT, type Surah } from '@companion/scripture/surahs';
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type ViewToken } from '@shopify/flash-list';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language-context';
 import { IconButton, Row, Screen } from '../../ui';
@@ -36,10 +36,10 @@ export function SurahReader({ surah, linkedVerse }: SurahReaderProps): ReactNode
   const textScale = useSettingValue(textSizeSetting) / 100;
   const [position, savePosition] = useSetting(readingPositionSetting);
   const savedVerse = position?.surahNumber === surah.number ? position.verseNumber : 1;
-  const [initialVerse] = useState(linkedVerse ?? savedVerse);
+  const [initialVerse, setInitialVerse] = useState(linkedVerse ?? savedVerse);
+  const [jumpCount, setJumpCount] = useState(0);
   const [highlightedVerse, setHighlightedVerse] = useState(linkedVerse);
   const [openSheet, setOpenSheet] = useState<'goToVerse' | 'textSize'>();
-  const listRef = useRef<FlashListRef<Verse>>(null);
   const verses = useMemo(() => listVerses(surah, language), [surah, language]);
 
   useEffect(() => {
@@ -56,7 +56,9 @@ export function SurahReader({ surah, linkedVerse }: SurahReaderProps): ReactNode
     setOpenSheet(undefined);
     setHighlightedVerse(verseNumber);
     savePosition({ surahNumber: surah.number, verseNumber });
-    void listRef.current?.scrollToIndex({ index: verseNumber - 1 });
+    // Remounts the list, because `scrollToIndex` can miss a distant row of unmeasured height.
+    setInitialVerse(verseNumber);
+    setJumpCount(jumpCount + 1);
   }
 
   function advanceToNextSurah(): void {
@@ -81,7 +83,7 @@ export function SurahReader({ surah, linkedVerse }: SurahReaderProps): ReactNode
   return (
     <Screen title={getName(surah)} layout="bare" headerAction={headerAction}>
       <FlashList
-        ref={listRef}
+        key={jumpCount}
         testID="verse-list"
         data={verses}
         keyExtractor={({ number }) => String(number)}

@@ -1,26 +1,37 @@
 import type { Surah } from '@companion/scripture/surahs';
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLanguage } from '../../i18n/language-context';
 import { Column, Icon, StarBadge, Text, Touchable } from '../../ui';
 import { useSurahLabels } from './use-surah-labels';
 
+/** In a narrower window, at the default font size, a second name makes the first one wrap. */
+const MIN_WIDTH_FOR_ARABIC_NAME = 360;
+
 interface SurahRowProps {
   surah: Surah;
   isCompleted: boolean;
   onCompletedChange: (isCompleted: boolean) => void;
+  onRead: () => void;
 }
 
-export function SurahRow({ surah, isCompleted, onCompletedChange }: SurahRowProps): ReactNode {
+export function SurahRow({
+  surah,
+  isCompleted,
+  onCompletedChange,
+  onRead,
+}: SurahRowProps): ReactNode {
   const { t } = useTranslation('quran');
   const language = useLanguage();
   const { getName, getDetails } = useSurahLabels();
   const name = getName(surah);
+  const { width, fontScale } = useWindowDimensions();
+  const showsArabicName =
+    name !== surah.arabicName && width / fontScale >= MIN_WIDTH_FOR_ARABIC_NAME;
   const nameColor = isCompleted ? 'success' : 'text';
   return (
     <View style={styles.row}>
@@ -51,17 +62,13 @@ export function SurahRow({ surah, isCompleted, onCompletedChange }: SurahRowProp
             {isCompleted ? t('completed') : getDetails(surah)}
           </Text>
         </Column>
-        {name !== surah.arabicName && (
+        {showsArabicName && (
           <Text language="ar" scale={0.95} color={nameColor} maxFontSizeMultiplier={1.2}>
             {surah.arabicName}
           </Text>
         )}
       </Touchable>
-      <Touchable
-        aria-label={t('readSurah', { name })}
-        onPress={() => router.push(`/quran/${surah.number}`)}
-        style={styles.readButton}
-      >
+      <Touchable aria-label={t('readSurah', { name })} onPress={onRead} style={styles.readButton}>
         <Icon icon={BookOpen} size={20} color="primary" />
         <Text variant="micro" color="primary">
           {t('read')}

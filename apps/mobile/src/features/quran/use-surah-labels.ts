@@ -1,9 +1,9 @@
 import type { Surah } from '@companion/scripture/surahs';
 import { useTranslation } from 'react-i18next';
-import { useDirection } from '../../i18n/language-context';
+import { useLanguage } from '../../i18n/language-context';
+import { getSurahName } from './surah-names';
 
 interface SurahLabels {
-  /** In Arabic script for a right-to-left interface, and otherwise romanized. */
   getName: (surah: Surah) => string;
   /** Returns "Meccan · 7 verses". */
   getDetails: (surah: Surah) => string;
@@ -11,9 +11,9 @@ interface SurahLabels {
 
 export function useSurahLabels(): SurahLabels {
   const { t } = useTranslation('quran');
-  const direction = useDirection();
+  const language = useLanguage();
   return {
-    getName: ({ name, arabicName }) => (direction === 'rtl' ? arabicName : name),
+    getName: (surah) => getSurahName(surah, language),
     getDetails: ({ isMeccan, verseCount }) =>
       `${t(isMeccan ? 'meccan' : 'medinan')} · ${t('verseCount', { count: verseCount })}`,
   };

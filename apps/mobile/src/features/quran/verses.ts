@@ -5,7 +5,9 @@ import {
   getTranslatorCredit,
 } from '@companion/scripture/quran-text';
 import type { Surah } from '@companion/scripture/surahs';
-import { parseWholeNumber } from './parse-number';
+import { toAsciiDigits } from './ascii-digits';
+
+const VERSE_NUMBER_PATTERN = /^\s*(?:(\d+)\s*:\s*)?(\d+)\.?\s*$/;
 
 export interface Verse {
   surah: Surah;
@@ -25,9 +27,12 @@ export function listVerses(surah: Surah, language: Language): Verse[] {
   }));
 }
 
-/** Returns undefined unless `text` is the number of a verse of `surah`. */
+/** Reads "255" or "2:255". Returns undefined unless that is a verse of `surah`. */
 export function parseVerseNumber(text: string, surah: Surah): number | undefined {
-  const verseNumber = parseWholeNumber(text) ?? 0;
+  const [, surahDigits, verseDigits] = VERSE_NUMBER_PATTERN.exec(toAsciiDigits(text)) ?? [];
+  if (surahDigits !== undefined && Number(surahDigits) !== surah.number) return undefined;
+
+  const verseNumber = Number(verseDigits);
   return verseNumber >= 1 && verseNumber <= surah.verseCount ? verseNumber : undefined;
 }
 
