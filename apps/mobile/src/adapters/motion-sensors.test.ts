@@ -6,7 +6,10 @@ import { computeAttitude } from '../features/qibla/attitude';
 import type { Vector3 } from '../ports/motion-sensors';
 import { createMotionSensors } from './motion-sensors';
 
-jest.mock('expo-location', () => ({ watchHeadingAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(),
+}));
 jest.mock('expo-sensors', () => {
   const createSensor = () => ({
     isAvailableAsync: jest.fn(),
@@ -33,12 +36,19 @@ function emitNativeReadings(pose: SimulatedPose) {
   emitReading(magnetometer, magneticField);
 }
 
+function setLocationPermission(granted: boolean) {
+  jest
+    .mocked(Location.getForegroundPermissionsAsync)
+    .mockResolvedValue({ granted } as Location.LocationPermissionResponse);
+}
+
 function flushPromises() {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
+  setLocationPermission(true);
   accelerometer.addListener.mockReturnValue({ remove: removeSubscription });
   magnetometer.addListener.mockReturnValue({ remove: removeSubscription });
   watchHeadingAsync.mockResolvedValue({ remove: removeSubscription });
@@ -100,13 +110,23 @@ describe('subscribeToSystemHeading', () => {
     [1, false],
     [2, Platform.OS === 'android'],
     [3, true],
-  ])('maps accuracy level %i to isAccurate %s', (accuracy, isAccurate) => {
+  ])('maps accuracy level %i to isAccurate %s', async (accuracy, isAccurate) => {
     const listener = jest.fn();
     createMotionSensors().subscribeToSystemHeading(listener);
+    await flushPromises();
 
     watchHeadingAsync.mock.lastCall?.[0]({ magHeading: 50, trueHeading: -1, accuracy });
 
     expect(listener).toHaveBeenCalledWith({ magneticHeading: 50, isAccurate });
+  });
+
+  it('does not subscribe without the location permission', async () => {
+    setLocationPermission(false);
+
+    createMotionSensors().subscribeToSystemHeading(jest.fn());
+    await flushPromises();
+
+    expect(watchHeadingAsync).not.toHaveBeenCalled();
   });
 
   it('removes a subscription that resolves after unsubscribe', async () => {

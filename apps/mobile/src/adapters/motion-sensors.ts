@@ -16,15 +16,15 @@ function toGravity({ x, y, z }: Vector3): Vector3 {
 async function watchSystemHeading(
   listener: (heading: SystemHeading) => void,
 ): Promise<Location.LocationSubscription | undefined> {
-  try {
-    // `trueHeading` is -1 until a position exists, so the caller applies the declination itself.
-    return await Location.watchHeadingAsync(({ magHeading, accuracy }) => {
-      listener({ magneticHeading: magHeading, isAccurate: accuracy >= MIN_ACCURACY_LEVEL });
-    });
-  } catch {
-    // Without location permission iOS rejects, whereas Android resolves and never emits.
-    return undefined;
-  }
+  // Without the permission iOS rejects the subscription, and Android rejects its removal in a
+  // promise that expo-location does not return.
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  if (!granted) return undefined;
+
+  // `trueHeading` is -1 until a position exists, so the caller applies the declination itself.
+  return Location.watchHeadingAsync(({ magHeading, accuracy }) => {
+    listener({ magneticHeading: magHeading, isAccurate: accuracy >= MIN_ACCURACY_LEVEL });
+  });
 }
 
 export function createMotionSensors(): MotionSensors {
@@ -50,7 +50,8 @@ export function createMotionSensors(): MotionSensors {
     },
 
     subscribeToSystemHeading(listener) {
-      const pendingSubscription = watchSystemHeading(listener);
+      // The compass falls back to the motion samples when there is no system heading.
+      const pendingSubscription = watchSystemHeading(listener).catch(() => undefined);
       return () => {
         void pendingSubscription.then((subscription) => subscription?.remove());
       };

@@ -174,6 +174,14 @@ describe('compass', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('asks for calibration while the magnetometer reports no field', async () => {
+    const { emitPose } = await openQiblaWithManualSensors();
+
+    emitPose({ magneticHeading: 0, fieldStrength: 0 });
+
+    expect(screen.getByText(/figure 8 a few times/)).toBeOnTheScreen();
+  });
+
   it.each(['Compass', 'AR view'])(
     'causes at most 5 React commits for 100 sensor events in mode "%s"',
     async (modeName) => {

@@ -2,19 +2,17 @@ import FigureEight from 'lucide-react-native/icons/infinity';
 import Magnet from 'lucide-react-native/icons/magnet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Text } from '../../ui';
-import type { CompassMode } from './compass-state';
+import { Notice } from '../../ui';
 import { roundBearing } from './qibla-bearing';
 import type { Compass } from './use-compass';
 
 interface CompassNoticeProps {
   compass: Compass;
-  mode: CompassMode;
   bearing: number;
 }
 
-/** The compass's most serious problem, or else how to hold the phone. */
-export function CompassNotice({ compass, mode, bearing }: CompassNoticeProps): ReactNode {
+/** The compass's most serious problem, if it has one. */
+export function CompassNotice({ compass, bearing }: CompassNoticeProps): ReactNode {
   const { t } = useTranslation('qibla');
   if (!compass.hasSensor) {
     return (
@@ -44,9 +42,5 @@ export function CompassNotice({ compass, mode, bearing }: CompassNoticeProps): R
       />
     );
   }
-  return (
-    <Text variant="caption" color="textMuted" isCentered>
-      {t(`hints.${mode}`)}
-    </Text>
-  );
+  return null;
 }

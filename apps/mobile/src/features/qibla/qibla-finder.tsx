@@ -83,6 +83,7 @@ export function QiblaFinder({ coordinates, bearing, distanceKm }: QiblaFinderPro
           />
         </Notice>
       )}
+      <CompassNotice compass={compass} bearing={bearing} />
       {mode === 'camera' ? (
         <CameraView compass={compass} onError={() => setCameraStatus('failed')} />
       ) : (
@@ -92,12 +93,14 @@ export function QiblaFinder({ coordinates, bearing, distanceKm }: QiblaFinderPro
           isAligned={compass.guidance === 'aligned'}
         />
       )}
-      <Column gap="xs">
-        {compass.hasSensor && (
+      {compass.hasSensor && (
+        <Column gap="xs">
           <GuidanceLabel instruction={compass.arrowDirection ?? compass.guidance ?? 'waiting'} />
-        )}
-        <CompassNotice compass={compass} mode={mode} bearing={bearing} />
-      </Column>
+          <Text variant="caption" color="textMuted" isCentered>
+            {t(`hints.${mode}`)}
+          </Text>
+        </Column>
+      )}
       <Card>
         <Row align="flex-start">
           <Measurement

@@ -56,6 +56,7 @@ export function useCompass({ latitude, longitude }: Coordinates, mode: CompassMo
   const [arrowDirection, setArrowDirection] = useState<ArrowDirection>();
   const [hasInterference, setHasInterference] = useState(false);
   const [isAccurate, setIsAccurate] = useState(true);
+  const [isCalibrated, setIsCalibrated] = useState(true);
 
   useEffect(() => {
     if (!isAvailable || !isActive) return;
@@ -73,6 +74,8 @@ export function useCompass({ latitude, longitude }: Coordinates, mode: CompassMo
 
     const unsubscribeFromMotion = motionSensors.subscribeToMotion((sample) => {
       const state = updateCompassState(stateRef.current, { ...sample, systemHeading }, options);
+      // An uncalibrated magnetometer can report a zero field, which defines no heading.
+      setIsCalibrated(state !== undefined);
       if (!state) return;
       stateRef.current = state;
       heading.set(withTiming(state.heading, SAMPLE_TRANSITION));
@@ -98,6 +101,6 @@ export function useCompass({ latitude, longitude }: Coordinates, mode: CompassMo
     guidance,
     arrowDirection: mode === 'camera' ? arrowDirection : undefined,
     hasInterference,
-    isAccurate,
+    isAccurate: isAccurate && isCalibrated,
   };
 }
