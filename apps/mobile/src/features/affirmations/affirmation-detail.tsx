@@ -1,27 +1,18 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../i18n/language-context';
 import { useDependencies } from '../../ports/dependencies';
-import { Button, HeroPanel, Icon, IconButton, Row, Text, useFailureToast } from '../../ui';
+import { HeroPanel, Icon, IconButton, Row, Text, useFailureToast } from '../../ui';
 import { SourceCard } from '../sources';
 import type { Affirmation } from './affirmation-schema';
 import { EMOTION_ICONS } from './emotion-icons';
 import { FavouriteButton } from './favourite-button';
 import { useAttribution } from './use-attribution';
 
-interface AffirmationDetailProps {
-  affirmation: Affirmation;
-  onShowAnother: () => void;
-}
-
-export function AffirmationDetail({
-  affirmation,
-  onShowAnother,
-}: AffirmationDetailProps): ReactNode {
+export function AffirmationDetail({ affirmation }: { affirmation: Affirmation }): ReactNode {
   const { t } = useTranslation('affirmations');
   const language = useLanguage();
   const { fileStore, sharing, viewCapture } = useDependencies();
@@ -62,8 +53,7 @@ export function AffirmationDetail({
           </Text>
         </HeroPanel>
       </View>
-      <Row gap="sm">
-        <Button icon={RefreshCw} label={t('another')} onPress={onShowAnother} style={{ flex: 1 }} />
+      <Row justify="center">
         <FavouriteButton affirmationId={id} variant="secondary" />
         <IconButton
           variant="secondary"

@@ -14,6 +14,8 @@ export function PrayerStrip({ prayerDay }: { prayerDay: PrayerDay }): ReactNode 
   const language = useLanguage();
   const { schedule, nextPrayer, options } = prayerDay;
   const prayers = schedule.filter(({ name }) => name !== 'sunrise');
+  // "Asr (Hanafi)" is too wide for a row of six on a small phone.
+  const hanafiAsrLabel = t(options.school === 'all' ? 'hanafi' : 'names.asr');
   return (
     <View style={styles.strip}>
       {prayers.map((entry) => {
@@ -21,7 +23,7 @@ export function PrayerStrip({ prayerDay }: { prayerDay: PrayerDay }): ReactNode 
         return (
           <Column key={entry.name} gap="none" align="center">
             <Text variant="micro" color={isNext ? 'ornament' : 'onHeroMuted'}>
-              {t(`names.${entry.name}`)}
+              {entry.name === 'asrHanafi' ? hanafiAsrLabel : t(`names.${entry.name}`)}
             </Text>
             <Text variant="label" scale={0.94} color={isNext ? 'ornament' : 'onHero'}>
               {entry.time ? formatShortTime(entry.time, language, options.timeZone) : '–'}

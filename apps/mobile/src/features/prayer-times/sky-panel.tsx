@@ -12,6 +12,7 @@ import Svg, {
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useDirection } from '../../i18n/language-context';
 import { createStarPath } from '../../ui';
+import { Crescent } from '../../ui/artwork/sky';
 import type { SkyPhase } from './sky-phase';
 import { Skyline } from './skyline';
 
@@ -28,7 +29,6 @@ const SKIES: Record<
 };
 
 const LIGHT_COLOR = '#F9DE9B';
-const CRESCENT_PATH = 'M306 26A16 16 0 1 0 321 48A13.4 13.4 0 0 1 306 26Z';
 const STARS_PATH = [
   createStarPath(246, 34, 4, 0.35),
   createStarPath(214, 58, 2.5, 0.35),
@@ -81,7 +81,10 @@ export function SkyPanel({ phase, children, footer }: SkyPanelProps): ReactNode 
             </Defs>
             <Circle cx={280} cy={185} r={150} fill={`url(#${glowId})`} />
             {sunY === undefined ? (
-              <Path d={CRESCENT_PATH + STARS_PATH} fill={LIGHT_COLOR} />
+              <>
+                <Crescent x={305} y={42} color={LIGHT_COLOR} />
+                <Path d={STARS_PATH} fill={LIGHT_COLOR} />
+              </>
             ) : (
               <Circle cx={304} cy={sunY} r={17} fill={LIGHT_COLOR} />
             )}
