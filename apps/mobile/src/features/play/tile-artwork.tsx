@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { createStarPath } from '../../ui';
 import { createArcadePath, createDomePath, GLAZES, Sky, Star, Stroke } from '../../ui/artwork';
-import { Motif, TileBackground } from '../games';
+import { Motif, TILE_ARTWORK_SIZE, TileBackground } from '../games';
 
 export const WIDE_ARTWORK_SIZE = { width: 360, height: 120 };
 

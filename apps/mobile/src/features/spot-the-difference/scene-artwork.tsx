@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 import { Sky, Stroke } from '../../ui/artwork';
 import { Motif, MOTIFS } from '../games';
 import { applyChange, findChange, type Difference } from './differences';
-import { type Scene, type SceneObject } from './scene-schema';
+import { SCENE_SIZE, type Scene, type SceneObject } from './scene-schema';
 
 function ObjectArtwork({ motif, x, y, scale, isMirrored }: SceneObject): ReactNode {
   const centerY = y - (MOTIFS[motif].height * scale) / 2;
