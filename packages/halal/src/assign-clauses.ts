@@ -1,4 +1,4 @@
-import { removeNegatedTerms } from './remove-negated-terms';
+import { isFlagged, removeNegatedTerms } from './remove-negated-terms';
 import type { LabelItem } from './split-ingredients';
 import type { Meaning, Role } from './vocabulary-schema';
 
@@ -25,17 +25,30 @@ function hasRole({ terms }: LabelItem, role: Role): boolean {
   return terms.some((term) => term.role === role);
 }
 
+/** "Free from gluten", "This product does not contain pork", "No pork", but not "No added sugar". */
+function startsFreeFromList({ terms }: LabelItem): boolean {
+  const firstTerm = terms.find(({ role }) => role !== 'descriptor' && role !== 'connector');
+  if (firstTerm?.role === 'free-from-marker') return true;
+  return terms[0]?.role === 'negation-prefix' && isFlagged(terms[1]);
+}
+
 /**
  * Returns how many items a sentence such as "Free from pork, alcohol and gelatin" covers, or 0.
- * Without the closing conjunction nothing shows where the list ends and ingredients resume.
+ * Without the closing conjunction nothing shows where the list ends and ingredients resume. After
+ * a plain "no" only "or" closes a list: "No beef, only pork and chicken" is not one.
  */
-function countFreeFromItems(items: LabelItem[], startIndex: number): number {
-  const sentenceIndex = items[startIndex]?.sentenceIndex;
+function countFreeFromItems(items: LabelItem[], firstItem: LabelItem, startIndex: number): number {
   for (let index = startIndex; index < items.length; index++) {
     const item = items[index];
-    if (!item || item.sentenceIndex !== sentenceIndex) break;
+    if (item?.sentenceIndex !== firstItem.sentenceIndex || item.bracketDepth > 0) break;
     if (hasRole(item, 'inclusion') || item.terms.some(({ role }) => CLAUSE_BY_ROLE[role])) break;
-    if (hasRole(item, 'conjunction')) return index - startIndex + 1;
+    const conjunction = item.terms.find(({ role }) => role === 'conjunction');
+    if (!conjunction) continue;
+    const closesList =
+      item === firstItem ||
+      conjunction.qualifier === 'disjunction' ||
+      hasRole(firstItem, 'free-from-marker');
+    return closesList ? index - startIndex + 1 : 0;
   }
   return 0;
 }
@@ -64,8 +77,9 @@ export function assignClauses(items: LabelItem[]): ParsedIngredient[] {
   return items.map((item, index) => {
     const startsSentence = item.sentenceIndex !== items[index - 1]?.sentenceIndex;
     if (startsSentence || item.bracketDepth < clauseDepth) clause = 'ingredient';
-    if (startsSentence && item.terms[0]?.role === 'free-from-marker') {
-      freeFromEndIndex = index + countFreeFromItems(items, index);
+    if (startsSentence && startsFreeFromList(item)) {
+      // A claim that opens the label may run into the ingredients: "Free from gluten, pork and salt".
+      freeFromEndIndex = index === 0 ? 0 : index + countFreeFromItems(items, item, index);
       clause = freeFromEndIndex > index ? 'ingredient' : 'statement';
       clauseDepth = item.bracketDepth;
     }

@@ -1,15 +1,13 @@
 import type { Clause, ParsedIngredient } from './assign-clauses';
+import { findProseItems } from './find-prose-items';
 import { findQualifiers } from './find-qualifiers';
 import type { IngredientAssessment } from './ingredient-assessment';
 import { getSeverity } from './rule-schema';
 import { getRule } from './rules';
 import type { Meaning } from './vocabulary-schema';
 
-/** Allergen warnings about these say nothing about the recipe. */
-const ALLERGEN_RULE_IDS = new Set(['seafood', 'cheese']);
 /** Nutrition and storage text is full of unknown words and of "fat". */
 const PROSE_RULE_IDS = new Set(['unrecognized', 'unstated-source']);
-const MIN_PROSE_WORD_COUNT = 5;
 
 function selectRuleId(ingredient: ParsedIngredient, terms: Meaning[], termIndex: number): string {
   const { ruleId = 'unrecognized', overrides } = terms[termIndex] ?? {};
@@ -24,7 +22,7 @@ function applyClause(ruleId: string, clause: Clause): string | undefined {
   if (clause === 'ingredient') return ruleId;
   const { status } = getRule(ruleId);
   if (clause === 'free-from' || status === 'halal') return undefined;
-  if (ALLERGEN_RULE_IDS.has(ruleId) || PROSE_RULE_IDS.has(ruleId)) return undefined;
+  if (PROSE_RULE_IDS.has(ruleId) || (clause === 'trace' && ruleId === 'seafood')) return undefined;
   if (status === 'doubtful') return ruleId;
   return clause === 'trace' && ruleId === 'pig' ? 'pork-traces' : 'mentioned';
 }
@@ -62,19 +60,13 @@ function classifyIngredient(ingredient: ParsedIngredient): IngredientAssessment[
 
 /**
  * Applies the rules. An item that names no substance, such as "organic", gets no assessment. Nor
- * does a long run of words after a finished list, such as a recipe tip, unless a rule matches it.
+ * does the text around the list, such as a recipe tip, unless a rule matches it.
  */
 export function classifyIngredients(ingredients: ParsedIngredient[]): IngredientAssessment[] {
-  const firstListItem = ingredients.find(
-    ({ sentenceIndex }, index) => sentenceIndex === ingredients[index + 1]?.sentenceIndex,
+  const proseItems = findProseItems(ingredients);
+  return ingredients.flatMap((ingredient) =>
+    classifyIngredient(ingredient).filter(
+      ({ ruleId }) => ruleId !== 'unrecognized' || !proseItems.has(ingredient),
+    ),
   );
-  const listSentenceIndex = firstListItem?.sentenceIndex ?? Infinity;
-  return ingredients.flatMap((ingredient) => {
-    const isProse =
-      ingredient.sentenceIndex > listSentenceIndex &&
-      ingredient.name.split(' ').length >= MIN_PROSE_WORD_COUNT;
-    return classifyIngredient(ingredient).filter(
-      ({ ruleId }) => !isProse || ruleId !== 'unrecognized',
-    );
-  });
 }

@@ -20,15 +20,38 @@ function listQualifiers(terms: Meaning[]): Qualifier[] {
  */
 function findPhraseQualifiers(otherTerms: Meaning[]): Qualifier[] {
   const otherSubstances = otherTerms.filter(isSubstance);
+  const competitors = otherSubstances.filter(
+    ({ qualifier }) => !qualifier || qualifier === 'dairy',
+  );
   const qualifiers = listQualifiers(otherTerms);
-  if (otherSubstances.some(({ qualifier, ruleId }) => !qualifier && ruleId === 'permitted')) {
-    return ['named'];
-  }
+  if (competitors.some(({ ruleId }) => ruleId === 'permitted')) return ['named'];
   // In "viande de bœuf halal" the declaration covers both terms, but a source covers only one.
-  if (otherSubstances.some(({ qualifier }) => !qualifier)) {
-    return qualifiers.includes('halal') ? ['halal', 'named'] : ['named'];
-  }
+  if (competitors.length > 0) return qualifiers.includes('halal') ? ['halal', 'named'] : ['named'];
   return otherSubstances.length > 0 ? [...qualifiers, 'named'] : qualifiers;
+}
+
+/** "Goat milk chocolate", "lait de vache et de chèvre", but not "butter goat curry". */
+function isNextToDairy(termsBefore: Meaning[], termsAfter: Meaning[]): boolean {
+  const isFood = (term: Meaning): boolean =>
+    isSubstance(term) && term.qualifier !== 'lawful-species';
+  const nearestFood = termsAfter.find(isFood) ?? termsBefore.filter(isFood).at(-1);
+  return nearestFood?.qualifier === 'dairy';
+}
+
+/** These hold whatever else the phrase names: "bacon flavour crisps". */
+function findAdjacentQualifiers(termsBefore: Meaning[], termsAfter: Meaning[]): Qualifier[] {
+  if (termsAfter[0]?.qualifier === 'flavour') return ['flavour'];
+  return isNextToDairy(termsBefore, termsAfter) ? ['dairy'] : [];
+}
+
+/** False for "halal or kosher", where one alternative lacks `qualifier`. */
+function qualifiesAllAlternatives({ terms }: LabelItem, qualifier: Qualifier): boolean {
+  const alternatives: Meaning[][] = [[]];
+  for (const term of terms) {
+    if (term.role !== 'conjunction') alternatives.at(-1)?.push(term);
+    else if (alternatives.at(-1)?.length) alternatives.push([]);
+  }
+  return alternatives.every((alternative) => listQualifiers(alternative).includes(qualifier));
 }
 
 /** "E471 (origine végétale)". "(contains soy)" is an allergen warning and states no source. */
@@ -38,22 +61,35 @@ function findChildQualifiers({ children }: LabelItem): Qualifier[] {
   const qualifiers = [...new Set(listQualifiers(childTerms))].filter(
     (qualifier) =>
       qualifier === 'vegetarian-rennet' ||
-      children.every((child) => hasQualifier(child, qualifier)),
+      children.every((child) => qualifiesAllAlternatives(child, qualifier)),
   );
   return childTerms.some(isSubstance) ? [...qualifiers, 'itemized', 'named'] : qualifiers;
 }
 
-/** "Vegetable emulsifiers (471)", "vanilla extract (water, alcohol)", "lecithin (emulsifier)". */
+/** "Vegetable emulsifiers (471)", or a last bracket that only states the source of the others. */
+function statesPlantSource(additiveClass: LabelItem): boolean {
+  if (hasQualifier(additiveClass, 'plant')) return true;
+  const lastTerms = additiveClass.children.at(-1)?.terms ?? [];
+  const qualifiers = listQualifiers(lastTerms);
+  return (
+    lastTerms.every(({ role }) => role === 'descriptor' || role === 'connector') &&
+    qualifiers.length > 0 &&
+    qualifiers.every((qualifier) => qualifier === 'plant')
+  );
+}
+
+/** "Vanilla extract (water, alcohol)", "milk (cow, goat)", "lecithin (emulsifier)". */
 function findParentQualifiers({ parent }: LabelItem): Qualifier[] {
   if (!parent) return [];
   const qualifiers: Qualifier[] = [];
-  if (hasQualifier(parent, 'additive-class') && hasQualifier(parent, 'plant')) {
+  if (hasQualifier(parent, 'additive-class') && statesPlantSource(parent)) {
     qualifiers.push('crop');
   }
   if (hasQualifier(parent, 'flavour') || hasQualifier(parent, 'extract')) {
     qualifiers.push('in-flavouring');
   }
   if (hasQualifier(parent, 'vinegar')) qualifiers.push('vinegar');
+  if (hasQualifier(parent, 'dairy')) qualifiers.push('dairy');
   if (parent.children.length === 1 && parent.terms.some(isSubstance)) qualifiers.push('named');
   return qualifiers;
 }
@@ -73,6 +109,7 @@ export function findQualifiers(
   const precedesBracket = phraseTerms === item.phrases.at(-1)?.terms;
   return [
     ...findPhraseQualifiers([...termsBefore, ...termsAfter]),
+    ...findAdjacentQualifiers(termsBefore, termsAfter),
     ...(precedesBracket ? findChildQualifiers(item) : []),
     ...findParentQualifiers(item),
   ];

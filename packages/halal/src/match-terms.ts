@@ -1,4 +1,5 @@
-import { resolveWord } from './resolve-word';
+import { joinBrokenWords } from './join-broken-words';
+import { decomposeWord, resolveWord } from './resolve-word';
 import { getVocabulary, type Vocabulary } from './vocabulary';
 import type { Meaning } from './vocabulary-schema';
 
@@ -32,18 +33,11 @@ function matchLongestPhrase(
   return match;
 }
 
-/** Rejoins a word that a line break split: "emulgen- te". Two known words stay apart. */
-function joinBrokenWords(labelWords: string[], { words }: Vocabulary): string[] {
-  const joinedWords: string[] = [];
-  for (const word of labelWords) {
-    const previousWord = joinedWords.at(-1);
-    const isBroken =
-      previousWord !== undefined &&
-      !(words.has(previousWord) && words.has(word)) &&
-      words.has(previousWord + word);
-    joinedWords.push(isBroken ? `${joinedWords.pop()}${word}` : word);
-  }
-  return joinedWords;
+/** A word that the vocabulary holds only inside a phrase may still consist of known words. */
+function matchLeftoverWord(word: string, vocabulary: Vocabulary): Meaning[] {
+  if (FRAGMENT_PATTERN.test(word)) return [FRAGMENT];
+  const parts = decomposeWord(word, vocabulary) ?? [word];
+  return parts.map((part) => vocabulary.phrases.children?.get(part)?.meaning ?? UNRECOGNIZED);
 }
 
 /** Reads normalized words from left to right, taking the longest known phrase at each position. */
@@ -56,7 +50,7 @@ export function matchTerms(labelWords: string[]): Meaning[] {
   for (let index = 0; index < words.length;) {
     const match = matchLongestPhrase(words, index, vocabulary);
     if (match) terms.push(match.meaning);
-    else terms.push(FRAGMENT_PATTERN.test(words[index] ?? '') ? FRAGMENT : UNRECOGNIZED);
+    else terms.push(...matchLeftoverWord(words[index] ?? '', vocabulary));
     index = match?.endIndex ?? index + 1;
   }
   return terms;

@@ -25,8 +25,12 @@ const LETTER_VARIANTS: Record<string, string> = {
 };
 const LETTER_VARIANT_PATTERN = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g');
 
-/** Without its accents "pâté" (meat) would equal "pâte" (dough). */
-const ACCENT_SENSITIVE_PATTERN = /^p[aâ]tés?$/;
+/** Only the accents tell "pâté" (meat) from "pâte" (dough). A plain "pate" can be either. */
+const ACCENT_SENSITIVE_WORDS = new Map([
+  ...['pâté', 'pâtés', 'paté', 'patés'].map((word) => [word, 'pâté'] as const),
+  ...['pâte', 'pâtes', 'pates'].map((word) => [word, 'pâte'] as const),
+]);
+const RUSSIAN_ADJECTIVE_PATTERN = /^([а-я]{4,})(?:ая|яя|ое|ее|ыи|ии|ои|ые|ие|ого|ому|ых)$/;
 
 function convertDigit(digit: string): string {
   const codePoint = digit.charCodeAt(0);
@@ -42,16 +46,18 @@ export function cleanLabelText(text: string): string {
     .replace(NATIVE_DIGIT_PATTERN, convertDigit);
 }
 
-/** Folds case, diacritics, letter variants and the plural "s", for labels and vocabulary alike. */
+/** Folds case, diacritics, letter variants and common endings, for labels and vocabulary alike. */
 export function normalizeWord(word: string): string {
   let folded = word.toLowerCase();
+  const accentedWord = ACCENT_SENSITIVE_WORDS.get(folded);
+  if (accentedWord) return accentedWord;
   if (!ASCII_WORD_PATTERN.test(folded)) {
-    if (ACCENT_SENSITIVE_PATTERN.test(folded)) return 'pâté';
     folded = folded
       .normalize('NFD')
       .replace(DIACRITIC_PATTERN, '')
       .normalize('NFC')
-      .replace(LETTER_VARIANT_PATTERN, (letter) => LETTER_VARIANTS[letter] ?? letter);
+      .replace(LETTER_VARIANT_PATTERN, (letter) => LETTER_VARIANTS[letter] ?? letter)
+      .replace(RUSSIAN_ADJECTIVE_PATTERN, '$1');
   }
   // Short words keep their "s", so that "sans" stays distinct from "San".
   const isPlural = folded.length > 4 && folded.endsWith('s') && !folded.endsWith('ss');

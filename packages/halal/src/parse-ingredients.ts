@@ -1,6 +1,6 @@
 import { assignClauses, type ParsedIngredient } from './assign-clauses';
 import { cleanLabelText } from './normalize-text';
-import { splitIngredients, type LabelItem } from './split-ingredients';
+import { splitIngredients } from './split-ingredients';
 import { tokenizeLabel, type Token } from './tokenize-label';
 
 export interface ParsedLabel {
@@ -11,28 +11,46 @@ export interface ParsedLabel {
 }
 
 const UNFINISHED_ENDINGS = ['...', ',', '،', '、', ':', '(', '['];
-const GAP_PATTERN = /\[\.\.\.\]|\?\?\?/;
+/** An ellipsis that starts the text, or placeholder marks in the position of an ingredient. */
+const GAP_PATTERN = /^\.\.\.|\[\.\.\.\]|\?\?\?|[,،] ?(?:\.\.\.|[#?\ufffd]+) ?[,،]/;
 
 function countTokens(tokens: Token[], kind: Token['kind']): number {
   return tokens.filter((token) => token.kind === kind).length;
 }
 
-/** True when the last word is "and", or lies inside a bracket that nothing on the label closes. */
-function endsMidList(tokens: Token[], items: LabelItem[]): boolean {
-  const lastItem = items.at(-1);
-  if (!lastItem || tokens.at(-1)?.kind !== 'word') return false;
-  if (lastItem.terms.at(-1)?.role === 'conjunction') return true;
+/** True when the last word is "and", "with", "of" or a fragment, or lies in an unclosed bracket. */
+function endsMidItem(tokens: Token[], lastItem: ParsedIngredient): boolean {
+  const lastToken = tokens.at(-1);
+  if (lastToken?.kind !== 'word') return false;
+  const lastRole = lastItem.terms.at(-1)?.role;
+  if (lastRole === 'conjunction' || lastRole === 'inclusion') return true;
+  if (lastRole === 'descriptor' && /^[a-z]{2}$/.test(lastItem.name)) return true;
+  // The "D" of "vitamins A, D" reads as a French connector.
+  if (lastRole === 'connector' && lastToken.value.length > 1) return true;
   return lastItem.bracketDepth > 0 && countTokens(tokens, 'open') > countTokens(tokens, 'close');
+}
+
+/** Text that breaks off in a trace warning or in storage advice still has its whole list. */
+function endsMidList(
+  text: string,
+  tokens: Token[],
+  lastItem: ParsedIngredient | undefined,
+): boolean {
+  if (!lastItem) return false;
+  if (lastItem.phrases.at(-1)?.clause !== 'ingredient' && lastItem.bracketDepth === 0) return false;
+  return (
+    UNFINISHED_ENDINGS.some((ending) => text.endsWith(ending)) || endsMidItem(tokens, lastItem)
+  );
 }
 
 export function parseIngredients(labelText: string): ParsedLabel {
   const text = cleanLabelText(labelText).trim();
   const tokens = tokenizeLabel(text);
   const items = splitIngredients(text, tokens);
+  const ingredients = assignClauses(items);
   const isCutOff =
-    UNFINISHED_ENDINGS.some((ending) => text.endsWith(ending)) ||
     GAP_PATTERN.test(text) ||
-    endsMidList(tokens, items) ||
-    items.some(({ terms }) => terms.some(({ role }) => role === 'gap-marker'));
-  return { ingredients: assignClauses(items), isCutOff };
+    items.some(({ terms }) => terms.some(({ role }) => role === 'gap-marker')) ||
+    endsMidList(text, tokens, ingredients.at(-1));
+  return { ingredients, isCutOff };
 }

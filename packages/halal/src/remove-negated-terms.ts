@@ -1,26 +1,68 @@
 import { getRule } from './rules';
-import type { Meaning } from './vocabulary-schema';
+import type { Meaning, Qualifier, Role } from './vocabulary-schema';
 
-function isFlagged(term: Meaning | undefined): boolean {
+const CLAIM_QUALIFIERS: (Qualifier | undefined)[] = [
+  'halal',
+  'plant',
+  'microbial',
+  'vegetarian-rennet',
+];
+const CLAIM_ROLES: Role[] = ['negation-suffix', 'free-from-marker'];
+
+export function isFlagged(term: Meaning | undefined): boolean {
   if (!term || term.ruleId === 'unrecognized') return false;
   return getRule(term.ruleId).status !== 'halal';
 }
 
+function isNegationPrefix(term: Meaning | undefined): boolean {
+  return term?.role === 'negation-prefix' || term?.role === 'free-from-marker';
+}
+
+/** Removes the claim from "non-vegetarian", "not certified halal", "no halal" and "not pork free". */
+export function removeDeniedClaims(terms: Meaning[]): Meaning[] {
+  return terms.filter(({ role, qualifier }, index) => {
+    if (!CLAIM_QUALIFIERS.includes(qualifier) && !CLAIM_ROLES.includes(role)) return true;
+    const previousTerms = terms.slice(Math.max(0, index - 2), index);
+    const isDenied = previousTerms.some((term) => term.role === 'denial');
+    return !isDenied && !isNegationPrefix(terms[index - 1]);
+  });
+}
+
 /**
- * Removes what an item says is absent. A prefix covers the flagged terms directly after it
- * ("sans gélatine de porc", "no pork or alcohol") and a suffix the one directly before it. Any
- * other word ends the negation, so "no nitrite bacon" and "gluten-free pork" keep their pork.
+ * A prefix covers the flagged terms directly after it ("sans gélatine de porc"). Any other word
+ * ends the negation, so "no nitrite bacon" keeps its bacon. "Or" resumes the negation of an item
+ * that starts with one: "no colours or alcohol".
  */
-export function removeNegatedTerms(terms: Meaning[]): Meaning[] {
+function removeTermsAfterPrefix(terms: Meaning[]): Meaning[] {
   const remainingTerms: Meaning[] = [];
   let isNegating = false;
-  terms.forEach((term, index) => {
-    const hasSuffix = terms[index + 1]?.role === 'negation-suffix';
-    if ((isNegating || hasSuffix) && isFlagged(term)) return;
+  for (const term of terms) {
+    if (isNegating && isFlagged(term)) continue;
     remainingTerms.push(term);
-    if (term.role !== 'connector' && term.qualifier !== 'disjunction') {
-      isNegating = term.role === 'negation-prefix' || term.role === 'free-from-marker';
-    }
-  });
+    if (term.qualifier === 'disjunction') isNegating ||= isNegationPrefix(terms[0]);
+    else if (term.role !== 'connector') isNegating = isNegationPrefix(term);
+  }
   return remainingTerms;
+}
+
+/**
+ * A suffix covers the term directly before it, so "gluten-free pork" keeps its pork. It covers a
+ * whole item that holds nothing else: "pork and alcohol free".
+ */
+function removeTermsBeforeSuffix(terms: Meaning[]): Meaning[] {
+  const coversItem =
+    terms.at(-1)?.role === 'negation-suffix' &&
+    isFlagged(terms.at(-2)) &&
+    terms
+      .slice(0, -1)
+      .every((term) => isFlagged(term) || ['connector', 'conjunction'].includes(term.role));
+  if (coversItem) return [];
+  return terms.filter(
+    (term, index) => !(terms[index + 1]?.role === 'negation-suffix' && isFlagged(term)),
+  );
+}
+
+/** Removes what an item says is absent. */
+export function removeNegatedTerms(terms: Meaning[]): Meaning[] {
+  return removeTermsAfterPrefix(removeTermsBeforeSuffix(terms));
 }

@@ -2,12 +2,13 @@ import { findNearestWords } from './spelling-index';
 import { findFlaggedPart, splitCompound, splitUnspacedText } from './split-compound';
 import type { Vocabulary } from './vocabulary';
 
-const ADDITIVE_CODE_PATTERN = /^e?(\d{3,4})([a-z]?)/;
+const ADDITIVE_CODE_PATTERN = /^e?(\d{3,4})(?!\d)([a-z]?)/;
 /** Thai, kana, Han and Hangul, which attach words to each other without spaces. */
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 const MAX_WORD_LENGTH = 48;
 /** A shorter word that resembles a flagged one stays unrecognized: "batons" is not "bacon". */
 const MIN_FLAGGED_CORRECTION_LENGTH = 7;
+const MIN_TRANSPOSITION_LENGTH = 6;
 const MIN_GLYPH_CORRECTION_LENGTH = 3;
 const GLYPH_CONFUSIONS: [misread: string, intended: string][] = [
   ['i', 'l'],
@@ -17,10 +18,14 @@ const GLYPH_CONFUSIONS: [misread: string, intended: string][] = [
   ['0', 'o'],
   ['1', 'i'],
   ['1', 'l'],
+  ['3', 'e'],
+  ['4', 'a'],
+  ['5', 's'],
+  ['m', 'rn'],
 ];
 
 /**
- * Plural, gender and case endings, then the Arabic article and conjunction. The lookbehinds keep
+ * Plural, gender and case endings, then the Arabic article and prefixes. The lookbehinds keep
  * short words apart: "vine" is not "vin", and "porter" is not "port".
  */
 const INFLECTIONS: [pattern: RegExp, replacement: string][] = [
@@ -33,7 +38,7 @@ const INFLECTIONS: [pattern: RegExp, replacement: string][] = [
   [/(?<=.{4})e$/, 'a'],
   [/(?<=.{4})i$/, 'e'],
   [/(?<=.{2})(?:ের|র|স্|স)$/, ''],
-  [/^(?:وال|بال|ال|لل|و)/, ''],
+  [/^(?:وال|بال|ال|لل|و|ب(?=.{4}))/, ''],
 ];
 
 /** Labels print "471" for E471, and subtypes such as E450iii that share their parent's origin. */
@@ -44,10 +49,10 @@ function resolveAdditiveCode(word: string, { words }: Vocabulary): string | unde
   return [`e${digits}${letter}`, `e${digits}`].find((code) => words.has(code)) ?? word;
 }
 
-function removeInflection(word: string, vocabulary: Vocabulary): string | undefined {
+function removeInflection(word: string, { words, markerWords }: Vocabulary): string | undefined {
   for (const [pattern, replacement] of INFLECTIONS) {
     const stem = word.replace(pattern, replacement);
-    if (vocabulary.words.has(stem) && !vocabulary.markerWords.has(stem)) return stem;
+    if (stem !== word && words.has(stem) && !markerWords.has(stem)) return stem;
   }
   return undefined;
 }
@@ -64,6 +69,20 @@ function correctGlyph(word: string, { words, markerWords }: Vocabulary): string 
   return undefined;
 }
 
+/** Undoes a swap of neighbouring letters, which the edit distance counts as two edits. */
+function correctTransposition(
+  word: string,
+  { words, markerWords }: Vocabulary,
+): string | undefined {
+  if (word.length < MIN_TRANSPOSITION_LENGTH) return undefined;
+  for (let index = 1; index < word.length; index++) {
+    const swappedLetters = word.charAt(index) + word.charAt(index - 1);
+    const candidate = word.slice(0, index - 1) + swappedLetters + word.slice(index + 1);
+    if (words.has(candidate) && !markerWords.has(candidate)) return candidate;
+  }
+  return undefined;
+}
+
 /** A tie between a flagged and a harmless correction never resolves to the harmless one. */
 function correctSpelling(word: string, vocabulary: Vocabulary): string | undefined {
   const candidates = findNearestWords(vocabulary.spellingIndex, word);
@@ -72,15 +91,21 @@ function correctSpelling(word: string, vocabulary: Vocabulary): string | undefin
   return candidates.find((candidate) => !vocabulary.markerWords.has(candidate));
 }
 
+/** Reads `word` as an inflected form or a compound of vocabulary words. */
+export function decomposeWord(word: string, vocabulary: Vocabulary): string[] | undefined {
+  const stem = removeInflection(word, vocabulary);
+  return stem ? [stem] : splitCompound(word, vocabulary);
+}
+
 /** Maps a normalized word to vocabulary words. What cannot be mapped is returned unchanged. */
 export function resolveWord(word: string, vocabulary: Vocabulary): string[] {
   if (vocabulary.words.has(word)) return [word];
   if (UNSPACED_SCRIPT_PATTERN.test(word)) return splitUnspacedText(word, vocabulary);
   if (word.length > MAX_WORD_LENGTH) return [word];
 
-  const baseForm = resolveAdditiveCode(word, vocabulary) ?? removeInflection(word, vocabulary);
-  if (baseForm) return [baseForm];
-  const parts = splitCompound(word, vocabulary);
+  const knownWord = resolveAdditiveCode(word, vocabulary) ?? correctTransposition(word, vocabulary);
+  if (knownWord) return [knownWord];
+  const parts = decomposeWord(word, vocabulary);
   if (parts) return parts;
   const correctedWord = correctGlyph(word, vocabulary) ?? correctSpelling(word, vocabulary);
   if (correctedWord) return [correctedWord];

@@ -3,7 +3,19 @@ import type { Vocabulary } from './vocabulary';
 const MIN_PART_LENGTH = 4;
 const MAX_PART_COUNT = 4;
 /** German, Dutch and chemical parts that are exempt from MIN_PART_LENGTH. */
-const SHORT_PARTS = new Set(['ol', 'ei', 'rot', 'roh', 'bio', 'jod', 'tee', 'sap', 'di', 'tri']);
+const SHORT_PARTS = new Set([
+  'ol',
+  'ei',
+  'rot',
+  'roh',
+  'bio',
+  'jod',
+  'tee',
+  'sap',
+  'di',
+  'tri',
+  'vet',
+]);
 /** What may follow a part: "Schwein-e-fleisch", "Säuerung-s-mittel". */
 const LINKING_LETTERS = ['', 's', 'n', 'e', 'en', 'er'];
 /** Shorter flagged words occur inside harmless ones: "graham", "collard". */
@@ -18,7 +30,9 @@ export function splitCompound(
 ): string[] | undefined {
   if (word === '') return [];
   if (maxPartCount === 0) return undefined;
-  for (let length = word.length; length >= 2; length--) {
+  // A word is not a compound of itself.
+  const maxLength = maxPartCount === MAX_PART_COUNT ? word.length - 1 : word.length;
+  for (let length = maxLength; length >= 2; length--) {
     const part = word.slice(0, length);
     if (length < MIN_PART_LENGTH && !SHORT_PARTS.has(part)) continue;
     if (!vocabulary.words.has(part)) continue;

@@ -1,4 +1,5 @@
 import { matchTerms } from './match-terms';
+import { removeDeniedClaims } from './remove-negated-terms';
 import type { Token } from './tokenize-label';
 import type { Meaning } from './vocabulary-schema';
 
@@ -30,7 +31,7 @@ export function splitIngredients(text: string, tokens: Token[]): LabelItem[] {
     if (wordTokens.length === 0) return;
     currentItem = {
       name: text.slice(wordTokens[0]?.start, wordTokens.at(-1)?.end).replace(/\s+/g, ' '),
-      terms: matchTerms(wordTokens.map(({ value }) => value)),
+      terms: removeDeniedClaims(matchTerms(wordTokens.map(({ value }) => value))),
       parent: colonOwner ?? bracketOwners.at(-1),
       children: [],
       bracketDepth: bracketOwners.length,

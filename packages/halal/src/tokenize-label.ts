@@ -10,30 +10,74 @@ export interface Token {
 
 const WORD_END = String.raw`(?![\p{L}\p{N}])`;
 const UNITS = 'mg|mcg|μg|kg|gr|g|ml|cl|l|oz|kcal|kj|ppm|iu';
+const ALCOHOL = 'al[ck]oh?ol';
+const ZERO_PERCENT = '0(?:[.,]0+)? ?%';
+/** A drink of at most this strength, in percent by volume, is sold as alcohol-free. */
+const MAX_ALCOHOL_FREE_STRENGTH = 0.5;
 
-/** One capture group for each alternative, in the order that `readToken` destructures them. */
+/** "E471", "INS 160a". */
+const CODE = String.raw`(?:e|ins|е|ই|ای|إي)[ .\-–]{0,3}(\d{3,4})(?!\d| ?%)([\p{L}\p{M}]{1,4}${WORD_END})?`;
+/** "E47l", "El 20", "E 4 7 1", or a code with too few or too many digits. */
+const MISREAD_CODE = String.raw`e(?=[ \-]?[ilo]{0,2} ?\d)([ \-]?[\dilo](?: ?[\dilo]){2}(?! ?%)|\d+)${WORD_END}`;
+/** "alc. 4.5% vol", "5% ABV". */
+const STRENGTH = String.raw`(?:alc\.? ?)?(\d{1,2}(?:[.,]\d{1,2})?) ?% ?(?:alc\.?[ /]{0,3}vol|vol|abv|alc)${WORD_END}`;
+const QUANTITY = [
+  `${ZERO_PERCENT} ?${ALCOHOL}|${ALCOHOL}:? ?${ZERO_PERCENT}`,
+  String.raw`\d{1,6}(?:[.,]\d{1,4})? ?(?:[%٪°]|(?:${UNITS})${WORD_END})`,
+  // Without a unit, "2,471" is a number and an additive.
+  String.raw`\d{1,2}(?:\.\d{1,4}|,\d{1,2}(?!\d))`,
+].join('|');
+/** A digit between letters is a misread letter: "bac0n". */
+const WORD = String.raw`[\p{L}\p{M}]+(?:\d{1,2}[\p{L}\p{M}]+)*|\d+(?:[a-f]${WORD_END})?`;
+
+/** The capture groups are in the order that `readToken` destructures them. */
 const TOKEN_PATTERN = new RegExp(
   [
-    String.raw`(?:e|ins|е|ই|ای|إي)[ .\-–]{0,3}(\d{3,4})(?!\d| ?%)([\p{L}\p{M}]{1,4}${WORD_END})?`,
-    String.raw`(\d{1,6}(?:[.,]\d{1,4})? ?(?:[%٪°]|(?:${UNITS})${WORD_END})|\d{1,2}[.,]\d{1,4})`,
-    String.raw`([\p{L}\p{M}]+(?:\d[\p{L}\p{M}]{2,})*|\d+(?:[a-f]${WORD_END})?)`,
+    CODE,
+    MISREAD_CODE,
+    STRENGTH,
+    `(${QUANTITY})`,
+    `(${WORD})`,
     String.raw`([(\[{【])`,
     String.raw`([)\]}】])`,
     String.raw`([,;،؛、•·・|]|\s[\-–—]+(?=\s))`,
     String.raw`([:=])`,
     String.raw`([.!。।۔\n])`,
-    String.raw`([&/+])(?= ?\p{L})`,
+    String.raw`[&/+](?= ?\p{L})`,
   ].join('|'),
   'giu',
 );
 
+function correctDigits(text: string): string {
+  return text.replace(/[ -]/g, '').replace(/[il]/gi, '1').replace(/o/gi, '0');
+}
+
+function isAlcoholic(strength: string): boolean {
+  return Number(strength.replace(',', '.')) > MAX_ALCOHOL_FREE_STRENGTH;
+}
+
 function readToken(match: RegExpExecArray): Token | undefined {
-  const [text, code, suffix, quantity, word, open, close, separator, colon, stop] = match;
+  const [
+    text,
+    code,
+    suffix,
+    misreadCode,
+    strength,
+    quantity,
+    word,
+    open,
+    close,
+    separator,
+    colon,
+    stop,
+  ] = match;
   const start = match.index;
   const end = start + text.length;
   if (word) return { kind: 'word', value: normalizeWord(word), start, end };
   if (code) return { kind: 'word', value: `e${code}${suffix?.toLowerCase() ?? ''}`, start, end };
-  if (quantity) return undefined;
+  if (misreadCode) return { kind: 'word', value: `e${correctDigits(misreadCode)}`, start, end };
+  if (strength && isAlcoholic(strength)) return { kind: 'word', value: 'abv', start, end };
+  if (strength || quantity) return undefined;
   if (open) return { kind: 'open', value: text, start, end };
   if (close) return { kind: 'close', value: text, start, end };
   if (separator) return { kind: 'separator', value: text, start, end };

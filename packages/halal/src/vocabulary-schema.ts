@@ -7,6 +7,7 @@ const qualifierSchema = z.enum([
   'microbial',
   'fish',
   'lawful-species',
+  'dairy',
   'halal',
   'flavour',
   'extract',
@@ -33,6 +34,8 @@ const roleSchema = z.enum([
   'inclusion',
   /** "Ingredients". */
   'header',
+  /** "not", which cancels a claim such as "halal" or "pork-free". */
+  'denial',
   /** "sans porc". */
   'negation-prefix',
   /** "pork-free". */

@@ -1,5 +1,5 @@
 import { createAdditiveMeaning, loadAdditives } from './additives';
-import { cleanLabelText } from './normalize-text';
+import { cleanLabelText, normalizeWord } from './normalize-text';
 import { getRule } from './rules';
 import { createSpellingIndex, type SpellingIndex } from './spelling-index';
 import { loadTermGroups } from './term-groups';
@@ -29,17 +29,29 @@ interface Entry {
   meaning: Meaning;
 }
 
+const PLAIN_TERM_PATTERN = /^[a-zà-öø-ÿ\u0621-\u063a\u0641-\u064a ]+$/i;
+
+/** Most terms are plain words, which skip the tokenizer to shorten the first verdict. */
+function extractTermWords(term: string): string[] {
+  return PLAIN_TERM_PATTERN.test(term)
+    ? term.split(' ').map(normalizeWord)
+    : extractWords(cleanLabelText(term));
+}
+
 /** Term groups come last, so that a term replaces an additive name with the same words. */
 function loadEntries(): Entry[] {
   const additiveEntries = loadAdditives().flatMap((additive) => {
     const meaning = createAdditiveMeaning(additive);
-    return [additive.code, additive.name].map((term) => ({ words: extractWords(term), meaning }));
+    return [additive.code, additive.name].map((term) => ({
+      words: extractTermWords(term),
+      meaning,
+    }));
   });
   const termEntries = loadTermGroups().flatMap(({ role, ruleId, qualifier, overrides, terms }) => {
     const meaning = { role, ruleId, qualifier, overrides };
     return Object.values(terms)
       .flat()
-      .map((term) => ({ words: extractWords(cleanLabelText(term)), meaning }));
+      .map((term) => ({ words: extractTermWords(term), meaning }));
   });
   return [...additiveEntries, ...termEntries];
 }

@@ -1,0 +1,47 @@
+import type { ParsedIngredient } from './assign-clauses';
+
+const MAX_TITLE_ITEM_COUNT = 3;
+const MIN_PROSE_WORD_COUNT = 5;
+
+function isListHeader({ terms, children }: ParsedIngredient): boolean {
+  return terms.at(-1)?.role === 'header' && children.length > 0;
+}
+
+/** The product's name, up to and including "Ingredients:". */
+function findTitleItems(items: ParsedIngredient[]): ParsedIngredient[] {
+  return items.slice(0, items.slice(0, MAX_TITLE_ITEM_COUNT).findIndex(isListHeader) + 1);
+}
+
+/** "Filling: …", "Topped with …". */
+function continuesRecipe({ parent, terms }: ParsedIngredient): boolean {
+  const isComponent = parent?.terms.every(
+    ({ role, ruleId }) => role !== 'statement-marker' && ruleId !== 'unrecognized',
+  );
+  return isComponent === true || terms.slice(0, 2).some(({ role }) => role === 'inclusion');
+}
+
+/**
+ * After the sentence that holds the list: a long run of words, or anything that follows a trace
+ * warning or storage advice, until the recipe continues.
+ */
+function findTrailingItems(items: ParsedIngredient[]): ParsedIngredient[] {
+  const firstListItem = items.find(
+    ({ sentenceIndex, phrases }, index) =>
+      sentenceIndex === items[index + 1]?.sentenceIndex && phrases.at(-1)?.clause === 'ingredient',
+  );
+  const listSentenceIndex = firstListItem?.sentenceIndex ?? Infinity;
+  const trailingItems: ParsedIngredient[] = [];
+  let hasListEnded = false;
+  for (const item of items.filter(({ sentenceIndex }) => sentenceIndex > listSentenceIndex)) {
+    if (item.phrases.at(-1)?.clause !== 'ingredient') hasListEnded = true;
+    else if (continuesRecipe(item)) hasListEnded = false;
+    const isLong = item.name.split(' ').length >= MIN_PROSE_WORD_COUNT;
+    if (hasListEnded || (isLong && !continuesRecipe(item))) trailingItems.push(item);
+  }
+  return trailingItems;
+}
+
+/** Returns the items around the list, whose unknown words are not unknown ingredients. */
+export function findProseItems(items: ParsedIngredient[]): Set<ParsedIngredient> {
+  return new Set([...findTitleItems(items), ...findTrailingItems(items)]);
+}
