@@ -1,24 +1,40 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useHeaderHeight } from 'expo-router/react-navigation';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from './text';
+import { spacing } from './theme/tokens';
 
 interface ScreenBodyProps {
-  /** `scroll` pads and scrolls, `fixed` only pads, and `bare` leaves both to a virtualized list. */
-  layout?: 'scroll' | 'fixed' | 'bare';
+  /**
+   * `scroll` pads and scrolls, `form` also scrolls the focused field clear of the keyboard, `fixed`
+   * only pads, and `bare` leaves padding and scrolling to a virtualized list.
+   */
+  layout?: 'scroll' | 'form' | 'fixed' | 'bare';
   children: ReactNode;
 }
 
-function ScreenBody({ layout = 'scroll', children }: ScreenBodyProps): ReactNode {
-  if (layout !== 'scroll') {
+const SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: { flexGrow: 1 },
+} as const;
+
+function ScreenBody({
+  layout = 'scroll',
+  footerHeight = 0,
+  children,
+}: ScreenBodyProps & { footerHeight?: number }): ReactNode {
+  if (layout === 'fixed' || layout === 'bare') {
     return <View style={[layout === 'fixed' && styles.content, styles.fill]}>{children}</View>;
   }
+  const content = <View style={styles.content}>{children}</View>;
+  if (layout === 'scroll') return <ScrollView {...SCROLL_PROPS}>{content}</ScrollView>;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
-      <View style={styles.content}>{children}</View>
-    </ScrollView>
+    <KeyboardAwareScrollView {...SCROLL_PROPS} bottomOffset={footerHeight + spacing.xl}>
+      {content}
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -33,6 +49,9 @@ interface ScreenProps extends ScreenBodyProps {
 /** A screen of the native stack. */
 export function Screen({ title, headerAction, footer, ...bodyProps }: ScreenProps): ReactNode {
   const hasHeader = title !== undefined;
+  // `automaticOffset` cannot measure a screen that is still being pushed, and then uses 0.
+  const headerHeight = useHeaderHeight();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.screen(!hasHeader, true)}>
       <Stack.Screen
@@ -42,9 +61,20 @@ export function Screen({ title, headerAction, footer, ...bodyProps }: ScreenProp
           headerRight: headerAction ? () => headerAction : undefined,
         }}
       />
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
-        <ScreenBody {...bodyProps} />
-        {footer && <View style={styles.footer}>{footer}</View>}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        style={{ flex: 1 }}
+      >
+        <ScreenBody {...bodyProps} footerHeight={footerHeight} />
+        {footer && (
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -25,6 +25,7 @@ export function HalalScreen(): ReactNode {
 
   return (
     <Screen
+      layout="form"
       title={t('scans:hub.halal.title')}
       headerAction={
         <IconButton

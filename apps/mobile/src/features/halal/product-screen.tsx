@@ -29,6 +29,7 @@ export function ProductScreen(): ReactNode {
   );
   return (
     <Screen
+      layout="form"
       title={t('scans:hub.halal.title')}
       footer={mode === 'typed' && <CheckIngredientsButton form={form} />}
     >
