@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
-import { DiscardGuard, Row, Screen, Text } from '../../ui';
+import { useUnistyles } from 'react-native-unistyles';
+import { Column, DiscardGuard, Row, Screen, Text } from '../../ui';
 import { ScanPhoto, useScanRepository } from '../scans';
 import {
   correctLabel,
@@ -21,6 +22,7 @@ export function CorrectionScreen(): ReactNode {
 
 function CorrectionForm({ scan, result: { label } }: SavedResult): ReactNode {
   const { t } = useTranslation('halal');
+  const { theme } = useUnistyles();
   const router = useRouter();
   const repository = useScanRepository();
   const [isWholeList, setIsWholeList] = useState(false);
@@ -36,14 +38,17 @@ function CorrectionForm({ scan, result: { label } }: SavedResult): ReactNode {
   }
 
   return (
-    <Screen title={t('text.correct')} footer={<CheckIngredientsButton form={form} />}>
+    <Screen layout="form" title={t('text.correct')} footer={<CheckIngredientsButton form={form} />}>
       <IngredientsField form={form} />
       {isPartialReading(label) && (
-        <Row justify="space-between">
-          <Text variant="label">{t('form.wholeList')}</Text>
+        <Row>
+          <Column fills>
+            <Text variant="label">{t('form.wholeList')}</Text>
+          </Column>
           <Switch
             aria-label={t('form.wholeList')}
             value={isWholeList}
+            trackColor={{ false: theme.colors.textMuted, true: theme.colors.primary }}
             onValueChange={setIsWholeList}
           />
         </Row>

@@ -64,7 +64,7 @@ export function VerdictPanel({
         </Row>
       </View>
       <View style={styles.details}>
-        <Column gap="none" fills>
+        <Column gap="none" align="flex-start" fills>
           {productName !== undefined && <LabelText variant="label" text={productName} />}
           <Text variant="caption" color="textMuted">
             {t('result.checkedOn', { date: formatDate(scan.createdAt, language) })}
