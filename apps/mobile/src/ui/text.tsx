@@ -24,12 +24,13 @@ export function Text({
 }: TextProps): ReactNode {
   const interfaceLanguage = useLanguage();
   const font = { language: language ?? interfaceLanguage, variant, weight, scale };
+  const isTruncatedUrdu = font.language === 'ur' && textProps.numberOfLines !== undefined;
   return (
     <NativeText
       accessibilityLanguage={font.language}
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[styles.text(font, color, isCentered), style]}
+      style={[styles.text(font, color, isCentered), isTruncatedUrdu && styles.overhang, style]}
     />
   );
 }
@@ -44,4 +45,6 @@ const styles = StyleSheet.create((theme) => ({
     includeFontPadding: false,
     flexShrink: 1,
   }),
+  // Truncation clips to the box, and without its top stroke a leading گ reads as ل.
+  overhang: { paddingHorizontal: 6, marginHorizontal: -6 },
 }));

@@ -3,8 +3,9 @@ import { parseQuranRef } from '@companion/scripture/source-ref';
 import { getSurah } from '@companion/scripture/surahs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useDirection } from '../../i18n/language-context';
+import { useLanguage } from '../../i18n/language-context';
 import { Card, Column, Divider, ListRow, spacing, Text } from '../../ui';
+import { getSurahName } from '../quran';
 import { openVerse } from './open-verse';
 import { PassageText } from './passage-text';
 import { useSourceLabel } from './use-source-label';
@@ -17,7 +18,7 @@ interface QuranEvidenceCardProps {
 
 export function QuranEvidenceCard({ evidence, children }: QuranEvidenceCardProps): ReactNode {
   const getSourceLabel = useSourceLabel();
-  const surahNameKey = useDirection() === 'rtl' ? 'arabicName' : 'name';
+  const interfaceLanguage = useLanguage();
   const { ref: sourceRef, arabicText, text, language, translator } = evidence;
   const range = parseQuranRef(sourceRef);
   if (!range) return null;
@@ -27,7 +28,7 @@ export function QuranEvidenceCard({ evidence, children }: QuranEvidenceCardProps
         role="link"
         icon={BookOpen}
         title={getSourceLabel(sourceRef)}
-        subtitle={getSurah(range.surahNumber)[surahNameKey]}
+        subtitle={getSurahName(getSurah(range.surahNumber), interfaceLanguage)}
         onPress={() => openVerse(range)}
       />
       <Divider />
