@@ -46,5 +46,5 @@ const styles = StyleSheet.create((theme) => ({
     flexShrink: 1,
   }),
   // Truncation clips to the box, and without its top stroke a leading گ reads as ل.
-  overhang: { paddingHorizontal: 6, marginHorizontal: -6 },
+  overhang: { paddingHorizontal: 5 },
 }));
