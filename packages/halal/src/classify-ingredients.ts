@@ -8,6 +8,7 @@ import type { Meaning } from './vocabulary-schema';
 
 /** Nutrition and storage text is full of unknown words and of "fat". */
 const PROSE_RULE_IDS = new Set(['unrecognized', 'unstated-source']);
+const NAMELESS_ROLES = new Set(['descriptor', 'connector']);
 
 function selectRuleId(ingredient: ParsedIngredient, terms: Meaning[], termIndex: number): string {
   const { ruleId = 'unrecognized', overrides } = terms[termIndex] ?? {};
@@ -59,14 +60,36 @@ function classifyIngredient(ingredient: ParsedIngredient): IngredientAssessment[
 }
 
 /**
- * Applies the rules. An item that names no substance, such as "organic", gets no assessment. Nor
+ * True for an item that stands between two ingredients but names no substance: a misprint such as
+ * "por", or a drink named by an adjective, such as "brut". The "D" of "vitamins A, D, E" is neither.
+ */
+function isUnnamedIngredient(ingredients: ParsedIngredient[], index: number): boolean {
+  const [previous, item, next] = [
+    ingredients[index - 1],
+    ingredients[index],
+    ingredients[index + 1],
+  ];
+  if (!previous || !item || item.parent || item.children.length > 0) return false;
+  return (
+    previous.sentenceIndex === next?.sentenceIndex &&
+    /\p{L}{2}/u.test(item.name) &&
+    item.phrases.every(({ clause }) => clause === 'ingredient') &&
+    item.terms.every(({ role, qualifier }) => NAMELESS_ROLES.has(role) && !qualifier)
+  );
+}
+
+/**
+ * Applies the rules. A remark that names no substance, such as "(organic)", gets no assessment. Nor
  * does the text around the list, such as a recipe tip, unless a rule matches it.
  */
 export function classifyIngredients(ingredients: ParsedIngredient[]): IngredientAssessment[] {
   const proseItems = findProseItems(ingredients);
-  return ingredients.flatMap((ingredient) =>
-    classifyIngredient(ingredient).filter(
+  return ingredients.flatMap((ingredient, index) => {
+    const assessments: IngredientAssessment[] = isUnnamedIngredient(ingredients, index)
+      ? [{ name: ingredient.name, status: 'doubtful', ruleId: 'unrecognized' }]
+      : classifyIngredient(ingredient);
+    return assessments.filter(
       ({ ruleId }) => ruleId !== 'unrecognized' || !proseItems.has(ingredient),
-    ),
-  );
+    );
+  });
 }

@@ -211,3 +211,19 @@ describe('text around the list', () => {
     expect(getVerdict(text)).toBe('halal');
   });
 });
+
+describe('items that name no substance', () => {
+  it.each(['por', 'p*rk', 'hm', 'brut', 'hydrolysed', '🥓', 'gelatin (halal?)'])(
+    'doubts "%s" in a list',
+    (name) => {
+      expect(getVerdict(`sugar, ${name}, salt`)).toBe('doubtful');
+    },
+  );
+
+  it.each(['sugar, vitamins A, C, E, salt', 'sugar, onion (dried), salt'])(
+    'flags nothing in "%s"',
+    (text) => {
+      expect(getVerdict(text)).toBe('halal');
+    },
+  );
+});

@@ -27,8 +27,11 @@ const QUANTITY = [
   // Without a unit, "2,471" is a number and an additive.
   String.raw`\d{1,2}(?:\.\d{1,4}|,\d{1,2}(?!\d))`,
 ].join('|');
-/** A digit between letters is a misread letter: "bac0n". */
-const WORD = String.raw`[\p{L}\p{M}]+(?:\d{1,2}[\p{L}\p{M}]+)*|\d+(?:[a-f]${WORD_END})?`;
+/**
+ * A digit between letters is a misread letter: "bac0n". An emoji, and the question mark of
+ * "(halal?)", count as unknown words.
+ */
+const WORD = String.raw`[\p{L}\p{M}]+(?:\d{1,2}[\p{L}\p{M}]+)*|\d+(?:[a-f]${WORD_END})?|[\u{1f300}-\u{1faff}]|\?(?=\))`;
 
 /** The capture groups are in the order that `readToken` destructures them. */
 const TOKEN_PATTERN = new RegExp(
