@@ -38,6 +38,7 @@ jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
 jest.mock('@siteed/audio-studio', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('react-native-image-crop-picker', () => ({}));
 
 const SERVER_URL = 'https://api.example';
