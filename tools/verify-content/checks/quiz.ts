@@ -1,4 +1,4 @@
-import { getBasmala, getQuranEvidence } from '@companion/scripture/quran-text';
+import { getBasmala } from '@companion/scripture/quran-text';
 import { parseQuranRef } from '@companion/scripture/source-ref';
 import { getSurah, SURAHS, type Surah } from '@companion/scripture/surahs';
 import { listQuestions } from '../../../apps/mobile/src/features/millionaire/question-packs';
@@ -9,6 +9,7 @@ import {
 } from '../../../apps/mobile/src/features/millionaire/question-schema';
 import type { CheckContext, ContentCheck } from '../content-check';
 import { verifyRefs } from '../verify-refs';
+import { verifySearchTerms } from '../verify-search-terms';
 
 type SurahAnswerGetter = (citedSurah: Surah) => string | number | undefined;
 
@@ -32,17 +33,6 @@ function verifySurahAnswer({ id, ref, answer }: Question, getAnswer: SurahAnswer
   return actualAnswer === expectedAnswer
     ? []
     : [`${id}: answer must be ${expectedAnswer}, received ${actualAnswer}`];
-}
-
-function verifySearchTerms(
-  context: CheckContext,
-  { id, ref }: Question,
-  searchTerms: string[],
-): string[] {
-  const source = parseQuranRef(ref) ? getQuranEvidence(ref, 'en') : context.hadithByRef.get(ref);
-  return searchTerms
-    .filter((term) => !source?.text.toLowerCase().includes(term.toLowerCase()))
-    .map((term) => `${id}: ${ref} does not contain "${term}"`);
 }
 
 function verifyEvidence(context: CheckContext, question: Question): string[] {
