@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Text } from '../../../ui';
+import { Column, Text, useAnnouncement } from '../../../ui';
 import { PLOTS } from '../city-plan';
 import type { City } from './use-city';
 
 export function CityStatus({ city: { mosques, draftCount, isMoving } }: { city: City }): ReactNode {
   const { t } = useTranslation('mosque-builder');
+  useAnnouncement(isMoving ? t('city.choosePlot') : undefined);
 
   function getMessage(): string {
     if (isMoving) return t('city.choosePlot');
@@ -14,7 +15,7 @@ export function CityStatus({ city: { mosques, draftCount, isMoving } }: { city: 
   }
 
   return (
-    <Column aria-live="polite" gap="none" fills>
+    <Column gap="none" fills>
       <Text variant="caption" weight="medium" isCentered>
         {getMessage()}
       </Text>

@@ -2,18 +2,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Text } from '../../../ui';
+import { Text, useAnnouncement } from '../../../ui';
 import type { MosqueGrid } from '../mosque-grid';
 import type { EditorMode } from './editor-reducer';
 
 /** Explains the selected part until the mosque has one. Touches pass through to the grid. */
 export function PartHint({ mode, grid }: { mode: EditorMode; grid: MosqueGrid }): ReactNode {
   const { t } = useTranslation('mosque-builder');
-  if (mode === 'paint' || mode === 'erase' || grid.some((cell) => cell?.part === mode)) return null;
+  const isHidden = mode === 'paint' || mode === 'erase' || grid.some((cell) => cell?.part === mode);
+  const hint = t(`hints.${mode}`);
+  useAnnouncement(isHidden ? undefined : hint);
+
+  if (isHidden) return null;
   return (
-    <View aria-live="polite" style={styles.hint}>
+    <View style={styles.hint}>
       <Text variant="caption" isCentered>
-        {t(`hints.${mode}`)}
+        {hint}
       </Text>
     </View>
   );

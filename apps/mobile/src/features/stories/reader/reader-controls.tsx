@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, Text } from '../../../ui';
+import { IconButton, Row, Text, useAnnouncement } from '../../../ui';
 import { NarrationButton } from '../narration/narration-button';
 import { NarrationNotice } from '../narration/narration-notice';
 import { useNarration } from '../narration/use-narration';
@@ -19,6 +19,10 @@ export function ReaderControls({ story, pageIndex, onOpenPage }: ReaderControlsP
   const isClosingPage = pageIndex === story.pageCount;
   const openNextPage = (): void => onOpenPage(pageIndex + 1);
   const narration = useNarration(story, pageIndex, openNextPage);
+  const positionLabel = isClosingPage
+    ? t('closing.title')
+    : t('pagePosition', { page: pageIndex + 1, total: story.pageCount });
+  useAnnouncement(positionLabel);
 
   return (
     <>
@@ -26,10 +30,8 @@ export function ReaderControls({ story, pageIndex, onOpenPage }: ReaderControlsP
         <NarrationNotice code={narration.state.code} onRetry={narration.play} />
       )}
       <Row justify="space-between">
-        <Text variant="micro" color="textMuted" aria-live="polite">
-          {isClosingPage
-            ? t('closing.title')
-            : t('pagePosition', { page: pageIndex + 1, total: story.pageCount })}
+        <Text variant="micro" color="textMuted">
+          {positionLabel}
         </Text>
         {!isClosingPage && (
           <Text variant="micro" color="textMuted">
