@@ -1,17 +1,19 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import seedrandom from 'seedrandom';
 import { getCollection } from '../../src/database/collection-definition';
 import { createSqliteStorage } from '../../src/database/sqlite-storage';
 import { gameScoreCollection } from '../../src/features/games/collections';
-import { completeJigsaw } from '../games/jigsaw-actions';
-import { completeMemoryRound, getCard, matchAllCards } from '../games/memory-match-actions';
+import { completeJigsaw, playJigsaw } from '../games/jigsaw-actions';
+import { completeMemoryRound, getCard, playMemoryRound } from '../games/memory-match-actions';
 import { completeMillionaireRound } from '../games/millionaire-actions';
 import {
   compareObjects,
   completeSpotRound,
   listObjects,
+  playSpotRound,
 } from '../games/spot-the-difference-actions';
-import { completeScrambleRound } from '../games/word-scramble-actions';
+import { completeScrambleRound, playScrambleRound } from '../games/word-scramble-actions';
 import { createLibsqlConnection } from '../libsql-connection';
 import { renderApp } from '../render-app';
 import { pressButton } from '../user-actions';
@@ -46,6 +48,22 @@ afterEach(() => jest.useRealTimers());
 
 describe('Play', () => {
   it.each([
+    ['Millionaire', 'Start'],
+    ['Word scramble', 'Easy'],
+    ['Memory match', 'Animals'],
+    ['Spot the difference', 'Desert oasis'],
+    ['Jigsaw puzzles', 'Badshahi Mosque'],
+    ['Mosque builder', 'Build a mosque'],
+    ['Prophet stories', /^Nuh/],
+  ])('opens %s from its tile', async (tileName, expectedButtonName) => {
+    await renderOffline('/play');
+
+    await pressButton(tileName);
+
+    expect(await screen.findByRole('button', { name: expectedButtonName })).toBeOnTheScreen();
+  });
+
+  it.each([
     ['Memory match', completeMemoryRound],
     ['Spot the difference', completeSpotRound],
     ['Millionaire', completeMillionaireRound],
@@ -66,6 +84,33 @@ describe('Play', () => {
       expect(await findTileText(gameName, `Best: ${score}`)).toBeOnTheScreen();
     },
   );
+
+  it.each([
+    ['Memory match', playMemoryRound],
+    ['Spot the difference', playSpotRound],
+    ['Word scramble', playScrambleRound],
+    ['Jigsaw puzzles', playJigsaw],
+  ])(
+    'keeps the score of %s when the player leaves before the result',
+    async (gameName, playRound) => {
+      await renderOffline('/play');
+      await pressButton(gameName);
+      await playRound();
+
+      await act(async () => router.back());
+
+      expect(await screen.findByText(/^Best: /)).toBeOnTheScreen();
+    },
+  );
+
+  it('keeps the star of a jigsaw when the player leaves before the result', async () => {
+    await renderOffline('/jigsaw');
+    await playJigsaw();
+
+    await act(async () => router.dismissTo('/jigsaw'));
+
+    expect(await screen.findByText('1 of 24 stars')).toBeOnTheScreen();
+  });
 
   it('shows the highest score of all levels of a game', async () => {
     const seed = seedScores(
@@ -106,8 +151,8 @@ describe('Memory match', () => {
   });
 
   it('deals sixteen face-down cards for the next round', async () => {
-    await renderOffline('/memory-match/1');
-    await matchAllCards();
+    await renderOffline('/memory-match');
+    await completeMemoryRound();
 
     await pressButton('Play again');
 

@@ -14,7 +14,7 @@ function flipCard(cardNumber: number) {
 }
 
 /** Looks at every card and then turns over each pair. Requires fake timers. */
-export async function matchAllCards() {
+async function matchAllCards() {
   await screen.findByText('Turn over two cards');
   const names = [];
   for (let cardNumber = 1; cardNumber < CARD_COUNT; cardNumber += 2) {
@@ -25,11 +25,16 @@ export async function matchAllCards() {
     flipCard(names.indexOf(name) + 1);
     flipCard(names.lastIndexOf(name) + 1);
   }
-  await screen.findByText('You found every pair!');
+}
+
+/** Starts at the list of card sets and stops after the last move. Requires fake timers. */
+export async function playMemoryRound() {
+  await pressButton('Animals');
+  await matchAllCards();
 }
 
 /** Starts at the list of card sets and ends on the result screen. Requires fake timers. */
 export async function completeMemoryRound() {
-  await pressButton('Animals');
-  await matchAllCards();
+  await playMemoryRound();
+  await screen.findByText('You found every pair!');
 }

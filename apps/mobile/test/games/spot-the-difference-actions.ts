@@ -16,12 +16,17 @@ export function compareObjects() {
   );
 }
 
-/** Starts at the list of scenes and ends on the result screen. */
-export async function completeSpotRound() {
+/** Starts at the list of scenes and stops after the last move. */
+export async function playSpotRound() {
   await pressButton('Desert oasis');
   await screen.findByLabelText('0 of 5 found');
   const comparisons = compareObjects();
   const differentObjects = listObjects('Top picture').filter((_, index) => comparisons[index]);
   for (const object of differentObjects) fireEvent.press(object);
+}
+
+/** Starts at the list of scenes and ends on the result screen. */
+export async function completeSpotRound() {
+  await playSpotRound();
   await screen.findByText('You spotted all five!');
 }

@@ -17,11 +17,18 @@ export function pressLetters(letters: string[], tileLabelPrefix = 'Letter') {
   }
 }
 
+/** Plays from the level screen to the last letter without a hint. */
+export async function playScrambleRound() {
+  await pressButton('Easy');
+  for (let wordNumber = 1; wordNumber < WORDS_PER_ROUND; wordNumber++) {
+    pressLetters(getAnswerLetters());
+    await pressButton('Next word');
+  }
+  pressLetters(getAnswerLetters());
+}
+
 /** Plays from the level screen to the result screen without a hint. */
 export async function completeScrambleRound() {
-  await pressButton('Easy');
-  for (let wordNumber = 1; wordNumber <= WORDS_PER_ROUND; wordNumber++) {
-    pressLetters(getAnswerLetters());
-    await pressButton(wordNumber < WORDS_PER_ROUND ? 'Next word' : 'See result');
-  }
+  await playScrambleRound();
+  await pressButton('See result');
 }

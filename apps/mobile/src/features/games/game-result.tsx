@@ -20,29 +20,31 @@ import { ResultEmblem } from './result-emblem';
 import { StarRating } from './star-rating';
 import { StatisticsRow, type Statistic } from './statistics-row';
 import { useBestScore } from './use-best-score';
-import { useSavedScore, type RoundScore } from './use-saved-score';
+import type { SavedScore } from './use-saved-score';
 
 const NEW_BEST_DELAY_MS = 700;
 /** Keeps the layout still while the best score loads. */
 const BEST_SCORE_MIN_HEIGHT = 36;
 
-interface GameResultProps extends RoundScore {
+interface GameResultProps {
+  savedScore: SavedScore;
   screenTitle: string;
   headline: string;
   /** Figures of the round, such as moves and time. */
   statistics?: Statistic[];
   starCount?: number;
-  /** Compares `score` with the rounds at the same `level` instead of all rounds of the game. */
+  /** Compares the score with the rounds at the same level instead of all rounds of the game. */
   isBestPerLevel?: boolean;
   onPlayAgain: () => void;
-  /** Drawn in the footer, beside "Play again". */
-  secondaryAction?: ReactNode;
+  /** A button beside "Play again". */
+  secondaryAction?: { label: string; onPress: () => void };
   /** Drawn below the score. */
   children?: ReactNode;
 }
 
-/** The screen that ends a round. Mounting it saves the score. */
+/** The screen that ends a round. */
 export function GameResult({
+  savedScore,
   screenTitle,
   headline,
   statistics = [],
@@ -51,13 +53,10 @@ export function GameResult({
   onPlayAgain,
   secondaryAction,
   children,
-  game,
-  level,
-  score,
 }: GameResultProps): ReactNode {
   const { t } = useTranslation('games');
   const { haptics } = useDependencies();
-  const savedScore = useSavedScore({ game, level, score });
+  const { game, level, score } = savedScore;
   const bestScore = useBestScore(game, isBestPerLevel ? level : undefined);
   const hasPoints = score > 0;
   const isNewBest = hasPoints && bestScore?.id === savedScore.id;
@@ -72,11 +71,11 @@ export function GameResult({
     <Screen
       title={screenTitle}
       footer={
-        <Row gap="sm">
-          {secondaryAction && <Column fills>{secondaryAction}</Column>}
-          <Column fills>
-            <Button label={t('playAgain')} onPress={onPlayAgain} />
-          </Column>
+        <Row gap="sm" align="stretch">
+          {secondaryAction && (
+            <Button variant="secondary" {...secondaryAction} style={{ flex: 1 }} />
+          )}
+          <Button label={t('playAgain')} onPress={onPlayAgain} style={{ flex: 1 }} />
         </Row>
       }
     >

@@ -7,7 +7,7 @@ import { Card, Column, Row, Text } from '../../ui';
 
 export const TILE_ARTWORK_SIZE = { width: 180, height: 120 };
 
-interface GameTileProps {
+export interface GameTileProps {
   title: string;
   subtitle: string;
   route: string;

@@ -1,12 +1,11 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Game } from './collections';
-import { GameTile } from './game-tile';
+import { RatedTile, type RatedTileProps } from './rated-tile';
 import { computeStarCount } from './scoring';
-import { StarRating } from './star-rating';
 import { useBestScore } from './use-best-score';
 
-interface LevelTileProps extends Omit<ComponentProps<typeof GameTile>, 'subtitle' | 'children'> {
+interface LevelTileProps extends Omit<RatedTileProps, 'subtitle' | 'starCount'> {
   game: Game;
   level: number;
 }
@@ -15,14 +14,11 @@ interface LevelTileProps extends Omit<ComponentProps<typeof GameTile>, 'subtitle
 export function LevelTile({ game, level, ...tileProps }: LevelTileProps): ReactNode {
   const { t } = useTranslation('games');
   const bestScore = useBestScore(game, level);
-  const starCount = computeStarCount(bestScore?.score ?? 0);
   return (
-    <GameTile
+    <RatedTile
       {...tileProps}
-      statusLabel={t('stars', { count: starCount })}
+      starCount={computeStarCount(bestScore?.score ?? 0)}
       subtitle={bestScore ? t('best', { score: bestScore.score }) : t('notPlayed')}
-    >
-      <StarRating starCount={starCount} size={20} />
-    </GameTile>
+    />
   );
 }

@@ -3,32 +3,34 @@ import { useCollection } from '../../database/database-context';
 import { useDependencies } from '../../ports/dependencies';
 import { gameScoreCollection, type GameScore } from './collections';
 
-export type RoundScore = Pick<GameScore, 'game' | 'level' | 'score'>;
+interface RoundScore extends Pick<GameScore, 'game' | 'level' | 'score'> {
+  isComplete: boolean;
+}
 
-interface SavedScore {
-  id: string;
+export interface SavedScore extends Omit<GameScore, 'completedAt'> {
   hasFailed: boolean;
   retrySave: () => void;
 }
 
-/** Saves `roundScore` once, when the calling component mounts. */
-export function useSavedScore(roundScore: RoundScore): SavedScore {
+/**
+ * Saves the score as soon as `isComplete` holds, so that leaving before the result screen loses
+ * nothing. Each mount of the calling component is one round.
+ */
+export function useSavedScore({ game, level, score, isComplete }: RoundScore): SavedScore {
   const { cryptography } = useDependencies();
   const collection = useCollection(gameScoreCollection);
-  const [gameScore] = useState(() => ({
-    ...roundScore,
-    id: cryptography.createUuid(),
-    completedAt: new Date().toISOString(),
-  }));
+  const [id] = useState(() => cryptography.createUuid());
   const [hasFailed, setHasFailed] = useState(false);
 
   const saveScore = useCallback(() => {
-    collection.upsert(gameScore).then(
+    collection.upsert({ id, game, level, score, completedAt: new Date().toISOString() }).then(
       () => setHasFailed(false),
       () => setHasFailed(true),
     );
-  }, [collection, gameScore]);
-  useEffect(saveScore, [saveScore]);
+  }, [collection, game, id, level, score]);
+  useEffect(() => {
+    if (isComplete) saveScore();
+  }, [isComplete, saveScore]);
 
-  return { id: gameScore.id, hasFailed, retrySave: saveScore };
+  return { id, game, level, score, hasFailed, retrySave: saveScore };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language-context';
 import { Column, ProgressBar, Screen, Text } from '../../ui';
-import { GameTile, StarRating, TileGrid } from '../games';
+import { RatedTile, TileGrid } from '../games';
 import { GRID_SIZES, PICTURE_SIZE } from './grid';
 import { LANDMARKS } from './landmarks';
 import { LandmarkPicture } from './pictures/landmark-picture';
@@ -28,17 +28,15 @@ export function LandmarksScreen(): ReactNode {
       </Column>
       <TileGrid>
         {LANDMARKS.map(({ id, name, location }) => (
-          <GameTile
+          <RatedTile
             key={id}
             title={name[language]}
             subtitle={location[language]}
             route={`/jigsaw/${id}`}
             artwork={<LandmarkPicture landmarkId={id} />}
             artworkSize={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
-            statusLabel={t('games:stars', { count: getSolvedSizes(id).length })}
-          >
-            <StarRating starCount={getSolvedSizes(id).length} size={20} />
-          </GameTile>
+            starCount={getSolvedSizes(id).length}
+          />
         ))}
       </TileGrid>
     </Screen>

@@ -1,40 +1,36 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../i18n/format-duration';
-import { Button } from '../../ui';
-import { GameResult } from '../games';
+import { GameResult, type SavedScore } from '../games';
 import { GRID_SIZES } from './grid';
 import { LandmarkCard } from './landmark-card';
 import type { Landmark } from './landmarks';
-import { computeScore, type Puzzle } from './puzzle-reducer';
+import type { Puzzle } from './puzzle-reducer';
 import { useSolvedPuzzles } from './use-solved-puzzles';
 
 interface PuzzleResultProps {
   landmark: Landmark;
   puzzle: Puzzle;
   elapsedSeconds: number;
+  savedScore: SavedScore;
   onPlayAgain: () => void;
 }
 
-/** Mounting it saves the score and the star. */
 export function PuzzleResult({
   landmark,
   puzzle,
   elapsedSeconds,
+  savedScore,
   onPlayAgain,
 }: PuzzleResultProps): ReactNode {
   const { t } = useTranslation('jigsaw');
   const router = useRouter();
-  const { getSolvedSizes, markSolved } = useSolvedPuzzles();
-  const saveStar = useEffectEvent(() => markSolved(landmark.id, puzzle.gridSize));
-  useEffect(() => saveStar(), []);
+  const { getSolvedSizes } = useSolvedPuzzles();
 
   return (
     <GameResult
-      game="puzzle"
-      level={puzzle.gridSize}
-      score={computeScore(puzzle, elapsedSeconds)}
+      savedScore={savedScore}
       screenTitle={t('title')}
       headline={t('complete')}
       statistics={[
@@ -44,13 +40,7 @@ export function PuzzleResult({
       ]}
       isBestPerLevel
       onPlayAgain={onPlayAgain}
-      secondaryAction={
-        <Button
-          variant="secondary"
-          label={t('chooseAnother')}
-          onPress={() => router.dismissTo('/jigsaw')}
-        />
-      }
+      secondaryAction={{ label: t('chooseAnother'), onPress: () => router.dismissTo('/jigsaw') }}
     >
       <LandmarkCard landmark={landmark} />
     </GameResult>

@@ -1,18 +1,18 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../i18n/format-duration';
 import { useLanguage } from '../../i18n/language-context';
 import { Button, Column, DiscardGuard, IconButton, Row, Screen } from '../../ui';
-import { StatisticsRow, useElapsedSeconds, useIsResultVisible } from '../games';
+import { StatisticsRow, useElapsedSeconds, useIsResultVisible, useSavedScore } from '../games';
 import type { GridSize } from './grid';
 import type { Landmark } from './landmarks';
 import { PlayArea } from './play-area';
-import { isPuzzleComplete } from './puzzle-reducer';
+import { computeScore, isPuzzleComplete } from './puzzle-reducer';
 import { PuzzleResult } from './puzzle-result';
 import { usePuzzle } from './use-puzzle';
+import { useSolvedPuzzles } from './use-solved-puzzles';
 
 interface PuzzleRoundProps {
   landmark: Landmark;
@@ -25,9 +25,18 @@ export function PuzzleRound({ landmark, gridSize, onPlayAgain }: PuzzleRoundProp
   const language = useLanguage();
   const controller = usePuzzle(gridSize);
   const { puzzle, rotateTray } = controller;
-  const elapsedSeconds = useElapsedSeconds(!isPuzzleComplete(puzzle));
-  const isResultVisible = useIsResultVisible(isPuzzleComplete(puzzle));
+  const isComplete = isPuzzleComplete(puzzle);
+  const elapsedSeconds = useElapsedSeconds(!isComplete);
+  const score = computeScore(puzzle, elapsedSeconds);
+  const savedScore = useSavedScore({ game: 'puzzle', level: gridSize, score, isComplete });
+  const isResultVisible = useIsResultVisible(isComplete);
   const [isPreviewShown, setIsPreviewShown] = useState(false);
+
+  const { markSolved } = useSolvedPuzzles();
+  const saveStar = useEffectEvent(() => markSolved(landmark.id, gridSize));
+  useEffect(() => {
+    if (isComplete) saveStar();
+  }, [isComplete]);
 
   if (isResultVisible) {
     return (
@@ -35,6 +44,7 @@ export function PuzzleRound({ landmark, gridSize, onPlayAgain }: PuzzleRoundProp
         landmark={landmark}
         puzzle={puzzle}
         elapsedSeconds={elapsedSeconds}
+        savedScore={savedScore}
         onPlayAgain={onPlayAgain}
       />
     );
@@ -61,14 +71,13 @@ export function PuzzleRound({ landmark, gridSize, onPlayAgain }: PuzzleRoundProp
         <Column fills>
           <Button
             variant="secondary"
-            icon={RefreshCw}
             label={t('morePieces')}
             isDisabled={puzzle.queue.length === 0}
             onPress={rotateTray}
           />
         </Column>
       </Row>
-      <DiscardGuard namespace="jigsaw" hasDraft={puzzle.placedIndexes.length > 0} />
+      <DiscardGuard namespace="jigsaw" hasDraft={puzzle.placedIndexes.length > 0 && !isComplete} />
     </Screen>
   );
 }

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../i18n/format-duration';
 import { useLanguage } from '../../i18n/language-context';
-import { Button, Screen, Text } from '../../ui';
+import { Screen, Text } from '../../ui';
 import { computeStarCount, GameResult, LevelRoute, PopIn, StatisticsRow } from '../games';
 import { CARD_SETS, type CardSet } from './card-sets';
 import { MemoryBoard } from './memory-board';
-import { computeScore, countMoves, PAIR_COUNT } from './memory-reducer';
+import { countMoves, PAIR_COUNT } from './memory-reducer';
 import { useMemoryRound } from './use-memory-round';
 
 const PICKER_ROUTE = '/memory-match';
@@ -20,32 +20,23 @@ interface MemoryRoundProps {
 function MemoryRound({ cardSet, onPlayAgain }: MemoryRoundProps): ReactNode {
   const { t } = useTranslation('memory-match');
   const title = cardSet.title[useLanguage()];
-  const { state, elapsedSeconds, isResultVisible, flipCard } = useMemoryRound(cardSet);
+  const { state, elapsedSeconds, savedScore, isResultVisible, flipCard } = useMemoryRound(cardSet);
   const moves = { label: t('moves'), value: String(countMoves(state)) };
   const pairs = { label: t('pairs'), value: `${state.matchedMotifs.length}/${PAIR_COUNT}` };
   const time = { label: t('games:time'), value: formatDuration(elapsedSeconds) };
   const lastMatch = state.matchedMotifs.at(-1);
 
   if (isResultVisible) {
-    const score = computeScore(state, elapsedSeconds);
     return (
       <GameResult
-        game="memory"
-        level={cardSet.level}
-        score={score}
-        starCount={computeStarCount(score)}
+        savedScore={savedScore}
+        starCount={computeStarCount(savedScore.score)}
         isBestPerLevel
         screenTitle={title}
         headline={t('complete')}
         statistics={[moves, time]}
         onPlayAgain={onPlayAgain}
-        secondaryAction={
-          <Button
-            variant="secondary"
-            label={t('otherCards')}
-            onPress={() => router.dismissTo(PICKER_ROUTE)}
-          />
-        }
+        secondaryAction={{ label: t('otherCards'), onPress: () => router.dismissTo(PICKER_ROUTE) }}
       />
     );
   }

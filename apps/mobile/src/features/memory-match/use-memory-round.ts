@@ -1,8 +1,15 @@
 import { useCallback, useEffect, useReducer } from 'react';
 import { useDependencies } from '../../ports/dependencies';
-import { useElapsedSeconds, useHapticCounter, useIsResultVisible } from '../games';
+import {
+  useElapsedSeconds,
+  useHapticCounter,
+  useIsResultVisible,
+  useSavedScore,
+  type SavedScore,
+} from '../games';
 import type { CardSet } from './card-sets';
 import {
+  computeScore,
   createMemoryState,
   hasMismatch,
   isRoundComplete,
@@ -15,6 +22,7 @@ const MISMATCH_DURATION_MS = 900;
 interface MemoryRound {
   state: MemoryState;
   elapsedSeconds: number;
+  savedScore: SavedScore;
   isResultVisible: boolean;
   flipCard: (cardIndex: number) => void;
 }
@@ -25,6 +33,9 @@ export function useMemoryRound(cardSet: CardSet): MemoryRound {
     createMemoryState(motifs, randomSource),
   );
   const isComplete = isRoundComplete(state);
+  const elapsedSeconds = useElapsedSeconds(state.flipCount > 0 && !isComplete);
+  const score = computeScore(state, elapsedSeconds);
+  const savedScore = useSavedScore({ game: 'memory', level: cardSet.level, score, isComplete });
   const isMismatchVisible = hasMismatch(state);
 
   useHapticCounter(state.flipCount, 'selection');
@@ -37,7 +48,8 @@ export function useMemoryRound(cardSet: CardSet): MemoryRound {
 
   return {
     state,
-    elapsedSeconds: useElapsedSeconds(state.flipCount > 0 && !isComplete),
+    elapsedSeconds,
+    savedScore,
     isResultVisible: useIsResultVisible(isComplete),
     flipCard: useCallback((cardIndex) => dispatch({ type: 'flip', cardIndex }), []),
   };

@@ -29,7 +29,7 @@ function PrimaryAction({ round, dispatch }: QuestionViewProps): ReactNode {
   if (hasNextLevel(round)) {
     return <Button label={t('nextQuestion')} onPress={() => dispatch({ type: 'advanceLevel' })} />;
   }
-  return <Button label={t('showResult')} onPress={() => dispatch({ type: 'finishRound' })} />;
+  return <Button label={t('games:showResult')} onPress={() => dispatch({ type: 'finishRound' })} />;
 }
 
 export function QuestionView({ round, dispatch }: QuestionViewProps): ReactNode {

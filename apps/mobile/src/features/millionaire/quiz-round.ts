@@ -4,7 +4,7 @@ import type { LevelQuestions, ShuffledQuestion } from './select-questions';
 export const LIFELINES = ['fiftyFifty', 'hint', 'skip'] as const;
 export type Lifeline = (typeof LIFELINES)[number];
 
-type QuizOutcome = 'won' | 'lost' | 'stopped';
+export type QuizOutcome = 'won' | 'lost' | 'stopped';
 
 type QuizPhase =
   | { status: 'asking'; selectedIndex?: number }

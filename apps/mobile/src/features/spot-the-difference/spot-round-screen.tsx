@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../i18n/format-duration';
 import { useLanguage } from '../../i18n/language-context';
-import { Button, IconButton, Screen } from '../../ui';
+import { IconButton, Screen } from '../../ui';
 import { computeStarCount, GameResult, LevelRoute } from '../games';
 import { RoundProgress } from './round-progress';
 import type { Scene } from './scene-schema';
 import { SCENES } from './scenes';
 import { SpotBoard } from './spot-board';
-import { computeScore } from './spot-reducer';
 import { useSpotRound } from './use-spot-round';
 
 /** The last scene leads back to the first. */
@@ -27,16 +26,13 @@ interface SpotRoundProps {
 function SpotRound({ scene, onPlayAgain }: SpotRoundProps): ReactNode {
   const { t } = useTranslation('spot-the-difference');
   const title = scene.title[useLanguage()];
-  const { state, elapsedSeconds, isResultVisible, dispatch } = useSpotRound(scene);
+  const { state, elapsedSeconds, savedScore, isResultVisible, dispatch } = useSpotRound(scene);
 
   if (isResultVisible) {
-    const score = computeScore(state, elapsedSeconds);
     return (
       <GameResult
-        game="spot"
-        level={scene.level}
-        score={score}
-        starCount={computeStarCount(score)}
+        savedScore={savedScore}
+        starCount={computeStarCount(savedScore.score)}
         isBestPerLevel
         screenTitle={title}
         headline={t('complete')}
@@ -46,9 +42,7 @@ function SpotRound({ scene, onPlayAgain }: SpotRoundProps): ReactNode {
           { label: t('hints'), value: String(state.hintCount) },
         ]}
         onPlayAgain={onPlayAgain}
-        secondaryAction={
-          <Button variant="secondary" label={t('nextScene')} onPress={() => openNextScene(scene)} />
-        }
+        secondaryAction={{ label: t('nextScene'), onPress: () => openNextScene(scene) }}
       />
     );
   }

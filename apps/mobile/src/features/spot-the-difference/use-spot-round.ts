@@ -1,8 +1,15 @@
 import { useReducer } from 'react';
 import { useDependencies } from '../../ports/dependencies';
-import { useElapsedSeconds, useHapticCounter, useIsResultVisible } from '../games';
+import {
+  useElapsedSeconds,
+  useHapticCounter,
+  useIsResultVisible,
+  useSavedScore,
+  type SavedScore,
+} from '../games';
 import type { Scene } from './scene-schema';
 import {
+  computeScore,
   createSpotState,
   isRoundComplete,
   reduceSpotState,
@@ -13,6 +20,7 @@ import {
 interface SpotRound {
   state: SpotState;
   elapsedSeconds: number;
+  savedScore: SavedScore;
   isResultVisible: boolean;
   dispatch: (action: SpotAction) => void;
 }
@@ -23,6 +31,9 @@ export function useSpotRound(scene: Scene): SpotRound {
     createSpotState(initialScene, randomSource),
   );
   const isComplete = isRoundComplete(state);
+  const elapsedSeconds = useElapsedSeconds(!isComplete);
+  const score = computeScore(state, elapsedSeconds);
+  const savedScore = useSavedScore({ game: 'spot', level: scene.level, score, isComplete });
 
   useHapticCounter(state.foundIndexes.length, 'success');
   useHapticCounter(state.missCount, 'error');
@@ -30,7 +41,8 @@ export function useSpotRound(scene: Scene): SpotRound {
 
   return {
     state,
-    elapsedSeconds: useElapsedSeconds(!isComplete),
+    elapsedSeconds,
+    savedScore,
     isResultVisible: useIsResultVisible(isComplete),
     dispatch,
   };

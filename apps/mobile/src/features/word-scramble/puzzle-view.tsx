@@ -18,7 +18,12 @@ import {
 } from '../../ui';
 import { AnswerSlots } from './answer-slots';
 import { PuzzleFeedback } from './puzzle-feedback';
-import { computeWordPoints, type ScrambleAction, type ScrambleRound } from './scramble-round';
+import {
+  computeWordPoints,
+  isRoundComplete,
+  type ScrambleAction,
+  type ScrambleRound,
+} from './scramble-round';
 import { ScrambledTiles } from './scrambled-tiles';
 import { getPuzzleStatus, type WordPuzzle } from './word-puzzle';
 
@@ -58,7 +63,7 @@ function CluePanel({ round, puzzle }: Omit<PuzzleViewProps, 'dispatch'>): ReactN
 function PuzzleActions({ round, puzzle, dispatch }: PuzzleViewProps): ReactNode {
   const { t } = useTranslation('word-scramble');
   if (getPuzzleStatus(puzzle) === 'solved') {
-    const label = puzzle === round.puzzles.at(-1) ? t('showResult') : t('nextWord');
+    const label = puzzle === round.puzzles.at(-1) ? t('games:showResult') : t('nextWord');
     return <Button label={label} onPress={() => dispatch({ type: 'advanceWord' })} />;
   }
 
@@ -114,7 +119,10 @@ export function PuzzleView({ round, puzzle, dispatch }: PuzzleViewProps): ReactN
           onPlace={(tileIndex) => dispatch({ type: 'placeTile', tileIndex })}
         />
       </Column>
-      <DiscardGuard hasDraft={computeWordPoints(round) > 0} namespace="word-scramble" />
+      <DiscardGuard
+        hasDraft={computeWordPoints(round) > 0 && !isRoundComplete(round)}
+        namespace="word-scramble"
+      />
     </Screen>
   );
 }

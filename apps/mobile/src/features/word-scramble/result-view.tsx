@@ -4,19 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../i18n/format-duration';
 import { useLanguage } from '../../i18n/language-context';
-import { Button, Card, Column, Icon, Row, Text } from '../../ui';
-import { GameResult } from '../games';
-import {
-  computeSpeedBonus,
-  computeWordPoints,
-  countStars,
-  type ScrambleRound,
-} from './scramble-round';
-import type { Level } from './word-lists';
+import { Card, Column, Icon, Row, Text } from '../../ui';
+import { GameResult, type SavedScore } from '../games';
+import { computeSpeedBonus, countStars, type ScrambleRound } from './scramble-round';
 import { computePuzzlePoints } from './word-puzzle';
 
 interface ResultViewProps {
-  level: Level;
+  savedScore: SavedScore;
   round: ScrambleRound;
   elapsedSeconds: number;
   onPlayAgain: () => void;
@@ -24,7 +18,7 @@ interface ResultViewProps {
 }
 
 export function ResultView({
-  level,
+  savedScore,
   round,
   elapsedSeconds,
   onPlayAgain,
@@ -35,21 +29,17 @@ export function ResultView({
   const speedBonus = computeSpeedBonus(round, elapsedSeconds);
   return (
     <GameResult
-      game="scramble"
-      level={level}
-      score={computeWordPoints(round) + speedBonus}
+      savedScore={savedScore}
       screenTitle={t('title')}
       headline={t('finished')}
       statistics={[
-        { label: t('time'), value: formatDuration(elapsedSeconds) },
+        { label: t('games:time'), value: formatDuration(elapsedSeconds) },
         { label: t('speedBonus'), value: speedBonus.toLocaleString(language) },
       ]}
       onPlayAgain={onPlayAgain}
       starCount={countStars(round)}
       isBestPerLevel
-      secondaryAction={
-        <Button variant="secondary" label={t('changeLevel')} onPress={onChangeLevel} />
-      }
+      secondaryAction={{ label: t('changeLevel'), onPress: onChangeLevel }}
     >
       <Card>
         {round.puzzles.map((puzzle) => (

@@ -10,12 +10,12 @@ import { LEVELS, type Level } from './word-lists';
 const PICKER_ROUTE = '/word-scramble';
 
 function RoundView({ level, onPlayAgain }: { level: Level; onPlayAgain: () => void }): ReactNode {
-  const { round, elapsedSeconds, dispatch } = useScrambleRound(level);
+  const { round, elapsedSeconds, savedScore, dispatch } = useScrambleRound(level);
   const puzzle = getCurrentPuzzle(round);
   if (puzzle) return <PuzzleView round={round} puzzle={puzzle} dispatch={dispatch} />;
   return (
     <ResultView
-      level={level}
+      savedScore={savedScore}
       round={round}
       elapsedSeconds={elapsedSeconds}
       onPlayAgain={onPlayAgain}

@@ -38,6 +38,10 @@ export function getCurrentPuzzle({ puzzles, puzzleIndex }: ScrambleRound): WordP
   return puzzles[puzzleIndex];
 }
 
+export function isRoundComplete({ puzzles }: ScrambleRound): boolean {
+  return puzzles.every((puzzle) => getPuzzleStatus(puzzle) === 'solved');
+}
+
 export function computeWordPoints({ puzzles }: ScrambleRound): number {
   return puzzles
     .filter((puzzle) => getPuzzleStatus(puzzle) === 'solved')

@@ -2,11 +2,14 @@ import { useEffect, useReducer } from 'react';
 import { z } from 'zod';
 import { useLanguage } from '../../i18n/language-context';
 import { useDependencies } from '../../ports/dependencies';
-import { appendSeenId, useElapsedSeconds } from '../games';
+import { appendSeenId, useElapsedSeconds, useSavedScore, type SavedScore } from '../games';
 import { defineSetting, useSetting } from '../preferences';
 import {
+  computeSpeedBonus,
+  computeWordPoints,
   createScrambleRound,
   getCurrentPuzzle,
+  isRoundComplete,
   reduceScrambleRound,
   type ScrambleAction,
   type ScrambleRound,
@@ -19,6 +22,7 @@ const seenWordIdsSetting = defineSetting('seenWordIds', z.array(z.string()), [])
 interface ScrambleRoundState {
   round: ScrambleRound;
   elapsedSeconds: number;
+  savedScore: SavedScore;
   dispatch: (action: ScrambleAction) => void;
 }
 
@@ -33,6 +37,12 @@ export function useScrambleRound(level: Level): ScrambleRoundState {
   const puzzle = getCurrentPuzzle(round);
   const status = puzzle && getPuzzleStatus(puzzle);
   const elapsedSeconds = useElapsedSeconds(status === 'incomplete' || status === 'wrong');
+  const savedScore = useSavedScore({
+    game: 'scramble',
+    level,
+    score: computeWordPoints(round) + computeSpeedBonus(round, elapsedSeconds),
+    isComplete: isRoundComplete(round),
+  });
 
   useEffect(() => {
     if (status === 'solved') haptics.playEffect('success');
@@ -45,5 +55,5 @@ export function useScrambleRound(level: Level): ScrambleRoundState {
     dispatchToRound(action);
   }
 
-  return { round, elapsedSeconds, dispatch };
+  return { round, elapsedSeconds, savedScore, dispatch };
 }
