@@ -5,8 +5,8 @@ import { createElement } from 'react';
 import { createDependencies } from './src/adapters/create-dependencies';
 import { App } from './src/shell/app';
 
-const serverUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+// app.config.ts refuses a store build that would use the default.
+const serverUrl = process.env.EXPO_PUBLIC_API_URL || 'http://localhost:8787';
 
 // App hides the splash screen once the database and the fonts have loaded.
 void preventAutoHideAsync();
