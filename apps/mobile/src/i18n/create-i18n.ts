@@ -4,14 +4,18 @@ import { createInstance, type i18n, type ResourceKey, type ResourceLanguage } fr
 import { localeModules } from '../bundled-modules';
 
 /** A feature's directory name is its namespace; i18n/locales holds the namespace `common`. */
-function loadNamespaces(language: Language): ResourceLanguage {
+function createNamespaces(language: Language): ResourceLanguage {
   const paths = localeModules.keys().filter((path) => path.endsWith(`/${language}.json`));
-  return Object.fromEntries(
-    paths.map((path) => [
-      /features\/([\w-]+)\//.exec(path)?.[1] ?? 'common',
-      localeModules<ResourceKey>(path),
-    ]),
-  );
+  const namespaces: ResourceLanguage = {};
+  for (const path of paths) {
+    const namespace = /features\/([\w-]+)\//.exec(path)?.[1] ?? 'common';
+    // A getter, so that the file is evaluated when a screen first uses it.
+    Object.defineProperty(namespaces, namespace, {
+      enumerable: true,
+      get: () => localeModules<ResourceKey>(path),
+    });
+  }
+  return namespaces;
 }
 
 export function createI18n(language: Language): i18n {
@@ -20,7 +24,7 @@ export function createI18n(language: Language): i18n {
   void instance.init({
     lng: language,
     fallbackLng: false,
-    resources: { [language]: loadNamespaces(language) },
+    resources: { [language]: createNamespaces(language) },
     defaultNS: 'common',
     interpolation: { escapeValue: false },
     saveMissing: true,
