@@ -15,7 +15,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test,dev}/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup-accessibility.ts', '<rootDir>/test/setup.ts'],
     fakeTimers: {
       // RxDB waits on timers, so fake ones must keep advancing.
       advanceTimers: true,

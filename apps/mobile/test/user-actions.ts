@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { listUnnamedControls } from './accessible-names';
 
 /** Waits for the enabled control with this role and accessible name, then presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name, disabled: false });
+  expect(listUnnamedControls()).toEqual([]);
   await act(async () => fireEvent.press(control));
 }
 
