@@ -12,6 +12,8 @@ interface StarBadgeProps {
   icon?: IconGlyph;
   tone?: Tone;
   size?: number;
+  /** Swaps the tone's two colours. */
+  isSolid?: boolean;
   children?: ReactNode;
 }
 
@@ -20,11 +22,12 @@ export function StarBadge({
   icon,
   tone = 'primary',
   size = 44,
+  isSolid = false,
   children,
 }: StarBadgeProps): ReactNode {
   const { theme } = useUnistyles();
   const { foreground, background } = TONE_COLORS[tone];
-  const fillColor = theme.colors[background];
+  const fillColor = theme.colors[isSolid ? foreground : background];
   return (
     <View style={styles.badge(size)}>
       <View aria-hidden style={styles.star}>
@@ -38,7 +41,7 @@ export function StarBadge({
           />
         </Svg>
       </View>
-      {icon && <Icon icon={icon} size={size * 0.45} color={foreground} />}
+      {icon && <Icon icon={icon} size={size * 0.45} color={isSolid ? background : foreground} />}
       {children}
     </View>
   );

@@ -1,27 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import { formatDate } from '../../i18n/format-date';
 import { useLanguage } from '../../i18n/language-context';
-import {
-  Card,
-  Column,
-  createStarPath,
-  Icon,
-  Row,
-  StarPattern,
-  Text,
-  TONE_COLORS,
-  type Tone,
-} from '../../ui';
+import { Card, Column, Row, StarBadge, StarPattern, Text, TONE_COLORS, type Tone } from '../../ui';
 import { LabelText } from './label-text';
 import { VERDICT_APPEARANCES } from './verdict-appearances';
 import type { SavedResult } from './saved-result-gate';
-
-const STAR_SIZE = 76;
-const STAR_PATH = createStarPath(STAR_SIZE / 2, STAR_SIZE / 2, STAR_SIZE / 2 - 2);
 
 /** `children` is an action, drawn beside the product's name and the date. */
 export function VerdictPanel({
@@ -31,10 +17,8 @@ export function VerdictPanel({
 }: SavedResult & { children: ReactNode }): ReactNode {
   const { t } = useTranslation('halal');
   const language = useLanguage();
-  const { theme } = useUnistyles();
   const { tone, icon } = VERDICT_APPEARANCES[verdict];
-  const { foreground, background } = TONE_COLORS[tone];
-  const starColor = theme.colors[foreground];
+  const { foreground } = TONE_COLORS[tone];
   const verdictName = t(`scans:verdicts.${verdict}`);
   const productName = scan.title ?? scan.barcode;
 
@@ -43,18 +27,7 @@ export function VerdictPanel({
       <View style={styles.badge(tone)}>
         <StarPattern />
         <Row gap="lg">
-          <View aria-hidden style={styles.star}>
-            <Svg width={STAR_SIZE} height={STAR_SIZE} style={{ position: 'absolute' }}>
-              <Path
-                d={STAR_PATH}
-                fill={starColor}
-                stroke={starColor}
-                strokeWidth={4}
-                strokeLinejoin="round"
-              />
-            </Svg>
-            <Icon icon={icon} size={34} color={background} />
-          </View>
+          <StarBadge icon={icon} tone={tone} size={76} isSolid />
           <Column gap="xs" fills>
             <Text role="heading" variant="title" color={foreground}>
               {verdictName}
@@ -82,7 +55,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.spacing.xl,
     backgroundColor: theme.colors[TONE_COLORS[tone].background],
   }),
-  star: { width: STAR_SIZE, height: STAR_SIZE, alignItems: 'center', justifyContent: 'center' },
   details: {
     flexDirection: 'row',
     alignItems: 'center',
