@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Chip, Row, Section, Sheet, Touchable } from '../../src/ui';
 import type { SimulatedDevice } from '../simulated-device';
@@ -15,10 +16,21 @@ const HANDLE_STYLE = {
   backgroundColor: '#7C5CD6',
 } as const;
 
+/** The default sample is a verse, for which the halal scanner could only ask for a retake. */
+function useLabelSample(device: SimulatedDevice): void {
+  const isHalalScreen = usePathname().startsWith('/halal');
+  useEffect(() => {
+    if (!isHalalScreen || device.getState().samplePhotoId !== null) return;
+    device.setState({ samplePhotoId: 'pork-gelatin-label' });
+    return () => device.setState({ samplePhotoId: null });
+  }, [device, isHalalScreen]);
+}
+
 /** A handle at the screen's edge that opens the controls of the simulated device. */
 export function DevicePanel({ device }: { device: SimulatedDevice }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const state = useStore(device);
+  useLabelSample(device);
 
   if (!isOpen)
     return (

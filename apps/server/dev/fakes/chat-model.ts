@@ -16,16 +16,23 @@ function createSearchPlan({ question, history }: RewriteInput): SearchPlan {
   return { queries: [question, `${previousQuestion} ${question}`], refs: [] };
 }
 
-/** Cites the best candidates. It cannot translate, so a topic's positions stay in English. */
+/** Cites the topic's sources, or else the best ones. Positions stay in English. */
 function createAnswerDraft({ languageCode, quran, hadith, topics }: AnswerInput): AnswerDraft {
   const topic = topics.find(({ isCloseMatch }) => isCloseMatch);
+
+  function selectIds(candidates: { id: string }[]): string[] {
+    const ids = candidates.map(({ id }) => id);
+    const topicIds = ids.filter((id) => topic?.sourceIds.includes(id));
+    return (topicIds.length > 0 ? topicIds : ids).slice(0, CITED_SOURCE_COUNT);
+  }
+
   return {
     refusal: null,
     kind: 'fiqh',
     topicId: topic?.id ?? null,
     summary: toProse(texts.noModel[languageCode], languageCode === 'en' ? topic?.summary : ''),
-    quranIds: quran.slice(0, CITED_SOURCE_COUNT).map(({ id }) => id),
-    hadith: hadith.slice(0, CITED_SOURCE_COUNT).map(({ id }) => ({ id, explanation: '' })),
+    quranIds: selectIds(quran),
+    hadith: selectIds(hadith).map((id) => ({ id, explanation: '' })),
     schools: { hanafi: [], maliki: [], shafii: [], hanbali: [] },
     needsReferral: false,
   };

@@ -5,6 +5,7 @@ import type { School, SchoolPreference } from '@companion/contracts/school';
 import type { Candidates } from '../../../corpus';
 import type { JsonRequest } from '../../../models/chat-model';
 import { answerDraftSchema, type AnswerDraft } from '../answer-draft';
+import { selectCandidates } from '../candidate-refs';
 import { mapSchools } from '../map-schools';
 import { getAnswerInstructions, type AnswerStyle } from './answer-instructions';
 
@@ -18,6 +19,8 @@ interface TopicCandidate {
   title: string;
   isCloseMatch: boolean;
   summary: string;
+  /** The candidates that the topic cites. */
+  sourceIds: string[];
   positions: Record<School, string>;
 }
 
@@ -61,6 +64,10 @@ export function createAnswerRequest(
       title: topic.title,
       isCloseMatch: isStrongMatch || score >= MIN_CLOSE_MATCH_SCORE,
       summary: topic.summary,
+      sourceIds: selectCandidates(
+        [...candidates.quran, ...candidates.hadith],
+        [...topic.quranRefs, ...topic.hadithRefs],
+      ).map(({ ref }) => ref),
       positions: mapSchools((school) => topic.positions[school].text),
     })),
     answerLanguage: LANGUAGE_NAMES.of(request.language) ?? request.language,
