@@ -31,7 +31,7 @@ function startPlayback(source: PlaybackSource, listener: PlaybackListener): Play
   let shouldPlay = true;
   let isPlaying = false;
 
-  function stop(): void {
+  function stopPlayback(): void {
     if (isStopped) return;
     isStopped = true;
     player?.pause();
@@ -44,7 +44,7 @@ function startPlayback(source: PlaybackSource, listener: PlaybackListener): Play
 
   function handleError(error: unknown): void {
     if (isStopped) return;
-    stop();
+    stopPlayback();
     listener.onError(error);
   }
 
@@ -53,7 +53,7 @@ function startPlayback(source: PlaybackSource, listener: PlaybackListener): Play
     if (error) {
       handleError(new Error(error));
     } else if (didJustFinish) {
-      stop();
+      stopPlayback();
       listener.onFinish();
     } else if (playing !== isPlaying) {
       isPlaying = playing;
@@ -72,7 +72,7 @@ function startPlayback(source: PlaybackSource, listener: PlaybackListener): Play
 
   loadPlayer().catch(handleError);
   return {
-    stop,
+    stop: stopPlayback,
     pause() {
       shouldPlay = false;
       player?.pause();

@@ -30,7 +30,7 @@ export function createCallService(apiClient: ApiClient): CallService {
       const installId = apiClient.getInstallId();
       const socket = new WebSocket(apiClient.baseUrl.replace(/^http/, 'ws') + CALL_PATH);
       let status: 'connecting' | 'ready' | 'closed' = 'connecting';
-      let silenceTimer = setTimeout(() => disconnect(), SILENCE_TIMEOUT_MS);
+      let silenceTimer = setTimeout(() => closeConnection(), SILENCE_TIMEOUT_MS);
       let sentenceText = '';
 
       function closeSocket(): void {
@@ -39,7 +39,7 @@ export function createCallService(apiClient: ApiClient): CallService {
         socket.close();
       }
 
-      function disconnect(serverReason?: CallCloseReason): void {
+      function closeConnection(serverReason?: CallCloseReason): void {
         if (status === 'closed') return;
         const networkReason: DisconnectReason =
           status === 'ready' ? 'connection_lost' : 'unreachable';
@@ -50,13 +50,13 @@ export function createCallService(apiClient: ApiClient): CallService {
       function handleFrame(frame: string | ArrayBuffer): void {
         if (status === 'closed') return;
         clearTimeout(silenceTimer);
-        silenceTimer = setTimeout(() => disconnect(), SILENCE_TIMEOUT_MS);
+        silenceTimer = setTimeout(() => closeConnection(), SILENCE_TIMEOUT_MS);
         if (typeof frame !== 'string') {
           listener.onEvent({ type: 'sentence', text: sentenceText, wav: new Uint8Array(frame) });
           return;
         }
         const event = parseEvent(frame);
-        if (!event) return disconnect('server_error');
+        if (!event) return closeConnection('server_error');
         if (event.type === 'ready') status = 'ready';
         if (event.type === 'sentence') sentenceText = event.text;
         else listener.onEvent(event);
@@ -71,7 +71,7 @@ export function createCallService(apiClient: ApiClient): CallService {
       socket.onopen = () => sendMessage({ type: 'start', installId, request });
       socket.onmessage = ({ data }) => handleFrame(data as string | ArrayBuffer);
       // A close event follows every error event.
-      socket.onclose = ({ code }) => disconnect(findCloseReason(code));
+      socket.onclose = ({ code }) => closeConnection(findCloseReason(code));
       signal.addEventListener('abort', closeSocket);
 
       return {

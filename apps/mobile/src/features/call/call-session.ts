@@ -51,7 +51,7 @@ export function createCallSession(options: CallSessionOptions): CallSession {
   let isMuted = false;
   let echoSamplesRemaining = 0;
 
-  function end(reason: SessionEndReason): void {
+  function endSession(reason: SessionEndReason): void {
     if (signal.aborted) return;
     endReason = reason;
     abortController.abort();
@@ -60,8 +60,8 @@ export function createCallSession(options: CallSessionOptions): CallSession {
   function billUntil(elapsedSeconds: number): void {
     billingQueue = billingQueue
       .then(() => meter.billUntil(elapsedSeconds))
-      .then((time) => (time ? dispatch({ type: 'time_billed', time }) : end('no_gems')))
-      .catch(() => end('device_error'));
+      .then((time) => (time ? dispatch({ type: 'time_billed', time }) : endSession('no_gems')))
+      .catch(() => endSession('device_error'));
   }
 
   function resumeListening(): void {
@@ -126,26 +126,33 @@ export function createCallSession(options: CallSessionOptions): CallSession {
   }
 
   /** The microphone opens first, so that a call without one is never billed. */
-  async function connect(request: CallRequest): Promise<void> {
+  async function openConnection(request: CallRequest): Promise<void> {
     await microphone
-      .startCapture({ onSamples: handleSamples, onInterruption: () => end('interrupted') }, signal)
-      .catch(() => end('microphone_unavailable'));
+      .startCapture(
+        { onSamples: handleSamples, onInterruption: () => endSession('interrupted') },
+        signal,
+      )
+      .catch(() => endSession('microphone_unavailable'));
     if (signal.aborted) return;
-    connection = aiService.startCall(request, { onEvent: handleEvent, onDisconnect: end }, signal);
+    connection = aiService.startCall(
+      request,
+      { onEvent: handleEvent, onDisconnect: endSession },
+      signal,
+    );
   }
 
-  async function run(request: CallRequest): Promise<SessionEndReason> {
+  async function runSession(request: CallRequest): Promise<SessionEndReason> {
     const releaseWakeLock = keepAwake.acquireLock();
     const unsubscribeConnectivity = connectivity.subscribe((isOnline) => {
-      if (!isOnline) end('connection_lost');
+      if (!isOnline) endSession('connection_lost');
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background') end('interrupted');
+      if (appState === 'background') endSession('interrupted');
     });
 
     await new Promise((resolve) => {
       signal.addEventListener('abort', resolve);
-      connect(request).catch(() => end('device_error'));
+      openConnection(request).catch(() => endSession('device_error'));
     });
 
     replyPlayer?.stop();
@@ -156,8 +163,8 @@ export function createCallSession(options: CallSessionOptions): CallSession {
   }
 
   return {
-    run,
-    end,
+    run: runSession,
+    end: endSession,
     interruptReply: resumeListening,
     setMuted(nextIsMuted) {
       isMuted = nextIsMuted;

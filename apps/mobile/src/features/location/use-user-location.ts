@@ -60,11 +60,11 @@ export function useUserLocation({ mayPrompt }: { mayPrompt: boolean }): UserLoca
     };
   }, [deviceLocation, isActive, hasChosenCity, retryCount]);
 
-  function retry(): void {
+  function retryLocating(): void {
     shouldPromptRef.current = mayPrompt;
     setFailure(undefined);
     setRetryCount(retryCount + 1);
   }
 
-  return { location, failure: hasChosenCity ? undefined : failure, retry };
+  return { location, failure: hasChosenCity ? undefined : failure, retry: retryLocating };
 }

@@ -45,9 +45,9 @@ export function useMillionaire(): Millionaire {
     updateRound(createQuizRound(selectQuestions(listQuestions(), seenIds, randomSource)));
   }
 
-  function dispatch(action: QuizAction): void {
+  function dispatchAction(action: QuizAction): void {
     if (round) updateRound(reduceQuizRound(round, action));
   }
 
-  return { round, startRound, dispatch };
+  return { round, startRound, dispatch: dispatchAction };
 }

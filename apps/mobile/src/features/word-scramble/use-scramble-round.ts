@@ -49,11 +49,11 @@ export function useScrambleRound(level: Level): ScrambleRoundState {
     if (status === 'wrong') haptics.playEffect('error');
   }, [haptics, status]);
 
-  function dispatch(action: ScrambleAction): void {
+  function dispatchAction(action: ScrambleAction): void {
     haptics.playEffect('selection');
     if (puzzle && action.type === 'advanceWord') setSeenIds(appendSeenId(seenIds, puzzle.word.id));
     dispatchToRound(action);
   }
 
-  return { round, elapsedSeconds, savedScore, dispatch };
+  return { round, elapsedSeconds, savedScore, dispatch: dispatchAction };
 }

@@ -13,7 +13,7 @@ beforeAll(async () => {
 });
 afterAll(() => sharedCorpus.close());
 
-function retrieve(question, options = {}) {
+function findCandidates(question, options = {}) {
   return sharedCorpus.corpus.retrieveCandidates({
     queries: [question],
     language: 'en',
@@ -27,7 +27,7 @@ function listRefs(evidence) {
 
 describe('retrieveCandidates', () => {
   it('puts the sources of a strongly matched topic first', async () => {
-    const { quran, hadith, topics } = await retrieve(SLEEP_QUESTION);
+    const { quran, hadith, topics } = await findCandidates(SLEEP_QUESTION);
 
     const { quranRefs, hadithRefs } = topics[0].topic;
     expect(listRefs(quran).slice(0, quranRefs.length)).toEqual(quranRefs);
@@ -35,7 +35,7 @@ describe('retrieveCandidates', () => {
   });
 
   it('returns summaries as hadith evidence without corpus files', async () => {
-    const { hadith } = await retrieve('Abu Dawood 203');
+    const { hadith } = await findCandidates('Abu Dawood 203');
 
     expect(hadith[0]).toMatchObject({
       ref: 'abudawud:203',
@@ -45,13 +45,13 @@ describe('retrieveCandidates', () => {
   });
 
   it.each(LANGUAGES)('puts a named verse first, translated into %s', async (language) => {
-    const { quran } = await retrieve('Ayat al-Kursi', { language });
+    const { quran } = await findCandidates('Ayat al-Kursi', { language });
 
     expect(quran[0]).toEqual(getQuranEvidence('quran:2:255', language));
   });
 
   it('splits a long named range into passages of five verses', async () => {
-    const { quran } = await retrieve('18:1-12');
+    const { quran } = await findCandidates('18:1-12');
 
     expect(listRefs(quran)).toEqual(['quran:18:1-5', 'quran:18:6-10', 'quran:18:11-12']);
   });
@@ -64,19 +64,19 @@ describe('retrieveCandidates', () => {
     ['so', 'Waa maxay xuquuqda waalidka?'],
     ['fr', 'Quels sont les droits des parents ?'],
   ])('finds the verses on parents for the %s question "%s"', async (language, question) => {
-    const { quran } = await retrieve(question, { language });
+    const { quran } = await findCandidates(question, { language });
 
     expect(listRefs(quran)).toContainEqual(expect.stringMatching(/^quran:17:23-/));
   });
 
   it('searches the translation for a word that the glossary lacks', async () => {
-    const { quran } = await retrieve('l’araignée', { language: 'fr' });
+    const { quran } = await findCandidates('l’araignée', { language: 'fr' });
 
     expect(quran[0].ref).toBe('quran:29:41');
   });
 
   it('returns at most ten sources of each kind', async () => {
-    const { quran, hadith } = await retrieve('prayer');
+    const { quran, hadith } = await findCandidates('prayer');
 
     expect([quran.length, hadith.length]).toEqual([10, 10]);
   });
@@ -84,13 +84,13 @@ describe('retrieveCandidates', () => {
   it('ignores proposed refs that are malformed or missing', async () => {
     const refs = ['quran:2:999', 'bukhari:9999', 'not a ref', 'quran:112:1'];
 
-    const { quran, hadith } = await retrieve('qwerty', { refs });
+    const { quran, hadith } = await findCandidates('qwerty', { refs });
 
     expect(listRefs([...quran, ...hadith])).toEqual(['quran:112:1']);
   });
 
   it('matches a topic through a rewritten query', async () => {
-    const { topics } = await retrieve('', { queries: ['wdu aftr slep', SLEEP_QUESTION] });
+    const { topics } = await findCandidates('', { queries: ['wdu aftr slep', SLEEP_QUESTION] });
 
     expect(topics[0].topic.id).toBe('wudu-sleep');
   });
@@ -98,7 +98,7 @@ describe('retrieveCandidates', () => {
   it.each(['???', '🙂', '\u0000', '\ud83d', 'q𠀀𠀀𠀀', 'z'.repeat(2000)])(
     'returns nothing for meaningless input %#',
     async (question) => {
-      expect(await retrieve(question, { language: 'fr' })).toEqual({
+      expect(await findCandidates(question, { language: 'fr' })).toEqual({
         quran: [],
         hadith: [],
         topics: [],
@@ -120,7 +120,7 @@ describe('retrieveCandidates with previous questions', () => {
     ['Kalau muntah pula?', ['Adakah tidur membatalkan wuduk?'], 'wudu-vomiting'],
     ['Ka waran matagga?', ['Hurdadu ma jabisaa weysada?'], 'wudu-vomiting'],
   ])('offers a candidate topic for the follow-up "%s"', async (question, previousQuestions, id) => {
-    const { topics } = await retrieve(question, { previousQuestions });
+    const { topics } = await findCandidates(question, { previousQuestions });
 
     expect(topics[0]).toMatchObject({ topic: { id }, isStrongMatch: false });
   });
@@ -132,13 +132,13 @@ describe('retrieveCandidates with previous questions', () => {
     'What about swimming?',
     '2:255',
   ])('does not carry the previous topic over to "%s"', async (question) => {
-    const { topics } = await retrieve(question, { previousQuestions: [SLEEP_QUESTION] });
+    const { topics } = await findCandidates(question, { previousQuestions: [SLEEP_QUESTION] });
 
     expect(topics).toEqual([]);
   });
 
   it('keeps the verse that the previous question named', async () => {
-    const { quran } = await retrieve('When should I recite it?', {
+    const { quran } = await findCandidates('When should I recite it?', {
       previousQuestions: ['What is Ayat al-Kursi?'],
     });
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { splitWords } from './split-words';
 import { createWordTranslator } from './translate-words';
 
-function translate(text, language = 'en') {
+function translateText(text, language = 'en') {
   return createWordTranslator(language)(splitWords(text)).join(' ');
 }
 
@@ -17,7 +17,7 @@ describe('createWordTranslator', () => {
     ['zakaah', 'zakat'],
     ['taraweeh', 'tarawih'],
   ])('reads the romanization %s as %s', (text, expected) => {
-    expect(translate(text)).toBe(expected);
+    expect(translateText(text)).toBe(expected);
   });
 
   it.each([
@@ -28,7 +28,7 @@ describe('createWordTranslator', () => {
     ['so', 'weysada'],
     ['fr', 'l’ablution'],
   ])('reads the %s word %s as wudu', (language, text) => {
-    expect(translate(text, language)).toBe('wudu');
+    expect(translateText(text, language)).toBe('wudu');
   });
 
   it.each([
@@ -36,22 +36,22 @@ describe('createWordTranslator', () => {
     ['fr', 'règles du jeûne', 'rules fasting'],
     ['en', 'waiting period', 'iddah'],
   ])('prefers the %s phrase "%s" to its words', (language, text, expected) => {
-    expect(translate(text, language)).toBe(expected);
+    expect(translateText(text, language)).toBe(expected);
   });
 
   it.each(['40', '۴۰', '৪০'])('spells out the number %s', (text) => {
-    expect(translate(text)).toBe('forty');
+    expect(translateText(text)).toBe('forty');
   });
 
   it('does not read the parts of a verse reference as counts', () => {
-    expect(translate('3:40')).toBe('3:40');
+    expect(translateText('3:40')).toBe('3:40');
   });
 
   it('reads decomposed accents like precomposed ones', () => {
-    expect(translate('prière'.normalize('NFD'), 'fr')).toBe('prayer');
+    expect(translateText('prière'.normalize('NFD'), 'fr')).toBe('prayer');
   });
 
   it('does not read English contractions as Eid, illness or Hell', () => {
-    expect(translate('I’d I’ll he’ll')).toBe('i i he');
+    expect(translateText('I’d I’ll he’ll')).toBe('i i he');
   });
 });

@@ -66,7 +66,7 @@ export function createCallSocket(webSocket: WebSocket): CallSocket {
   const tryConsumeBytes = createInputLimiter();
   let inputListener: ((input: CallInput) => void) | undefined;
 
-  function close(reason: CallCloseReason): void {
+  function closeSocket(reason: CallCloseReason): void {
     if (signal.aborted) return;
     abortController.abort();
     webSocket.close(CALL_CLOSE_CODES[reason], reason);
@@ -75,11 +75,11 @@ export function createCallSocket(webSocket: WebSocket): CallSocket {
   function handleFrame(frame: Buffer, isBinary: boolean): void {
     if (signal.aborted) return;
     if (isBinary && frame.length > MAX_FRAME_SAMPLE_COUNT * BYTES_PER_SAMPLE) {
-      return close('frame_too_large');
+      return closeSocket('frame_too_large');
     }
-    if (!tryConsumeBytes(frame.length)) return close('audio_rate_exceeded');
+    if (!tryConsumeBytes(frame.length)) return closeSocket('audio_rate_exceeded');
     const input = parseFrame(frame, isBinary);
-    if (!input) return close('invalid_message');
+    if (!input) return closeSocket('invalid_message');
     inputListener?.(input);
   }
 
@@ -88,13 +88,13 @@ export function createCallSocket(webSocket: WebSocket): CallSocket {
 
   return {
     signal,
-    close,
+    close: closeSocket,
     setInputListener(listener) {
       inputListener = listener;
     },
     sendEvent(event, wav) {
       if (signal.aborted) return;
-      if (webSocket.bufferedAmount > MAX_BUFFERED_BYTES) return close('output_buffer_full');
+      if (webSocket.bufferedAmount > MAX_BUFFERED_BYTES) return closeSocket('output_buffer_full');
       webSocket.send(JSON.stringify(event));
       if (wav) webSocket.send(wav);
     },

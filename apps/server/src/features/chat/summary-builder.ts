@@ -32,7 +32,7 @@ export function createSummaryBuilder(context: GuardContext, style: AnswerStyle):
     ];
   }
 
-  function update(passages: Passage[]): ChatEvent[] {
+  function updateSummary(passages: Passage[]): ChatEvent[] {
     const newPassages = passages.slice(receivedCount);
     receivedCount += newPassages.length;
     return newPassages.flatMap((passage) => guard.addPassage(passage)).flatMap(appendSentence);
@@ -40,8 +40,8 @@ export function createSummaryBuilder(context: GuardContext, style: AnswerStyle):
 
   return {
     sentences,
-    update,
-    finish: (passages) => [...update(passages), ...guard.flush().flatMap(appendSentence)],
+    update: updateSummary,
+    finish: (passages) => [...updateSummary(passages), ...guard.flush().flatMap(appendSentence)],
     appendNotice: (text) => appendSentence({ text, sourceIds: [] }),
   };
 }

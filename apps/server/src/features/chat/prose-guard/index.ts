@@ -17,7 +17,7 @@ export function createProseGuard(context: GuardContext): ProseGuard {
   let pendingPassages: Passage[] = [];
   let previous: GuardedSentence | undefined;
 
-  function flush(): Passage[] {
+  function flushPassages(): Passage[] {
     const text = joinPassages(pendingPassages);
     const sourceIds = pendingPassages.flatMap((passage) => passage.sourceIds);
     pendingPassages = [];
@@ -32,10 +32,10 @@ export function createProseGuard(context: GuardContext): ProseGuard {
   }
 
   return {
-    flush,
+    flush: flushPassages,
     addPassage(passage) {
       pendingPassages.push(passage);
-      return endsWithCompleteSentence(joinPassages(pendingPassages)) ? flush() : [];
+      return endsWithCompleteSentence(joinPassages(pendingPassages)) ? flushPassages() : [];
     },
   };
 }
