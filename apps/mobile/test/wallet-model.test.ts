@@ -9,6 +9,7 @@ import { walletCollection } from '../src/features/wallet/collections';
 import { createWalletRepository } from '../src/features/wallet/wallet-repository';
 import type { DatabaseStorage } from '../src/ports/database-storage';
 import { createLibsqlConnection } from './libsql-connection';
+import { nodeCryptography } from './node-cryptography';
 
 /** The balance as a sum over what has happened, independent of the wallet's running total. */
 class WalletModel {
@@ -33,8 +34,7 @@ class WalletModel {
 }
 
 async function launchSession(databaseStorage: DatabaseStorage) {
-  const cryptography = { createUuid: () => '', computeSha256: async (text: string) => text };
-  const database = await createDatabase({ databaseStorage, cryptography }, [
+  const database = await createDatabase({ databaseStorage, cryptography: nodeCryptography }, [
     walletCollection,
     generatedImageCollection,
   ]);

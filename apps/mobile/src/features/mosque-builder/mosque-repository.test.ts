@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createLibsqlConnection } from '../../../test/libsql-connection';
+import { nodeCryptography } from '../../../test/node-cryptography';
 import { createGrid, seedCity } from '../../../test/mosque-grids';
 import { createDatabase } from '../../database/create-database';
 import { createSqliteStorage } from '../../database/sqlite-storage';
@@ -15,7 +16,7 @@ async function createCity(mosqueCount: number) {
   const database = await createDatabase(
     {
       databaseStorage: createSqliteStorage(() => createLibsqlConnection()),
-      cryptography: { createUuid: () => '', computeSha256: async (text) => text },
+      cryptography: nodeCryptography,
     },
     mosqueBuilderCollections,
   );

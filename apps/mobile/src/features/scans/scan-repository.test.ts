@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { createFakeFileStore } from '../../../dev/fakes/file-store';
 import { createLibsqlConnection } from '../../../test/libsql-connection';
+import { nodeCryptography } from '../../../test/node-cryptography';
 import { createDatabase } from '../../database/create-database';
 import { createSqliteStorage } from '../../database/sqlite-storage';
 import { scansCollections } from './collections';
@@ -14,14 +14,16 @@ const LABEL_SCAN = {
 } as const;
 
 async function createRepository() {
-  const cryptography = { createUuid: randomUUID, computeSha256: async (text: string) => text };
   const databaseStorage = createSqliteStorage(() => createLibsqlConnection());
-  const database = await createDatabase({ databaseStorage, cryptography }, scansCollections);
+  const database = await createDatabase(
+    { databaseStorage, cryptography: nodeCryptography },
+    scansCollections,
+  );
   const files = new Map<string, string>();
   return {
     database,
     files,
-    repository: createScanRepository(database, createFakeFileStore(files), cryptography),
+    repository: createScanRepository(database, createFakeFileStore(files), nodeCryptography),
   };
 }
 
