@@ -1,9 +1,8 @@
+import { convertLocalDigits } from '@companion/contracts/local-digits';
+
 /** Allergen markup, soft hyphens, the Arabic tatweel, and zero-width and direction controls. */
 const INVISIBLE_PATTERN = /[_\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const HTML_PATTERN = /&(?:[a-z]{2,6}|#\d{2,4});|<\/?[a-z]{1,6} ?\/?>/g;
-/** Arabic, Urdu and Bengali digits. */
-const NATIVE_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9\u09e6-\u09ef]/g;
-const ZERO_CODE_POINTS = [0x09e6, 0x06f0, 0x0660];
 const ASCII_WORD_PATTERN = /^[a-z0-9]*$/;
 /** Latin accents, Arabic vowel signs and hamza marks, and the Bengali nukta. */
 const DIACRITIC_PATTERN = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u09bc/g;
@@ -32,18 +31,11 @@ const ACCENT_SENSITIVE_WORDS = new Map([
 ]);
 const RUSSIAN_ADJECTIVE_PATTERN = /^([а-я]{4,})(?:ая|яя|ое|ее|ыи|ии|ои|ые|ие|ого|ому|ых)$/;
 
-function convertDigit(digit: string): string {
-  const codePoint = digit.charCodeAt(0);
-  return String(codePoint - (ZERO_CODE_POINTS.find((zero) => codePoint >= zero) ?? 0));
-}
-
 /** Removes markup and unifies digits and full-width forms. The result is still fit for display. */
 export function cleanLabelText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(HTML_PATTERN, ' ')
-    .replace(NATIVE_DIGIT_PATTERN, convertDigit);
+  return convertLocalDigits(
+    text.normalize('NFKC').replace(INVISIBLE_PATTERN, '').replace(HTML_PATTERN, ' '),
+  );
 }
 
 /** Folds case, diacritics, letter variants and common endings, for labels and vocabulary alike. */
