@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { normalizeArabic } from '@companion/text/arabic-normalization';
 import { MANUAL_IDS, type ManualId } from '../../apps/server/src/corpus/fiqh-topics/manuals';
 
 interface ManualPage {
@@ -15,13 +16,8 @@ const HEADER_END_MARKER = '#META#Header#End#';
 /** In OpenITI mARkdown this marker ends its page. */
 const PAGE_MARKER_PATTERN = /PageV(\d+)P(\d+)/g;
 
-/** Folds hamza only on alef, unlike `normalizeArabic`, so that terms tell more pages apart. */
 function normalizeManualText(text: string): string {
-  return text
-    .replace(/[\u064b-\u065f]|\u0670|\u0640/g, '')
-    .replace(/[أإآٱ]/g, 'ا')
-    .replaceAll('ى', 'ي')
-    .replaceAll('ة', 'ه')
+  return normalizeArabic(text)
     .replace(/[^\u0621-\u064a]+/g, ' ')
     .trim();
 }

@@ -1,28 +1,11 @@
-import { convertLocalDigits } from '@companion/contracts/local-digits';
+import { foldText } from '@companion/text/fold-text';
+import { convertLocalDigits } from '@companion/text/local-digits';
 
 /** Allergen markup, soft hyphens, the Arabic tatweel, and zero-width and direction controls. */
 const INVISIBLE_PATTERN = /[_\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const HTML_PATTERN = /&(?:[a-z]{2,6}|#\d{2,4});|<\/?[a-z]{1,6} ?\/?>/g;
 const ASCII_WORD_PATTERN = /^[a-z0-9]*$/;
-/** Latin accents, Arabic vowel signs and hamza marks, and the Bengali nukta. */
-const DIACRITIC_PATTERN = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|\u09bc/g;
-
-const LETTER_VARIANTS: Record<string, string> = {
-  œ: 'oe',
-  æ: 'ae',
-  ß: 'ss',
-  ø: 'o',
-  ł: 'l',
-  ı: 'i',
-  đ: 'd',
-  ى: 'ي',
-  ی: 'ي',
-  ک: 'ك',
-  ة: 'ه',
-  ہ: 'ه',
-  ھ: 'ه',
-};
-const LETTER_VARIANT_PATTERN = new RegExp(`[${Object.keys(LETTER_VARIANTS).join('')}]`, 'g');
+const BENGALI_NUKTA = '\u09bc';
 
 /** Only the accents tell "pâté" (meat) from "pâte" (dough). A plain "pate" can be either. */
 const ACCENT_SENSITIVE_WORDS = new Map([
@@ -44,11 +27,9 @@ export function normalizeWord(word: string): string {
   const accentedWord = ACCENT_SENSITIVE_WORDS.get(folded);
   if (accentedWord) return accentedWord;
   if (!ASCII_WORD_PATTERN.test(folded)) {
-    folded = folded
-      .normalize('NFD')
-      .replace(DIACRITIC_PATTERN, '')
+    folded = foldText(folded)
+      .replaceAll(BENGALI_NUKTA, '')
       .normalize('NFC')
-      .replace(LETTER_VARIANT_PATTERN, (letter) => LETTER_VARIANTS[letter] ?? letter)
       .replace(RUSSIAN_ADJECTIVE_PATTERN, '$1');
   }
   // Short words keep their "s", so that "sans" stays distinct from "San".

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createVerseMatcher } from '../../../apps/server/src/corpus/verse-matching';
-import { getSpanLength } from '../../../apps/server/src/corpus/verse-matching/span';
+import { getSpanLength } from '@companion/text/spans';
 import { computeRate, type EvaluationSuite } from '../evaluation-suite';
 
 const recordSchema = z.object({ text: z.string(), expectedRefs: z.array(z.string()).default([]) });

@@ -1,5 +1,5 @@
 import type { HadithEvidence } from '@companion/contracts/evidence';
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { normalizeArabic } from '@companion/text/arabic-normalization';
 import { gradeHadith } from '@companion/scripture/hadith-grading';
 import {
   getHadithSummaryEvidence,

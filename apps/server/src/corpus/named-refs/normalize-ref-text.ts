@@ -1,4 +1,4 @@
-import { foldText } from '../text-analysis/split-words';
+import { foldText } from '@companion/text/fold-text';
 
 /** Applied in order. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [

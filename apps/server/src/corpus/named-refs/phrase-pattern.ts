@@ -1,4 +1,4 @@
-import { foldText } from '../text-analysis/split-words';
+import { foldText } from '@companion/text/fold-text';
 import referenceNames from './reference-names.json';
 
 /** The constants of this directory are regular expression sources, for text after `normalizeRefText`. */

@@ -1,5 +1,5 @@
 import { SURAHS } from '@companion/scripture/surahs';
-import { foldRomanization, splitWords } from '../text-analysis/split-words';
+import { foldRomanization, splitWords } from '@companion/text/split-words';
 import { BENGALI_GENITIVE } from './phrase-pattern';
 import referenceNames from './reference-names.json';
 

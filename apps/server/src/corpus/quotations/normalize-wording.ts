@@ -1,4 +1,5 @@
-import { foldText } from './fold-text';
+import { foldText } from '@companion/text/fold-text';
+import { createCharacterMapper } from './map-characters';
 
 /** Formulas of respect, in normalized form, that editions and writers add or omit freely. */
 const HONORIFICS = [
@@ -17,9 +18,16 @@ const CONJUNCTION_PATTERN = / [وف]+(?=\S)/g;
 /** "He said", with which narrators interrupt the speech that they report. */
 const NARRATION_PATTERN = / قال(?= )/g;
 
+/** Folds a text, removes its apostrophes and turns other punctuation into spaces. */
+const foldWords = createCharacterMapper((character) =>
+  foldText(character)
+    .replaceAll("'", '')
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, ' '),
+);
+
 /** Returns the words of `text` in any language, each followed and preceded by one space. */
 export function normalizeWording(text: string): string {
-  return foldText(` ${text} `)
+  return foldWords(` ${text} `)
     .replace(/ {2,}/g, ' ')
     .replace(HONORIFIC_PATTERN, '')
     .replace(CONJUNCTION_PATTERN, ' ')

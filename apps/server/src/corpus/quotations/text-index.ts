@@ -1,4 +1,4 @@
-import { getSpanAt, type Span } from '../verse-matching/span';
+import { getSpanAt, type Span } from '@companion/text/spans';
 import { normalizeWording } from './normalize-wording';
 
 /** Bounds the work that a very common phrase causes. */

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@companion/contracts/language';
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { normalizeArabic } from '@companion/text/arabic-normalization';
 import { getImlaiVerses } from '@companion/scripture/quran-imlai-text';
 import { getQuranEvidence } from '@companion/scripture/quran-text';
 import { describe, expect, it } from 'vitest';

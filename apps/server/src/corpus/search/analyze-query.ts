@@ -2,7 +2,7 @@ import type { Language } from '@companion/contracts/language';
 import type { Database } from '../../database/database';
 import { analyzeTexts, type AnalyzedText } from '../text-analysis/analyze-text';
 import { detectLanguage } from '../text-analysis/detect-language';
-import { splitWords } from '../text-analysis/split-words';
+import { splitWords } from '@companion/text/split-words';
 import followUpCues from './follow-up-cues.json';
 
 export interface AnalyzedQuery extends AnalyzedText {

@@ -1,3 +1,4 @@
+import { usesUrduKeyboard } from '@companion/text/urdu-letters';
 import { extractNativeTerms } from '../text-analysis/analyze-text';
 import type { AnalyzedQuery } from './analyze-query';
 import type { IndexQuery, TermWeights } from './postings';
@@ -17,9 +18,8 @@ export function weighTerms(terms: string[], contextTerms: string[] = []): TermWe
   ]);
 }
 
-/** Arabic script without any of the letters that nearly every Urdu sentence has. */
 function isArabic(text: string): boolean {
-  return /\p{Script=Arabic}/u.test(text) && !/[ٹپچڈڑکگںھہیے]/.test(text);
+  return /\p{Script=Arabic}/u.test(text) && !usesUrduKeyboard(text);
 }
 
 /** Searches the English text, and also the Qur'an in the language that `question` is written in. */

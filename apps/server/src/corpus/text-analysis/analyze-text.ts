@@ -2,7 +2,7 @@ import type { Language } from '@companion/contracts/language';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { GLOSSARIES } from './glossary';
-import { isNumber, splitWords } from './split-words';
+import { isNumber, splitWords } from '@companion/text/split-words';
 import { createWordTranslator } from './translate-words';
 
 export interface AnalyzedText {

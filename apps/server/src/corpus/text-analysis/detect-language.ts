@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from '@companion/contracts/language';
 import { GLOSSARIES, GLOSSARY_FILES, listWordPatterns } from './glossary';
-import { splitWords } from './split-words';
+import { splitWords } from '@companion/text/split-words';
 
 const ENGLISH_WORDS = new Set(
   Object.values(GLOSSARY_FILES).flatMap(({ terms }) => Object.keys(terms).flatMap(splitWords)),

@@ -7,7 +7,7 @@ import malay from './glossaries/malay.json';
 import romanized from './glossaries/romanized.json';
 import somali from './glossaries/somali.json';
 import urdu from './glossaries/urdu.json';
-import { foldRomanization, splitWords } from './split-words';
+import { foldRomanization, splitWords } from '@companion/text/split-words';
 
 /**
  * `terms` maps the English words that the search uses to their variants. A variant is a word or a

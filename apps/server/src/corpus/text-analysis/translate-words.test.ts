@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { splitWords } from './split-words';
+import { splitWords } from '@companion/text/split-words';
 import { createWordTranslator } from './translate-words';
 
 function translateText(text, language = 'en') {

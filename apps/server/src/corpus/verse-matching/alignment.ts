@@ -1,6 +1,6 @@
 import type { QuranIndex } from './quran-index';
 import type { Seed } from './seeds';
-import { getSpanAt, type Span } from './span';
+import { getSpanAt, type Span } from '@companion/text/spans';
 
 export interface Alignment {
   seed: Seed;

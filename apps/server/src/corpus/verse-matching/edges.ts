@@ -1,7 +1,7 @@
 import { alignSeed, type Alignment } from './alignment';
 import type { Query } from './query';
 import type { QuranIndex } from './quran-index';
-import { getOverlapLength, getSpanAt, type Span } from './span';
+import { getOverlapLength, getSpanAt, type Span } from '@companion/text/spans';
 
 type Edge = keyof Span;
 

@@ -1,4 +1,4 @@
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { normalizeArabic } from '@companion/text/arabic-normalization';
 import { getImlaiVerses } from '@companion/scripture/quran-imlai-text';
 import { getArabicVerses, getQuranEvidence } from '@companion/scripture/quran-text';
 import fc from 'fast-check';

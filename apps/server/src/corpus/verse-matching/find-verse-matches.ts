@@ -1,10 +1,10 @@
 import type { Alignment } from './alignment';
-import type { ArabicWord } from './arabic-words';
+import type { ArabicWord } from '@companion/text/arabic-words';
 import { findSkeletonOccurrences, findWordingOccurrences } from './occurrences';
 import { findPassages } from './passages';
 import { getCoveredWords, splitQueries, type Query } from './query';
 import { formatOccurrenceRef, type QuranIndex, type Occurrence } from './quran-index';
-import { getOverlapLength, getSpanLength, type Span } from './span';
+import { getOverlapLength, getSpanLength, type Span } from '@companion/text/spans';
 
 /** The span is in characters of the searched text. */
 export interface VerseMatch extends Span {

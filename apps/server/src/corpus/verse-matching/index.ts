@@ -1,8 +1,8 @@
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { normalizeArabic } from '@companion/text/arabic-normalization';
 import { getImlaiVerses } from '@companion/scripture/quran-imlai-text';
 import { getArabicVerses } from '@companion/scripture/quran-text';
 import { SURAHS } from '@companion/scripture/surahs';
-import { splitArabicWords } from './arabic-words';
+import { splitArabicWords } from '@companion/text/arabic-words';
 import { findVerseMatches, type VerseMatch } from './find-verse-matches';
 import { findWordingOccurrences } from './occurrences';
 import { createQuranIndex, formatOccurrenceRef, type Verse } from './quran-index';

@@ -1,4 +1,4 @@
-import { joinSkeletons, type ArabicWord } from './arabic-words';
+import { joinSkeletons, type ArabicWord } from '@companion/text/arabic-words';
 import {
   formatOccurrenceRef,
   getOccurrence,

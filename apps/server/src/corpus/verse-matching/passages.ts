@@ -4,7 +4,7 @@ import { completeEdges, trimEdges } from './edges';
 import type { Query } from './query';
 import { getOccurrence, GRAM_LENGTH, type QuranIndex } from './quran-index';
 import { findSeeds, type Seed } from './seeds';
-import { getSpanAt, getSpanLength, type Span } from './span';
+import { getSpanAt, getSpanLength, type Span } from '@companion/text/spans';
 
 const WINDOW_LENGTH = 32;
 const WINDOW_STEP = 16;

@@ -1,5 +1,5 @@
-import { joinSkeletons, splitArabicWords, type ArabicWord } from './arabic-words';
-import { getOverlapLength, getSpanLength, type Span } from './span';
+import { joinSkeletons, splitArabicWords, type ArabicWord } from '@companion/text/arabic-words';
+import { getOverlapLength, getSpanLength, type Span } from '@companion/text/spans';
 
 /** An uninterrupted run of Arabic-script words. All spans are offsets in `skeleton`. */
 export interface Query {

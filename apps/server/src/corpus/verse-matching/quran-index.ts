@@ -1,6 +1,6 @@
-import { getConsonantSkeleton } from '@companion/scripture/arabic-normalization';
+import { getConsonantSkeleton } from '@companion/text/arabic-normalization';
 import { formatQuranRef } from '@companion/scripture/source-ref';
-import { getSpanAt, type Span } from './span';
+import { getSpanAt, type Span } from '@companion/text/spans';
 
 export const GRAM_LENGTH = 4;
 

@@ -1,5 +1,5 @@
 import { GRAM_LENGTH, type QuranIndex } from './quran-index';
-import type { Span } from './span';
+import type { Span } from '@companion/text/spans';
 
 /** A gram that the query and the Qur'an share, from which an alignment is extended. */
 export interface Seed {

@@ -1,4 +1,4 @@
-import { splitArabicWords, type ArabicWord } from './arabic-words';
+import { splitArabicWords, type ArabicWord } from '@companion/text/arabic-words';
 import type { Verse } from './quran-index';
 
 /**

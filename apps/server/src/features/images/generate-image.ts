@@ -1,4 +1,4 @@
-import { findPromptViolation } from '@companion/contracts/image-prompt-rules';
+import { findPromptViolation } from '@companion/moderation/image-prompt-rules';
 import type { ImageEvent, ImageRefusalReason, ImageRequest } from '@companion/contracts/images';
 import sharp from 'sharp';
 import { ModelRefusalError } from '../../models/chat-model';

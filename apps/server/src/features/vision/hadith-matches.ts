@@ -1,6 +1,6 @@
 import type { HadithEvidence } from '@companion/contracts/evidence';
 import type { Corpus } from '../../corpus';
-import { getOverlapLength, getSpanLength, type Span } from '../../corpus/verse-matching/span';
+import { getOverlapLength, getSpanLength, type Span } from '@companion/text/spans';
 import type { Transcription } from './transcription';
 
 export interface HadithMatch extends Span {

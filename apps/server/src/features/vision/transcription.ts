@@ -1,4 +1,4 @@
-import { getOverlapLength, type Span } from '../../corpus/verse-matching/span';
+import { getOverlapLength, type Span } from '@companion/text/spans';
 import type { DraftSegment } from '../../models/vision-model';
 
 /** The model's segments as one text, because a passage may run across several of them. */

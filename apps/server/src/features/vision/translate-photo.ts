@@ -1,6 +1,6 @@
 import type { TranslatedSegment } from '@companion/contracts/vision';
 import { getQuranEvidence } from '@companion/scripture/quran-text';
-import type { Span } from '../../corpus/verse-matching/span';
+import type { Span } from '@companion/text/spans';
 import { ApiError } from '../../http/api-error';
 import { findHadithMatches } from './hadith-matches';
 import {

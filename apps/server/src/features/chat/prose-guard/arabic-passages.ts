@@ -1,20 +1,18 @@
+import { containsUrduLetter, usesUrduKeyboard } from '@companion/text/urdu-letters';
 import markers from './content/arabic-markers.json';
-import { foldText, type FoldedText } from './folded-text';
+import { foldWithOffsets, type FoldedText } from '@companion/text/fold-with-offsets';
 import { maskFormulas } from './formulas';
-import { findSpans, maskSpans, type Span } from './spans';
+import { findSpans, maskSpans, type Span } from '@companion/text/spans';
 
 const WORD_PATTERN = /[\u0621-\u06d3]+/g;
 const RUN_PATTERN = /[\u0621-\u06d3]+(?:\s+[\u0621-\u06d3]+)+/g;
-const URDU_LETTER_PATTERN = /[ٹڈڑںےۓھگچپژ]/;
-/** Also the Urdu forms of letters that Arabic has. */
-const URDU_SCRIPT_PATTERN = /[ٹڈڑںےۓھگچپژکیہ۔]/;
 /** An article or a plural pronoun suffix. The name of Allah is as common in Urdu as in Arabic. */
 const ARABIC_AFFIX_PATTERN = /^(?!الله$)[وفب]?ال...|...(?:كم|هم|وا)$/;
 /** Two vowel signs, or a letter that Urdu keyboards lack. */
 const ARABIC_SPELLING_PATTERN = /[\u064b-\u0652].*[\u064b-\u0652]|[ةأإٱىيك]/;
 
 const foldWords = (words: string[]): Set<string> =>
-  new Set(words.map((word) => foldText(word).text));
+  new Set(words.map((word) => foldWithOffsets(word).text));
 const URDU_WORDS = foldWords(markers.urduWords);
 const ARABIC_WORDS = foldWords(markers.arabicWords);
 
@@ -27,7 +25,7 @@ export function findArabicPassages({ text, getOriginalText }: FoldedText): Span[
   const hasArabicSpelling = (word: Span): boolean =>
     ARABIC_SPELLING_PATTERN.test(getOriginalText(word));
   const isUrdu = (word: Span): boolean =>
-    URDU_LETTER_PATTERN.test(getOriginalText(word)) ||
+    containsUrduLetter(getOriginalText(word)) ||
     (URDU_WORDS.has(getWord(word)) && !hasArabicSpelling(word));
   const isMarkedArabic = (word: Span): boolean =>
     hasArabicSpelling(word) ||
@@ -35,7 +33,7 @@ export function findArabicPassages({ text, getOriginalText }: FoldedText): Span[
     ARABIC_AFFIX_PATTERN.test(getWord(word));
 
   const words = findSpans(text, WORD_PATTERN);
-  const hasUrdu = URDU_SCRIPT_PATTERN.test(getOriginalText({ start: 0, end: text.length }));
+  const hasUrdu = usesUrduKeyboard(getOriginalText({ start: 0, end: text.length }));
   const markedWords = findSpans(maskFormulas(text), WORD_PATTERN).filter(
     (word) => !hasUrdu || isMarkedArabic(word),
   );

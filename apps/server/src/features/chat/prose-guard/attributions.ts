@@ -1,5 +1,5 @@
 import { PROPHET_MARKER } from './formulas';
-import { findSpans, maskSpans, type Span } from './spans';
+import { findSpans, maskSpans, type Span } from '@companion/text/spans';
 import {
   APOSTROPHE,
   compileAllLanguages,

@@ -3,7 +3,7 @@ import { findSurah } from '@companion/scripture/surahs';
 import type { QuotationVerifier } from '../../../corpus/quotations';
 import type { ParsedSentence } from './parse-sentence';
 import type { Reference } from './reference-syntax';
-import type { Span } from './spans';
+import type { Span } from '@companion/text/spans';
 import { findLabelledSurahs } from './surah-mentions';
 
 /** With as many references as quotations they pair up in order; otherwise any may be the label. */

@@ -1,4 +1,4 @@
-import { findSpans, maskSpans } from './spans';
+import { findSpans, maskSpans } from '@companion/text/spans';
 import { compileAllLanguages } from './vocabulary';
 
 /** Stands for the Prophet where only an honorific identifies him: "He (peace be upon him) said". */

@@ -8,7 +8,7 @@ import { isQuotationVerified } from './check-quotation';
 import { parseSentence, type ParsedSentence } from './parse-sentence';
 import { findQuotations } from './quotations';
 import type { Reference } from './reference-syntax';
-import { maskSpans, removeOverlaps, type Span } from './spans';
+import { maskSpans, removeOverlaps, type Span } from '@companion/text/spans';
 import type { SourceKind } from './vocabulary';
 
 export interface GuardContext {

@@ -6,7 +6,7 @@ import {
   NUMBER_LABEL,
   type Reference,
 } from './reference-syntax';
-import { findMatches, getMatchSpan } from './spans';
+import { findMatches, getMatchSpan } from '@companion/text/spans';
 import { compilePhrases, VOCABULARIES } from './vocabulary';
 
 const TITLE_WORD = compileReferenceWords('titleWords');

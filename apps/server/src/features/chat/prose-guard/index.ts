@@ -1,6 +1,6 @@
 import type { Passage } from '../answer-draft';
 import { findArabicPassages } from './arabic-passages';
-import { foldText } from './folded-text';
+import { foldWithOffsets } from '@companion/text/fold-with-offsets';
 import { guardSentence, type GuardContext, type GuardedSentence } from './guard-sentence';
 import { endsWithCompleteSentence, splitSentences } from './sentences';
 
@@ -60,5 +60,5 @@ export function joinPassages(passages: Passage[]): string {
 }
 
 export function containsArabicPassage(text: string): boolean {
-  return findArabicPassages(foldText(text)).length > 0;
+  return findArabicPassages(foldWithOffsets(text)).length > 0;
 }

@@ -1,11 +1,11 @@
 import { findAttributions, type Attribution } from './attributions';
-import { foldText, type FoldedText } from './folded-text';
+import { foldWithOffsets, type FoldedText } from '@companion/text/fold-with-offsets';
 import { replaceFormulas } from './formulas';
 import { findHadithReferences } from './hadith-references';
 import { findQuotedSpans } from './quoted-spans';
 import { findQuranReferences } from './quran-references';
 import type { Reference } from './reference-syntax';
-import { maskSpans, removeOverlaps, type Span } from './spans';
+import { maskSpans, removeOverlaps, type Span } from '@companion/text/spans';
 import type { SourceKind } from './vocabulary';
 
 /** Every span is an offset range in `folded.text`. */
@@ -21,7 +21,7 @@ export interface ParsedSentence {
 }
 
 export function parseSentence(text: string, previousKind: SourceKind | undefined): ParsedSentence {
-  const folded = foldText(text);
+  const folded = foldWithOffsets(text.replace(/ঃ(?!\p{L})/gu, ':'));
   const quotedSpans = findQuotedSpans(folded.text);
   const frame = replaceFormulas(maskSpans(folded.text, quotedSpans, '"'));
   const attributions = findAttributions(frame, previousKind);

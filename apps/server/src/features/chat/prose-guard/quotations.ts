@@ -2,7 +2,7 @@ import { findArabicPassages } from './arabic-passages';
 import { mentionsScripture } from './attributions';
 import { maskFormulas } from './formulas';
 import type { ParsedSentence } from './parse-sentence';
-import { maskSpans, removeOverlaps, type Span } from './spans';
+import { maskSpans, removeOverlaps, type Span } from '@companion/text/spans';
 import { compileAllLanguages, LETTER } from './vocabulary';
 
 export interface Quotation extends Span {

@@ -1,4 +1,4 @@
-import { findMatches, getMatchSpan, type Span } from './spans';
+import { findMatches, getMatchSpan, type Span } from '@companion/text/spans';
 
 /** Text in quotation marks, including the marks. An unclosed one runs to the end of the text. */
 interface QuotedSpan extends Span {

@@ -7,7 +7,13 @@ import {
   SPELLED_NUMBER,
   type Reference,
 } from './reference-syntax';
-import { findMatches, getDistance, getMatchSpan, maskSpans, removeOverlaps } from './spans';
+import {
+  findMatches,
+  getDistance,
+  getMatchSpan,
+  maskSpans,
+  removeOverlaps,
+} from '@companion/text/spans';
 import { findSurahMentions, type SurahMention } from './surah-mentions';
 
 /** A surah and a verse this close, as in "verse 5 of Surah Maryam", are replaced together. */

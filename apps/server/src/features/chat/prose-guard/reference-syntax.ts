@@ -1,4 +1,4 @@
-import type { Span } from './spans';
+import type { Span } from '@companion/text/spans';
 import { compileAllLanguages, type Vocabulary } from './vocabulary';
 
 /** A verse or hadith number in prose. */

@@ -1,5 +1,5 @@
 import { findQuotedSpans } from './quoted-spans';
-import { findSpans, getDistance } from './spans';
+import { findSpans, getDistance } from '@companion/text/spans';
 
 const TERMINATOR = `[.!?…۔؟।॥](?:\\s?["”“’‘'»)\\]﴾﴿]){0,3}`;
 

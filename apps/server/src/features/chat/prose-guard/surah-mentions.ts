@@ -5,7 +5,7 @@ import {
   ORDINAL_SUFFIX,
   SPELLED_NUMBER,
 } from './reference-syntax';
-import { findMatches, getMatchSpan, removeOverlaps, type Span } from './spans';
+import { findMatches, getMatchSpan, removeOverlaps, type Span } from '@companion/text/spans';
 import { APOSTROPHE, LETTER } from './vocabulary';
 
 export interface SurahMention extends Span {

@@ -6,7 +6,7 @@ import french from './content/french.json';
 import malay from './content/malay.json';
 import somali from './content/somali.json';
 import urdu from './content/urdu.json';
-import { foldText } from './folded-text';
+import { foldWithOffsets } from '@companion/text/fold-with-offsets';
 
 /**
  * Whole words, with optional spaces and apostrophes. A "*" admits any ending of its word, and a
@@ -73,7 +73,7 @@ export const LETTER = '[a-z\\u0621-\\u06d3\\u0980-\\u09e3]';
 export const APOSTROPHE = "['’‘ʼʿʾ`]";
 
 function compilePhrase(phrase: string): string {
-  return foldText(phrase)
+  return foldWithOffsets(phrase)
     .text.trim()
     .replaceAll('.', '\\.')
     .replace('*', `${LETTER}*`)

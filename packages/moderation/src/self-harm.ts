@@ -1,3 +1,4 @@
+import { foldText } from '@companion/text/fold-text';
 import { z } from 'zod';
 import phraseLists from '../content/self-harm-phrases.json';
 
@@ -11,19 +12,11 @@ const phraseListsSchema = z.array(
   }),
 );
 
-/** Latin accents, Arabic vowel signs, tatweel, apostrophes and invisible characters. */
-const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f]|[\u064b-\u065f]|\u0670|[\u0640'’‘`´]|\p{Cf}/gu;
-
 let patterns: { phrase: RegExp; exception: RegExp } | undefined;
 
 function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(IGNORED_CHARACTER_PATTERN, '')
-    .replace(/[يى]/g, 'ی')
-    .replace(/ك/g, 'ک')
-    .replace(/[هھ]/g, 'ہ')
+  return foldText(text)
+    .replaceAll("'", '')
     .replace(/[^\p{L}\p{M}]+/gu, ' ')
     .trim();
 }

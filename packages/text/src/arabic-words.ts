@@ -1,8 +1,5 @@
-import {
-  getConsonantSkeleton,
-  getLettersWithoutHamza,
-} from '@companion/scripture/arabic-normalization';
-import type { Span } from './span';
+import { getConsonantSkeleton, getLettersWithoutHamza } from './arabic-normalization';
+import type { Span } from './spans';
 
 /** The span is in characters of the text that holds the word. */
 export interface ArabicWord extends Span {

@@ -1,26 +1,19 @@
-import { foldCharacters } from '@companion/scripture/fold-characters';
+import { foldText } from './fold-text';
 import type { Span } from './spans';
 
-/** Lower-case text with ASCII digits and no accents, in which all patterns are matched. */
 export interface FoldedText {
+  /** The result of `foldText`. Both methods take a span of this text. */
   text: string;
   getOriginalSpan: (span: Span) => Span;
   getOriginalText: (span: Span) => string;
 }
 
-function getReplacement(character: string): string {
-  if (character < '\u0080') return character.toLowerCase();
-  // Normalization would expand the honorific and attach it to the preceding word.
-  if (character === 'ﷺ') return ' ﷺ ';
-  return foldCharacters(character);
-}
-
-export function foldText(original: string): FoldedText {
+export function foldWithOffsets(original: string): FoldedText {
   let text = '';
   const originalOffsets: number[] = [];
   let offset = 0;
   for (const character of original) {
-    text += getReplacement(character);
+    text += foldText(character);
     while (originalOffsets.length < text.length) originalOffsets.push(offset);
     offset += character.length;
   }
@@ -30,8 +23,7 @@ export function foldText(original: string): FoldedText {
     end: originalOffsets[end] ?? original.length,
   });
   return {
-    // Bengali writers often type a final visarga for a colon.
-    text: text.replace(/ঃ(?!\p{L})/gu, ':'),
+    text,
     getOriginalSpan,
     getOriginalText(span) {
       const { start, end } = getOriginalSpan(span);

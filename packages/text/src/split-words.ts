@@ -1,20 +1,14 @@
-import { foldCharacters } from '@companion/scripture/fold-characters';
+import { foldText } from './fold-text';
 
 /** Longer runs of letters are not words, and would only cost time in the glossary. */
 const MAX_WORD_LENGTH = 40;
 
-const APOSTROPHE_PATTERN = /[‘’`´ʼʾʿ]/g;
 /** Without its apostrophe, "I'd" would be Eid, "I'll" an illness and "he'll" Hell. */
 const ENGLISH_CLITIC_PATTERN = /'s\b|(?<=\b(?:i|you|s?he|we|they))'(?:d|ll|m|re|ve)\b/g;
 /** The article or pronoun in "l'eau". "D'ua" is one word. */
 const FRENCH_CLITIC_PATTERN = /\b(?:[cdjlmnst]|qu)'(?!ua)(?=[aeiouhy])/g;
 /** "2:255" and "2.5" are one word each, so that their parts are not read as counts. */
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]*|\d+(?:[.,:]\d+)*/gu;
-
-/** Folds case, diacritics, apostrophes, digits and Arabic letter variants. Punctuation stays. */
-export function foldText(text: string): string {
-  return foldCharacters(text.replace(APOSTROPHE_PATTERN, "'")).replaceAll('œ', 'oe');
-}
 
 export function isNumber(word: string): boolean {
   return /^\d/.test(word);

@@ -1,11 +1,12 @@
+import type { ImageRefusalReason } from '@companion/contracts/images';
+import { foldText } from '@companion/text/fold-text';
 import { z } from 'zod';
-import bn from './image-prompt-terms/bn.json';
-import en from './image-prompt-terms/en.json';
-import fr from './image-prompt-terms/fr.json';
-import ms from './image-prompt-terms/ms.json';
-import so from './image-prompt-terms/so.json';
-import ur from './image-prompt-terms/ur.json';
-import type { ImageRefusalReason } from './images';
+import bn from '../content/image-prompt-terms/bn.json';
+import en from '../content/image-prompt-terms/en.json';
+import fr from '../content/image-prompt-terms/fr.json';
+import ms from '../content/image-prompt-terms/ms.json';
+import so from '../content/image-prompt-terms/so.json';
+import ur from '../content/image-prompt-terms/ur.json';
 
 /** Words separated by single spaces. A trailing `*` matches any suffix. */
 const termListSchema = z.array(z.string().regex(/^[\p{L}\p{M} *<>]+$/u)).min(1);
@@ -38,26 +39,13 @@ const REFUSAL_RULES: { reason: ImageRefusalReason; listNames: TermListName[] }[]
 ];
 
 const HONORIFIC_LIGATURES = /[\uFDFA\uFDFB]/gu;
-/** Bengali vowel signs are also marks, but they distinguish words and must stay. */
-const LATIN_AND_ARABIC_MARKS = /[\u0300-\u036F\u0610-\u061A\u064B-\u065F]|\u0670/gu;
-const TATWEEL_AND_INVISIBLE_CHARACTERS = /[\u0640\p{Cf}]/gu;
-
-/** Removes the differences of case, diacritics and Arabic or Urdu keyboard layout. */
-function foldSpelling(text: string): string {
-  return text
-    .replace(HONORIFIC_LIGATURES, ' ')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(LATIN_AND_ARABIC_MARKS, '')
-    .replace(TATWEEL_AND_INVISIBLE_CHARACTERS, '')
-    .replace(/[يى]/gu, 'ی')
-    .replace(/ك/gu, 'ک')
-    .replace(/[هةۃ]/gu, 'ہ');
-}
 
 /** Surrounds each word with spaces. Punctuation becomes a `|` token, which no phrase can span. */
 function normalizePrompt(prompt: string): string {
-  const clauses = foldSpelling(prompt).replace(/[,.;:!?\n،۔؛؟।]/gu, ' | ');
+  const clauses = foldText(prompt.replace(HONORIFIC_LIGATURES, ' ')).replace(
+    /[,.;:!?\n،۔؛؟।]/gu,
+    ' | ',
+  );
   return ` ${clauses} `.replace(/(?:[^\p{L}\p{M}|]|\p{Lm})+/gu, ' ');
 }
 
@@ -68,7 +56,7 @@ function compilePatterns(): PromptPatterns {
       .flatMap((terms) => terms[listName])
       // An alternation takes its first match, so a phrase must precede any prefix of it.
       .sort((first, second) => second.length - first.length)
-      .map((term) => foldSpelling(term).replaceAll('*', '[^ ]*'))
+      .map((term) => foldText(term).replaceAll('*', '[^ ]*'))
       .join('|');
   const compileWholeWords = (source: string, flags = ''): RegExp =>
     new RegExp(` (?:${source})(?= )`, flags);
