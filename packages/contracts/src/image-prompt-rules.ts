@@ -1,0 +1,1 @@
+export * from '@companion/moderation/image-prompt-rules';

@@ -1,0 +1,1 @@
+export * from '@companion/text/arabic-normalization';
