@@ -8,7 +8,9 @@ import type { GenerateStep } from '../generate-step';
 const APP_MANIFEST_PATH = resolveRepositoryPath('apps/mobile/package.json');
 const LICENCE_FILE_PATTERN = /^licen[cs]e/i;
 
-const workspaceManifestSchema = z.object({ dependencies: z.record(z.string(), z.string()) });
+const workspaceManifestSchema = z.object({
+  dependencies: z.record(z.string(), z.string()).default({}),
+});
 const packageManifestSchema = z.object({ license: z.string() });
 
 function readLicence(name: string): { name: string; licence: string; text: string } {
