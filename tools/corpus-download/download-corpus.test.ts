@@ -4,8 +4,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { createTemporaryDirectory, writeCorpusFile } from '../../apps/server/test/synthetic-corpus';
-import { downloadCorpus, listOutdatedEntries } from './download-corpus';
+import {
+  createTemporaryDirectory,
+  writeCorpusFile,
+} from '../../apps/server/dev/harness/synthetic-corpus';
+import { listOutdatedEntries } from '../../apps/server/src/corpus/corpus-manifest';
+import { downloadCorpus } from './download-corpus';
 
 const CONTENT = 'Synthetic corpus file';
 

@@ -1,15 +1,6 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { computeSha256, type ManifestEntry } from '../../apps/server/src/corpus/corpus-manifest';
 import { writeFileAtomically } from '../atomic-file';
-
-export interface ManifestEntry {
-  /** Relative to the corpus directory. */
-  path: string;
-  url: string;
-  sha256: string;
-  byteCount: number;
-}
 
 interface DownloadOptions {
   /** A download fails after this long without receiving a byte. */
@@ -21,21 +12,6 @@ const CONCURRENT_DOWNLOAD_COUNT = 4;
 
 /** The server answered, with something other than the file. */
 class ResponseError extends Error {}
-
-function computeSha256(content: Buffer): string {
-  return createHash('sha256').update(content).digest('hex');
-}
-
-/** The entries whose file is missing or has another checksum. */
-export function listOutdatedEntries(
-  manifest: ManifestEntry[],
-  corpusDirectory: string,
-): ManifestEntry[] {
-  return manifest.filter((entry) => {
-    const filePath = path.join(corpusDirectory, entry.path);
-    return !existsSync(filePath) || computeSha256(readFileSync(filePath)) !== entry.sha256;
-  });
-}
 
 async function fetchContent(
   { url, byteCount }: ManifestEntry,

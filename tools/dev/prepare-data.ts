@@ -2,8 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { getCorpusDirectory, resolveRepositoryPath } from '../repository-paths';
 
 /** Returns true when the tool succeeds. */
-function runTool(name: string): boolean {
-  const nodeArguments = ['--import', 'tsx', `tools/${name}/main.ts`];
+function runTool(name: string, ...toolArguments: string[]): boolean {
+  const nodeArguments = ['--import', 'tsx', `tools/${name}/main.ts`, ...toolArguments];
   return (
     spawnSync(process.execPath, nodeArguments, { cwd: resolveRepositoryPath(), stdio: 'inherit' })
       .status === 0
@@ -11,8 +11,8 @@ function runTool(name: string): boolean {
 }
 
 export async function prepareData(): Promise<void> {
-  // A failed download is not fatal: the warning below says what it costs.
-  if (!process.env.CORPUS_DIRECTORY) runTool('corpus-download');
+  // A failed download is not fatal: the warning below names the features that it degrades.
+  if (!process.env.CORPUS_DIRECTORY) runTool('corpus-download', '--served-only');
   if (!runTool('generate')) throw new Error('"npm run generate" failed.');
 
   // This module imports generated data, which a fresh clone has only now.

@@ -11,7 +11,7 @@ interface Predictor<Input, Prediction> {
   close?(): Promise<void>;
 }
 
-/** Each module in suites/ exports one of these as `suite`. */
+/** Each module in suites/ exports one of these as `suite`, and is listed in suite-loaders.ts. */
 export interface EvaluationSuite<Input, Prediction extends object> {
   /** One input line, with its label. The runner reads `id` itself. */
   recordSchema: z.ZodType<Input>;

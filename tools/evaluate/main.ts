@@ -2,14 +2,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { computePercentile } from '../benchmark/timing';
-import { importNamedExport, listModuleNames } from '../module-directory';
 import { runCommand } from '../run-command';
 import { runSuite, type EvaluationSuite, type TimedResult } from './evaluation-suite';
+import { SUITE_LOADERS } from './suite-loaders';
 
 type Suite = EvaluationSuite<unknown, object>;
 type Result = TimedResult<unknown, object>;
-
-const SUITES_DIRECTORY = path.join(import.meta.dirname, 'suites');
 
 /** npm runs scripts in the repository root and records the caller's directory in INIT_CWD. */
 function resolveArgumentPath(filePath: string): string {
@@ -40,14 +38,14 @@ await runCommand(async () => {
     options: { output: { type: 'string' } },
   });
   const [suiteName = '', inputPath] = positionals;
-  const suiteNames = listModuleNames(SUITES_DIRECTORY);
-  if (!suiteNames.includes(suiteName) || !inputPath) {
+  const loadSuite = SUITE_LOADERS[suiteName];
+  if (!loadSuite || !inputPath) {
     throw new Error(
-      `Usage: npm run evaluate -- <${suiteNames.join('|')}> <input.jsonl> [--output <predictions.jsonl>]`,
+      `Usage: npm run evaluate -- <${Object.keys(SUITE_LOADERS).join('|')}> <input.jsonl> [--output <predictions.jsonl>]`,
     );
   }
 
-  const suite = await importNamedExport<Suite>(SUITES_DIRECTORY, suiteName, 'suite');
+  const { suite } = await loadSuite();
   const results = await runSuite(suite, readFileSync(resolveArgumentPath(inputPath), 'utf8'));
   if (values.output)
     writeFileSync(resolveArgumentPath(values.output), results.map(formatOutputLine).join(''));

@@ -1,17 +1,22 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
-import { createTemporaryDirectory } from '../../apps/server/test/synthetic-corpus';
+import { createTemporaryDirectory } from '../../apps/server/dev/harness/synthetic-corpus';
 import { runStep } from './generate-step';
 
 function createStep() {
-  const inputPath = path.join(createTemporaryDirectory(), 'input.txt');
+  const sourceDirectory = createTemporaryDirectory();
+  const inputPath = path.join(sourceDirectory, 'input.txt');
+  const modulePath = path.join(sourceDirectory, 'step.ts');
+  writeFileSync(modulePath, "import './imported';");
+  writeFileSync(path.join(sourceDirectory, 'imported.ts'), '');
   const outputDirectory = createTemporaryDirectory();
   const createFiles = vi.fn(() => ({
     'output.txt': existsSync(inputPath) ? 'published' : 'fallback',
   }));
   return {
-    step: { outputDirectory, inputPaths: [inputPath], createFiles },
+    step: { modulePath, outputDirectory, inputPaths: [inputPath], createFiles },
+    sourceDirectory,
     inputPath,
     outputPath: path.join(outputDirectory, 'output.txt'),
   };
@@ -35,6 +40,19 @@ describe('runStep', () => {
     await runStep(step);
 
     expect(readFileSync(outputPath, 'utf8')).toBe('published');
+  });
+
+  it.each([
+    ['imported.ts', 2],
+    ['unrelated.ts', 1],
+  ])('after an edit of %s has run the step %i times', async (fileName, expectedRunCount) => {
+    const { step, sourceDirectory } = createStep();
+    await runStep(step);
+
+    writeFileSync(path.join(sourceDirectory, fileName), 'export const value = 1;');
+    await runStep(step);
+
+    expect(step.createFiles).toHaveBeenCalledTimes(expectedRunCount);
   });
 
   it('restores a deleted output', async () => {

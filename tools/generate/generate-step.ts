@@ -2,15 +2,18 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { writeFileAtomically } from '../atomic-file';
+import { listImportedFiles } from './list-imported-files';
 
 /** File contents by path relative to the step's `outputDirectory`. */
-export type GeneratedFiles = Record<string, string>;
+export type GeneratedFiles = Record<string, string | Buffer>;
 
-/** Each module in steps/ exports one of these as `step`. */
+/** Each module in steps/ exports one of these as `step`, and is listed in step-loaders.ts. */
 export interface GenerateStep {
+  /** `import.meta.filename`. The module and everything that it imports are inputs of the step. */
+  modulePath: string;
   /** Absolute path of a git-ignored directory that no other step writes to. */
   outputDirectory: string;
-  /** Absolute paths of the files and directories that the output depends on. They may be absent. */
+  /** Absolute paths of the files and directories that the step reads. They may be absent. */
   inputPaths: string[];
   createFiles(): GeneratedFiles | Promise<GeneratedFiles>;
 }
@@ -30,19 +33,20 @@ function computeFingerprint(filePaths: string[]): string {
   return createHash('sha256').update(filePaths.flatMap(describeFiles).join('\n')).digest('hex');
 }
 
-function hasContent(filePath: string, content: string): boolean {
-  return existsSync(filePath) && readFileSync(filePath, 'utf8') === content;
+function hasContent(filePath: string, content: string | Buffer): boolean {
+  return existsSync(filePath) && readFileSync(filePath).equals(Buffer.from(content));
 }
 
-/** Leaves an unchanged file alone, so that a watching bundler does not rebuild. */
-function writeChangedFile(filePath: string, content: string): void {
+/** Skips an unchanged file, so that a watching bundler does not rebuild. */
+function writeChangedFile(filePath: string, content: string | Buffer): void {
   if (!hasContent(filePath, content)) writeFileAtomically(filePath, content);
 }
 
 /** Skips the step when neither its inputs nor its outputs changed since its last run. */
 export async function runStep(step: GenerateStep): Promise<void> {
   const fingerprintPath = path.join(step.outputDirectory, FINGERPRINT_FILE_NAME);
-  const inputFingerprint = computeFingerprint(step.inputPaths);
+  const codePaths = await listImportedFiles(step.modulePath);
+  const inputFingerprint = computeFingerprint([...step.inputPaths, ...codePaths]);
   const getFingerprint = (): string =>
     inputFingerprint + computeFingerprint([step.outputDirectory]);
   if (hasContent(fingerprintPath, getFingerprint())) return;

@@ -1,21 +1,11 @@
-import path from 'node:path';
-import { importNamedExport, listModuleNames } from '../module-directory';
-import { resolveRepositoryPath } from '../repository-paths';
 import { runCommand } from '../run-command';
-import { runStep, type GenerateStep } from './generate-step';
+import { runStep } from './generate-step';
+import { STEP_LOADERS } from './step-loaders';
 
-const STEPS_DIRECTORY = path.join(import.meta.dirname, 'steps');
-
-/** Every step also depends on the generator's code and on the installed package versions. */
-const COMMON_INPUT_PATHS = [import.meta.dirname, resolveRepositoryPath('package-lock.json')];
-
-/** Later steps may import @companion/scripture, which needs the output of these two. */
-const FIRST_STEP_NAMES = ['quran', 'hadith-summaries'];
-
-for (const name of new Set([...FIRST_STEP_NAMES, ...listModuleNames(STEPS_DIRECTORY)])) {
+for (const loadStep of STEP_LOADERS) {
   await runCommand(async () => {
-    const step = await importNamedExport<GenerateStep>(STEPS_DIRECTORY, name, 'step');
-    await runStep({ ...step, inputPaths: [...step.inputPaths, ...COMMON_INPUT_PATHS] });
+    const { step } = await loadStep();
+    await runStep(step);
   });
 }
 

@@ -12,5 +12,5 @@ export interface CheckResult {
   failures: string[];
 }
 
-/** Each module in checks/ exports one of these as `check`. */
+/** Each module in checks/ exports one of these as `verifyContent`, and is listed in check-loaders.ts. */
 export type ContentCheck = (context: CheckContext) => CheckResult | Promise<CheckResult>;

@@ -1,11 +1,12 @@
 import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
+import { CORPUS_MANIFEST, listOutdatedEntries } from '../../apps/server/src/corpus/corpus-manifest';
 import { readHadithRows } from '../../apps/server/src/corpus/import/read-hadith';
-import { listOutdatedEntries } from '../corpus-download/download-corpus';
-import manifest from '../corpus-download/manifest.json';
 import type { CheckContext } from './content-check';
 
 export function createCheckContext(corpusDirectory: string): CheckContext {
-  const outdatedPaths = listOutdatedEntries(manifest, corpusDirectory).map(({ path }) => path);
+  const outdatedPaths = listOutdatedEntries(CORPUS_MANIFEST, corpusDirectory).map(
+    ({ path }) => path,
+  );
   if (outdatedPaths.length > 0) {
     throw new Error(
       `CORPUS_DIRECTORY (${corpusDirectory}) has missing or modified files: ${outdatedPaths.join(', ')}. Run "npm run corpus:download".`,

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { describe, expect, it } from 'vitest';
-import { createTemporaryDirectory } from '../../apps/server/test/synthetic-corpus';
+import { createTemporaryDirectory } from '../../apps/server/dev/harness/synthetic-corpus';
 import { resolveRepositoryPath } from '../repository-paths';
 
 describe('verify:content', () => {

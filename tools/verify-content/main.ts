@@ -1,15 +1,16 @@
-import path from 'node:path';
-import { importNamedExport, listModuleNames } from '../module-directory';
 import { getCorpusDirectory } from '../repository-paths';
 import { runCommand } from '../run-command';
-import type { CheckContext, ContentCheck } from './content-check';
+import { CHECK_LOADERS } from './check-loaders';
+import type { CheckContext } from './content-check';
 import { createCheckContext } from './create-check-context';
 
-const CHECKS_DIRECTORY = path.join(import.meta.dirname, 'checks');
+const CHECK_NAMES = Object.keys(CHECK_LOADERS);
 
 async function runCheck(name: string, context: CheckContext): Promise<void> {
-  const check = await importNamedExport<ContentCheck>(CHECKS_DIRECTORY, name, 'check');
-  const { counts, failures } = await check(context);
+  const loadCheck = CHECK_LOADERS[name];
+  if (!loadCheck) throw new Error(`Usage: npm run verify:content -- [${CHECK_NAMES.join('|')}]...`);
+  const { verifyContent } = await loadCheck();
+  const { counts, failures } = await verifyContent(context);
   const countLabels = Object.entries({ ...counts, failures: failures.length }).map(
     ([label, count]) => `${count} ${label}`,
   );
@@ -20,9 +21,7 @@ async function runCheck(name: string, context: CheckContext): Promise<void> {
 await runCommand(async () => {
   const context = createCheckContext(getCorpusDirectory());
   const requestedNames = process.argv.slice(2);
-  for (const name of requestedNames.length > 0
-    ? requestedNames
-    : listModuleNames(CHECKS_DIRECTORY)) {
+  for (const name of requestedNames.length > 0 ? requestedNames : CHECK_NAMES) {
     await runCommand(() => runCheck(name, context));
   }
 });

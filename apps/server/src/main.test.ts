@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { afterAll, describe, expect, it } from 'vitest';
-import { createDeployment } from '../test/server-process';
-import { EMPTY_CORPUS_DIRECTORY } from '../test/test-database';
+import { createDeployment } from '../dev/harness/server-process';
+import { EMPTY_CORPUS_DIRECTORY } from '../dev/harness/test-database';
 
 const { startProcess, bundleDirectory, testDatabase, close } = await createDeployment(
   EMPTY_CORPUS_DIRECTORY,

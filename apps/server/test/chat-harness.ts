@@ -7,8 +7,12 @@ import {
   getAnswer,
   readChatEvents,
   respondWithDraft,
-} from './chat-fixtures';
-import { startMockModelServer, type MockHandler, type MockModelServer } from './mock-model-server';
+} from '../dev/harness/chat-fixtures';
+import {
+  startMockModelServer,
+  type MockHandler,
+  type MockModelServer,
+} from '../dev/harness/mock-model-server';
 import { startTestServer, type TestServer } from './test-server';
 
 interface ChatHarness {

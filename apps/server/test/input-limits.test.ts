@@ -4,7 +4,7 @@ import { request, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { CALL_CLOSE_CODES } from '@companion/contracts/calls';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { connectCallClient } from './call-client';
+import { connectCallClient } from '../dev/harness/call-client';
 import { listRoutes } from './list-routes';
 import { startTestServer } from './test-server';
 

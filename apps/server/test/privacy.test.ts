@@ -8,13 +8,22 @@ import { afterAll, beforeEach, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { createImagePromptReview } from '../dev/fakes/image-prompt-review';
 import { MODEL_PREFIXES } from '../src/config';
-import { createUtterance, readSpeech } from './call-audio';
-import { connectCallClient } from './call-client';
-import { COMPLETION_PATH, respondWithSpeech, SPEECH_PATH, TRANSCRIPTION_PATH } from './call-models';
-import { CHAT_REQUEST, createDraft, createProse, getTaskName } from './chat-fixtures';
+import { createUtterance, readSpeech } from '../dev/harness/call-audio';
+import { connectCallClient } from '../dev/harness/call-client';
+import {
+  COMPLETION_PATH,
+  respondWithSpeech,
+  SPEECH_PATH,
+  TRANSCRIPTION_PATH,
+} from '../dev/harness/call-models';
+import { CHAT_REQUEST, createDraft, createProse, getTaskName } from '../dev/harness/chat-fixtures';
 import { listRoutes } from './list-routes';
-import { respondWithCompletion } from './mock-chat-completion';
-import { respondWithJson, startMockModelServer, type MockHandler } from './mock-model-server';
+import { respondWithCompletion } from '../dev/harness/mock-chat-completion';
+import {
+  respondWithJson,
+  startMockModelServer,
+  type MockHandler,
+} from '../dev/harness/mock-model-server';
 import { startTestServer } from './test-server';
 
 /** Its length is no multiple of 3, so three repeats hold its base64 form at any alignment. */

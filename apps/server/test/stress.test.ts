@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { startCall } from './call-client';
-import { resetCallModels } from './call-models';
-import { CHAT_REQUEST, createDraft, readChatEvents, respondWithDraft } from './chat-fixtures';
+import { startCall } from '../dev/harness/call-client';
+import { resetCallModels } from '../dev/harness/call-models';
+import {
+  CHAT_REQUEST,
+  createDraft,
+  readChatEvents,
+  respondWithDraft,
+} from '../dev/harness/chat-fixtures';
 import { startDatabaseProxy } from './database-proxy';
-import { postJson, streamEvents, waitForEvent } from './http-client';
-import type { CompletionOptions } from './mock-chat-completion';
-import { createDeployment, type ServerProcess } from './server-process';
+import { postJson, streamEvents, waitForEvent } from '../dev/harness/http-client';
+import type { CompletionOptions } from '../dev/harness/mock-chat-completion';
+import { createDeployment, type ServerProcess } from '../dev/harness/server-process';
 
 const LIMITS = { CHAT_INSTALL_LIMIT: '7', CHAT_IP_LIMIT: '10', CHAT_DAILY_BUDGET: '20' };
 /** Includes importing the whole corpus on a busy machine. */

@@ -5,8 +5,12 @@ import { createServer } from '../src/create-server';
 import type { Database } from '../src/database/database';
 import { parseRateLimits } from '../src/rate-limits/rate-limit-config';
 import type { Models, Server, ServerContext } from '../src/server-context';
-import { postJson, type PostOptions } from './http-client';
-import { createTestDatabase, EMPTY_CORPUS_DIRECTORY, openSharedCorpus } from './test-database';
+import { postJson, type PostOptions } from '../dev/harness/http-client';
+import {
+  createTestDatabase,
+  EMPTY_CORPUS_DIRECTORY,
+  openSharedCorpus,
+} from '../dev/harness/test-database';
 
 interface TestServerOptions extends Partial<Pick<ServerContext, 'corpus' | 'purchaseVerifiers'>> {
   /** As in production, such as `{ CHAT_INSTALL_LIMIT: '1' }`. Unconfigured models are fakes. */

@@ -4,7 +4,7 @@ import { TRANSLATION_FILES } from '../../../apps/server/src/corpus/import/corpus
 import {
   createTemporaryDirectory,
   writeCorpusFile,
-} from '../../../apps/server/test/synthetic-corpus';
+} from '../../../apps/server/dev/harness/synthetic-corpus';
 import { readDevelopmentVerses, readSurahs } from './npm-sources';
 import { cleanVerseText, readTranslation } from './translations';
 

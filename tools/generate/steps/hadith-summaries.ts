@@ -3,6 +3,7 @@ import type { GenerateStep } from '../generate-step';
 import { HADITH_SUMMARY_DIRECTORY, readHadithSummaryRecords } from '../hadith-summary-files';
 
 export const step: GenerateStep = {
+  modulePath: import.meta.filename,
   outputDirectory: resolveRepositoryPath('packages/scripture/generated/hadith-summaries'),
   inputPaths: [HADITH_SUMMARY_DIRECTORY],
   createFiles() {

@@ -65,7 +65,12 @@ function createFiles(): GeneratedFiles {
 }
 
 export const step: GenerateStep = {
+  modulePath: import.meta.filename,
   outputDirectory: resolveRepositoryPath('packages/scripture/generated/quran'),
-  inputPaths: [path.join(getCorpusDirectory(), 'quranenc')],
+  inputPaths: [
+    path.join(getCorpusDirectory(), 'quranenc'),
+    resolveRepositoryPath('node_modules/holy-quran/package.json'),
+    resolveRepositoryPath('node_modules/quran-validator/package.json'),
+  ],
   createFiles,
 };

@@ -49,10 +49,9 @@ async function drawPhoto(id: SamplePhotoId): Promise<Buffer> {
 }
 
 export const step: GenerateStep = {
+  modulePath: import.meta.filename,
   outputDirectory: resolveRepositoryPath('packages/sample-photos/generated'),
-  inputPaths: ['content', 'src'].map((name) =>
-    resolveRepositoryPath('packages/sample-photos', name),
-  ),
+  inputPaths: [FONT_PATH],
   async createFiles() {
     const photos: Record<string, object> = {};
     for (const id of SAMPLE_PHOTO_IDS) {

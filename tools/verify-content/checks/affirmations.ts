@@ -12,7 +12,7 @@ function verifyVerseTerms(context: CheckContext, { id, ref, searchTerms }: Affir
   return verifySearchTerms(context, { id, ref }, searchTerms);
 }
 
-export const check: ContentCheck = (context) => {
+export const verifyContent: ContentCheck = (context) => {
   const affirmations = listAllAffirmations();
   const items = affirmations.map(({ id, ref }) => ({ id, refs: [ref] }));
   const { counts, failures } = verifyRefs(context, items, { hadithSummary: 'translated' });

@@ -6,7 +6,7 @@ import { verifyCitations } from '../verify-citations';
 import { verifyCoverage } from '../verify-coverage';
 import { verifyRefs } from '../verify-refs';
 
-export const check: ContentCheck = (context) => {
+export const verifyContent: ContentCheck = (context) => {
   const coverage = verifyCoverage(FIQH_TOPICS);
   const refs = verifyRefs(
     context,

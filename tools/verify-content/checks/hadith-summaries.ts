@@ -2,7 +2,7 @@ import { readHadithSummaryRecords } from '../../generate/hadith-summary-files';
 import type { ContentCheck } from '../content-check';
 import { verifyHadithSummary, verifyUniqueSummaries } from '../verify-hadith-summary';
 
-export const check: ContentCheck = (context) => {
+export const verifyContent: ContentCheck = (context) => {
   const records = readHadithSummaryRecords();
   return {
     counts: {

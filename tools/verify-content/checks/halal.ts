@@ -4,7 +4,7 @@ import { readManualPages } from '../manual-pages';
 import { verifyCitations } from '../verify-citations';
 import { verifyRefs } from '../verify-refs';
 
-export const check: ContentCheck = (context) => {
+export const verifyContent: ContentCheck = (context) => {
   const refs = verifyRefs(
     context,
     RULE_IDS.map((id) => ({ id, refs: getRule(id).evidenceRefs })),

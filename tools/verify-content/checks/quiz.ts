@@ -45,7 +45,7 @@ function verifyEvidence(context: CheckContext, question: Question): string[] {
   ];
 }
 
-export const check: ContentCheck = (context) => {
+export const verifyContent: ContentCheck = (context) => {
   const questions = listQuestions();
   const items = questions.map(({ id, ref }) => ({ id, refs: [ref] }));
   const { counts, failures } = verifyRefs(context, items, { hadithSummary: 'translated' });

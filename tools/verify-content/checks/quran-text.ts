@@ -6,7 +6,7 @@ import {
 import type { ContentCheck } from '../content-check';
 import { verifyArabicText } from '../verify-arabic-text';
 
-export const check: ContentCheck = ({ corpusDirectory }) => {
+export const verifyContent: ContentCheck = ({ corpusDirectory }) => {
   const tanzilSurahs = readCorpusFile(corpusDirectory, 'tanzil/uthmani.json', verseFileSchema);
   return {
     counts: { surahs: tanzilSurahs.length, verses: tanzilSurahs.flat().length },

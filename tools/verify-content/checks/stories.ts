@@ -4,7 +4,7 @@ import type { ContentCheck } from '../content-check';
 import { verifyRefs } from '../verify-refs';
 import { verifySearchTerms } from '../verify-search-terms';
 
-export const check: ContentCheck = (context) => {
+export const verifyContent: ContentCheck = (context) => {
   const pages = listStories().flatMap((story) =>
     loadStoryPages(story.id).map(({ sources }, pageIndex) => ({
       id: `${story.id}[${pageIndex}]`,

@@ -1,4 +1,4 @@
-const SAMPLE_URL = require('../../../server/test/speech-fixtures/question-en.wav') as string;
+const SAMPLE_URL = require('../../../server/dev/harness/speech-fixtures/question-en.wav') as string;
 const WAV_HEADER_BYTES = 44;
 
 /** Synthesized speech, because the dev server's voice activity detector ignores other sounds. */

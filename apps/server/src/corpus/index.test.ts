@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createTemporaryDirectory, writeHadithCollection } from '../../test/synthetic-corpus';
+import {
+  createTemporaryDirectory,
+  writeHadithCollection,
+} from '../../dev/harness/synthetic-corpus';
 import { listMissingCorpusFiles } from '.';
 
 describe('listMissingCorpusFiles', () => {

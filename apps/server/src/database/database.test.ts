@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { startDatabaseProxy } from '../../test/database-proxy';
-import { createTestDatabase } from '../../test/test-database';
+import { createTestDatabase } from '../../dev/harness/test-database';
 import { connectDatabase } from './database';
 
 it('names DATABASE_URL and the fix when PostgreSQL is unreachable', async () => {

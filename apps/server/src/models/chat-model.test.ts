@@ -1,7 +1,7 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { respondWithCompletion } from '../../test/mock-chat-completion';
-import { startMockModelServer, type MockHandler } from '../../test/mock-model-server';
+import { respondWithCompletion } from '../../dev/harness/mock-chat-completion';
+import { startMockModelServer, type MockHandler } from '../../dev/harness/mock-model-server';
 import { createOpenAiChatModel } from './chat-model';
 
 const modelServer = await startMockModelServer();

@@ -3,7 +3,7 @@ import {
   respondWithJson,
   startMockModelServer,
   type MockHandler,
-} from '../../test/mock-model-server';
+} from '../../dev/harness/mock-model-server';
 import { createOpenAiTranscriptionModel } from './transcription-model';
 import { encodeWav } from './wav';
 

@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createTestDatabase } from '../../test/test-database';
+import { createTestDatabase } from '../../dev/harness/test-database';
 import { createKeyedHashFunction } from '../database/keyed-hash';
 import { parseRateLimits } from './rate-limit-config';
 import { createRateLimiter } from './rate-limiter';

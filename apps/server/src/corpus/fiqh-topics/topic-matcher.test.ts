@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { createTestDatabase } from '../../../test/test-database';
+import { createTestDatabase } from '../../../dev/harness/test-database';
 import { analyzeQuery } from '../search/analyze-query';
 import { analyzeTexts } from '../text-analysis/analyze-text';
 import { FIQH_TOPICS } from './fiqh-topics';

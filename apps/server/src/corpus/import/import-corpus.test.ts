@@ -1,8 +1,11 @@
 import { LANGUAGES } from '@companion/contracts/language';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { createTemporaryDirectory, writeHadithCollection } from '../../../test/synthetic-corpus';
-import { createTestDatabase, EMPTY_CORPUS_DIRECTORY } from '../../../test/test-database';
+import {
+  createTemporaryDirectory,
+  writeHadithCollection,
+} from '../../../dev/harness/synthetic-corpus';
+import { createTestDatabase, EMPTY_CORPUS_DIRECTORY } from '../../../dev/harness/test-database';
 import { findHadith, searchHadith } from '../search/hadith-search';
 import { importCorpus } from './import-corpus';
 

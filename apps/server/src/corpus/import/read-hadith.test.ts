@@ -4,7 +4,7 @@ import {
   createTemporaryDirectory,
   writeCorpusFile,
   writeHadithCollection,
-} from '../../../test/synthetic-corpus';
+} from '../../../dev/harness/synthetic-corpus';
 import { readAdmittedHadith } from './read-hadith';
 
 function readCollection(collection, entries) {

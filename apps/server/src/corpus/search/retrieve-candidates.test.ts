@@ -2,7 +2,7 @@ import { LANGUAGES } from '@companion/contracts/language';
 import { getHadithSummary } from '@companion/scripture/hadith-summaries';
 import { getQuranEvidence } from '@companion/scripture/quran-text';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { openSharedCorpus } from '../../../test/test-database';
+import { openSharedCorpus } from '../../../dev/harness/test-database';
 
 const SLEEP_QUESTION = 'Is wudu broken by sleeping?';
 

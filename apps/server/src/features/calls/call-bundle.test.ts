@@ -1,8 +1,8 @@
 import { afterAll, expect, it } from 'vitest';
-import { startCall } from '../../../test/call-client';
-import { resetCallModels } from '../../../test/call-models';
-import { createDeployment } from '../../../test/server-process';
-import { EMPTY_CORPUS_DIRECTORY } from '../../../test/test-database';
+import { startCall } from '../../../dev/harness/call-client';
+import { resetCallModels } from '../../../dev/harness/call-models';
+import { createDeployment } from '../../../dev/harness/server-process';
+import { EMPTY_CORPUS_DIRECTORY } from '../../../dev/harness/test-database';
 
 const deployment = await createDeployment(EMPTY_CORPUS_DIRECTORY);
 afterAll(deployment.close);

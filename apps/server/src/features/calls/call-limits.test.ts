@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { CALL_CLOSE_CODES, MAX_FRAME_SAMPLE_COUNT } from '@companion/contracts/calls';
 import { afterAll, afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createSilence, createUtterance } from '../../../test/call-audio';
-import { connectCallClient, startCall } from '../../../test/call-client';
+import { createSilence, createUtterance } from '../../../dev/harness/call-audio';
+import { connectCallClient, startCall } from '../../../dev/harness/call-client';
 import { startTestServer } from '../../../test/test-server';
 
 const { url, close } = await startTestServer();

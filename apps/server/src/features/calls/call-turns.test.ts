@@ -7,8 +7,8 @@ import {
   createUtterance,
   decodeWav,
   readSpeech,
-} from '../../../test/call-audio';
-import { startCall, type ReceivedCallEvent } from '../../../test/call-client';
+} from '../../../dev/harness/call-audio';
+import { startCall, type ReceivedCallEvent } from '../../../dev/harness/call-client';
 import {
   COMPLETION_PATH,
   resetCallModels,
@@ -16,9 +16,9 @@ import {
   SPEECH_PATH,
   TRANSCRIBED_QUESTION,
   TRANSCRIPTION_PATH,
-} from '../../../test/call-models';
-import { createDraft, createProse, respondWithDraft } from '../../../test/chat-fixtures';
-import { respondWithJson, startMockModelServer } from '../../../test/mock-model-server';
+} from '../../../dev/harness/call-models';
+import { createDraft, createProse, respondWithDraft } from '../../../dev/harness/chat-fixtures';
+import { respondWithJson, startMockModelServer } from '../../../dev/harness/mock-model-server';
 import { startTestServer } from '../../../test/test-server';
 import { concatenateSamples } from './utterance-detector';
 

@@ -1,6 +1,6 @@
 import { CALL_SAMPLE_RATE } from '@companion/contracts/calls';
 import { describe, expect, it } from 'vitest';
-import { createSilence } from '../../../test/call-audio';
+import { createSilence } from '../../../dev/harness/call-audio';
 import { concatenateSamples, createUtteranceDetector } from './utterance-detector';
 
 const createSound = (durationMs: number) => createSilence(durationMs).fill(1);

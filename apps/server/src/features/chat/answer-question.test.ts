@@ -8,9 +8,9 @@ import {
   createProse,
   getAnswer,
   respondWithDraft,
-} from '../../../test/chat-fixtures';
-import { startMockModelServer } from '../../../test/mock-model-server';
-import { openSharedCorpus } from '../../../test/test-database';
+} from '../../../dev/harness/chat-fixtures';
+import { startMockModelServer } from '../../../dev/harness/mock-model-server';
+import { openSharedCorpus } from '../../../dev/harness/test-database';
 import { createOpenAiChatModel, type ChatModel } from '../../models/chat-model';
 import type { AnswerDraft } from './answer-draft';
 import { answerQuestion } from './answer-question';

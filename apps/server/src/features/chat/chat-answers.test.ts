@@ -6,7 +6,7 @@ import {
   getAnswer,
   getTaskName,
   respondWithDraft,
-} from '../../../test/chat-fixtures';
+} from '../../../dev/harness/chat-fixtures';
 import { setUpChatHarness } from '../../../test/chat-harness';
 import { FIQH_TOPICS } from '../../corpus/fiqh-topics/fiqh-topics';
 import { getNotice } from './notices';

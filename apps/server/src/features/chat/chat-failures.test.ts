@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { CHAT_REQUEST, createDraft, respondWithDraft } from '../../../test/chat-fixtures';
+import { CHAT_REQUEST, createDraft, respondWithDraft } from '../../../dev/harness/chat-fixtures';
 import { setUpChatHarness } from '../../../test/chat-harness';
-import { streamEvents, waitForEvent } from '../../../test/http-client';
-import { respondWithJson } from '../../../test/mock-model-server';
+import { streamEvents, waitForEvent } from '../../../dev/harness/http-client';
+import { respondWithJson } from '../../../dev/harness/mock-model-server';
 import { getNotice } from './notices';
 
 const { modelServer, testServer, requestEvents } = await setUpChatHarness();

@@ -1,13 +1,13 @@
 import { MAX_IMAGE_PROMPT_LENGTH } from '@companion/contracts/images';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { readEvents } from '../../../test/http-client';
-import { respondWithCompletion } from '../../../test/mock-chat-completion';
+import { readEvents } from '../../../dev/harness/http-client';
+import { respondWithCompletion } from '../../../dev/harness/mock-chat-completion';
 import {
   respondWithJson,
   startMockModelServer,
   type MockModelServer,
-} from '../../../test/mock-model-server';
+} from '../../../dev/harness/mock-model-server';
 import { startTestServer, type TestServer } from '../../../test/test-server';
 import { createOpenAiImageModel } from '../../models/image-model';
 

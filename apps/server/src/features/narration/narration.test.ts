@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { INSTALL_ID_HEADER } from '@companion/contracts/transport';
 import { loadStoryPages } from '@companion/stories/story-pages';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { readEvents } from '../../../test/http-client';
+import { readEvents } from '../../../dev/harness/http-client';
 import { startTestServer, type TestServer } from '../../../test/test-server';
 import { ApiError } from '../../http/api-error';
 import { encodeWav } from '../../models/wav';

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createAppStoreSigner } from '../../../test/app-store-signer';
-import { respondWithJson, startMockModelServer } from '../../../test/mock-model-server';
+import { respondWithJson, startMockModelServer } from '../../../dev/harness/mock-model-server';
 import { createAppStoreVerifier } from './app-store-verifier';
 
 const transaction = {

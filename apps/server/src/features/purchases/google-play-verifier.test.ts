@@ -5,7 +5,7 @@ import {
   startMockModelServer,
   type MockHandler,
   type MockModelServer,
-} from '../../../test/mock-model-server';
+} from '../../../dev/harness/mock-model-server';
 import { createGooglePlayVerifier } from './google-play-verifier';
 
 const PURCHASE_PATH =

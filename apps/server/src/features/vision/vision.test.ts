@@ -5,13 +5,13 @@ import { getSampleLabel, getSampleText } from '@companion/sample-photos/sample-c
 import { getSamplePhoto } from '@companion/sample-photos/sample-photos';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { readEvents } from '../../../test/http-client';
-import { respondWithCompletion } from '../../../test/mock-chat-completion';
+import { readEvents } from '../../../dev/harness/http-client';
+import { respondWithCompletion } from '../../../dev/harness/mock-chat-completion';
 import {
   respondWithJson,
   startMockModelServer,
   type MockHandler,
-} from '../../../test/mock-model-server';
+} from '../../../dev/harness/mock-model-server';
 import { startTestServer } from '../../../test/test-server';
 
 const JPEG = Buffer.from(getSamplePhoto('verse').base64, 'base64');

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { HadithCollection } from '@companion/scripture/source-ref';
 import { onTestFinished } from 'vitest';
-import { getHadithFiles } from '../src/corpus/import/read-hadith';
+import { getHadithFiles } from '../../src/corpus/import/read-hadith';
 
 interface SyntheticHadith {
   hadithnumber: number;

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { buildServer } from '../build/build-server';
-import { MODEL_PREFIXES, type Environment } from '../src/config';
-import { listMissingCorpusFiles } from '../src/corpus';
+import { buildServer } from '../../build/build-server';
+import { MODEL_PREFIXES, type Environment } from '../../src/config';
+import { listMissingCorpusFiles } from '../../src/corpus';
 import { startMockModelServer, type MockModelServer } from './mock-model-server';
 import { createTestDatabase, EMPTY_CORPUS_DIRECTORY, type TestDatabase } from './test-database';
 
@@ -49,7 +49,9 @@ export async function createDeployment(
   corpusDirectory = process.env.CORPUS_DIRECTORY ?? EMPTY_CORPUS_DIRECTORY,
   isProduction = listMissingCorpusFiles(corpusDirectory).length === 0,
 ): Promise<Deployment> {
-  const bundleDirectory = fileURLToPath(new URL(`../dist/test-${randomUUID()}`, import.meta.url));
+  const bundleDirectory = fileURLToPath(
+    new URL(`../../dist/test-${randomUUID()}`, import.meta.url),
+  );
   await buildServer(bundleDirectory, isProduction ? 'src/main.ts' : 'dev/main.ts');
   const testDatabase = await createTestDatabase();
   const modelServer = await startMockModelServer();

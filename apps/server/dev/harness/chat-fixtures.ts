@@ -4,8 +4,8 @@ import {
   type ChatEvent,
   type ChatRequest,
 } from '@companion/contracts/chat';
-import type { AnswerDraft, Passage } from '../src/features/chat/answer-draft';
-import type { SearchPlan } from '../src/features/chat/prompts/rewrite-request';
+import type { AnswerDraft, Passage } from '../../src/features/chat/answer-draft';
+import type { SearchPlan } from '../../src/features/chat/prompts/rewrite-request';
 import { readEvents } from './http-client';
 import { respondWithCompletion, type CompletionOptions } from './mock-chat-completion';
 import type { MockHandler, MockRequest } from './mock-model-server';

@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { dropDatabase, ensureDatabase } from '../dev/local-database';
-import { prepareCorpus, type Corpus } from '../src/corpus';
-import { connectDatabase, type DatabaseConnection } from '../src/database/database';
-import { migrateDatabase } from '../src/database/migrate';
+import { dropDatabase, ensureDatabase } from '../local-database';
+import { prepareCorpus, type Corpus } from '../../src/corpus';
+import { connectDatabase, type DatabaseConnection } from '../../src/database/database';
+import { migrateDatabase } from '../../src/database/migrate';
 
 export interface TestDatabase extends DatabaseConnection {
   url: string;
@@ -37,7 +37,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
  * the run and is imported once for each version of the schema.
  */
 export async function openSharedCorpus(): Promise<{ corpus: Corpus; close: () => Promise<void> }> {
-  const migrationUrl = new URL('../src/database/migrations/002-corpus.ts', import.meta.url);
+  const migrationUrl = new URL('../../src/database/migrations/002-corpus.ts', import.meta.url);
   const schemaHash = createHash('sha256')
     .update(migrationUrl.href)
     .update(readFileSync(migrationUrl))

@@ -7,7 +7,7 @@ import {
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import type { Environment, ModelConfig, ModelPrefix } from '../src/config';
+import type { Environment, ModelConfig, ModelPrefix } from '../../src/config';
 
 export interface MockRequest {
   /** Relative to the base URL, such as /chat/completions. */

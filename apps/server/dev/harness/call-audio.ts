@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { CALL_SAMPLE_RATE } from '@companion/contracts/calls';
 import wavefile from 'wavefile';
-import { concatenateSamples } from '../src/features/calls/utterance-detector';
+import { concatenateSamples } from '../../src/features/calls/utterance-detector';
 
 export function decodeWav(wav: Uint8Array): Int16Array {
   return Int16Array.from(new wavefile.WaveFile(wav).getSamples());

@@ -1,4 +1,4 @@
-import { encodeWav } from '../src/models/wav';
+import { encodeWav } from '../../src/models/wav';
 import { createDraft, respondWithDraft } from './chat-fixtures';
 import { respondWithJson, type MockHandler, type MockModelServer } from './mock-model-server';
 

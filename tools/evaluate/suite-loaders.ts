@@ -1,0 +1,13 @@
+import type { EvaluationSuite } from './evaluation-suite';
+
+type SuiteLoader = () => Promise<{ suite: EvaluationSuite<unknown, object> }>;
+
+/** By the name that `npm run evaluate` takes. */
+export const SUITE_LOADERS: Record<string, SuiteLoader> = {
+  halal: () => import('./suites/halal'),
+  ingredients: () => import('./suites/ingredients'),
+  quotations: () => import('./suites/quotations'),
+  retrieval: () => import('./suites/retrieval'),
+  topics: () => import('./suites/topics'),
+  verses: () => import('./suites/verses'),
+};

@@ -1,0 +1,10 @@
+import type { GenerateStep } from './generate-step';
+
+/** In execution order. Each import is deferred, because a step may import an earlier one's output. */
+export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
+  () => import('./steps/quran'),
+  () => import('./steps/hadith-summaries'),
+  () => import('./steps/cities'),
+  () => import('./steps/sample-photos'),
+  () => import('./steps/software-licences'),
+];
