@@ -6,16 +6,8 @@ import {
 } from 'fastify-type-provider-zod';
 import type { DatabaseConnection } from './database/database';
 import { createKeyedHashFunction } from './database/keyed-hash';
-import { registerCallRoutes } from './features/calls';
-import { registerChatRoutes } from './features/chat';
-import { registerImageRoutes } from './features/images';
-import { registerNarrationRoutes } from './features/narration';
-import { registerPurchaseRoutes } from './features/purchases';
-import { registerReportRoutes } from './features/reports';
-import { registerStatusRoutes } from './features/status';
-import { registerVisionRoutes } from './features/vision';
+import { registerStatusRoutes } from './features/status/routes';
 import { ApiError } from './http/api-error';
-import { identifyClient } from './http/client';
 import { handleError } from './http/handle-error';
 import { createLoggerOptions, type LogStream } from './http/logging';
 import { registerOpenApi } from './http/open-api';
@@ -23,7 +15,9 @@ import { registerWebSockets } from './http/web-sockets';
 import { registerCounterCleanup } from './rate-limits/counter-cleanup';
 import type { RateLimits } from './rate-limits/rate-limit-config';
 import { createRateLimiter } from './rate-limits/rate-limiter';
-import type { Server, ServerContext } from './server-context';
+import type { Server } from './http/server-type';
+import type { ServerContext } from './server-context';
+import { registerV1Routes } from './v1-routes';
 
 interface ServerDependencies
   extends DatabaseConnection, Omit<ServerContext, 'rateLimiter' | 'computeKeyedHash'> {
@@ -32,23 +26,10 @@ interface ServerDependencies
   logStream?: LogStream;
 }
 
-type RegisterRoutes = (server: Server, context: ServerContext) => void | Promise<void>;
-
 /** Fits the longest valid chat request with every character escaped as \uXXXX. */
 const MAX_BODY_BYTES = 384 * 1024;
 /** The time to receive a whole request; an upload on a slow network needs most of it. */
 const REQUEST_TIMEOUT_MS = 120_000;
-
-const FEATURES: RegisterRoutes[] = [
-  registerStatusRoutes,
-  registerChatRoutes,
-  registerVisionRoutes,
-  registerImageRoutes,
-  registerCallRoutes,
-  registerNarrationRoutes,
-  registerPurchaseRoutes,
-  registerReportRoutes,
-];
 
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const { pool, rateLimits, logStream, ...sharedDependencies } = dependencies;
@@ -75,10 +56,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   await registerWebSockets(server, MAX_BODY_BYTES);
   registerCounterCleanup(server, database);
 
-  server.addHook('onRequest', (request, _reply, done) => {
-    if (request.routeOptions.url?.startsWith('/v1/') && !request.ws) identifyClient(request);
-    done();
-  });
-  for (const registerRoutes of FEATURES) await registerRoutes(server, context);
+  await server.register(registerStatusRoutes, context);
+  await server.register(registerV1Routes, { prefix: '/v1', context });
   return server;
 }

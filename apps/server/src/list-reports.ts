@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parseVariable } from './config';
 import { connectDatabase } from './database/database';
-import { listReports } from './features/reports';
+import { listReports } from './features/reports/list-reports';
 import { exitOnStartupError } from './startup-error';
 
 const countSchema = z.coerce.number().int().positive().default(100);

@@ -1,6 +1,3 @@
-import type { IncomingMessage, Server as HttpServer, ServerResponse } from 'node:http';
-import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServerConfig } from './config';
 import type { Corpus } from './corpus';
 import type { Database } from './database/database';
@@ -12,14 +9,6 @@ import type { SpeechModel } from './models/speech-model';
 import type { TranscriptionModel } from './models/transcription-model';
 import type { VisionModel } from './models/vision-model';
 import type { RateLimiter } from './rate-limits/rate-limiter';
-
-export type Server = FastifyInstance<
-  HttpServer,
-  IncomingMessage,
-  ServerResponse,
-  FastifyBaseLogger,
-  ZodTypeProvider
->;
 
 export interface Models {
   chat: ChatModel;

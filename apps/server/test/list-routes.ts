@@ -1,4 +1,4 @@
-import type { Server } from '../src/server-context';
+import type { Server } from '../src/http/server-type';
 
 /** Such as "POST /v1/chat", sorted. Includes the routes that OpenAPI hides, but no HEAD route. */
 export function listRoutes(server: Server): string[] {

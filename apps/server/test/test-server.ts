@@ -4,7 +4,8 @@ import { parseServerConfig, type Environment } from '../src/config';
 import { createServer } from '../src/create-server';
 import type { Database } from '../src/database/database';
 import { parseRateLimits } from '../src/rate-limits/rate-limit-config';
-import type { Models, Server, ServerContext } from '../src/server-context';
+import type { Server } from '../src/http/server-type';
+import type { Models, ServerContext } from '../src/server-context';
 import { postJson, type PostOptions } from '../dev/harness/http-client';
 import {
   createTestDatabase,

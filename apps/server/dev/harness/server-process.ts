@@ -3,11 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import rootPackage from '../../../../package.json';
 import { buildServer } from '../../build/build-server';
 import { MODEL_PREFIXES, type Environment } from '../../src/config';
 import { listMissingCorpusFiles } from '../../src/corpus';
 import { startMockModelServer, type MockModelServer } from './mock-model-server';
 import { createTestDatabase, EMPTY_CORPUS_DIRECTORY, type TestDatabase } from './test-database';
+
+/** The Node flags of `npm start`, so that a benchmark measures the production configuration. */
+const NODE_FLAGS = rootPackage.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 export interface ServerProcess {
   url: string;
@@ -70,7 +74,7 @@ export async function createDeployment(
     testDatabase,
     modelServer,
     async startProcess(environment) {
-      const childProcess = spawn(process.execPath, [`${bundleDirectory}/main.js`], {
+      const childProcess = spawn(process.execPath, [...NODE_FLAGS, `${bundleDirectory}/main.js`], {
         env: {
           ...process.env,
           DATABASE_URL: testDatabase.url,

@@ -1,7 +1,7 @@
 import { INSTALL_ID_HEADER } from '@companion/contracts/transport';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { Server } from '../server-context';
+import type { Server } from './server-type';
 
 /** Serves /openapi.json, generated from the schemas of the routes that are registered later. */
 export async function registerOpenApi(server: Server): Promise<void> {

@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket';
-import type { Server } from '../server-context';
+import type { Server } from './server-type';
 
 /** As long as the longest HTTP request may take. */
 const DRAIN_TIMEOUT_MS = 180_000;

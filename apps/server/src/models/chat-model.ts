@@ -1,5 +1,6 @@
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ChatCompletionMessageParam } from 'openai/resources';
+import { Allow, parse as parsePartialJson } from 'partial-json';
 import type { z } from 'zod';
 import type { ModelConfig } from '../config';
 import { ApiError } from '../http/api-error';
@@ -19,7 +20,10 @@ export interface JsonRequest<Output> {
   schema: z.ZodType<Output>;
 }
 
-/** An incomplete output ends with the last finished object in one of its top-level arrays. */
+/**
+ * An incomplete output ends at the last closing brace so far. Its strings and numbers are whole,
+ * but its last objects may lack properties, so validate it.
+ */
 type JsonSnapshot<Output> =
   { isComplete: false; output: unknown } | { isComplete: true; output: Output };
 
@@ -53,13 +57,8 @@ function buildMessages(request: JsonRequest<unknown>): ChatCompletionMessagePara
   ];
 }
 
-/** Returns undefined unless the last finished object in `text` is an item of a top-level array. */
 function parseFinishedItems(text: string): unknown {
-  try {
-    return JSON.parse(`${text.slice(0, text.lastIndexOf('}') + 1)}]}`);
-  } catch {
-    return undefined;
-  }
+  return parsePartialJson(text.slice(0, text.lastIndexOf('}') + 1), Allow.COLLECTION);
 }
 
 export function createOpenAiChatModel(
@@ -85,8 +84,7 @@ export function createOpenAiChatModel(
           throw new ApiError('model_error', 'model output is not a JSON object');
         }
         text += delta;
-        const output = delta.includes('}') && parseFinishedItems(text);
-        if (output) yield { isComplete: false, output };
+        if (delta.includes('}')) yield { isComplete: false, output: parseFinishedItems(text) };
       }
       yield { isComplete: true, output: request.schema.parse(JSON.parse(text)) };
     } catch (error) {

@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import type { Server } from '../server-context';
+import type { Server } from '../http/server-type';
 
 const CLEANUP_INTERVAL_MS = 300_000;
 

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { parseVariable, type Environment } from '../config';
 
-interface RateLimit {
+export interface RateLimit {
   installPerHour: number;
-  /** Generous, because a mobile carrier puts many phones behind one address. */
+  /** High, because a mobile carrier puts many phones behind one address. */
   ipPerHour: number;
+  /** One network's share of `dailyBudget`. */
+  ipPerDay: number;
   /** Requests from all clients together in one UTC day. */
   dailyBudget: number;
 }
@@ -18,12 +20,17 @@ const DEFAULT_RATE_LIMITS = {
   narration: { installPerHour: 200, ipPerHour: 2000, dailyBudget: 50_000 },
   purchase: { installPerHour: 60, ipPerHour: 600, dailyBudget: 200_000 },
   report: { installPerHour: 20, ipPerHour: 200, dailyBudget: 20_000 },
-} satisfies Record<string, RateLimit>;
+} satisfies Record<string, Omit<RateLimit, 'ipPerDay'>>;
+
+/** A policy, not a measurement: exhausting a budget takes at least 20 networks. */
+const DEFAULT_NETWORK_SHARE = 0.05;
+/** Keeps a very small budget usable from one address. */
+const MIN_DEFAULT_IP_PER_DAY = 10;
 
 export type Capability = keyof typeof DEFAULT_RATE_LIMITS;
 export type RateLimits = Record<Capability, RateLimit>;
 
-/** Reads <CAPABILITY>_INSTALL_LIMIT, <CAPABILITY>_IP_LIMIT and <CAPABILITY>_DAILY_BUDGET. */
+/** Reads <CAPABILITY>_INSTALL_LIMIT, _IP_LIMIT, _IP_DAILY_LIMIT and _DAILY_BUDGET. */
 export function parseRateLimits(environment: Environment): RateLimits {
   const entries = Object.entries(DEFAULT_RATE_LIMITS).map(([capability, defaults]) => {
     const parseLimit = (suffix: string, defaultValue: number): number =>
@@ -32,10 +39,17 @@ export function parseRateLimits(environment: Environment): RateLimits {
         z.coerce.number().int().min(0).max(1_000_000_000).default(defaultValue),
         environment,
       );
+    const dailyBudget = parseLimit('DAILY_BUDGET', defaults.dailyBudget);
+    // A default must not override an hourly limit that the operator has raised.
+    const defaultIpPerDay = Math.max(
+      Math.ceil(dailyBudget * DEFAULT_NETWORK_SHARE),
+      parseLimit('IP_LIMIT', MIN_DEFAULT_IP_PER_DAY),
+    );
     const rateLimit: RateLimit = {
       installPerHour: parseLimit('INSTALL_LIMIT', defaults.installPerHour),
       ipPerHour: parseLimit('IP_LIMIT', defaults.ipPerHour),
-      dailyBudget: parseLimit('DAILY_BUDGET', defaults.dailyBudget),
+      ipPerDay: parseLimit('IP_DAILY_LIMIT', defaultIpPerDay),
+      dailyBudget,
     };
     return [capability, rateLimit];
   });

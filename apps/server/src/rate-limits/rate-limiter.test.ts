@@ -13,45 +13,49 @@ const rateLimiter = createRateLimiter(
   rateLimits,
   await createKeyedHashFunction(database, undefined),
 );
+
+async function chargeQuota(capability, client) {
+  const quota = rateLimiter.createQuota(capability, client);
+  await quota.chargeHourlyLimits();
+  await quota.chargeDailyBudget();
+}
+
 beforeEach(async () => {
   await database.deleteFrom('rate_limits').execute();
-  await rateLimiter.consume('chat', CLIENT);
+  await chargeQuota('chat', CLIENT);
 });
 afterAll(close);
 
 describe('an install at its limit', () => {
   it('is rejected', async () => {
-    await expect(rateLimiter.consume('chat', CLIENT)).rejects.toMatchObject({
+    await expect(chargeQuota('chat', CLIENT)).rejects.toMatchObject({
       code: 'rate_limited',
     });
   });
 
   it('can use another capability', async () => {
-    await expect(rateLimiter.consume('vision', CLIENT)).resolves.toBeUndefined();
+    await expect(chargeQuota('vision', CLIENT)).resolves.toBeUndefined();
   });
 
   it('does not spend the daily budget by retrying', async () => {
-    await Promise.allSettled([
-      rateLimiter.consume('chat', CLIENT),
-      rateLimiter.consume('chat', CLIENT),
-    ]);
+    await Promise.allSettled([chargeQuota('chat', CLIENT), chargeQuota('chat', CLIENT)]);
 
     await expect(
-      rateLimiter.consume('chat', { ...CLIENT, installId: 'second-install' }),
+      chargeQuota('chat', { ...CLIENT, installId: 'second-install' }),
     ).resolves.toBeUndefined();
   });
 
   it('is admitted after its counter expires', async () => {
     await database.updateTable('rate_limits').set({ expire: 1 }).execute();
 
-    await expect(rateLimiter.consume('chat', CLIENT)).resolves.toBeUndefined();
+    await expect(chargeQuota('chat', CLIENT)).resolves.toBeUndefined();
   });
 
   it('is stored only as keyed hashes', async () => {
     const rows = await database.selectFrom('rate_limits').select('key').execute();
 
     expect(rows).toEqual(
-      Array(3).fill({ key: expect.stringMatching(/^chat:([0-9a-f]{64}|budget)$/) }),
+      Array(4).fill({ key: expect.stringMatching(/^chat:([0-9a-f]{64}|budget)$/) }),
     );
   });
 });

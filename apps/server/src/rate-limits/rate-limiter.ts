@@ -1,84 +1,99 @@
 import type pg from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { KeyedHashFunction } from '../database/keyed-hash';
-import { ApiError, createDatabaseError } from '../http/api-error';
 import type { Client } from '../http/client';
+import { incrementCounter, type Counter, type RefundFunction } from './counter';
 import { getNetworkKey } from './network-key';
-import type { Capability, RateLimits } from './rate-limit-config';
+import type { Capability, RateLimit, RateLimits } from './rate-limit-config';
+
+/** The charges for one use of a capability. Over a limit, a charge throws `rate_limited`. */
+export interface Quota {
+  chargeHourlyLimits(): Promise<void>;
+  /** The budget of all clients, and the share of it that the client's network may use. */
+  chargeDailyBudget(): Promise<void>;
+  /** For a use that needed no model work. */
+  refundDailyBudget(): Promise<void>;
+  /** For a failure on our side. The address's hourly charge remains, and bounds the retries. */
+  refundFailure(): Promise<void>;
+}
 
 export interface RateLimiter {
-  /** Counts one use, or throws a `rate_limited` ApiError. Fails closed without the database. */
-  consume(capability: Capability, client: Client): Promise<void>;
+  createQuota(capability: Capability, client: Client): Quota;
 }
 
-interface Counter {
-  key: string;
-  limit: number;
-  durationSeconds: number;
-  unit: string;
-}
+type CounterName = keyof RateLimit;
+
+export const BUDGET_KEY = 'budget';
 
 const HOUR_SECONDS = 3600;
 const DAY_SECONDS = 86_400;
+/** One device controls an IPv6 /64, and one customer of a provider up to a /48. */
+const DEVICE_PREFIX_LENGTH = 64;
+const SITE_PREFIX_LENGTH = 48;
 
 export function createRateLimiter(
   pool: pg.Pool,
   rateLimits: RateLimits,
   computeKeyedHash: KeyedHashFunction,
 ): RateLimiter {
-  /** Narrowest first, so that a client over its own limit spends nobody else's allowance. */
-  function listCounters(capability: Capability, { installId, ipAddress }: Client): Counter[] {
-    const { installPerHour, ipPerHour, dailyBudget } = rateLimits[capability];
-    return [
-      {
-        key: computeKeyedHash(`${capability}:install:${installId}`),
-        limit: installPerHour,
+  function getCounter(name: CounterName, capability: Capability, client: Client): Counter {
+    const deviceKey = getNetworkKey(client.ipAddress, DEVICE_PREFIX_LENGTH);
+    const siteKey = getNetworkKey(client.ipAddress, SITE_PREFIX_LENGTH);
+    const secondsUntilUtcMidnight = DAY_SECONDS - (Math.floor(Date.now() / 1000) % DAY_SECONDS);
+    const scopes = {
+      installPerHour: {
+        key: computeKeyedHash(`${capability}:install:${client.installId}`),
         durationSeconds: HOUR_SECONDS,
         unit: 'per install per hour',
       },
-      {
-        key: computeKeyedHash(`${capability}:ip:${getNetworkKey(ipAddress)}`),
-        limit: ipPerHour,
+      ipPerHour: {
+        key: computeKeyedHash(`${capability}:ip:${deviceKey}`),
         durationSeconds: HOUR_SECONDS,
         unit: 'per IP address per hour',
       },
-      {
-        key: 'budget',
-        limit: dailyBudget,
-        durationSeconds: DAY_SECONDS - (Math.floor(Date.now() / 1000) % DAY_SECONDS),
+      ipPerDay: {
+        key: computeKeyedHash(`${capability}:ip_day:${siteKey}`),
+        durationSeconds: secondsUntilUtcMidnight,
+        unit: 'per IP address per day',
+      },
+      dailyBudget: {
+        key: BUDGET_KEY,
+        durationSeconds: secondsUntilUtcMidnight,
         unit: 'per day for all clients',
       },
-    ];
+    };
+    return { capability, limit: rateLimits[capability][name], ...scopes[name] };
   }
 
-  async function incrementCounter(capability: Capability, counter: Counter): Promise<void> {
-    const limiter = new RateLimiterPostgres({
-      storeClient: pool,
-      storeType: 'pool',
-      tableName: 'rate_limits',
-      tableCreated: true,
-      clearExpiredByTimeout: false,
-      keyPrefix: capability,
-      points: counter.limit,
-      duration: counter.durationSeconds,
-    });
-    try {
-      await limiter.consume(counter.key);
-    } catch (rejection) {
-      if (!(rejection instanceof RateLimiterRes)) throw createDatabaseError(rejection);
-      throw new ApiError(
-        'rate_limited',
-        `${capability} requests must be <= ${counter.limit} ${counter.unit}`,
-        { retryAfterSeconds: Math.max(1, Math.ceil(rejection.msBeforeNext / 1000)) },
-      );
+  function createQuota(capability: Capability, client: Client): Quota {
+    const refunds: Partial<Record<CounterName, RefundFunction>> = {};
+
+    async function refundCounters(names: CounterName[]): Promise<void> {
+      await Promise.all(names.map(async (name) => refunds[name]?.()));
     }
+
+    function refundFailure(): Promise<void> {
+      return refundCounters(['installPerHour', 'ipPerDay', 'dailyBudget']);
+    }
+
+    /** Narrowest first, so that a client over its own limit spends no shared allowance. */
+    async function chargeCounters(names: CounterName[]): Promise<void> {
+      try {
+        for (const name of names) {
+          refunds[name] = await incrementCounter(pool, getCounter(name, capability, client));
+        }
+      } catch (error) {
+        await refundFailure();
+        throw error;
+      }
+    }
+
+    return {
+      chargeHourlyLimits: () => chargeCounters(['installPerHour', 'ipPerHour']),
+      chargeDailyBudget: () => chargeCounters(['ipPerDay', 'dailyBudget']),
+      refundDailyBudget: () => refundCounters(['ipPerDay', 'dailyBudget']),
+      refundFailure,
+    };
   }
 
-  return {
-    async consume(capability, client) {
-      for (const counter of listCounters(capability, client)) {
-        await incrementCounter(capability, counter);
-      }
-    },
-  };
+  return { createQuota };
 }

@@ -45,7 +45,9 @@ export async function admitCall(
     return undefined;
   }
   const client = identifyClient(httpRequest, installId);
-  await context.rateLimiter.consume('call', client);
+  const quota = context.rateLimiter.createQuota('call', client);
+  await quota.chargeHourlyLimits();
+  await quota.chargeDailyBudget();
   const lease = await acquireCallLease(context, client.installId);
   return { context, socket, client, lease, request, log: httpRequest.log };
 }

@@ -1,4 +1,5 @@
 import { MAX_CALL_SECONDS } from '@companion/contracts/calls';
+import pLimit from 'p-limit';
 import type { AdmittedCall } from './admit-call';
 import type { CallInput } from './call-socket';
 import { createTurnRunner } from './turn-runner';
@@ -59,10 +60,8 @@ export function runCall(call: AdmittedCall, model: VoiceActivityModel): Promise<
       turnRunner.runTurn(utterance).catch(reject);
     }
 
-    let inputQueue = Promise.resolve();
-    socket.setInputListener((input) => {
-      inputQueue = inputQueue.then(() => handleInput(input)).catch(reject);
-    });
+    const runInOrder = pLimit(1);
+    socket.setInputListener((input) => void runInOrder(handleInput, input).catch(reject));
     const clockTimer = setInterval(() => void handleClockTick().catch(reject), CLOCK_INTERVAL_MS);
     socket.signal.addEventListener('abort', () => {
       clearInterval(clockTimer);

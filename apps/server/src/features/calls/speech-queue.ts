@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { containsArabicPassage } from '../chat';
 
 /** The prompt asks for three sentences. Text beyond these limits is shown and not spoken. */
@@ -17,7 +18,20 @@ export function createSpeechQueue(
   sendSentence: (text: string, wav: Buffer) => void,
 ): SpeechQueue {
   let sentenceCount = 0;
-  let lastSend = Promise.resolve();
+  let hasFailed = false;
+  const runInOrder = pLimit(1);
+  const sends: Promise<void>[] = [];
+
+  /** Sends nothing after a failed sentence, because a gap could change the answer's meaning. */
+  async function sendWhenSynthesized(text: string, synthesis: Promise<Buffer>): Promise<void> {
+    if (hasFailed) return;
+    try {
+      sendSentence(text, await synthesis);
+    } catch (error) {
+      hasFailed = true;
+      throw error;
+    }
+  }
 
   return {
     addSentence(text) {
@@ -25,12 +39,14 @@ export function createSpeechQueue(
       if (sentenceCount > MAX_SENTENCE_COUNT || text.length > MAX_SENTENCE_LENGTH) return;
       // The spoken style removes Arabic from a summary, but a refusal can still quote a verse.
       if (containsArabicPassage(text)) return;
-      lastSend = Promise.all([synthesizeSpeech(text), lastSend]).then(([wav]) =>
-        sendSentence(text, wav),
-      );
+      const synthesis = synthesizeSpeech(text);
+      const send = runInOrder(sendWhenSynthesized, text, synthesis);
+      sends.push(send);
       // A failure before `waitUntilSent` is called must not be an unhandled rejection.
-      lastSend.catch(() => undefined);
+      void Promise.allSettled([synthesis, send]);
     },
-    waitUntilSent: () => lastSend,
+    async waitUntilSent() {
+      await Promise.all(sends);
+    },
   };
 }

@@ -30,8 +30,10 @@ export function createTurnRunner(call: AdmittedCall): TurnRunner {
   let limitCheck: Promise<void> | undefined;
 
   async function checkLimits(): Promise<void> {
-    if (await lease.isCurrent()) await context.rateLimiter.consume('call_turn', client);
-    else socket.close('replaced');
+    if (!(await lease.isCurrent())) return socket.close('replaced');
+    const quota = context.rateLimiter.createQuota('call_turn', client);
+    await quota.chargeHourlyLimits();
+    await quota.chargeDailyBudget();
   }
 
   function prepareTurn(): Promise<void> {

@@ -1,5 +1,5 @@
 import { ApiError } from '../../http/api-error';
-import type { Server } from '../../server-context';
+import type { Server } from '../../http/server-type';
 
 const MAX_VALUE_COUNT = 16;
 

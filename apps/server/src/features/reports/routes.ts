@@ -1,15 +1,14 @@
 import { errorBodySchema } from '@companion/contracts/errors';
 import { reportRequestSchema } from '@companion/contracts/reports';
 import { z } from 'zod';
-import { identifyClient } from '../../http/client';
-import type { Server, ServerContext } from '../../server-context';
+import type { Server } from '../../http/server-type';
+import type { ServerContext } from '../../server-context';
 
-export { listReports } from './list-reports';
-
-export function registerReportRoutes(server: Server, context: ServerContext): void {
+export async function registerReportRoutes(server: Server, context: ServerContext): Promise<void> {
   server.post(
-    '/v1/reports',
+    '/reports',
     {
+      config: { capability: 'report' },
       schema: {
         summary: 'Report model output, without its text',
         body: reportRequestSchema,
@@ -17,7 +16,6 @@ export function registerReportRoutes(server: Server, context: ServerContext): vo
       },
     },
     async (request, reply) => {
-      await context.rateLimiter.consume('report', identifyClient(request));
       await context.database.insertInto('reports').values(request.body).execute();
       return reply.code(204).send(null);
     },

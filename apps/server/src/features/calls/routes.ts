@@ -1,15 +1,17 @@
-import { CALL_PATH } from '@companion/contracts/calls';
 import { toApiError } from '../../http/api-error';
-import type { Server, ServerContext } from '../../server-context';
+import type { Server } from '../../http/server-type';
+import type { ServerContext } from '../../server-context';
 import { admitCall } from './admit-call';
 import { createCallSocket, type CallSocket } from './call-socket';
 import { runCall } from './run-call';
 import { getVoiceActivityModel } from './voice-activity-model';
 
-export function registerCallRoutes(server: Server, context: ServerContext): void {
+export async function registerCallRoutes(server: Server, context: ServerContext): Promise<void> {
   const activeSockets = new Set<CallSocket>();
 
-  server.get(CALL_PATH, { websocket: true }, async (webSocket, request) => {
+  const routeOptions = { websocket: true, config: { capability: 'call' } } as const;
+
+  server.get('/calls', routeOptions, async (webSocket, request) => {
     const socket = createCallSocket(webSocket);
     try {
       const call = await admitCall(context, socket, request);

@@ -6,9 +6,9 @@ import {
 import { expandHonorifics } from '@companion/stories/expand-honorifics';
 import { loadStoryPages } from '@companion/stories/story-pages';
 import { ApiError } from '../../http/api-error';
-import { identifyClient } from '../../http/client';
 import { sendEventStream } from '../../http/event-stream';
-import type { Server, ServerContext } from '../../server-context';
+import type { Server } from '../../http/server-type';
+import type { ServerContext } from '../../server-context';
 
 /** A page is up to a minute of speech, and a self-hosted model can be slower than real time. */
 const DEADLINE_MS = 120_000;
@@ -19,12 +19,16 @@ function getPageText({ storyId, pageIndex, language }: NarrationRequest): string
   return page.text[language];
 }
 
-export function registerNarrationRoutes(server: Server, context: ServerContext): void {
+export async function registerNarrationRoutes(
+  server: Server,
+  context: ServerContext,
+): Promise<void> {
   const { voiceName, voiceLanguages } = context.config;
 
   server.post(
-    '/v1/narration',
+    '/narration',
     {
+      config: { capability: 'narration' },
       schema: {
         summary: 'Narrate one page of a bundled story',
         description: 'Server-sent events: heartbeats, then one `narration` or `error`.',
@@ -41,7 +45,6 @@ export function registerNarrationRoutes(server: Server, context: ServerContext):
         );
       }
 
-      await context.rateLimiter.consume('narration', identifyClient(request));
       await sendEventStream(reply, { deadlineMs: DEADLINE_MS }, async function* (signal) {
         const wav = await context.models.speech.synthesizeSpeech(
           { text: expandHonorifics(text, language), voiceName },

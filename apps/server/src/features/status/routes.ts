@@ -3,9 +3,10 @@ import { serverInfoSchema } from '@companion/contracts/server-info';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { createDatabaseError } from '../../http/api-error';
-import type { Server, ServerContext } from '../../server-context';
+import type { Server } from '../../http/server-type';
+import type { ServerContext } from '../../server-context';
 
-export function registerStatusRoutes(server: Server, context: ServerContext): void {
+export async function registerStatusRoutes(server: Server, context: ServerContext): Promise<void> {
   const { config, database, modelProviderName } = context;
 
   // The corpus is imported before the server listens, so only the database can be unready.

@@ -1,16 +1,17 @@
 import { imageRequestSchema } from '@companion/contracts/images';
-import { identifyClient } from '../../http/client';
 import { sendEventStream } from '../../http/event-stream';
-import type { Server, ServerContext } from '../../server-context';
+import type { Server } from '../../http/server-type';
+import type { ServerContext } from '../../server-context';
 import { generateImage } from './generate-image';
 
 /** Generation alone can take two minutes. */
 const DEADLINE_MS = 180_000;
 
-export function registerImageRoutes(server: Server, context: ServerContext): void {
+export async function registerImageRoutes(server: Server, context: ServerContext): Promise<void> {
   server.post(
-    '/v1/images',
+    '/images',
     {
+      config: { capability: 'image' },
       schema: {
         summary: 'Generate an image',
         description: 'Server-sent events: heartbeats, then one `image`, `refusal` or `error`.',
@@ -18,7 +19,6 @@ export function registerImageRoutes(server: Server, context: ServerContext): voi
       },
     },
     async (request, reply) => {
-      await context.rateLimiter.consume('image', identifyClient(request));
       await sendEventStream(reply, { deadlineMs: DEADLINE_MS }, async function* (signal) {
         yield await generateImage(context.models, request.body, signal);
       });

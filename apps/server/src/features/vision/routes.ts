@@ -4,9 +4,9 @@ import {
   visionEventSchema,
   visionRequestSchema,
 } from '@companion/contracts/vision';
-import { identifyClient } from '../../http/client';
 import { sendEventStream } from '../../http/event-stream';
-import type { Server, ServerContext } from '../../server-context';
+import type { Server } from '../../http/server-type';
+import type { ServerContext } from '../../server-context';
 import { registerFlatJsonParser } from './flat-json-parser';
 import { prepareImage } from './prepare-image';
 import { runVisionTask } from './run-vision-task';
@@ -16,20 +16,13 @@ const DEADLINE_MS = 120_000;
 const BODY_LIMIT = Math.ceil(MAX_IMAGE_BYTE_COUNT / 3) * 4 + 1024;
 
 export async function registerVisionRoutes(server: Server, context: ServerContext): Promise<void> {
-  // The plugin's scope keeps the parser from other routes.
-  await server.register(async (scope: Server) => {
-    registerFlatJsonParser(scope);
-    registerTaskRoute(scope, context);
-  });
-}
+  registerFlatJsonParser(server);
 
-function registerTaskRoute(server: Server, context: ServerContext): void {
   server.post(
-    '/v1/vision',
+    '/vision',
     {
+      config: { capability: 'vision' },
       bodyLimit: BODY_LIMIT,
-      // Before the body is read, so that a client over its limit cannot fill the memory.
-      onRequest: async (request) => context.rateLimiter.consume('vision', identifyClient(request)),
       schema: {
         summary: 'Translate a photo, read its ingredient list or describe it',
         body: visionRequestSchema,

@@ -1,0 +1,30 @@
+import { chatEventSchema, chatRequestSchema } from '@companion/contracts/chat';
+import { errorBodySchema } from '@companion/contracts/errors';
+import { sendEventStream } from '../../http/event-stream';
+import type { Server } from '../../http/server-type';
+import type { ServerContext } from '../../server-context';
+import { answerQuestion } from './answer-question';
+
+const CHAT_DEADLINE_MS = 120_000;
+
+export async function registerChatRoutes(server: Server, context: ServerContext): Promise<void> {
+  server.post(
+    '/chat',
+    {
+      config: { capability: 'chat' },
+      schema: {
+        summary: 'Answer a question from the Qur’an, hadith and the four schools',
+        body: chatRequestSchema,
+        response: {
+          200: { content: { 'text/event-stream': { schema: chatEventSchema } } },
+          default: errorBodySchema,
+        },
+      },
+    },
+    async (request, reply) => {
+      await sendEventStream(reply, { deadlineMs: CHAT_DEADLINE_MS }, (signal) =>
+        answerQuestion(context, request.body, { style: 'written', signal }),
+      );
+    },
+  );
+}
