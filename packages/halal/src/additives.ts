@@ -7,7 +7,7 @@ import glazesGasesAndSweeteners from '../content/additives/glazes-gases-and-swee
 import mineralSalts from '../content/additives/mineral-salts.json';
 import preservatives from '../content/additives/preservatives.json';
 import thickenersAndEmulsifiers from '../content/additives/thickeners-and-emulsifiers.json';
-import { additiveSchema, type Additive, type Meaning } from './vocabulary-schema';
+import { additiveSchema, type Additive, type TermDefinition } from './vocabulary-schema';
 
 const RULE_ID_BY_ORIGIN: Record<Additive['origin'], string> = {
   plant: 'permitted',
@@ -21,7 +21,7 @@ const RULE_ID_BY_ORIGIN: Record<Additive['origin'], string> = {
   alcohol: 'carrier-alcohol',
 };
 
-const MIXED_ORIGIN_OVERRIDES: Meaning['overrides'] = {
+const MIXED_ORIGIN_OVERRIDES: TermDefinition['overrides'] = {
   plant: 'stated-source',
   crop: 'stated-source',
   microbial: 'stated-source',
@@ -43,7 +43,7 @@ export function loadAdditives(): Additive[] {
     ]);
 }
 
-export function createAdditiveMeaning(additive: Additive): Meaning {
+export function createAdditiveDefinition(additive: Additive): TermDefinition {
   return {
     role: 'substance',
     ruleId: additive.ruleId ?? RULE_ID_BY_ORIGIN[additive.origin],

@@ -26,7 +26,7 @@ function createNameKey(text: string): string {
   return ` ${extractWords(cleanLabelText(text)).join(' ')} `;
 }
 
-function findFlagged(text: string): IngredientAssessment[] {
+function findFlaggedAssessments(text: string): IngredientAssessment[] {
   return classifyIngredients(parseIngredients(text).ingredients).filter(
     ({ status, ruleId }) => status !== 'halal' && ruleId !== 'unrecognized',
   );
@@ -37,18 +37,18 @@ function getMaxSeverity(assessments: IngredientAssessment[]): number {
 }
 
 /**
- * `printed` are the rules' findings for this name within the label. They outrank findings for the
+ * `printed` are the rules' findings for this name within the label. They take precedence over findings for the
  * bare name, which has lost its context: the model may list "E471 (from soy)" as "E471".
  */
-function assessByRules(
+function assessNameByRules(
   { name, englishName }: ModelIngredient,
   printed: IngredientAssessment[],
 ): IngredientAssessment[] {
   const recognized = printed.filter(({ ruleId }) => ruleId !== 'unrecognized');
-  const byName = recognized.length > 0 ? recognized : findFlagged(name);
+  const byName = recognized.length > 0 ? recognized : findFlaggedAssessments(name);
   if (byName.some(({ status }) => status !== 'halal')) return byName;
 
-  const byEnglishName = findFlagged(englishName)
+  const byEnglishName = findFlaggedAssessments(englishName)
     .filter(({ status }) => byName.length === 0 || status === 'haram')
     .map((assessment) => ({ ...assessment, name }));
   return byEnglishName.length > 0 ? byEnglishName : byName;
@@ -59,7 +59,7 @@ function assessModelIngredient(
   printed: IngredientAssessment[],
 ): IngredientAssessment[] {
   const { name, status, reason, category } = ingredient;
-  const byRules = assessByRules(ingredient, printed);
+  const byRules = assessNameByRules(ingredient, printed);
   if (getMaxSeverity(byRules) >= getSeverity(status)) return byRules;
   if (status === 'halal') return [{ name, status, ruleId: 'permitted' }];
   return [{ name, status, ruleId: RULE_ID_BY_CATEGORY[category], modelReason: reason.trim() }];
@@ -91,7 +91,7 @@ export function applyTranslation(
   assessments: IngredientAssessment[],
   englishTranslation: string,
 ): IngredientAssessment[] {
-  const additions = findFlagged(englishTranslation).filter(
+  const additions = findFlaggedAssessments(englishTranslation).filter(
     (finding) =>
       !assessments.some(
         ({ ruleId, status }) => ruleId === finding.ruleId && status === finding.status,

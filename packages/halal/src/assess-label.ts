@@ -4,7 +4,7 @@ import { classifyIngredients } from './classify-ingredients';
 import type { IngredientAssessment } from './ingredient-assessment';
 import { computeVerdict } from './compute-verdict';
 import { parseIngredients } from './parse-ingredients';
-import type { Status } from './rule-schema';
+import type { HalalStatus } from './rule-schema';
 
 export interface Label {
   /** Typed, looked up, or transcribed from a photo. */
@@ -17,7 +17,7 @@ export interface Label {
 
 export interface LabelAssessment {
   /** Undefined when the label must be read again. */
-  verdict: Status | undefined;
+  verdict: HalalStatus | undefined;
   /** True when part of the list is missing, so that the findings may not be all. */
   isIncomplete: boolean;
   ingredients: IngredientAssessment[];

@@ -1,6 +1,6 @@
 import { isFlagged, removeNegatedTerms } from './remove-negated-terms';
 import type { LabelItem } from './split-ingredients';
-import type { Meaning, Role } from './vocabulary-schema';
+import type { TermDefinition, Role } from './vocabulary-schema';
 
 /** What the label says about a name: it is in the product, may be in it, is not, or none of these. */
 export type Clause = 'ingredient' | 'trace' | 'free-from' | 'statement';
@@ -8,7 +8,7 @@ export type Clause = 'ingredient' | 'trace' | 'free-from' | 'statement';
 /** A part of an item without a conjunction: "salt and pepper" has two. It bounds a qualifier. */
 export interface Phrase {
   clause: Clause;
-  terms: Meaning[];
+  terms: TermDefinition[];
 }
 
 export interface ParsedIngredient extends LabelItem {
@@ -53,7 +53,7 @@ function countFreeFromItems(items: LabelItem[], firstItem: LabelItem, startIndex
   return 0;
 }
 
-function splitPhrases(terms: Meaning[], initialClause: Clause): Phrase[] {
+function splitPhrases(terms: TermDefinition[], initialClause: Clause): Phrase[] {
   let phrase: Phrase = { clause: initialClause, terms: [] };
   const phrases = [phrase];
   for (const term of terms) {

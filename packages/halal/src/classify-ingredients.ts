@@ -4,13 +4,17 @@ import { findQualifiers } from './find-qualifiers';
 import type { IngredientAssessment } from './ingredient-assessment';
 import { getSeverity } from './rule-schema';
 import { getRule } from './rules';
-import type { Meaning } from './vocabulary-schema';
+import type { TermDefinition } from './vocabulary-schema';
 
 /** Nutrition and storage text is full of unknown words and of "fat". */
 const PROSE_RULE_IDS = new Set(['unrecognized', 'unstated-source']);
 const NAMELESS_ROLES = new Set(['descriptor', 'connector']);
 
-function selectRuleId(ingredient: ParsedIngredient, terms: Meaning[], termIndex: number): string {
+function selectRuleId(
+  ingredient: ParsedIngredient,
+  terms: TermDefinition[],
+  termIndex: number,
+): string {
   const { ruleId = 'unrecognized', overrides } = terms[termIndex] ?? {};
   if (!overrides) return ruleId;
   const qualifiers: string[] = findQualifiers(ingredient, terms, termIndex);
@@ -35,7 +39,7 @@ function getPriority({ status, ruleId }: IngredientAssessment): number {
 }
 
 /** Keeps the strictest findings, one a rule: "pork gelatin" is reported as pork alone. */
-function selectStrictest(assessments: IngredientAssessment[]): IngredientAssessment[] {
+function selectStrictestAssessments(assessments: IngredientAssessment[]): IngredientAssessment[] {
   const topPriority = assessments.reduce((top, next) => Math.max(top, getPriority(next)), 0);
   const byRuleId = new Map<string, IngredientAssessment>();
   for (const assessment of assessments) {
@@ -56,7 +60,7 @@ function classifyIngredient(ingredient: ParsedIngredient): IngredientAssessment[
       assessments.push(additive ? { ...assessment, additive } : assessment);
     });
   }
-  return selectStrictest(assessments);
+  return selectStrictestAssessments(assessments);
 }
 
 /**

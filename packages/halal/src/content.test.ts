@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAdditiveMeaning, loadAdditives } from './additives';
+import { createAdditiveDefinition, loadAdditives } from './additives';
 import { assessLabel } from './assess-label';
 import { cleanLabelText } from './normalize-text';
 import { getManufacturerQuestion, getRule, RULE_IDS, SCHOOL_TOPIC_IDS } from './rules';
@@ -60,7 +60,7 @@ describe('vocabulary', () => {
 describe('additives', () => {
   it('get the same status by code and by name', () => {
     const mismatches = loadAdditives().filter((additive) => {
-      const { status } = getRule(createAdditiveMeaning(additive).ruleId);
+      const { status } = getRule(createAdditiveDefinition(additive).ruleId);
       return [additive.code, additive.name].some(
         (text) => assessLabel({ text }).verdict !== status,
       );

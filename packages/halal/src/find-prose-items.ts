@@ -1,5 +1,8 @@
 import type { ParsedIngredient } from './assign-clauses';
 
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- halal`.
+
 const MAX_TITLE_ITEM_COUNT = 3;
 const MIN_PROSE_WORD_COUNT = 5;
 
@@ -13,7 +16,7 @@ function findTitleItems(items: ParsedIngredient[]): ParsedIngredient[] {
 }
 
 /** "Filling: …", "Topped with …". */
-function continuesRecipe({ parent, terms }: ParsedIngredient): boolean {
+function isRecipeContinuation({ parent, terms }: ParsedIngredient): boolean {
   const isComponent = parent?.terms.every(
     ({ role, ruleId }) => role !== 'statement-marker' && ruleId !== 'unrecognized',
   );
@@ -34,9 +37,9 @@ function findTrailingItems(items: ParsedIngredient[]): ParsedIngredient[] {
   let hasListEnded = false;
   for (const item of items.filter(({ sentenceIndex }) => sentenceIndex > listSentenceIndex)) {
     if (item.phrases.at(-1)?.clause !== 'ingredient') hasListEnded = true;
-    else if (continuesRecipe(item)) hasListEnded = false;
+    else if (isRecipeContinuation(item)) hasListEnded = false;
     const isLong = item.name.split(' ').length >= MIN_PROSE_WORD_COUNT;
-    if (hasListEnded || (isLong && !continuesRecipe(item))) trailingItems.push(item);
+    if (hasListEnded || (isLong && !isRecipeContinuation(item))) trailingItems.push(item);
   }
   return trailingItems;
 }

@@ -1,8 +1,8 @@
 import type { ParsedIngredient } from './assign-clauses';
 import type { LabelItem } from './split-ingredients';
-import type { Meaning, Qualifier } from './vocabulary-schema';
+import type { TermDefinition, Qualifier } from './vocabulary-schema';
 
-function isSubstance({ role }: Meaning): boolean {
+function isSubstance({ role }: TermDefinition): boolean {
   return role === 'substance';
 }
 
@@ -10,7 +10,7 @@ function hasQualifier({ terms }: LabelItem, qualifier: Qualifier): boolean {
   return terms.some((term) => term.qualifier === qualifier);
 }
 
-function listQualifiers(terms: Meaning[]): Qualifier[] {
+function listQualifiers(terms: TermDefinition[]): Qualifier[] {
   return terms.flatMap(({ qualifier }) => qualifier ?? []);
 }
 
@@ -18,7 +18,7 @@ function listQualifiers(terms: Meaning[]): Qualifier[] {
  * "Vegetable glycerin", "gélatine de poisson". If the phrase names another substance, as
  * "vegetable oil gelatin" does after a lost comma, the qualifier may belong to that one instead.
  */
-function findPhraseQualifiers(otherTerms: Meaning[]): Qualifier[] {
+function findPhraseQualifiers(otherTerms: TermDefinition[]): Qualifier[] {
   const otherSubstances = otherTerms.filter(isSubstance);
   const competitors = otherSubstances.filter(
     ({ qualifier }) => !qualifier || qualifier === 'dairy',
@@ -31,22 +31,25 @@ function findPhraseQualifiers(otherTerms: Meaning[]): Qualifier[] {
 }
 
 /** "Goat milk chocolate", "lait de vache et de chèvre", but not "butter goat curry". */
-function isNextToDairy(termsBefore: Meaning[], termsAfter: Meaning[]): boolean {
-  const isFood = (term: Meaning): boolean =>
+function isNextToDairy(termsBefore: TermDefinition[], termsAfter: TermDefinition[]): boolean {
+  const isFood = (term: TermDefinition): boolean =>
     isSubstance(term) && term.qualifier !== 'lawful-species';
   const nearestFood = termsAfter.find(isFood) ?? termsBefore.filter(isFood).at(-1);
   return nearestFood?.qualifier === 'dairy';
 }
 
 /** These hold whatever else the phrase names: "bacon flavour crisps". */
-function findAdjacentQualifiers(termsBefore: Meaning[], termsAfter: Meaning[]): Qualifier[] {
+function findAdjacentQualifiers(
+  termsBefore: TermDefinition[],
+  termsAfter: TermDefinition[],
+): Qualifier[] {
   if (termsAfter[0]?.qualifier === 'flavour') return ['flavour'];
   return isNextToDairy(termsBefore, termsAfter) ? ['dairy'] : [];
 }
 
 /** False for "halal or kosher", where one alternative lacks `qualifier`. */
 function qualifiesAllAlternatives({ terms }: LabelItem, qualifier: Qualifier): boolean {
-  const alternatives: Meaning[][] = [[]];
+  const alternatives: TermDefinition[][] = [[]];
   for (const term of terms) {
     if (term.role !== 'conjunction') alternatives.at(-1)?.push(term);
     else if (alternatives.at(-1)?.length) alternatives.push([]);
@@ -100,7 +103,7 @@ const MAX_QUALIFIER_DISTANCE = 8;
 /** Returns what qualifies `phraseTerms[termIndex]`. Nothing crosses a comma or a conjunction. */
 export function findQualifiers(
   item: ParsedIngredient,
-  phraseTerms: Meaning[],
+  phraseTerms: TermDefinition[],
   termIndex: number,
 ): Qualifier[] {
   const termsBefore = phraseTerms.slice(Math.max(0, termIndex - MAX_QUALIFIER_DISTANCE), termIndex);

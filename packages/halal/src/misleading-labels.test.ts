@@ -74,7 +74,7 @@ describe('animals that also give milk or eggs', () => {
   });
 });
 
-describe('words whose meaning depends on their neighbour', () => {
+describe('words whose definition depends on their neighbour', () => {
   it.each(['hearts', 'pate', 'nuggets', 'coconut marshmallow', 'E471 cocoa powder'])(
     'doubts "%s"',
     (name) => {

@@ -14,7 +14,7 @@ const ACCENT_SENSITIVE_WORDS = new Map([
 ]);
 const RUSSIAN_ADJECTIVE_PATTERN = /^([а-я]{4,})(?:ая|яя|ое|ее|ыи|ии|ои|ые|ие|ого|ому|ых)$/;
 
-/** Removes markup and unifies digits and full-width forms. The result is still fit for display. */
+/** Removes markup and unifies digits and full-width forms. The result can still be displayed. */
 export function cleanLabelText(text: string): string {
   return convertLocalDigits(
     text.normalize('NFKC').replace(INVISIBLE_PATTERN, '').replace(HTML_PATTERN, ' '),

@@ -1,5 +1,5 @@
 import { getRule } from './rules';
-import type { Meaning, Qualifier, Role } from './vocabulary-schema';
+import type { TermDefinition, Qualifier, Role } from './vocabulary-schema';
 
 const CLAIM_QUALIFIERS: (Qualifier | undefined)[] = [
   'halal',
@@ -9,17 +9,17 @@ const CLAIM_QUALIFIERS: (Qualifier | undefined)[] = [
 ];
 const CLAIM_ROLES: Role[] = ['negation-suffix', 'free-from-marker'];
 
-export function isFlagged(term: Meaning | undefined): boolean {
+export function isFlagged(term: TermDefinition | undefined): boolean {
   if (!term || term.ruleId === 'unrecognized') return false;
   return getRule(term.ruleId).status !== 'halal';
 }
 
-function isNegationPrefix(term: Meaning | undefined): boolean {
+function isNegationPrefix(term: TermDefinition | undefined): boolean {
   return term?.role === 'negation-prefix' || term?.role === 'free-from-marker';
 }
 
 /** Removes the claim from "non-vegetarian", "not certified halal", "no halal" and "not pork free". */
-export function removeDeniedClaims(terms: Meaning[]): Meaning[] {
+export function removeDeniedClaims(terms: TermDefinition[]): TermDefinition[] {
   return terms.filter(({ role, qualifier }, index) => {
     if (!CLAIM_QUALIFIERS.includes(qualifier) && !CLAIM_ROLES.includes(role)) return true;
     const previousTerms = terms.slice(Math.max(0, index - 2), index);
@@ -33,8 +33,8 @@ export function removeDeniedClaims(terms: Meaning[]): Meaning[] {
  * ends the negation, so "no nitrite bacon" keeps its bacon. "Or" resumes the negation of an item
  * that starts with one: "no colours or alcohol".
  */
-function removeTermsAfterPrefix(terms: Meaning[]): Meaning[] {
-  const remainingTerms: Meaning[] = [];
+function removeTermsAfterPrefix(terms: TermDefinition[]): TermDefinition[] {
+  const remainingTerms: TermDefinition[] = [];
   let isNegating = false;
   for (const term of terms) {
     if (isNegating && isFlagged(term)) continue;
@@ -49,7 +49,7 @@ function removeTermsAfterPrefix(terms: Meaning[]): Meaning[] {
  * A suffix covers the term directly before it, so "gluten-free pork" keeps its pork. It covers a
  * whole item that holds nothing else: "pork and alcohol free".
  */
-function removeTermsBeforeSuffix(terms: Meaning[]): Meaning[] {
+function removeTermsBeforeSuffix(terms: TermDefinition[]): TermDefinition[] {
   const coversItem =
     terms.at(-1)?.role === 'negation-suffix' &&
     isFlagged(terms.at(-2)) &&
@@ -63,6 +63,6 @@ function removeTermsBeforeSuffix(terms: Meaning[]): Meaning[] {
 }
 
 /** Removes what an item says is absent. */
-export function removeNegatedTerms(terms: Meaning[]): Meaning[] {
+export function removeNegatedTerms(terms: TermDefinition[]): TermDefinition[] {
   return removeTermsAfterPrefix(removeTermsBeforeSuffix(terms));
 }

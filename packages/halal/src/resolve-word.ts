@@ -2,6 +2,9 @@ import { findNearestWords } from './spelling-index';
 import { findFlaggedPart, splitCompound, splitUnspacedText } from './split-compound';
 import type { Vocabulary } from './vocabulary';
 
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- halal`.
+
 const ADDITIVE_CODE_PATTERN = /^e?(\d{3,4})(?!\d)([a-z]?)/;
 /** Thai, kana, Han and Hangul, which attach words to each other without spaces. */
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;

@@ -2,13 +2,13 @@ import { localizedTextSchema } from '@companion/contracts/language';
 import { schoolSchema } from '@companion/contracts/school';
 import { z } from 'zod';
 
-const STATUSES = ['halal', 'doubtful', 'haram'] as const;
-export const statusSchema = z.enum(STATUSES);
-export type Status = z.infer<typeof statusSchema>;
+const HALAL_STATUSES = ['halal', 'doubtful', 'haram'] as const;
+export const statusSchema = z.enum(HALAL_STATUSES);
+export type HalalStatus = z.infer<typeof statusSchema>;
 
 /** 0 for halal, 1 for doubtful, 2 for haram. */
-export function getSeverity(status: Status): number {
-  return STATUSES.indexOf(status);
+export function getSeverity(status: HalalStatus): number {
+  return HALAL_STATUSES.indexOf(status);
 }
 
 export const ruleSchema = z.strictObject({

@@ -1,5 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- halal`.
+
 /** Words grouped by length and first two letters, and by length and last two letters. */
 export type SpellingIndex = Map<string, string[]>;
 

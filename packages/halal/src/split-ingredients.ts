@@ -1,13 +1,13 @@
 import { matchTerms } from './match-terms';
 import { removeDeniedClaims } from './remove-negated-terms';
 import type { Token } from './tokenize-label';
-import type { Meaning } from './vocabulary-schema';
+import type { TermDefinition } from './vocabulary-schema';
 
 /** The words between two punctuation marks. */
 export interface LabelItem {
   /** As printed. */
   name: string;
-  terms: Meaning[];
+  terms: TermDefinition[];
   /** The item whose bracket or colon introduces this one. */
   parent?: LabelItem;
   children: LabelItem[];
@@ -17,7 +17,7 @@ export interface LabelItem {
 
 /**
  * Returns the items in printed order. A stray closing bracket acts as a comma, and a full stop
- * closes every open bracket, so that one misprint cannot swallow the rest of the label.
+ * closes every open bracket, so that one misprint cannot nest the rest of the label under one item.
  */
 export function splitIngredients(text: string, tokens: Token[]): LabelItem[] {
   const items: LabelItem[] = [];

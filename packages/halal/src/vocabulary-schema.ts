@@ -51,7 +51,7 @@ const roleSchema = z.enum([
 ]);
 export type Role = z.infer<typeof roleSchema>;
 
-const meaningSchema = z.strictObject({
+const termDefinitionSchema = z.strictObject({
   role: roleSchema.default('substance'),
   ruleId: z.string().default('permitted'),
   /** What the term says about its neighbour. */
@@ -60,9 +60,9 @@ const meaningSchema = z.strictObject({
   overrides: z.partialRecord(qualifierSchema, z.string()).optional(),
 });
 
-export type Meaning = z.infer<typeof meaningSchema> & { additive?: Additive };
+export type TermDefinition = z.infer<typeof termDefinitionSchema> & { additive?: Additive };
 
-export const termGroupSchema = meaningSchema.extend({
+export const termGroupSchema = termDefinitionSchema.extend({
   subject: z.string(),
   /** Keyed by language code. Every label is matched against all languages at once. */
   terms: z.record(z.string(), z.array(z.string().min(1))),

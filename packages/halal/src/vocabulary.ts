@@ -1,14 +1,14 @@
-import { createAdditiveMeaning, loadAdditives } from './additives';
+import { createAdditiveDefinition, loadAdditives } from './additives';
 import { cleanLabelText, normalizeWord } from './normalize-text';
 import { getRule } from './rules';
 import { createSpellingIndex, type SpellingIndex } from './spelling-index';
 import { loadTermGroups } from './term-groups';
 import { extractWords } from './tokenize-label';
-import type { Meaning } from './vocabulary-schema';
+import type { TermDefinition } from './vocabulary-schema';
 
 /** A node of a trie whose edges are normalized words. */
 export interface PhraseNode {
-  meaning?: Meaning;
+  definition?: TermDefinition;
   children?: Map<string, PhraseNode>;
 }
 
@@ -26,7 +26,7 @@ export interface Vocabulary {
 
 interface Entry {
   words: string[];
-  meaning: Meaning;
+  definition: TermDefinition;
 }
 
 const PLAIN_TERM_PATTERN = /^[a-zà-öø-ÿ\u0621-\u063a\u0641-\u064a ]+$/i;
@@ -41,22 +41,26 @@ function extractTermWords(term: string): string[] {
 /** Term groups come last, so that a term replaces an additive name with the same words. */
 function loadEntries(): Entry[] {
   const additiveEntries = loadAdditives().flatMap((additive) => {
-    const meaning = createAdditiveMeaning(additive);
+    const definition = createAdditiveDefinition(additive);
     return [additive.code, additive.name].map((term) => ({
       words: extractTermWords(term),
-      meaning,
+      definition,
     }));
   });
   const termEntries = loadTermGroups().flatMap(({ role, ruleId, qualifier, overrides, terms }) => {
-    const meaning = { role, ruleId, qualifier, overrides };
+    const definition = { role, ruleId, qualifier, overrides };
     return Object.values(terms)
       .flat()
-      .map((term) => ({ words: extractTermWords(term), meaning }));
+      .map((term) => ({ words: extractTermWords(term), definition }));
   });
   return [...additiveEntries, ...termEntries];
 }
 
-function insertPhrase(root: PhraseNode, { words, meaning }: Entry, connectors: Set<string>): void {
+function insertPhrase(
+  root: PhraseNode,
+  { words, definition }: Entry,
+  connectors: Set<string>,
+): void {
   let node = root;
   words.forEach((word, index) => {
     const isInterior = index > 0 && index < words.length - 1;
@@ -66,13 +70,18 @@ function insertPhrase(root: PhraseNode, { words, meaning }: Entry, connectors: S
     node.children.set(word, child);
     node = child;
   });
-  node.meaning = meaning;
+  node.definition = definition;
 }
 
-function selectWords(root: PhraseNode, predicate: (meaning: Meaning) => boolean): Set<string> {
+function selectWords(
+  root: PhraseNode,
+  predicate: (definition: TermDefinition) => boolean,
+): Set<string> {
   const entries = [...(root.children ?? [])];
   return new Set(
-    entries.filter(([, { meaning }]) => meaning && predicate(meaning)).map(([word]) => word),
+    entries
+      .filter(([, { definition }]) => definition && predicate(definition))
+      .map(([word]) => word),
   );
 }
 
@@ -80,7 +89,9 @@ function createVocabulary(): Vocabulary {
   const entries = loadEntries();
   const words = new Set(entries.flatMap((entry) => entry.words));
   const connectors = new Set(
-    entries.filter(({ meaning }) => meaning.role === 'connector').flatMap((entry) => entry.words),
+    entries
+      .filter(({ definition }) => definition.role === 'connector')
+      .flatMap((entry) => entry.words),
   );
   const phrases: PhraseNode = {};
   for (const entry of entries) insertPhrase(phrases, entry, connectors);

@@ -32,15 +32,15 @@ export function hasPublishedTranslations(): boolean {
   return Object.values(editions).every(({ isPublished }) => isPublished);
 }
 
-interface Passage {
+interface VerseTexts {
   ref: string;
   arabicVerses: string[];
   translatedVerses: string[];
 }
 
-/** `text` is empty when the translation of any verse in `passage` is unavailable. */
-export function createQuranEvidence(passage: Passage, language: Language): QuranEvidence {
-  const { ref, arabicVerses, translatedVerses } = passage;
+/** `text` is empty when the translation of any verse in `verseTexts` is unavailable. */
+export function createQuranEvidence(verseTexts: VerseTexts, language: Language): QuranEvidence {
+  const { ref, arabicVerses, translatedVerses } = verseTexts;
   return {
     ref,
     arabicText: arabicVerses.join(` ${END_OF_VERSE_MARK} `),

@@ -22,6 +22,9 @@ export const HADITH_COLLECTION_NAMES: Record<HadithCollection, string> = {
   malik: 'Muwatta Malik',
 };
 
+/** The suffixes that distinguish the narrations of one number in Muslim. */
+export const NARRATION_LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
+
 export interface VerseRange {
   surahNumber: number;
   firstVerse: number;

@@ -1,5 +1,5 @@
 import { assessLabel } from '@companion/halal/assess-label';
-import { statusSchema, type Status } from '@companion/halal/rule-schema';
+import { statusSchema, type HalalStatus } from '@companion/halal/rule-schema';
 import { z } from 'zod';
 import { computeRate, type EvaluationResult, type EvaluationSuite } from '../evaluation-suite';
 
@@ -10,7 +10,7 @@ const recordSchema = z.object({
 type LabelRecord = z.infer<typeof recordSchema>;
 
 interface Prediction {
-  verdict: Status | null;
+  verdict: HalalStatus | null;
 }
 type Result = EvaluationResult<LabelRecord, Prediction>;
 
@@ -18,7 +18,7 @@ function isAccepted({ record, prediction }: Result): boolean {
   return record.acceptedVerdicts.some((verdict) => verdict === prediction.verdict);
 }
 
-function isFalseVerdict(result: Result, verdict: Status): boolean {
+function isFalseVerdict(result: Result, verdict: HalalStatus): boolean {
   return result.prediction.verdict === verdict && !isAccepted(result);
 }
 

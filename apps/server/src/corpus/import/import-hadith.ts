@@ -1,8 +1,8 @@
 import { getHadithSummary } from '@companion/scripture/hadith-summaries';
 import type { Database } from '../../database/database';
-import { replaceIndex } from '../search/postings';
+import { replaceIndex } from '../postings';
 import { analyzeTexts } from '../text-analysis/analyze-text';
-import { insertRows } from './insert-rows';
+import { insertRows } from '../../database/insert-rows';
 import { readAdmittedHadith, type AdmittedHadith } from './read-hadith';
 
 /** The book title and our summary add modern words that the translation may lack. */

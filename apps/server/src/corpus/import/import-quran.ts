@@ -4,7 +4,7 @@ import { getArabicVerses, getTranslatedVerses } from '@companion/scripture/quran
 import { SURAHS } from '@companion/scripture/surahs';
 import type { Database } from '../../database/database';
 import type { CorpusTables } from '../../database/migrations/002-corpus';
-import { replaceIndex, type IndexName } from '../search/postings';
+import { replaceIndex, type IndexName } from '../postings';
 import { analyzeTexts, extractNativeTerms } from '../text-analysis/analyze-text';
 import {
   listMissingFiles,
@@ -12,7 +12,7 @@ import {
   TRANSLATION_FILES,
   verseFileSchema,
 } from './corpus-files';
-import { insertRows } from './insert-rows';
+import { insertRows } from '../../database/insert-rows';
 
 function getTranslations(surahNumber: number, verseIndex: number): Record<Language, string> {
   const entries = LANGUAGES.map((language) => [

@@ -6,6 +6,7 @@ import {
   listSummarizedRefs,
 } from '@companion/scripture/hadith-summaries';
 import {
+  NARRATION_LETTERS,
   HADITH_COLLECTIONS,
   parseHadithRef,
   type HadithCollection,
@@ -36,8 +37,6 @@ const editionSchema = z.object({
   metadata: z.object({ sections: z.record(z.string(), z.string()) }),
   hadiths: z.array(entrySchema),
 });
-
-export const NARRATION_LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 
 export function getHadithFiles(collection: HadithCollection): [english: string, arabic: string] {
   return [`hadith/eng-${collection}.min.json`, `hadith/ara-${collection}.min.json`];
@@ -77,7 +76,7 @@ const ENGLISH_PROPHET_PATTERN = /prophet|messenger|apostle|ﷺ/i;
 /** Such an entry only gives another chain for the previous hadith, whose speaker it does not name. */
 const CROSS_REFERENCE_PATTERN = /hadith|chain|narration|transmit|same|similar|as above/i;
 
-/** Bukhari and Muslim have no grades to mark a companion's words, so the text must decide. */
+/** Bukhari and Muslim have no grades to mark a companion's words, so the speaker is read from the text. */
 function isNarratorReport({ grades, text, arabicText }: HadithRow): boolean {
   return (
     grades.length === 0 &&

@@ -16,7 +16,7 @@ export interface QuotationVerification {
   isVerified: boolean;
   /** The sources that verify the quotation. */
   refs: string[];
-  /** True when any source has the wording, whatever its grade or ref. Never a sign of authority. */
+  /** True when any source has the wording, whatever its grade or ref. */
   hasMatchingWording: boolean;
 }
 

@@ -11,7 +11,7 @@ export interface AnalyzedQuery extends AnalyzedText {
   language: Language;
 }
 
-/** A longer question stands on its own even when it has a cue such as "it". */
+/** A question with more terms is self-contained even when it has a cue such as "it". */
 const MAX_FOLLOW_UP_TERM_COUNT = 4;
 const MAX_CONTEXT_QUESTION_COUNT = 3;
 
@@ -45,7 +45,7 @@ function isFollowUp({ text, terms }: AnalyzedQuery): boolean {
   );
 }
 
-/** The previous questions that `query` depends on, newest first. Empty when it stands on its own. */
+/** The previous questions that `query` depends on, newest first. Empty unless it is a follow-up. */
 export async function analyzeContext(
   database: Database,
   query: AnalyzedQuery,

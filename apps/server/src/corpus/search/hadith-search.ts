@@ -1,10 +1,16 @@
 import type { HadithEvidence } from '@companion/contracts/evidence';
-import { parseHadithRef, type HadithCollection } from '@companion/scripture/source-ref';
+import {
+  NARRATION_LETTERS,
+  parseHadithRef,
+  type HadithCollection,
+} from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { NARRATION_LETTERS } from '../import/read-hadith';
-import { searchIndexes, type TermWeights } from './postings';
+import { searchIndexes, type TermWeights } from '../postings';
 import { normalizeScores, sumScores, type RefScores } from './ref-scores';
+
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- retrieval`.
 
 const SEARCH_DEPTH = 200;
 

@@ -4,7 +4,7 @@ import { createQuranEvidence } from '@companion/scripture/quran-text';
 import { formatQuranRef, type VerseRange } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { searchIndexes, type IndexQuery } from './postings';
+import { searchIndexes, type IndexQuery } from '../postings';
 import { normalizeScores, type RefScores } from './ref-scores';
 
 const SEARCH_DEPTH = 150;
@@ -19,15 +19,15 @@ export async function searchVerses(database: Database, queries: IndexQuery[]): P
   return normalizeScores(rows.map(({ id, ref }) => ({ ref, score: scoresById.get(id) ?? 0 })));
 }
 
-export async function readPassages(
+export async function readQuranEvidence(
   database: Database,
-  passages: VerseRange[],
+  verseRanges: VerseRange[],
   language: Language,
 ): Promise<QuranEvidence[]> {
-  const ranges = passages.map((passage, index) => ({
-    ...passage,
+  const ranges = verseRanges.map((verseRange, index) => ({
+    ...verseRange,
     index,
-    ref: formatQuranRef(passage),
+    ref: formatQuranRef(verseRange),
   }));
   const { rows } = await sql<{ ref: string; arabicVerses: string[]; translatedVerses: string[] }>`
     SELECT
@@ -35,10 +35,10 @@ export async function readPassages(
       array_agg(arabic_text ORDER BY id) AS "arabicVerses",
       array_agg(translations ->> ${language} ORDER BY id) AS "translatedVerses"
     FROM jsonb_to_recordset(${JSON.stringify(ranges)}::jsonb)
-      AS passage(index int, ref text, "surahNumber" int, "firstVerse" int, "lastVerse" int)
+      AS verseRange(index int, ref text, "surahNumber" int, "firstVerse" int, "lastVerse" int)
     JOIN verses ON surah_number = "surahNumber" AND verse_number BETWEEN "firstVerse" AND "lastVerse"
     GROUP BY index, ref
     ORDER BY index
   `.execute(database);
-  return rows.map((passage) => createQuranEvidence(passage, language));
+  return rows.map((verseRange) => createQuranEvidence(verseRange, language));
 }

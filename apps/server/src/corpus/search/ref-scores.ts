@@ -1,3 +1,6 @@
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- retrieval`.
+
 /** Relevance by source ref. The best result of a text search scores 1. */
 export type RefScores = Map<string, number>;
 

@@ -8,11 +8,14 @@ import { findNamedRefs } from '../named-refs/find-named-refs';
 import { joinTexts } from '../text-analysis/analyze-text';
 import { analyzeContext, analyzeQuery } from './analyze-query';
 import { searchHadith, selectHadith } from './hadith-search';
-import { readPassages, searchVerses } from './quran-search';
+import { readQuranEvidence, searchVerses } from './quran-search';
 import { scoreRefList, type RefScores } from './ref-scores';
-import { selectPassages } from './select-passages';
+import { selectVerseRanges } from './select-verse-ranges';
 import { createSubjectMatcher } from './subject-index';
 import { listVerseQueries, weighTerms } from './weigh-query';
+
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- retrieval`.
 
 interface RetrievalRequest {
   /** The user's question first, then any queries that a model rewrote it into. */
@@ -37,7 +40,7 @@ export type Retriever = (request: RetrievalRequest) => Promise<Candidates>;
 const MAX_SOURCE_COUNT = 10;
 const MAX_TOPIC_COUNT = 3;
 
-/** Scores of the first ref of a curated list, beside the best text search result, which scores 1. */
+/** Scores of the first ref of a curated list. The best text search result scores 1. */
 const PROPOSED_REF_SCORE = 1.5;
 const MAX_TOPIC_REF_SCORE = 1.5;
 const MAX_SUBJECT_REF_SCORE = 1.2;
@@ -123,13 +126,13 @@ export async function createRetriever(
       searchVerses(database, listVerseQueries(question, termWeights)),
       searchHadith(database, termWeights),
     ]);
-    const passages = selectPassages(
+    const verseRanges = selectVerseRanges(
       { pinnedRefs, curatedScores: scoreCuratedRefs(curatedLists, 'quran'), verseScores },
       MAX_SOURCE_COUNT,
     );
     const hadithScoreMaps = [...scoreCuratedRefs(curatedLists, 'hadith'), hadithScores];
     const [quran, hadith] = await Promise.all([
-      readPassages(database, passages, language),
+      readQuranEvidence(database, verseRanges, language),
       selectHadith(database, pinnedRefs, hadithScoreMaps, MAX_SOURCE_COUNT),
     ]);
     return { quran, hadith, topics };

@@ -10,7 +10,10 @@ import family from './subjects/family.json';
 import history from './subjects/history.json';
 import worship from './subjects/worship.json';
 
-/** Leads from the words of a question to sources that use other words: "insurance" to gambling. */
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- retrieval`.
+
+/** Maps the words of a question to sources that use other words: "insurance" to gambling. */
 const subjectSchema = z.strictObject({
   id: z.string(),
   requiredTerms: requiredTermsSchema,

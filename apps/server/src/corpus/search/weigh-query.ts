@@ -1,14 +1,17 @@
 import { usesUrduKeyboard } from '@companion/text/urdu-letters';
 import { extractNativeTerms } from '../text-analysis/analyze-text';
 import type { AnalyzedQuery } from './analyze-query';
-import type { IndexQuery, TermWeights } from './postings';
+import type { IndexQuery, TermWeights } from '../postings';
 
-/** Weights beside a term of the question in the English text, which has 1. */
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- retrieval`.
+
+/** Relative to a term of the question in the English index, whose weight is 1. */
 const CONTEXT_TERM_WEIGHT = 0.6;
 const FOOTNOTE_WEIGHT = 0.4;
 const NATIVE_TEXT_WEIGHT = 0.7;
 
-/** A repeated term counts for more, with diminishing returns. */
+/** A term's weight is the square root of its count. */
 export function weighTerms(terms: string[], contextTerms: string[] = []): TermWeights {
   const counts = new Map<string, number>();
   for (const term of terms) counts.set(term, (counts.get(term) ?? 0) + 1);

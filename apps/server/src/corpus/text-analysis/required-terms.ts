@@ -9,11 +9,11 @@ export type RequiredTerms = AnalyzedText[][];
 /** A phrase may be interrupted by this many words: "make up" matches "make it up". */
 const MAX_PHRASE_GAP = 2;
 
-function continuesAt(lexemes: string[], index: number, phrase: string[]): boolean {
+function isPhraseAtIndex(lexemes: string[], index: number, phrase: string[]): boolean {
   if (lexemes[index] !== phrase[0]) return false;
   if (phrase.length === 1) return true;
   for (let gap = 0; gap <= MAX_PHRASE_GAP; gap++) {
-    if (continuesAt(lexemes, index + 1 + gap, phrase.slice(1))) return true;
+    if (isPhraseAtIndex(lexemes, index + 1 + gap, phrase.slice(1))) return true;
   }
   return false;
 }
@@ -24,7 +24,7 @@ function containsPhrase({ lexemes, isTranslated }: AnalyzedText, phrase: Analyze
   // Most phrases are absent, and the first condition rejects them far more cheaply than the second.
   return (
     phrase.lexemes.every((lexeme) => lexemes.includes(lexeme)) &&
-    lexemes.some((_, index) => continuesAt(lexemes, index, phrase.lexemes))
+    lexemes.some((_, index) => isPhraseAtIndex(lexemes, index, phrase.lexemes))
   );
 }
 

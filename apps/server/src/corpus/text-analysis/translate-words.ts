@@ -3,7 +3,11 @@ import { GLOSSARIES, listWordPatterns, type Glossary, type GlossaryEntry } from 
 
 type WordTranslator = (words: string[]) => string[];
 
-function matchesAt({ wordPatterns }: GlossaryEntry, words: string[], startIndex: number): boolean {
+function isEntryAtIndex(
+  { wordPatterns }: GlossaryEntry,
+  words: string[],
+  startIndex: number,
+): boolean {
   return wordPatterns.every(
     (pattern, offset) =>
       offset === 0 || listWordPatterns(words[startIndex + offset] ?? '').includes(pattern),
@@ -35,7 +39,7 @@ function createReplacer(
     for (let index = 0; index < words.length;) {
       const word = words[index] ?? '';
       const entry = listEntriesStartingWith(word).find((candidate) =>
-        matchesAt(candidate, words, index),
+        isEntryAtIndex(candidate, words, index),
       );
       if (entry) replacedWords.push(...entry.englishWords);
       else if (!omittedWords.has(word)) replacedWords.push(word);

@@ -2,6 +2,9 @@ import type { QuranIndex } from './quran-index';
 import type { Seed } from './seeds';
 import { getSpanAt, type Span } from '@companion/text/spans';
 
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- verses`.
+
 export interface Alignment {
   seed: Seed;
   querySpan: Span;
@@ -35,13 +38,13 @@ export function alignSeed(
   quranBounds: Span = getSpanAt(index.surahSpans, seed.quranOffset),
 ): Alignment {
   const { queryOffset, quranOffset } = seed;
-  const extendTo = (edge: keyof Span): Extension =>
+  const extendAlignment = (edge: keyof Span): Extension =>
     findBestExtension(
       { text: skeleton, from: queryOffset, to: queryBounds[edge] },
       { text: index.imlai.text, from: quranOffset, to: quranBounds[edge] },
     );
-  const before = extendTo('start');
-  const after = extendTo('end');
+  const before = extendAlignment('start');
+  const after = extendAlignment('end');
   return {
     seed,
     querySpan: { start: queryOffset - before.queryLength, end: queryOffset + after.queryLength },

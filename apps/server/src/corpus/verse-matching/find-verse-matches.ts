@@ -1,10 +1,13 @@
 import type { Alignment } from './alignment';
 import type { ArabicWord } from '@companion/text/arabic-words';
 import { findSkeletonOccurrences, findWordingOccurrences } from './occurrences';
-import { findPassages } from './passages';
+import { findAcceptedAlignments } from './accepted-alignments';
 import { getCoveredWords, splitQueries, type Query } from './query';
 import { formatOccurrenceRef, type QuranIndex, type Occurrence } from './quran-index';
 import { getOverlapLength, getSpanLength, type Span } from '@companion/text/spans';
+
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- verses`.
 
 /** The span is in characters of the searched text. */
 export interface VerseMatch extends Span {
@@ -29,24 +32,28 @@ export function findVerseMatches(index: QuranIndex, text: string): VerseMatch[] 
 }
 
 function matchQuery(index: QuranIndex, query: Query): VerseMatch[] {
-  const passages = findPassages(index, query);
+  const alignments = findAcceptedAlignments(index, query);
   const shortClauses = query.clauses.filter(
     (clause) =>
       getSpanLength(clause) >= MIN_SHORT_CLAUSE_LENGTH &&
       getSpanLength(clause) <= MAX_SHORT_CLAUSE_LENGTH &&
-      passages.every(({ querySpan }) => getOverlapLength(querySpan, clause) === 0),
+      alignments.every(({ querySpan }) => getOverlapLength(querySpan, clause) === 0),
   );
   return [
-    ...passages.map((passage) => matchPassage(index, query, passage)),
+    ...alignments.map((alignment) => matchAlignment(index, query, alignment)),
     ...shortClauses.map((clause) => matchShortClause(index, query, clause)),
   ].filter((match) => match !== undefined);
 }
 
-function matchPassage(index: QuranIndex, query: Query, passage: Alignment): VerseMatch | undefined {
-  const words = getCoveredWords(query, passage.querySpan);
+function matchAlignment(
+  index: QuranIndex,
+  query: Query,
+  alignment: Alignment,
+): VerseMatch | undefined {
+  const words = getCoveredWords(query, alignment.querySpan);
   const exactMatch = createMatch(words, findWordingOccurrences(index, words));
   if (exactMatch) return exactMatch;
-  const quranLetters = index.imlai.text.slice(passage.quranSpan.start, passage.quranSpan.end);
+  const quranLetters = index.imlai.text.slice(alignment.quranSpan.start, alignment.quranSpan.end);
   const match = createMatch(words, findSkeletonOccurrences(index.imlai, quranLetters));
   return match && { ...match, hasDifferentWording: true };
 }

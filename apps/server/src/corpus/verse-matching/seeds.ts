@@ -1,6 +1,9 @@
 import { GRAM_LENGTH, type QuranIndex } from './quran-index';
 import type { Span } from '@companion/text/spans';
 
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- verses`.
+
 /** A gram that the query and the Qur'an share, from which an alignment is extended. */
 export interface Seed {
   queryOffset: number;

@@ -6,6 +6,9 @@ import { getOccurrence, GRAM_LENGTH, type QuranIndex } from './quran-index';
 import { findSeeds, type Seed } from './seeds';
 import { getSpanAt, getSpanLength, type Span } from '@companion/text/spans';
 
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- verses`.
+
 const WINDOW_LENGTH = 32;
 const WINDOW_STEP = 16;
 const MIN_CLAUSE_COVERAGE = 0.8;
@@ -25,20 +28,21 @@ const THRESHOLDS = {
 const CONCLUSIVE_SCORE = 36;
 
 /** Returns the non-overlapping alignments of `query` that are Qur'an passages, best first. */
-export function findPassages(index: QuranIndex, query: Query): Alignment[] {
-  const passages: Alignment[] = [];
+export function findAcceptedAlignments(index: QuranIndex, query: Query): Alignment[] {
+  const acceptedAlignments: Alignment[] = [];
   for (const candidate of findCandidates(index, query)) {
-    const freeSpan = getFreeSpan(query, passages, candidate.seed);
+    const freeSpan = getFreeSpan(query, acceptedAlignments, candidate.seed);
     if (!freeSpan) continue;
     const { start, end } = candidate.querySpan;
     const alignment =
       start >= freeSpan.start && end <= freeSpan.end
         ? candidate
         : trimEdges(index, query, alignSeed(index, query.skeleton, candidate.seed, freeSpan));
-    const passage = completeEdges(index, query, alignment);
-    if (isPassage(index, query, passage)) passages.push(passage);
+    const acceptedAlignment = completeEdges(index, query, alignment);
+    if (isAcceptedAlignment(index, query, acceptedAlignment))
+      acceptedAlignments.push(acceptedAlignment);
   }
-  return passages;
+  return acceptedAlignments;
 }
 
 function findCandidates(index: QuranIndex, query: Query): Alignment[] {
@@ -72,9 +76,9 @@ function containsSeed({ querySpan, quranSpan }: Alignment, seed: Seed): boolean 
 }
 
 /** Returns the part of the query around `seed` that no passage occupies. */
-function getFreeSpan(query: Query, passages: Alignment[], seed: Seed): Span | undefined {
+function getFreeSpan(query: Query, acceptedAlignments: Alignment[], seed: Seed): Span | undefined {
   const span = { start: 0, end: query.skeleton.length };
-  for (const { querySpan } of passages) {
+  for (const { querySpan } of acceptedAlignments) {
     if (querySpan.end <= seed.queryOffset) {
       span.start = Math.max(span.start, querySpan.end);
     } else if (querySpan.start >= seed.queryOffset + GRAM_LENGTH) {
@@ -86,7 +90,7 @@ function getFreeSpan(query: Query, passages: Alignment[], seed: Seed): Span | un
   return span;
 }
 
-function isPassage(index: QuranIndex, query: Query, alignment: Alignment): boolean {
+function isAcceptedAlignment(index: QuranIndex, query: Query, alignment: Alignment): boolean {
   const { querySpan, quranSpan, score } = alignment;
   if (score >= CONCLUSIVE_SCORE) return true;
   const queryLetters = query.skeleton.slice(querySpan.start, querySpan.end);

@@ -1,7 +1,10 @@
 import { formatQuranRef, parseQuranRef, type VerseRange } from '@companion/scripture/source-ref';
 import { sumScores, type RefScores } from './ref-scores';
 
-const MAX_PASSAGE_VERSE_COUNT = 5;
+// The numeric constants are heuristics with no recorded derivation. To measure a change, run
+// `npm run evaluate -- retrieval`.
+
+const MAX_RANGE_VERSE_COUNT = 5;
 
 /** A neighbouring verse joins a search hit when it scores at least this share of the hit. */
 const MIN_NEIGHBOUR_SCORE_RATIO = 0.4;
@@ -22,30 +25,34 @@ export function sharesVerse(left: VerseRange, right: VerseRange): boolean {
   );
 }
 
-function splitIntoPassages(range: VerseRange): VerseRange[] {
+function splitIntoVerseRanges(range: VerseRange): VerseRange[] {
   return listVerses(range)
-    .filter((_, offset) => offset % MAX_PASSAGE_VERSE_COUNT === 0)
+    .filter((_, offset) => offset % MAX_RANGE_VERSE_COUNT === 0)
     .map((firstVerse) => ({
       surahNumber: range.surahNumber,
       firstVerse,
-      lastVerse: Math.min(firstVerse + MAX_PASSAGE_VERSE_COUNT - 1, range.lastVerse),
+      lastVerse: Math.min(firstVerse + MAX_RANGE_VERSE_COUNT - 1, range.lastVerse),
     }));
 }
 
 /** Adds the better of the two adjacent verses for as long as it also matches the query. */
-function extendPassage(passage: VerseRange, verseScores: RefScores, minScore: number): VerseRange {
-  const { surahNumber, firstVerse, lastVerse } = passage;
+function extendVerseRange(
+  verseRange: VerseRange,
+  verseScores: RefScores,
+  minScore: number,
+): VerseRange {
+  const { surahNumber, firstVerse, lastVerse } = verseRange;
   const previousScore = getVerseScore(verseScores, surahNumber, firstVerse - 1);
   const nextScore = getVerseScore(verseScores, surahNumber, lastVerse + 1);
-  const isFull = listVerses(passage).length >= MAX_PASSAGE_VERSE_COUNT;
-  if (isFull || Math.max(previousScore, nextScore) <= minScore) return passage;
+  const isFull = listVerses(verseRange).length >= MAX_RANGE_VERSE_COUNT;
+  if (isFull || Math.max(previousScore, nextScore) <= minScore) return verseRange;
 
   const extension =
     nextScore >= previousScore ? { lastVerse: lastVerse + 1 } : { firstVerse: firstVerse - 1 };
-  return extendPassage({ ...passage, ...extension }, verseScores, minScore);
+  return extendVerseRange({ ...verseRange, ...extension }, verseScores, minScore);
 }
 
-interface PassageCandidates {
+interface VerseRangeCandidates {
   /** Returned first and exactly as named, in parts when longer than a passage. */
   pinnedRefs: string[];
   /** Scores of the verse ranges that topics and subjects cite. */
@@ -54,42 +61,42 @@ interface PassageCandidates {
 }
 
 /** Returns up to `limit` passages of at most five verses, the best first. */
-export function selectPassages(
-  { pinnedRefs, curatedScores, verseScores }: PassageCandidates,
+export function selectVerseRanges(
+  { pinnedRefs, curatedScores, verseScores }: VerseRangeCandidates,
   limit: number,
 ): VerseRange[] {
   const curatedCandidates = sumScores(curatedScores).flatMap(([ref, curatedScore]) =>
-    parsePassages(ref).map((passage) => {
-      const scores = listVerses(passage).map((verse) =>
-        getVerseScore(verseScores, passage.surahNumber, verse),
+    parseVerseRanges(ref).map((verseRange) => {
+      const scores = listVerses(verseRange).map((verse) =>
+        getVerseScore(verseScores, verseRange.surahNumber, verse),
       );
-      return { passage, score: curatedScore + Math.max(...scores) };
+      return { verseRange, score: curatedScore + Math.max(...scores) };
     }),
   );
   const searchCandidates = [...verseScores].flatMap(([ref, score]) =>
-    parsePassages(ref).map((passage) => ({ passage, score })),
+    parseVerseRanges(ref).map((verseRange) => ({ verseRange, score })),
   );
   const candidates = [...curatedCandidates, ...searchCandidates].sort(
     (left, right) => right.score - left.score,
   );
 
-  const passages = [...new Set(pinnedRefs)].flatMap(parsePassages).slice(0, limit);
+  const verseRanges = [...new Set(pinnedRefs)].flatMap(parseVerseRanges).slice(0, limit);
   const isNew = (candidate: VerseRange): boolean =>
-    !passages.some((passage) => sharesVerse(passage, candidate));
-  for (const { passage, score } of candidates) {
-    if (passages.length >= limit) break;
-    const extendedPassage = extendPassage(
-      passage,
+    !verseRanges.some((verseRange) => sharesVerse(verseRange, candidate));
+  for (const { verseRange, score } of candidates) {
+    if (verseRanges.length >= limit) break;
+    const extendedVerseRange = extendVerseRange(
+      verseRange,
       verseScores,
       MIN_NEIGHBOUR_SCORE_RATIO * Math.min(score, 1),
     );
-    const newPassage = [extendedPassage, passage].find(isNew);
-    if (newPassage) passages.push(newPassage);
+    const newVerseRange = [extendedVerseRange, verseRange].find(isNew);
+    if (newVerseRange) verseRanges.push(newVerseRange);
   }
-  return passages;
+  return verseRanges;
 }
 
-function parsePassages(ref: string): VerseRange[] {
+function parseVerseRanges(ref: string): VerseRange[] {
   const range = parseQuranRef(ref);
-  return range ? splitIntoPassages(range) : [];
+  return range ? splitIntoVerseRanges(range) : [];
 }

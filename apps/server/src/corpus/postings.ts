@@ -1,7 +1,7 @@
 import type { Language } from '@companion/contracts/language';
 import { sql } from 'kysely';
-import type { Database } from '../../database/database';
-import { insertRows } from '../import/insert-rows';
+import type { Database } from '../database/database';
+import { insertRows } from '../database/insert-rows';
 
 export type IndexName = 'hadith' | `quran-${Language | 'ar' | 'footnotes'}`;
 
@@ -14,10 +14,11 @@ export interface IndexQuery {
   weight: number;
 }
 
+/** k1 = 1.2 and b = 0.75 are the standard BM25 parameters. */
 const BM25_K1 = 1.2;
-/** Verses of law are long, so a verse's length must count for little. */
-const BM25_B_FOR_VERSES = 0.2;
 const BM25_B_FOR_HADITH = 0.75;
+/** Low because verses of law are long. The exact value has no recorded derivation. */
+const BM25_B_FOR_VERSES = 0.2;
 
 /**
  * An entry is a 32-bit document ID followed by a 32-bit float weight. A common term has thousands,

@@ -1,6 +1,6 @@
 import { sql, type Insertable } from 'kysely';
-import type { Database } from '../../database/database';
-import type { CorpusTables } from '../../database/migrations/002-corpus';
+import type { Database } from './database';
+import type { CorpusTables } from './migrations/002-corpus';
 
 const BATCH_ROW_COUNT = 2000;
 
