@@ -29,15 +29,48 @@ const PROPERTIES_MISSING_IN_HERMES = [
   { object: 'Object', property: 'groupBy' },
 ];
 
+/** Each of these directories holds several features. */
+const FEATURE_GROUPS = ['ask', 'play', 'scan', 'settings', 'worship'];
+
+function listAppDirectory(directory) {
+  return readdirSync(new URL(`${APP}/${directory}`, import.meta.url));
+}
+
+const FEATURES = listAppDirectory('features').flatMap((name) =>
+  FEATURE_GROUPS.includes(name)
+    ? listAppDirectory(`features/${name}`).map((feature) => `${name}/${feature}`)
+    : name,
+);
+
+/** Limits a feature or service to its own locale file and the common one, and keeps screens out of its index. */
+function createModuleRules(layer, name) {
+  return {
+    files: [`${APP}/${layer}/${name}/**`],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CallExpression[callee.name="useTranslation"] Literal:not([value="${name}"], [value="common"])`,
+          message: `The namespace must be "${name}" or "common".`,
+        },
+        {
+          selector: 'ExportNamedDeclaration[source] > ExportSpecifier[exported.name=/Screen$/]',
+          message: 'Routes import screens by path.',
+        },
+      ],
+    },
+  };
+}
+
 function createImportZones() {
   const layers = [
     ['app'],
     ['shell'],
     ['features'],
+    ['services'],
     ['ui', 'ports', 'database', 'i18n', 'adapters'],
   ];
   const resolveLayer = (names) => names.map((name) => `${APP}/${name}`);
-  const features = readdirSync(new URL(`${APP}/features`, import.meta.url));
   return [
     { target: 'packages', from: ['apps', 'tools'] },
     {
@@ -61,19 +94,26 @@ function createImportZones() {
       ],
     },
     {
-      target: resolveLayer(['app', 'shell', 'features', 'ui', 'ports', 'database', 'i18n']),
+      target: resolveLayer([
+        'app',
+        'shell',
+        'features',
+        'services',
+        'ui',
+        'ports',
+        'database',
+        'i18n',
+      ]),
       from: `${APP}/adapters`,
     },
     ...layers.slice(1).map((layer, index) => ({
       target: resolveLayer(layer),
       from: resolveLayer(layers.slice(0, index + 1).flat()),
     })),
-    ...features.map((feature) => ({
+    ...FEATURES.map((feature) => ({
       target: `${APP}/features/${feature}`,
       from: `${APP}/features`,
-      except: ['conversations', 'preferences', 'wallet'].includes(feature)
-        ? [feature]
-        : [feature, ...features.map((name) => `${name}/index.ts`)],
+      except: [feature, ...FEATURES.map((name) => `${name}/index.ts`)],
     })),
   ];
 }
@@ -142,5 +182,7 @@ export default defineConfig(
       ],
     },
   },
+  FEATURES.map((name) => createModuleRules('features', name)),
+  listAppDirectory('services').map((name) => createModuleRules('services', name)),
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

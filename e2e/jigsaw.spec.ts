@@ -5,7 +5,7 @@ import { openApp } from './open-app';
 type Labels = Record<'start' | 'piece' | 'cell' | 'complete', string>;
 
 function readLabels(language: string) {
-  const path = `../apps/mobile/src/features/jigsaw/locales/${language}.json`;
+  const path = `../apps/mobile/src/features/play/jigsaw/locales/${language}.json`;
   return JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8')) as Labels;
 }
 

@@ -67,6 +67,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
+  experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

@@ -7,4 +7,5 @@ export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
   () => import('./steps/cities'),
   () => import('./steps/sample-photos'),
   () => import('./steps/software-licences'),
+  () => import('./steps/translation-types'),
 ];

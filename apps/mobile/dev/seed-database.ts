@@ -1,7 +1,7 @@
 import { createDatabase } from '../src/database/create-database';
 import type { DatabaseSeeder } from '../src/database/reset-context';
-import { saveSetting } from '../src/features/preferences';
 import type { Dependencies } from '../src/ports/dependencies';
+import { saveSetting } from '../src/services/preferences';
 import { COLLECTION_DEFINITIONS } from '../src/shell/collection-definitions';
 
 /** Writes `settings` by key and runs `seed`, before the app opens the database. */

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createFakeAnswer } from '../dev/fakes/chat-service';
-import { getLocalDate } from '../src/features/wallet/local-date';
+import { getLocalDate } from '../src/services/wallet/local-date';
 import type { CallServiceEvent, DisconnectReason } from '../src/ports/call-service';
 import { renderApp } from './render-app';
 import { seedWallet } from './seed-wallet';

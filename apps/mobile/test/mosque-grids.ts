@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { getCollection } from '../src/database/collection-definition';
-import { PLOTS } from '../src/features/mosque-builder/city-plan';
-import { mosqueCollection } from '../src/features/mosque-builder/collections';
+import { PLOTS } from '../src/features/play/mosque-builder/city-plan';
+import { mosqueCollection } from '../src/features/play/mosque-builder/collections';
 import {
   EMPTY_GRID,
   PAINT_COLORS,
   PART_VARIANTS,
   PARTS,
-} from '../src/features/mosque-builder/mosque-grid';
-import { parseGrid } from '../src/features/mosque-builder/templates';
+} from '../src/features/play/mosque-builder/mosque-grid';
+import { parseGrid } from '../src/features/play/mosque-builder/templates';
 
 const LEGEND = {
   W: { part: 'wall', variant: 'plaster', color: 'sand' },

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { z } from 'zod';
-import type { CityArea } from '../../../apps/mobile/src/features/location/city-data-format';
+import type { CityArea } from '../../../apps/mobile/src/services/location/city-data-format';
 import additionalNames from './additional-names.json';
 import regionNames from './region-names.json';
 

@@ -43,7 +43,7 @@ function listDependencyNames(manifestPath: string): string[] {
 /** The licences of the app's direct dependencies, which include its fonts. */
 export const step: GenerateStep = {
   modulePath: import.meta.filename,
-  outputDirectory: resolveRepositoryPath('apps/mobile/src/features/privacy/generated'),
+  outputDirectory: resolveRepositoryPath('apps/mobile/src/features/settings/privacy/generated'),
   inputPaths: [APP_MANIFEST_PATH, resolveRepositoryPath('package-lock.json')],
   createFiles() {
     const names = [...new Set(listDependencyNames(APP_MANIFEST_PATH))].sort();

@@ -1,6 +1,6 @@
 import { parseQuranRef } from '@companion/scripture/source-ref';
-import { listAllAffirmations } from '../../../apps/mobile/src/features/affirmations/affirmation-content';
-import type { Affirmation } from '../../../apps/mobile/src/features/affirmations/affirmation-schema';
+import { listAllAffirmations } from '../../../apps/mobile/src/features/worship/affirmations/affirmation-content';
+import type { Affirmation } from '../../../apps/mobile/src/features/worship/affirmations/affirmation-schema';
 import type { CheckContext, ContentCheck } from '../content-check';
 import { verifyRefs } from '../verify-refs';
 import { verifySearchTerms } from '../verify-search-terms';

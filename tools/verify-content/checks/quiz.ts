@@ -1,12 +1,12 @@
 import { getBasmala } from '@companion/scripture/quran-text';
 import { parseQuranRef } from '@companion/scripture/source-ref';
 import { getSurah, SURAHS, type Surah } from '@companion/scripture/surahs';
-import { listQuestions } from '../../../apps/mobile/src/features/millionaire/question-packs';
+import { listQuestions } from '../../../apps/mobile/src/features/play/millionaire/question-packs';
 import {
   formatOption,
   type Question,
   type SurahFact,
-} from '../../../apps/mobile/src/features/millionaire/question-schema';
+} from '../../../apps/mobile/src/features/play/millionaire/question-schema';
 import type { CheckContext, ContentCheck } from '../content-check';
 import { verifyRefs } from '../verify-refs';
 import { verifySearchTerms } from '../verify-search-terms';

@@ -1,4 +1,4 @@
-import { computeExpectedField } from '../../src/features/qibla/magnetic-model';
+import { computeExpectedField } from '../../src/features/worship/qibla/magnetic-model';
 import type { MotionSample, MotionSensors } from '../../src/ports/motion-sensors';
 import type { DeviceState, SimulatedDevice } from '../simulated-device';
 import { simulateMotion } from './simulate-motion';

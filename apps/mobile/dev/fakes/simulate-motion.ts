@@ -1,4 +1,4 @@
-import { toRadians } from '../../src/features/location/geodesy';
+import { toRadians } from '@companion/prayer/geodesy';
 import type { MotionSample, Vector3 } from '../../src/ports/motion-sensors';
 
 /** Angles are in degrees and apply in the order listed. */

@@ -10,6 +10,7 @@ import { createCryptography } from './cryptography';
 import { createDatabaseStorage } from './database-storage';
 import { createFileStore } from './file-store';
 import { createHaptics } from './haptics';
+import { createApiClient } from './http/api-client';
 import { createInstallIdentity } from './install-identity';
 import { createKeepAwake } from './keep-awake';
 import { createDeviceLocation } from './location';
@@ -22,7 +23,6 @@ import { createPurchaseVerifier } from './purchase-verifier';
 import { createSharing } from './sharing';
 import { createSystem } from './system';
 import { createViewCapture } from './view-capture';
-import { createApiClient } from './http/api-client';
 
 export function createDependencies(serverUrl: string): Dependencies {
   const installIdentity = createInstallIdentity();

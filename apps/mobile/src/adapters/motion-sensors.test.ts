@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { simulateMotion, type SimulatedPose } from '../../dev/fakes/simulate-motion';
-import { computeAttitude } from '../features/qibla/attitude';
+import { computeAttitude } from '../features/worship/qibla/attitude';
 import type { Vector3 } from '../ports/motion-sensors';
 import { createMotionSensors } from './motion-sensors';
 

@@ -5,14 +5,14 @@ interface LiveQuery<Result> {
   $: Observable<Result>;
 }
 
-type Emission<Result> = { query: LiveQuery<Result> } & ({ result: Result } | { error: Error });
+type QueryOutcome<Result> = { query: LiveQuery<Result> } & ({ result: Result } | { error: Error });
 
 /**
  * Returns the current result of an RxDB query, or undefined while it loads. RxDB returns the same
  * object for equal queries, so `query` needs no memoization. A failed read reaches the error boundary.
  */
 export function useLiveQuery<Result>(query: LiveQuery<Result>): Result | undefined {
-  const [emission, setEmission] = useState<Emission<Result>>();
+  const [emission, setEmission] = useState<QueryOutcome<Result>>();
 
   useEffect(() => {
     const subscription = query.$.subscribe({

@@ -2,20 +2,15 @@ import 'intl-pluralrules';
 import type { Language } from '@companion/contracts/language';
 import { createInstance, type i18n, type ResourceKey, type ResourceLanguage } from 'i18next';
 import { localeModules } from '../bundled-modules';
+import { getNamespace } from './namespace';
 
-/** A feature's directory name is its namespace; i18n/locales holds the namespace `common`. */
-function createNamespaces(language: Language): ResourceLanguage {
-  const paths = localeModules.keys().filter((path) => path.endsWith(`/${language}.json`));
-  const namespaces: ResourceLanguage = {};
-  for (const path of paths) {
-    const namespace = /features\/([\w-]+)\//.exec(path)?.[1] ?? 'common';
-    // A getter, so that the file is evaluated when a screen first uses it.
-    Object.defineProperty(namespaces, namespace, {
-      enumerable: true,
-      get: () => localeModules<ResourceKey>(path),
-    });
-  }
-  return namespaces;
+function loadNamespaces(language: Language): ResourceLanguage {
+  return Object.fromEntries(
+    localeModules
+      .keys()
+      .filter((path) => path.endsWith(`/${language}.json`))
+      .map((path) => [getNamespace(path), localeModules<ResourceKey>(path)]),
+  );
 }
 
 export function createI18n(language: Language): i18n {
@@ -24,7 +19,7 @@ export function createI18n(language: Language): i18n {
   void instance.init({
     lng: language,
     fallbackLng: false,
-    resources: { [language]: createNamespaces(language) },
+    resources: { [language]: loadNamespaces(language) },
     defaultNS: 'common',
     interpolation: { escapeValue: false },
     saveMissing: true,

@@ -1,12 +1,4 @@
-export interface Coordinates {
-  latitude: number;
-  longitude: number;
-}
-
-export interface Position extends Coordinates {
-  /** Radius of uncertainty. It is several kilometres when the user allows only an approximate location. */
-  accuracyKm: number;
-}
+import type { Position } from '@companion/prayer/geodesy';
 
 export interface DeviceLocation {
   /** Never shows a prompt. */

@@ -3,10 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, UnistylesRuntime } from 'react-native-unistyles';
-import { languageSetting, useSettingValue, useThemeName } from '../features/preferences';
 import { LanguageProvider } from '../i18n/language-context';
 import { getDirection, type Direction } from '../i18n/languages';
 import { useDependencies } from '../ports/dependencies';
+import { languageSetting, useSettingValue, useThemeName } from '../services/preferences';
 import { themes } from '../ui/theme/themes';
 import { ToastProvider } from '../ui/toast';
 

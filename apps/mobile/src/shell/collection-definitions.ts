@@ -1,13 +1,13 @@
-import { affirmationsCollections } from '../features/affirmations/collections';
-import { conversationsCollections } from '../features/conversations/collections';
-import { gamesCollections } from '../features/games/collections';
+import { conversationsCollections } from '../features/ask/conversation/collections';
 import { imageStudioCollections } from '../features/image-studio/collections';
-import { mosqueBuilderCollections } from '../features/mosque-builder/collections';
-import { preferencesCollections } from '../features/preferences/collections';
-import { quranCollections } from '../features/quran/collections';
-import { scansCollections } from '../features/scans/collections';
-import { storiesCollections } from '../features/stories/collections';
-import { walletCollections } from '../features/wallet/collections';
+import { gamesCollections } from '../features/play/common/collections';
+import { mosqueBuilderCollections } from '../features/play/mosque-builder/collections';
+import { storiesCollections } from '../features/play/stories/collections';
+import { scansCollections } from '../features/scan/history/collections';
+import { affirmationsCollections } from '../features/worship/affirmations/collections';
+import { quranCollections } from '../features/worship/quran/collections';
+import { preferencesCollections } from '../services/preferences/collections';
+import { walletCollections } from '../services/wallet/collections';
 
 /** RxDB's free edition opens at most 13 collections. */
 export const COLLECTION_DEFINITIONS = [

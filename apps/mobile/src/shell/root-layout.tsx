@@ -1,9 +1,9 @@
 import { DefaultTheme, LocaleProvider, Stack, ThemeProvider, type Theme } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
-import { onboardedSetting, useSettingValue } from '../features/preferences';
-import { ConsentProvider } from '../features/requests';
 import { useDirection } from '../i18n/language-context';
+import { ConsentProvider } from '../services/consent';
+import { onboardedSetting, useSettingValue } from '../services/preferences';
 import { GemLifecycle } from './gem-lifecycle';
 
 function useNavigationTheme(): Theme {

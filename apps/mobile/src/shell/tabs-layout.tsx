@@ -16,7 +16,7 @@ const TABS = [
   { routeName: 'scan', labelKey: 'tabs.scan', icon: ScanLine },
   { routeName: 'play', labelKey: 'tabs.play', icon: Puzzle },
   { routeName: 'me', labelKey: 'tabs.me', icon: SlidersHorizontal },
-];
+] as const;
 
 /** Grows with its labels; the stock bar has a fixed height that clips Nastaliq. */
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {

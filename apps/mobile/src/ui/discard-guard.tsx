@@ -6,23 +6,24 @@ import { ConfirmSheet } from './confirm-sheet';
 
 interface DiscardGuardProps {
   hasDraft: boolean;
-  /** A namespace with its own `discard` texts. */
-  namespace?: string;
+  /** Replaces the texts about an unsent message. */
+  texts?: { title: string; message: string; confirm: string };
 }
 
 /** Asks before the user leaves a screen that holds unsaved work. */
-export function DiscardGuard({ hasDraft, namespace }: DiscardGuardProps): ReactNode {
-  const { t } = useTranslation(namespace);
+export function DiscardGuard({ hasDraft, texts }: DiscardGuardProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasDraft, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
+  const { title, message, confirm } = texts ?? t('discard', { returnObjects: true });
   return (
     <ConfirmSheet
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
+      title={title}
+      message={message}
+      confirmLabel={confirm}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(undefined)}
     />

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import seedrandom from 'seedrandom';
 import { getCollection } from '../../src/database/collection-definition';
 import { createSqliteStorage } from '../../src/database/sqlite-storage';
-import { gameScoreCollection } from '../../src/features/games/collections';
+import { gameScoreCollection } from '../../src/features/play/common/collections';
 import { completeJigsaw, playJigsaw } from '../games/jigsaw-actions';
 import { completeMemoryRound, getCard, playMemoryRound } from '../games/memory-match-actions';
 import { completeMillionaireRound } from '../games/millionaire-actions';

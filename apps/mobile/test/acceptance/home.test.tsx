@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { selectDailyAffirmation } from '../../src/features/affirmations/select-affirmation';
-import cityData from '../../src/features/location/generated/city-data.cjs';
+import { selectDailyAffirmation } from '../../src/features/worship/affirmations/select-affirmation';
+import cityData from '../../src/services/location/generated/city-data.cjs';
 import { renderApp } from '../render-app';
 import { pressButton } from '../user-actions';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import seedrandom from 'seedrandom';
-import { formatOption } from '../../src/features/millionaire/question-schema';
+import { formatOption } from '../../src/features/play/millionaire/question-schema';
 import {
   completeMillionaireRound,
   getVisibleQuestion,

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
-import { PALETTE } from '../../src/features/mosque-builder/artwork/palette';
+import { PALETTE } from '../../src/features/play/mosque-builder/artwork/palette';
 import { listBuiltCells, openMosqueRoute, pressCell, selectTool } from '../mosque-actions';
 import { enterText, pressButton } from '../user-actions';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createLocationFromCity } from '../../src/features/location/saved-location';
-import { searchCities } from '../../src/features/location/search-cities';
+import { createLocationFromCity } from '../../src/services/location/saved-location';
+import { searchCities } from '../../src/services/location/search-cities';
 import { renderApp } from '../render-app';
 import { pressButton, pressControl } from '../user-actions';
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getCollection } from '../../src/database/collection-definition';
-import { storyProgressCollection } from '../../src/features/stories/collections';
+import { storyProgressCollection } from '../../src/features/play/stories/collections';
 import { renderApp } from '../render-app';
 import { findPageText } from '../story-actions';
 import { pressButton, pressControl } from '../user-actions';

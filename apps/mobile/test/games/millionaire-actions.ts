@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { LEVEL_COUNT } from '../../src/features/millionaire/ladder';
-import { listQuestions } from '../../src/features/millionaire/question-packs';
-import { formatOption } from '../../src/features/millionaire/question-schema';
+import { LEVEL_COUNT } from '../../src/features/play/millionaire/ladder';
+import { listQuestions } from '../../src/features/play/millionaire/question-packs';
+import { formatOption } from '../../src/features/play/millionaire/question-schema';
 import { pressButton, pressControl } from '../user-actions';
 
 export function getVisibleQuestion(language = 'en') {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { WORDS_PER_ROUND } from '../../src/features/word-scramble/scramble-round';
-import { splitLetters } from '../../src/features/word-scramble/split-letters';
-import { listWords } from '../../src/features/word-scramble/word-lists';
+import { WORDS_PER_ROUND } from '../../src/features/play/word-scramble/scramble-round';
+import { splitLetters } from '../../src/features/play/word-scramble/split-letters';
+import { listWords } from '../../src/features/play/word-scramble/word-lists';
 import { pressButton } from '../user-actions';
 
 /** The letters of the word whose clue is on the screen. */

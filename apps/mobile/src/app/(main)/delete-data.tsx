@@ -1,1 +1,1 @@
-export { DeleteDataScreen as default } from '../../features/privacy/delete-data-screen';
+export { DeleteDataScreen as default } from '../../features/settings/privacy/delete-data-screen';

@@ -1,1 +1,1 @@
-export { CitySearchScreen as default } from '../../features/location';
+export { CitySearchScreen as default } from '../../features/settings/city-search/city-search-screen';

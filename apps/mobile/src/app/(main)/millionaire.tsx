@@ -1,1 +1,1 @@
-export { MillionaireScreen as default } from '../../features/millionaire';
+export { MillionaireScreen as default } from '../../features/play/millionaire/millionaire-screen';

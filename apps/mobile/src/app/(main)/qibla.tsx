@@ -1,1 +1,1 @@
-export { QiblaScreen as default } from '../../features/qibla';
+export { QiblaScreen as default } from '../../features/worship/qibla/qibla-screen';

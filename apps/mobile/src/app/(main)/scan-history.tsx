@@ -1,1 +1,1 @@
-export { ScanHistoryScreen as default } from '../../features/scans/scan-history-screen';
+export { ScanHistoryScreen as default } from '../../features/scan/history/scan-history-screen';

@@ -3,7 +3,9 @@ import type { SqliteConnection } from './sqlite-connection';
 
 export interface ConnectionQueue {
   /** Runs `operation` with exclusive use of the connection, after all earlier operations. */
-  enqueue<Result>(operation: (connection: SqliteConnection) => Promise<Result>): Promise<Result>;
+  enqueueOperation<Result>(
+    operation: (connection: SqliteConnection) => Promise<Result>,
+  ): Promise<Result>;
   waitUntilIdle(): Promise<void>;
 }
 
@@ -33,7 +35,7 @@ export function createConnectionQueue(
   }
 
   return {
-    enqueue: (operation) => runExclusively(async () => operation(await getConnection())),
+    enqueueOperation: (operation) => runExclusively(async () => operation(await getConnection())),
     waitUntilIdle: () => runExclusively(() => undefined),
   };
 }

@@ -22,10 +22,10 @@ export function createSqliteStorage(
         // A migration reads the previous version's table while it writes the current one.
         const tableName = `${databaseName}-${collectionName}-${schema.version}`;
         const sql = buildCreateTableSql(tableName, schema);
-        await queue.enqueue((connection) => connection.execAsync(sql));
+        await queue.enqueueOperation((connection) => connection.execAsync(sql));
         return new SqliteStorageInstance(queue, tableName, parameters);
       },
     },
-    eraseAll: () => queue.enqueue(eraseDatabase),
+    eraseAll: () => queue.enqueueOperation(eraseDatabase),
   };
 }

@@ -67,7 +67,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     writeRows: BulkWriteRow<Document>[],
     context: string,
   ): Promise<RxStorageBulkWriteResponse<Document>> {
-    return this.enqueue(async (connection) => {
+    return this.enqueueOperation(async (connection) => {
       const ids = writeRows.map(({ document }) => this.getId(document));
       const storedDocuments = await this.selectByIds(connection, ids);
       const { bulkInsertDocs, bulkUpdateDocs, errors, eventBulk, newestRow } =
@@ -104,13 +104,15 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     ids: string[],
     withDeleted: boolean,
   ): Promise<RxDocumentData<Document>[]> {
-    const documents = await this.enqueue((connection) => this.selectByIds(connection, ids));
+    const documents = await this.enqueueOperation((connection) =>
+      this.selectByIds(connection, ids),
+    );
     return documents.filter((document) => withDeleted || !document._deleted);
   }
 
   query({ query }: PreparedQuery<Document>): Promise<RxStorageQueryResult<Document>> {
     const { whereSql, parameters, isFilterExact, orderBySql } = compileQuery(this.schema, query);
-    return this.enqueue(async (connection) => {
+    return this.enqueueOperation(async (connection) => {
       if (isFilterExact && orderBySql) {
         const clauses = `WHERE ${whereSql} ORDER BY ${orderBySql} LIMIT ? OFFSET ?`;
         const pageParameters = [...parameters, query.limit ?? SQL_NO_LIMIT, query.skip];
@@ -132,7 +134,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
       return { count: documents.length, mode: 'slow' };
     }
     const sql = `SELECT count(*) AS count FROM ${this.table} WHERE ${whereSql}`;
-    const [row] = await this.enqueue((connection) =>
+    const [row] = await this.enqueueOperation((connection) =>
       connection.getAllAsync<{ count: number }>(sql, parameters),
     );
     return { count: row?.count ?? 0, mode: 'fast' };
@@ -149,12 +151,16 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   async cleanup(minimumDeletedTimeMs: number): Promise<boolean> {
     const sql = `DELETE FROM ${this.table}
       WHERE json_extract(data, '$._deleted') = 1 AND json_extract(data, '$._meta.lwt') < ?`;
-    await this.enqueue((connection) => connection.runAsync(sql, [now() - minimumDeletedTimeMs]));
+    await this.enqueueOperation((connection) =>
+      connection.runAsync(sql, [now() - minimumDeletedTimeMs]),
+    );
     return true;
   }
 
   async remove(): Promise<void> {
-    await this.enqueue((connection) => connection.execAsync(`DROP TABLE IF EXISTS ${this.table}`));
+    await this.enqueueOperation((connection) =>
+      connection.execAsync(`DROP TABLE IF EXISTS ${this.table}`),
+    );
     await this.close();
   }
 
@@ -165,11 +171,11 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   }
 
   /** Rejects after close(), so that a late write cannot restore data after eraseAll(). */
-  private async enqueue<Result>(
+  private async enqueueOperation<Result>(
     operation: (connection: SqliteConnection) => Promise<Result>,
   ): Promise<Result> {
     if (this.isClosed) throw new Error(`The storage instance of table ${this.table} is closed`);
-    return this.queue.enqueue(operation);
+    return this.queue.enqueueOperation(operation);
   }
 
   private getId(document: RxDocumentData<Document>): string {

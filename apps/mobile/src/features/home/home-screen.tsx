@@ -1,13 +1,13 @@
+import { computeQibla, roundBearing } from '@companion/prayer/qibla-bearing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language-context';
+import { useUserLocation } from '../../services/location';
+import { GemBalance } from '../../services/wallet';
 import { Column, Row, TabScreen } from '../../ui';
-import { DailyAffirmationCard } from '../affirmations';
-import { useUserLocation } from '../location';
-import { PrayerSummaryCard } from '../prayer-times';
-import { computeQibla, roundBearing } from '../qibla';
-import { ContinueReadingCard, formatProgress, useSurahProgress } from '../quran';
-import { GemBalance } from '../wallet';
+import { DailyAffirmationCard } from '../worship/affirmations';
+import { PrayerSummaryCard } from '../worship/prayer-times';
+import { ContinueReadingCard, formatProgress, useSurahProgress } from '../worship/quran';
 import { ShortcutTile } from './shortcut-tile';
 import { ImageStudioArtwork, LanternArtwork, QiblaArtwork, QuranArtwork } from './tile-artwork';
 

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
@@ -8,7 +8,7 @@ import { Card, StarPattern, Text, type ColorName } from '../../ui';
 interface ShortcutTileProps {
   title: string;
   subtitle: string;
-  route: string;
+  route: Href;
   artwork: ReactNode;
   background: ColorName;
 }

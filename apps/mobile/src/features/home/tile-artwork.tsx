@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 import { createStarPath } from '../../ui';
-import { KaabaShape } from '../qibla';
+import { KaabaShape } from '../worship/qibla';
 
 // Each artwork is SVG content that fits an 80-unit square centred on the origin.
 

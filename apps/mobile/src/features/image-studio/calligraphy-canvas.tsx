@@ -5,7 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDependencies } from '../../ports/dependencies';
 import { createStarPath, spacing, Text } from '../../ui';
-import { GLAZES } from '../../ui/artwork';
+import { ILLUSTRATION_COLORS } from '../../ui/artwork';
 import type { TypesettingJob } from './use-typesetting';
 
 /** The canvas side at which the font scales below apply. */
@@ -59,27 +59,27 @@ export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
       />
       <View style={styles.medallion}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Rect width={100} height={100} fill={GLAZES.night} fillOpacity={0.15} />
+          <Rect width={100} height={100} fill={ILLUSTRATION_COLORS.night} fillOpacity={0.15} />
           <Path
             d={createStarPath(50, 50, 41)}
-            fill={GLAZES.night}
+            fill={ILLUSTRATION_COLORS.night}
             fillOpacity={0.94}
-            stroke={GLAZES.gold}
+            stroke={ILLUSTRATION_COLORS.gold}
             strokeWidth={0.8}
           />
           <Path
             d={createStarPath(50, 50, 38.8)}
             fill="none"
-            stroke={GLAZES.gold}
+            stroke={ILLUSTRATION_COLORS.gold}
             strokeWidth={0.25}
           />
         </Svg>
       </View>
-      {renderText(lines.join('\n'), VERSE_SCALE, GLAZES.ivory)}
+      {renderText(lines.join('\n'), VERSE_SCALE, ILLUSTRATION_COLORS.ivory)}
       {renderText(
         `${getSurah(surahNumber).arabicName} ${toArabicDigits(verseNumber)}`,
         CITATION_SCALE,
-        GLAZES.gold,
+        ILLUSTRATION_COLORS.gold,
       )}
     </View>
   );

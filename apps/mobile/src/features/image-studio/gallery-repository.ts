@@ -34,7 +34,7 @@ export function createGalleryRepository(
       collection.find({ sort: [{ createdAt: 'desc' }, { id: 'desc' }], limit }),
     queryImage: (id) => collection.findOne(id),
     async saveImage(image, base64) {
-      // The file comes first, because the document is what proves that the gems were spent.
+      // The file is written first, because recovery settles the hold when the document exists.
       const filePath = getFilePath(image.id, image.style);
       await fileStore.writeFile(filePath, base64);
       await collection.insert({ ...image, filePath, createdAt: new Date().toISOString() });

@@ -1,6 +1,6 @@
 import type { ImageRefusalReason, ImageRequest } from '@companion/contracts/images';
 import type { Dependencies } from '../../ports/dependencies';
-import { IMAGE_COST_GEMS } from '../wallet';
+import { IMAGE_COST_GEMS } from '../../services/wallet';
 import type { CalligraphyText } from './calligraphy-texts';
 import { resolveHold, type StudioRepositories } from './resolve-holds';
 import type { TypesetCalligraphy } from './use-typesetting';

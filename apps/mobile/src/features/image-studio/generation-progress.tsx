@@ -35,9 +35,9 @@ export function GenerationProgress({
   typesettingJob,
   onCancel,
 }: GenerationProgressProps): ReactNode {
-  const { t } = useTranslation('image-studio');
+  const { t } = useTranslation(['image-studio', 'common']);
   const { keepAwake } = useDependencies();
-  // Generation outlasts the screen timeout, and iOS drops the connection of a locked app.
+  // Generation can exceed the screen timeout, and iOS drops the connection of a locked app.
   useEffect(() => keepAwake.acquireLock(), [keepAwake]);
 
   // Not in the footer, where the second tap of a double tap on "Generate" would land on it.

@@ -8,7 +8,7 @@ import type { GeneratedImage } from './collections';
 import { getFileFormat } from './gallery-repository';
 
 export function ImageActions({ image }: { image: GeneratedImage }): ReactNode {
-  const { t } = useTranslation('image-studio');
+  const { t } = useTranslation(['image-studio', 'common']);
   const { fileStore, photoLibrary, sharing, system } = useDependencies();
   const showToast = useToast();
   const showFailure = useFailureToast();

@@ -8,6 +8,8 @@ import { formatDate } from '../../i18n/format-date';
 import { useLanguage } from '../../i18n/language-context';
 import { detectScriptLanguage } from '../../i18n/languages';
 import { useDependencies } from '../../ports/dependencies';
+import { ReportButton } from '../../services/requests';
+import { useWalletRepository } from '../../services/wallet';
 import {
   Column,
   ConfirmSheet,
@@ -19,8 +21,6 @@ import {
   Text,
   useFailureToast,
 } from '../../ui';
-import { ReportButton } from '../requests';
-import { useWalletRepository } from '../wallet';
 import type { GeneratedImage } from './collections';
 import { ImageActions } from './image-actions';
 import { useGalleryRepository } from './use-gallery-repository';
@@ -48,7 +48,7 @@ function ImageCaption({ image }: { image: GeneratedImage }): ReactNode {
 }
 
 export function ImageScreen(): ReactNode {
-  const { t } = useTranslation('image-studio');
+  const { t } = useTranslation(['image-studio', 'common']);
   const { imageId } = useLocalSearchParams<{ imageId: string }>();
   const router = useRouter();
   const { fileStore } = useDependencies();

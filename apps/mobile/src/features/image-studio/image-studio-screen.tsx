@@ -2,9 +2,9 @@ import { MAX_IMAGE_PROMPT_LENGTH } from '@companion/contracts/images';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RequestErrorNotice } from '../../services/requests';
+import { GemBalance, GemIcon, IMAGE_COST_GEMS } from '../../services/wallet';
 import { Button, Notice, Row, Screen, spacing, Text } from '../../ui';
-import { RequestErrorNotice } from '../requests';
-import { GemBalance, GemIcon, IMAGE_COST_GEMS } from '../wallet';
 import { CalligraphyPicker } from './calligraphy-picker';
 import { GenerationProgress } from './generation-progress';
 import { PromptField } from './prompt-field';
@@ -17,7 +17,7 @@ export function ImageStudioScreen(): ReactNode {
   const studio = useImageStudio();
   const { draft, errorCode, promptProblem, updateDraft, submitDraft } = studio;
 
-  // No link leads away during generation, because a covered screen cannot be captured.
+  // Links are hidden during generation, because an unfocused screen cannot be captured.
   if (studio.isGenerating) {
     return (
       <Screen title={t('title')}>

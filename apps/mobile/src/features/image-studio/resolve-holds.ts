@@ -1,4 +1,4 @@
-import type { WalletRepository } from '../wallet';
+import type { WalletRepository } from '../../services/wallet';
 import type { GalleryRepository } from './gallery-repository';
 
 export interface StudioRepositories {

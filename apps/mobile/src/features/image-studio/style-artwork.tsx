@@ -2,9 +2,9 @@ import type { ImageStyle } from '@companion/contracts/images';
 import { useId, type ReactNode } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createStarPath } from '../../ui';
-import { GLAZES } from '../../ui/artwork';
+import { ILLUSTRATION_COLORS } from '../../ui/artwork';
 
-const { deepGreen, dusk, gold, ivory, lapis, night, sunset, turquoise } = GLAZES;
+const { deepGreen, dusk, gold, ivory, lapis, night, sunset, turquoise } = ILLUSTRATION_COLORS;
 
 const LARGE_STAR_GRID = [0, 50, 100];
 const SMALL_STAR_GRID = [25, 75];

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useWalletRepository } from '../wallet';
+import { useWalletRepository } from '../../services/wallet';
 import { resolveInterruptedHolds } from './resolve-holds';
 import { useGalleryRepository } from './use-gallery-repository';
 

@@ -3,8 +3,8 @@ import { MAX_IMAGE_PROMPT_LENGTH, type ImageRefusalReason } from '@companion/con
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useDependencies } from '../../ports/dependencies';
-import { useAiRequest, type RequestErrorCode } from '../requests';
-import { IMAGE_COST_GEMS, useWallet, useWalletRepository } from '../wallet';
+import { useAiRequest, type RequestErrorCode } from '../../services/requests';
+import { IMAGE_COST_GEMS, useWallet, useWalletRepository } from '../../services/wallet';
 import { getDefaultCalligraphyText } from './calligraphy-texts';
 import { generateImage, type ImageDraft } from './generate-image';
 import { useGalleryRepository } from './use-gallery-repository';
@@ -68,7 +68,7 @@ export function useImageStudio(): ImageStudio {
   function submitDraft(): void {
     const prompt = draft.prompt.trim();
     const problem = findPromptProblem(prompt);
-    // Nobody is sent to buy gems for a prompt that would then be turned down.
+    // The prompt is validated before the balance, so a refused prompt never opens the store.
     const isRejected = problem !== undefined && problem !== 'empty';
     if (!isRejected && wallet && wallet.gems < IMAGE_COST_GEMS) {
       openStore();

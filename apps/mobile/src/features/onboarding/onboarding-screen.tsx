@@ -1,7 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  LanguagePicker,
+  onboardedSetting,
+  SchoolPicker,
+  useSetting,
+} from '../../services/preferences';
 import { Button, Column, HeroPanel, Rosette, Screen, Section, Text } from '../../ui';
-import { LanguagePicker, onboardedSetting, SchoolPicker, useSetting } from '../preferences';
 
 function WelcomePanel(): ReactNode {
   const { t } = useTranslation('onboarding');
@@ -21,7 +26,7 @@ function WelcomePanel(): ReactNode {
 }
 
 export function OnboardingScreen(): ReactNode {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation(['onboarding', 'common']);
   const [step, setStep] = useState<'language' | 'school'>('language');
   const [, setOnboarded] = useSetting(onboardedSetting);
 

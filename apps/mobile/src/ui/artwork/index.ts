@@ -7,7 +7,7 @@ export {
 } from './architecture-paths';
 export { Dates, Lantern, Tent, Well } from './camp';
 export { Eye, Highlight, Shade, Shadow, Stroke } from './details';
-export { GLAZES } from './glazes';
+export { ILLUSTRATION_COLORS } from './illustration-colors';
 export { PlacedGroup, type Placement } from './placement';
 export { Bush, Cypress, Palm, Tree } from './plants';
 export { Bird, Cloud, Crescent, Sky, Star, Sun } from './sky';

@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createStarPath } from '../star-path';
-import { GLAZES } from './glazes';
+import { ILLUSTRATION_COLORS } from './illustration-colors';
 import { PlacedGroup, type Placement } from './placement';
 
 const STAR_PATH = createStarPath(0, 0, 6, 0.45);
@@ -33,7 +33,7 @@ export function Sky({ width, height, colors }: SkyProps): ReactNode {
   );
 }
 
-export function Sun({ color = GLAZES.gold, ...placement }: SkyObjectProps): ReactNode {
+export function Sun({ color = ILLUSTRATION_COLORS.gold, ...placement }: SkyObjectProps): ReactNode {
   return (
     <PlacedGroup {...placement}>
       <Circle r={30} fill={color} opacity={0.16} />
@@ -43,7 +43,10 @@ export function Sun({ color = GLAZES.gold, ...placement }: SkyObjectProps): Reac
   );
 }
 
-export function Crescent({ color = GLAZES.ivory, ...placement }: SkyObjectProps): ReactNode {
+export function Crescent({
+  color = ILLUSTRATION_COLORS.ivory,
+  ...placement
+}: SkyObjectProps): ReactNode {
   return (
     <PlacedGroup {...placement}>
       <Path d="M2 -16A16 16 0 1 0 15 6A12.8 12.8 0 0 1 2 -16Z" fill={color} />
@@ -51,7 +54,10 @@ export function Crescent({ color = GLAZES.ivory, ...placement }: SkyObjectProps)
   );
 }
 
-export function Star({ color = GLAZES.ivory, ...placement }: SkyObjectProps): ReactNode {
+export function Star({
+  color = ILLUSTRATION_COLORS.ivory,
+  ...placement
+}: SkyObjectProps): ReactNode {
   return (
     <PlacedGroup {...placement}>
       <Path d={STAR_PATH} fill={color} />
@@ -59,7 +65,10 @@ export function Star({ color = GLAZES.ivory, ...placement }: SkyObjectProps): Re
   );
 }
 
-export function Cloud({ color = GLAZES.white, ...placement }: SkyObjectProps): ReactNode {
+export function Cloud({
+  color = ILLUSTRATION_COLORS.white,
+  ...placement
+}: SkyObjectProps): ReactNode {
   return (
     <PlacedGroup {...placement}>
       <Path
@@ -70,7 +79,10 @@ export function Cloud({ color = GLAZES.white, ...placement }: SkyObjectProps): R
   );
 }
 
-export function Bird({ color = GLAZES.deepTeal, ...placement }: SkyObjectProps): ReactNode {
+export function Bird({
+  color = ILLUSTRATION_COLORS.deepTeal,
+  ...placement
+}: SkyObjectProps): ReactNode {
   return (
     <PlacedGroup {...placement}>
       <Path d="M-10 -3Q-4 -6 0 0Q4 -7 11 -5Q4 -3 0 3Q-4 -3 -10 -3Z" fill={color} />

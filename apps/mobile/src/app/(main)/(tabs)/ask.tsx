@@ -1,1 +1,1 @@
-export { AskScreen as default } from '../../../features/ask/ask-screen';
+export { AskScreen as default } from '../../../features/ask/conversation/ask-screen';

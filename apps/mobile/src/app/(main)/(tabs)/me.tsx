@@ -1,1 +1,1 @@
-export { MeScreen as default } from '../../../features/me/me-screen';
+export { MeScreen as default } from '../../../features/settings/me/me-screen';

@@ -1,1 +1,1 @@
-export { ScanHubScreen as default } from '../../../features/scans/scan-hub-screen';
+export { ScanHubScreen as default } from '../../../features/scan/history/scan-hub-screen';

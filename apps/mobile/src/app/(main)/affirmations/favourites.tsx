@@ -1,1 +1,1 @@
-export { FavouritesScreen as default } from '../../../features/affirmations';
+export { FavouritesScreen as default } from '../../../features/worship/affirmations/favourites-screen';

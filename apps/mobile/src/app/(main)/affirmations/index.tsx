@@ -1,1 +1,1 @@
-export { AffirmationsScreen as default } from '../../../features/affirmations';
+export { AffirmationsScreen as default } from '../../../features/worship/affirmations/affirmations-screen';

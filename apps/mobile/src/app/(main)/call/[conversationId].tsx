@@ -1,1 +1,1 @@
-export { CallScreen as default } from '../../../features/call/call-screen';
+export { CallScreen as default } from '../../../features/ask/call/call-screen';

@@ -1,1 +1,1 @@
-export { ConversationScreen as default } from '../../../features/ask/conversation-screen';
+export { ConversationScreen as default } from '../../../features/ask/conversation/conversation-screen';

@@ -1,1 +1,1 @@
-export { HalalScreen as default } from '../../../features/halal/halal-screen';
+export { HalalScreen as default } from '../../../features/scan/halal/halal-screen';

@@ -1,1 +1,1 @@
-export { LandmarksScreen as default } from '../../../features/jigsaw';
+export { LandmarksScreen as default } from '../../../features/play/jigsaw/landmarks-screen';

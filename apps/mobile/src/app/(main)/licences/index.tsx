@@ -1,1 +1,1 @@
-export { LicencesScreen as default } from '../../../features/privacy/licences-screen';
+export { LicencesScreen as default } from '../../../features/settings/privacy/licences-screen';

@@ -1,1 +1,1 @@
-export { SoftwareLicencesScreen as default } from '../../../features/privacy/software-licences-screen';
+export { SoftwareLicencesScreen as default } from '../../../features/settings/privacy/software-licences-screen';

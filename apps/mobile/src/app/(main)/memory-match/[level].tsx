@@ -1,1 +1,1 @@
-export { MemoryRoundScreen as default } from '../../../features/memory-match';
+export { MemoryRoundScreen as default } from '../../../features/play/memory-match/memory-round-screen';

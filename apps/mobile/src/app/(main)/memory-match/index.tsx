@@ -1,1 +1,1 @@
-export { CardSetPickerScreen as default } from '../../../features/memory-match';
+export { CardSetPickerScreen as default } from '../../../features/play/memory-match/card-set-picker-screen';

@@ -1,1 +1,1 @@
-export { EditorScreen as default } from '../../../features/mosque-builder/editor/editor-screen';
+export { EditorScreen as default } from '../../../features/play/mosque-builder/editor/editor-screen';

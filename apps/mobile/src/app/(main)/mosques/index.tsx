@@ -1,1 +1,1 @@
-export { CityScreen as default } from '../../../features/mosque-builder/city/city-screen';
+export { CityScreen as default } from '../../../features/play/mosque-builder/city/city-screen';

@@ -1,1 +1,1 @@
-export { WorkshopScreen as default } from '../../../features/mosque-builder/workshop/workshop-screen';
+export { WorkshopScreen as default } from '../../../features/play/mosque-builder/workshop/workshop-screen';

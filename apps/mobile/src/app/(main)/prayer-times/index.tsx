@@ -1,1 +1,1 @@
-export { PrayerTimesScreen as default } from '../../../features/prayer-times';
+export { PrayerTimesScreen as default } from '../../../features/worship/prayer-times/prayer-times-screen';

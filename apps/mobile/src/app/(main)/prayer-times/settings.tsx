@@ -1,1 +1,1 @@
-export { PrayerSettingsScreen as default } from '../../../features/prayer-times';
+export { PrayerSettingsScreen as default } from '../../../features/worship/prayer-times/prayer-settings-screen';

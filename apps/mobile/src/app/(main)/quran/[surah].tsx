@@ -1,1 +1,1 @@
-export { ReaderScreen as default } from '../../../features/quran';
+export { ReaderScreen as default } from '../../../features/worship/quran/reader-screen';

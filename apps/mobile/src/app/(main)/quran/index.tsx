@@ -1,1 +1,1 @@
-export { SurahListScreen as default } from '../../../features/quran';
+export { SurahListScreen as default } from '../../../features/worship/quran/surah-list-screen';

@@ -1,1 +1,1 @@
-export { SpotRoundScreen as default } from '../../../features/spot-the-difference';
+export { SpotRoundScreen as default } from '../../../features/play/spot-the-difference/spot-round-screen';

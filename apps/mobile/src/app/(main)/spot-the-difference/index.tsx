@@ -1,1 +1,1 @@
-export { ScenePickerScreen as default } from '../../../features/spot-the-difference';
+export { ScenePickerScreen as default } from '../../../features/play/spot-the-difference/scene-picker-screen';

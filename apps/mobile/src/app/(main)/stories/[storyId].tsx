@@ -1,1 +1,1 @@
-export { StoryScreen as default } from '../../../features/stories';
+export { StoryScreen as default } from '../../../features/play/stories/reader/story-screen';

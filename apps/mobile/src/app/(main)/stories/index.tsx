@@ -1,1 +1,1 @@
-export { LibraryScreen as default } from '../../../features/stories';
+export { LibraryScreen as default } from '../../../features/play/stories/library/library-screen';

@@ -1,1 +1,1 @@
-export { TranslateScreen as default } from '../../../features/translate/translate-screen';
+export { TranslateScreen as default } from '../../../features/scan/translate/translate-screen';

@@ -1,1 +1,1 @@
-export { ScrambleRoundScreen as default } from '../../../features/word-scramble';
+export { ScrambleRoundScreen as default } from '../../../features/play/word-scramble/round-screen';

@@ -1,1 +1,1 @@
-export { ScrambleLevelScreen as default } from '../../../features/word-scramble';
+export { ScrambleLevelScreen as default } from '../../../features/play/word-scramble/level-screen';

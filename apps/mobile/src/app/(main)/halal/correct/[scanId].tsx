@@ -1,1 +1,1 @@
-export { CorrectionScreen as default } from '../../../../features/halal/correction-screen';
+export { CorrectionScreen as default } from '../../../../features/scan/halal/correction-screen';

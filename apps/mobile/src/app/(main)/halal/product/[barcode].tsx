@@ -1,1 +1,1 @@
-export { ProductScreen as default } from '../../../../features/halal/product-screen';
+export { ProductScreen as default } from '../../../../features/scan/halal/product-screen';

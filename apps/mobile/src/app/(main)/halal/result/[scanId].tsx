@@ -1,1 +1,1 @@
-export { ResultScreen as default } from '../../../../features/halal/result-screen';
+export { ResultScreen as default } from '../../../../features/scan/halal/result-screen';

@@ -1,1 +1,1 @@
-export { PuzzleScreen as default } from '../../../../features/jigsaw';
+export { PuzzleScreen as default } from '../../../../features/play/jigsaw/puzzle-screen';

@@ -1,1 +1,1 @@
-export { SetupScreen as default } from '../../../../features/jigsaw';
+export { SetupScreen as default } from '../../../../features/play/jigsaw/setup-screen';

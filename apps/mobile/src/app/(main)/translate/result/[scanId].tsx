@@ -1,1 +1,1 @@
-export { SavedTranslationScreen as default } from '../../../../features/translate/saved-translation-screen';
+export { SavedTranslationScreen as default } from '../../../../features/scan/translate/saved-translation-screen';

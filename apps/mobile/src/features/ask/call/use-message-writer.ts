@@ -1,0 +1,45 @@
+import { useRef, useState } from 'react';
+import { useConversationRepository, type Message } from '../conversation';
+
+export type SpokenMessage = Pick<Message, 'role' | 'text' | 'sections'>;
+
+export interface MessageWriter {
+  hasFailed: boolean;
+  saveMessage: (message: SpokenMessage) => void;
+  /** Also retries messages whose save failed. Resolves to false when any remain unsaved. */
+  flushMessages: () => Promise<boolean>;
+}
+
+/** Saves each message of a call as it arrives, in order. */
+export function useMessageWriter(conversationId: string): MessageWriter {
+  const repository = useConversationRepository();
+  const [hasFailed, setHasFailed] = useState(false);
+  const unsavedMessagesRef = useRef<SpokenMessage[]>([]);
+  const lastFlushRef = useRef(Promise.resolve(true));
+
+  async function writeUnsavedMessages(): Promise<boolean> {
+    try {
+      for (const message of [...unsavedMessagesRef.current]) {
+        await repository.addMessage({ ...message, conversationId, viaVoice: true });
+        unsavedMessagesRef.current.shift();
+      }
+      setHasFailed(false);
+      return true;
+    } catch {
+      setHasFailed(true);
+      return false;
+    }
+  }
+
+  function flushMessages(): Promise<boolean> {
+    lastFlushRef.current = lastFlushRef.current.then(writeUnsavedMessages);
+    return lastFlushRef.current;
+  }
+
+  function saveMessage(message: SpokenMessage): void {
+    unsavedMessagesRef.current.push(message);
+    void flushMessages();
+  }
+
+  return { hasFailed, saveMessage, flushMessages };
+}

@@ -1,0 +1,108 @@
+import type { RxDatabase, RxDocument, RxQuery } from 'rxdb/plugins/core';
+import { getCollection, purgeRemovedDocuments } from '../../../database/collection-definition';
+import type { Cryptography } from '../../../ports/cryptography';
+import type { FileStore } from '../../../ports/file-store';
+import type { Photo } from '../../../ports/photos';
+import {
+  conversationCollection,
+  messageCollection,
+  type Conversation,
+  type Message,
+} from './collections';
+
+const MAX_TITLE_LENGTH = 100;
+
+interface NewMessage extends Pick<Message, 'conversationId' | 'role' | 'text' | 'sections'> {
+  viaVoice?: boolean;
+  photo?: Photo;
+}
+
+export interface ConversationRepository {
+  /** Newest first. */
+  queryConversations(): RxQuery<Conversation, RxDocument<Conversation>[]>;
+  /** Oldest first. */
+  queryMessages(conversationId: string): RxQuery<Message, RxDocument<Message>[]>;
+  /** The user's messages in every conversation, in no particular order. */
+  listQuestionsSince(date: Date): Promise<Message[]>;
+  /** The first message creates its conversation and gives it a title. */
+  addMessage(message: NewMessage): Promise<void>;
+  savePhotoContext(messageId: string, photoContext: string): Promise<void>;
+  deleteConversation(conversationId: string): Promise<void>;
+}
+
+interface RepositoryPorts {
+  cryptography: Cryptography;
+  fileStore: FileStore;
+}
+
+function createTitle(text: string): string {
+  return Array.from(text.replace(/\s+/g, ' ').trim()).slice(0, MAX_TITLE_LENGTH).join('');
+}
+
+/** Later than `previousTimestamp` even when the clock was set back, so that order is kept. */
+function createNextTimestamp(previousTimestamp: string | undefined): string {
+  const earliestTime = previousTimestamp ? Date.parse(previousTimestamp) + 1 : 0;
+  return new Date(Math.max(Date.now(), earliestTime)).toISOString();
+}
+
+export function createConversationRepository(
+  database: RxDatabase,
+  { cryptography, fileStore }: RepositoryPorts,
+): ConversationRepository {
+  const conversations = getCollection(database, conversationCollection);
+  const messages = getCollection(database, messageCollection);
+
+  function queryMessages(conversationId: string): RxQuery<Message, RxDocument<Message>[]> {
+    return messages.find({ selector: { conversationId }, sort: [{ createdAt: 'asc' }] });
+  }
+
+  async function savePhoto(
+    messageId: string,
+    { base64, width, height }: Photo,
+  ): Promise<Message['photo']> {
+    const path = `messages/${messageId}.jpg`;
+    await fileStore.writeFile(path, base64);
+    return { path, width, height };
+  }
+
+  return {
+    queryConversations: () => conversations.find({ sort: [{ updatedAt: 'desc' }] }),
+    queryMessages,
+    listQuestionsSince: (date) =>
+      messages.find({ selector: { role: 'user', createdAt: { $gte: date.toISOString() } } }).exec(),
+
+    // The conversation is written first and deleted last, so that a crash orphans no message.
+    async addMessage({ photo, viaVoice = false, ...message }) {
+      const conversation = await conversations.findOne(message.conversationId).exec();
+      const createdAt = createNextTimestamp(conversation?.updatedAt);
+      if (conversation) {
+        await conversation.patch({ updatedAt: createdAt });
+      } else {
+        await conversations.insert({
+          id: message.conversationId,
+          title: createTitle(message.text),
+          createdAt,
+          updatedAt: createdAt,
+        });
+      }
+      const id = cryptography.createUuid();
+      const storedPhoto = photo && (await savePhoto(id, photo));
+      await messages.insert({ ...message, id, viaVoice, createdAt, photo: storedPhoto });
+    },
+
+    async savePhotoContext(messageId, photoContext) {
+      const message = await messages.findOne(messageId).exec();
+      await message?.incrementalPatch({ photoContext });
+    },
+
+    async deleteConversation(conversationId) {
+      for (const { photo } of await queryMessages(conversationId).exec()) {
+        if (photo) await fileStore.deleteFile(photo.path);
+      }
+      await queryMessages(conversationId).remove();
+      await conversations.findOne(conversationId).remove();
+      await purgeRemovedDocuments(messages);
+      await purgeRemovedDocuments(conversations);
+    },
+  };
+}

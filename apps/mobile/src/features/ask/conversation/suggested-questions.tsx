@@ -1,0 +1,29 @@
+import Coins from 'lucide-react-native/icons/coins';
+import Droplets from 'lucide-react-native/icons/droplets';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Plane from 'lucide-react-native/icons/plane';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup, ListRow } from '../../../ui';
+
+export const SUGGESTIONS = [
+  { id: 'wudu', icon: Droplets },
+  { id: 'travel', icon: Plane },
+  { id: 'fasting', icon: MoonStar },
+  { id: 'zakat', icon: Coins },
+] as const;
+
+export function SuggestedQuestions({
+  onSelect,
+}: {
+  onSelect: (suggestionId: string) => void;
+}): ReactNode {
+  const { t } = useTranslation('ask/conversation');
+  return (
+    <ListGroup>
+      {SUGGESTIONS.map(({ id, icon }) => (
+        <ListRow key={id} icon={icon} title={t(`suggestions.${id}`)} onPress={() => onSelect(id)} />
+      ))}
+    </ListGroup>
+  );
+}

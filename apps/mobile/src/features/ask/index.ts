@@ -1,2 +1,0 @@
-export { listSourceRefs } from './answer/list-source-refs';
-export { SupportCard } from './support-card';

@@ -1,7 +1,0 @@
-export { CitySearchScreen } from './city-search-screen';
-export { computeDistanceKm, toDegrees, toRadians } from './geodesy';
-export { LocationGate } from './location-gate';
-export { locationSetting } from './location-setting';
-export type { SavedLocation } from './saved-location';
-export { useLocationLabel } from './use-location-label';
-export { useUserLocation } from './use-user-location';

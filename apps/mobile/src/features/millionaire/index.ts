@@ -1,1 +1,0 @@
-export { MillionaireScreen } from './millionaire-screen';

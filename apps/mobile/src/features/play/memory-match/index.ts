@@ -1,0 +1,1 @@
+export { CardFan } from './card-artwork';

@@ -1,2 +1,0 @@
-export { ScenePickerScreen } from './scene-picker-screen';
-export { SpotRoundScreen } from './spot-round-screen';

@@ -1,2 +1,0 @@
-export { LibraryScreen } from './library/library-screen';
-export { StoryScreen } from './reader/story-screen';

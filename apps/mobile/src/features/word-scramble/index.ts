@@ -1,2 +1,0 @@
-export { ScrambleLevelScreen } from './level-screen';
-export { ScrambleRoundScreen } from './round-screen';

@@ -1,0 +1,1 @@
+export { DailyAffirmationCard } from './daily-affirmation-card';

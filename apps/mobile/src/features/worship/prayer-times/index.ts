@@ -1,0 +1,1 @@
+export { PrayerSummaryCard } from './prayer-summary-card';

@@ -1,0 +1,1 @@
+export { KaabaShape } from './kaaba-shape';

@@ -1,0 +1,3 @@
+export { ContinueReadingCard } from './continue-reading-card';
+export { formatProgress } from './format-progress';
+export { useSurahProgress } from './use-surah-progress';

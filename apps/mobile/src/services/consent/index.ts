@@ -1,0 +1,2 @@
+export { ConsentProvider, useEnsureConsent } from './consent-context';
+export { consentedProviderSetting } from './consent-setting';

@@ -1,0 +1,5 @@
+export { LocationGate } from './location-gate';
+export { locationSetting } from './location-setting';
+export type { SavedLocation } from './saved-location';
+export { useLocationLabel } from './use-location-label';
+export { useUserLocation } from './use-user-location';

@@ -1,0 +1,9 @@
+export { ReportButton } from './report-button';
+export { RequestErrorNotice } from './request-error-notice';
+export {
+  classifyError,
+  useAiRequest,
+  useRequest,
+  type Request,
+  type RequestErrorCode,
+} from './use-request';

@@ -1,0 +1,7 @@
+export { HadithEvidenceCard } from './hadith-evidence-card';
+export { ManualCitation, useCitationLabel } from './manual-citation';
+export { QuranEvidenceCard } from './quran-evidence-card';
+export { SourceCard } from './source-card';
+export { SourceLinks } from './source-links';
+export { useHadithFormatter } from './use-hadith-formatter';
+export { useSourceLabel } from './use-source-label';
