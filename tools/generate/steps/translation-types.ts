@@ -12,6 +12,7 @@ function declareNamespace(localePath: string): string {
 
 /** Declares the English locale files to i18next, so that `tsc` checks every translation key. */
 export const step: GenerateStep = {
+  modulePath: import.meta.filename,
   outputDirectory: `${SOURCE_DIRECTORY}/i18n/generated`,
   inputPaths: localePaths.map((localePath) => `${SOURCE_DIRECTORY}/${localePath}`),
   createFiles: () => ({
