@@ -1,10 +1,10 @@
 import type { HadithEvidence, QuranEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
+import { findNamedRefs } from '@companion/scripture/find-named-refs';
 import { parseSourceRef, type SourceRef } from '@companion/scripture/source-ref';
 import type { Database } from '../../database/database';
 import { listTopicRefs, type FiqhTopic } from '../fiqh-topics/fiqh-topic';
 import { createTopicMatcher, type TopicMatch } from '../fiqh-topics/topic-matcher';
-import { findNamedRefs } from '../named-refs/find-named-refs';
 import { joinTexts } from '../text-analysis/analyze-text';
 import { analyzeContext, analyzeQuery } from './analyze-query';
 import { searchHadith, selectHadith } from './hadith-search';

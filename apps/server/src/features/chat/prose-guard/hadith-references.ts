@@ -1,4 +1,4 @@
-import referenceNames from '../../../corpus/named-refs/reference-names.json';
+import referenceNames from '../../../../../../packages/scripture/content/references/titles.json';
 import {
   compileReferenceWords,
   NOT_AFTER_QUANTITY_PREFIX,

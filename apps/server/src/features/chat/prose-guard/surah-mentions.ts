@@ -1,4 +1,5 @@
-import { findSurahNumber } from '../../../corpus/named-refs/surah-names';
+import { findSurahNumber as findSurahByWords } from '@companion/scripture/references/surah-name-index';
+import { splitWords } from '@companion/text/split-words';
 import {
   compileReferenceWords,
   NUMBER_LABEL,
@@ -12,6 +13,8 @@ export interface SurahMention extends Span {
   /** Undefined for an unknown name and for a number in words. */
   surahNumber: number | undefined;
 }
+
+const findSurahNumber = (name: string): number | undefined => findSurahByWords(splitWords(name));
 
 const SURAH_WORD = compileReferenceWords('surahWords');
 const NAME_WORD = `${APOSTROPHE}?${LETTER}+(?:(?:-|${APOSTROPHE}){1,2}${LETTER}+)*${APOSTROPHE}?`;

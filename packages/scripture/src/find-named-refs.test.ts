@@ -1,5 +1,5 @@
-import { parseSourceRef } from '@companion/scripture/source-ref';
-import { SURAHS } from '@companion/scripture/surahs';
+import { parseSourceRef } from './source-ref';
+import { SURAHS } from './surahs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findNamedRefs } from './find-named-refs';
