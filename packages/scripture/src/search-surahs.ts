@@ -46,6 +46,9 @@ function selectVerse(surahs: readonly Surah[], verseNumber: number): SurahSearch
 
 /** Reads a search field: "18", "kah", "Kahf 10", "2.255", "Ayat al-Kursi". Blank matches all. */
 export function searchSurahs(query: string): SurahSearchResult {
+  // Metro evaluates the parser and its tables on first use, so a blank query does not load them.
+  if (query.trim() === '') return { surahs: SURAHS };
+
   const references = findReferences(`surah ${query}`).filter((item) => 'surahNumber' in item);
   const reference = references.find(({ kind }) => kind !== 'surah') ?? references[0];
   const namedSurahs = SURAHS.filter(({ number }) => number === reference?.surahNumber);

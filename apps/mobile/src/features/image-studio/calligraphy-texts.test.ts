@@ -1,4 +1,4 @@
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { normalizeArabic } from '@companion/text/arabic-normalization';
 import { getQuranEvidence } from '@companion/scripture/quran-text';
 import { listCalligraphyTexts } from './calligraphy-texts';
 

@@ -1,4 +1,4 @@
-import { findPromptViolation } from '@companion/contracts/image-prompt-rules';
+import { findPromptViolation } from '@companion/moderation/image-prompt-rules';
 import bn from './locales/bn.json';
 import en from './locales/en.json';
 import fr from './locales/fr.json';

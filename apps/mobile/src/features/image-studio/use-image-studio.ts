@@ -1,4 +1,4 @@
-import { findPromptViolation } from '@companion/contracts/image-prompt-rules';
+import { findPromptViolation } from '@companion/moderation/image-prompt-rules';
 import { MAX_IMAGE_PROMPT_LENGTH, type ImageRefusalReason } from '@companion/contracts/images';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import { normalizeArabic } from '@companion/scripture/arabic-normalization';
+import { foldText } from '@companion/text/fold-text';
 
 /** What the cities of one part of a country have in common. */
 export interface CityArea {
@@ -37,23 +37,7 @@ export interface NameIndex {
   alternateNames: string;
 }
 
-/** Latin letters that Unicode does not decompose into a base letter and a mark. */
-const BASE_LETTERS: Record<string, string> = {
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  đ: 'd',
-  ð: 'd',
-  ə: 'a',
-  ǝ: 'a',
-  ß: 'ss',
-};
-
 /** Keeps only letters, without case, diacritics or the differences of Arabic and Urdu keyboards. */
 export function toCitySearchKey(name: string): string {
-  return normalizeArabic(name)
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[ıłøđðəǝß]/g, (letter) => BASE_LETTERS[letter] ?? letter)
-    .replace(/[^\p{Ll}\p{Lo}\u09be-\u09cc]/gu, ''); // The range holds the Bengali vowel signs.
+  return foldText(name).replace(/[^\p{Ll}\p{Lo}\u09be-\u09cc]/gu, ''); // The range holds the Bengali vowel signs.
 }

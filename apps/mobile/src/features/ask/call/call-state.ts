@@ -1,5 +1,5 @@
 import type { ErrorBody } from '@companion/contracts/errors';
-import { detectSelfHarm } from '@companion/contracts/self-harm';
+import { detectSelfHarm } from '@companion/moderation/self-harm';
 import type { Message } from '../conversation';
 import type { CallTime } from './call-meter';
 

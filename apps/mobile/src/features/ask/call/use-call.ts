@@ -1,6 +1,6 @@
 import { buildHistory } from '@companion/contracts/chat-history';
 import type { Language } from '@companion/contracts/language';
-import { detectSelfHarm } from '@companion/contracts/self-harm';
+import { detectSelfHarm } from '@companion/moderation/self-harm';
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useLanguage } from '../../../i18n/language-context';

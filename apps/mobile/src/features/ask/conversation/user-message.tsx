@@ -1,4 +1,4 @@
-import { detectSelfHarm } from '@companion/contracts/self-harm';
+import { detectSelfHarm } from '@companion/moderation/self-harm';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

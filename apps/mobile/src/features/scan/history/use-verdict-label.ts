@@ -1,7 +1,7 @@
-import type { Status } from '@companion/halal/rule-schema';
+import type { HalalStatus } from '@companion/halal/rule-schema';
 import { useTranslation } from 'react-i18next';
 
-export function useVerdictLabel(): (verdict: Status) => string {
+export function useVerdictLabel(): (verdict: HalalStatus) => string {
   const { t } = useTranslation('scan/history');
   return (verdict) => t(`verdicts.${verdict}`);
 }

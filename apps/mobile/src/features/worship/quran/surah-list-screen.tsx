@@ -1,8 +1,9 @@
+import { searchSurahs } from '@companion/scripture/search-surahs';
 import { SURAH_COUNT } from '@companion/scripture/surahs';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -18,7 +19,6 @@ import {
   TextField,
 } from '../../../ui';
 import { formatProgress } from './format-progress';
-import { parseReference, preloadSurahNames, searchSurahs } from './search-surahs';
 import { SurahRow } from './surah-row';
 import { useSurahProgress } from './use-surah-progress';
 
@@ -55,11 +55,9 @@ export function SurahListScreen(): ReactNode {
   const { t } = useTranslation('worship/quran');
   const [query, setQuery] = useState('');
   const { completedNumbers, setCompleted } = useSurahProgress();
-
-  useEffect(preloadSurahNames, []);
+  const { surahs, verseNumber } = searchSurahs(query);
 
   function openReader(surahNumber: number): void {
-    const verseNumber = parseReference(query)?.verseNumber;
     router.push(`/quran/${surahNumber}${verseNumber ? `?verse=${verseNumber}` : ''}`);
   }
 
@@ -78,7 +76,7 @@ export function SurahListScreen(): ReactNode {
         />
       </View>
       <FlashList
-        data={searchSurahs(query)}
+        data={surahs}
         keyExtractor={({ number }) => String(number)}
         renderItem={({ item }) => (
           <SurahRow

@@ -4,10 +4,9 @@ import {
   getTranslatedVerses,
   getTranslatorCredit,
 } from '@companion/scripture/quran-text';
+import { searchSurahs } from '@companion/scripture/search-surahs';
 import type { Surah } from '@companion/scripture/surahs';
-import { toAsciiDigits } from './ascii-digits';
-
-const VERSE_NUMBER_PATTERN = /^\s*(?:(\d+)\s*:\s*)?(\d+)\.?\s*$/;
+import { foldText } from '@companion/text/fold-text';
 
 export interface Verse {
   surah: Surah;
@@ -29,11 +28,9 @@ export function listVerses(surah: Surah, language: Language): Verse[] {
 
 /** Reads "255" or "2:255". Returns undefined unless that is a verse of `surah`. */
 export function parseVerseNumber(text: string, surah: Surah): number | undefined {
-  const [, surahDigits, verseDigits] = VERSE_NUMBER_PATTERN.exec(toAsciiDigits(text)) ?? [];
-  if (surahDigits !== undefined && Number(surahDigits) !== surah.number) return undefined;
-
-  const verseNumber = Number(verseDigits);
-  return verseNumber >= 1 && verseNumber <= surah.verseCount ? verseNumber : undefined;
+  const [, digits] = /^\s*0*(\d+)\.?\s*$/.exec(foldText(text)) ?? [];
+  const { surahs, verseNumber } = searchSurahs(digits ? `${surah.number}:${digits}` : text);
+  return surahs[0]?.number === surah.number ? verseNumber : undefined;
 }
 
 /** The text to copy or share. The publisher requires its credit wherever the translation appears. */

@@ -1,1 +1,0 @@
-export * from '@companion/moderation/image-prompt-rules';

@@ -1,1 +1,0 @@
-export * from '@companion/moderation/self-harm';
