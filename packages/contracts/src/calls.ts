@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { answerSchema, chatRequestSchema } from './chat';
+import { answerSchema, chatRequestSchema, refusalSchema } from './chat';
 import { errorBodySchema } from './errors';
 
 /**
@@ -52,7 +52,7 @@ export const callEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('sentence'), text: z.string() }),
   /** Sent as soon as it is drafted, which may be before any sentence. Likewise `refusal`. */
   z.object({ type: z.literal('answer'), answer: answerSchema }),
-  z.object({ type: z.literal('refusal'), text: z.string() }),
+  refusalSchema.extend({ type: z.literal('refusal') }),
   /** Follows the last audio of a turn. The call continues after an `error`. */
   z.object({ type: z.literal('turn_ended'), error: errorBodySchema.optional() }),
 ]);
