@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { normalizeArabic } from '@companion/text/arabic-normalization';
-import { MANUAL_IDS, type ManualId } from '../../apps/server/src/corpus/fiqh-topics/manuals';
+import { MANUAL_IDS, type ManualId } from '@companion/knowledge-base/manuals';
 
 interface ManualPage {
   volume: number;

@@ -1,14 +1,15 @@
 import { SCHOOLS, type School } from '@companion/contracts/school';
-import type { Citation } from '../../apps/server/src/corpus/fiqh-topics/fiqh-topic';
-import { MANUAL_IDS, MANUALS } from '../../apps/server/src/corpus/fiqh-topics/manuals';
+import type { Citation } from '@companion/knowledge-base/citation';
+import { MANUAL_IDS, MANUALS } from '@companion/knowledge-base/manuals';
 import type { CheckResult } from './content-check';
 import { findPagesWithTerms, type PagesByManual } from './manual-pages';
 
 type UncheckedCitation = Omit<Citation, 'work'> & { work: string };
 
-interface CitingTopic {
+/** A topic, a step of a guide, a rule of a calculator or a halal note. */
+interface ItemWithPositions {
   id: string;
-  positions: Record<School, { basis: string; citation?: UncheckedCitation }>;
+  positions?: Partial<Record<School, { basis?: string; citation?: UncheckedCitation }>>;
 }
 
 /** Terms that occur together on more pages do not identify a ruling. */
@@ -40,10 +41,13 @@ function findCitationFailure(
 }
 
 /** Checks that the search terms of each citation locate its page in a manual of its own school. */
-export function verifyCitations(topics: CitingTopic[], pagesByManual: PagesByManual): CheckResult {
-  const citations = topics.flatMap(({ id, positions }) =>
+export function verifyCitations(
+  items: ItemWithPositions[],
+  pagesByManual: PagesByManual,
+): CheckResult {
+  const citations = items.flatMap(({ id, positions }) =>
     SCHOOLS.flatMap((school) => {
-      const { citation } = positions[school];
+      const citation = positions?.[school]?.citation;
       return citation ? { id, school, citation } : [];
     }),
   );

@@ -12,38 +12,38 @@ function createTopics(count, basis, kind = 'classical') {
 }
 
 describe('verifyCoverage', () => {
-  it('accepts 200 topics with exactly 90% of the positions sourced', () => {
+  it('accepts 450 topics with exactly 90% of the positions sourced', () => {
     const topics = [
-      ...createTopics(170, 'stated'),
+      ...createTopics(395, 'stated'),
       ...createTopics(10, 'inferred'),
-      ...createTopics(20, 'unsourced'),
+      ...createTopics(45, 'unsourced'),
     ];
 
     expect(verifyCoverage(topics).failures).toEqual([]);
   });
 
   it('reports less than 90% sourced', () => {
-    const topics = [...createTopics(179, 'stated'), ...createTopics(21, 'unsourced')];
+    const topics = [...createTopics(404, 'stated'), ...createTopics(46, 'unsourced')];
 
     expect(verifyCoverage(topics).failures).toEqual([
-      '90% of classical positions must be sourced, received 716 of 800',
+      '90% of classical positions must be sourced, received 1616 of 1800',
     ]);
   });
 
   it('leaves modern topics out of the sourced share', () => {
-    const topics = [...createTopics(100, 'stated'), ...createTopics(100, 'unsourced', 'modern')];
+    const topics = [...createTopics(225, 'stated'), ...createTopics(225, 'unsourced', 'modern')];
 
     expect(verifyCoverage(topics).failures).toEqual([]);
   });
 
-  it('reports fewer than 200 topics', () => {
-    expect(verifyCoverage(createTopics(199, 'stated')).failures).toEqual([
-      'topics.length must be >= 200, received 199',
+  it('reports fewer than 450 topics', () => {
+    expect(verifyCoverage(createTopics(449, 'stated')).failures).toEqual([
+      'topics.length must be >= 450, received 449',
     ]);
   });
 
   it('reports a repeated topic id', () => {
-    const topics = [...createTopics(200, 'stated'), ...createTopics(1, 'stated')];
+    const topics = [...createTopics(450, 'stated'), ...createTopics(1, 'stated')];
 
     expect(verifyCoverage(topics).failures).toEqual(['stated-0: topic id must be unique']);
   });

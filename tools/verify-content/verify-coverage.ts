@@ -1,13 +1,12 @@
-import { SCHOOLS } from '@companion/contracts/school';
-import type { FiqhTopic } from '../../apps/server/src/corpus/fiqh-topics/fiqh-topic';
+import type { Topic } from '@companion/knowledge-base/topic-schema';
 import type { CheckResult } from './content-check';
 
-const MIN_TOPIC_COUNT = 200;
+const MIN_TOPIC_COUNT = 450;
 const MIN_SOURCED_CLASSICAL_SHARE = 0.9;
 
-export function verifyCoverage(topics: FiqhTopic[]): CheckResult {
+export function verifyCoverage(topics: Topic[]): CheckResult {
   const positions = topics.flatMap(({ kind, positions: bySchool }) =>
-    SCHOOLS.map((school) => ({ kind, basis: bySchool[school].basis })),
+    bySchool ? Object.values(bySchool).map(({ basis }) => ({ kind, basis })) : [],
   );
   const countBasis = (expectedBasis: string): number =>
     positions.filter(({ basis }) => basis === expectedBasis).length;

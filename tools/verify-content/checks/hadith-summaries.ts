@@ -1,6 +1,7 @@
 import { readHadithSummaryRecords } from '../../generate/hadith-summary-files';
 import type { ContentCheck } from '../content-check';
 import { verifyHadithSummary, verifyUniqueSummaries } from '../verify-hadith-summary';
+import { verifySummaryTranslations } from '../verify-translations';
 
 export const verifyContent: ContentCheck = (context) => {
   const records = readHadithSummaryRecords();
@@ -12,6 +13,7 @@ export const verifyContent: ContentCheck = (context) => {
     failures: [
       ...verifyUniqueSummaries(records),
       ...records.flatMap((record) => verifyHadithSummary(context, record)),
+      ...records.flatMap(verifySummaryTranslations),
     ],
   };
 };

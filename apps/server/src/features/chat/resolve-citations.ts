@@ -1,9 +1,9 @@
+import { mapSchools } from '@companion/contracts/school';
 import type { Answer } from '@companion/contracts/chat';
 import type { HadithEvidence } from '@companion/contracts/evidence';
 import type { Candidates } from '../../corpus';
 import type { AnswerDraft, Passage } from './answer-draft';
 import { selectCandidates } from './candidate-refs';
-import { mapSchools } from './map-schools';
 import { guardProse, joinPassages, type GuardContext } from './prose-guard';
 import { resolvePositions } from './resolve-positions';
 

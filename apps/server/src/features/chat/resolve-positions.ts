@@ -1,8 +1,7 @@
 import type { SchoolSource } from '@companion/contracts/chat';
-import type { School } from '@companion/contracts/school';
+import { mapSchools, type School } from '@companion/contracts/school';
 import { getManualTitle, type FiqhTopic } from '../../corpus';
 import type { AnswerDraft, Passage } from './answer-draft';
-import { mapSchools } from './map-schools';
 import { getNotice } from './notices';
 import { guardProse, joinPassages, type GuardContext } from './prose-guard';
 

@@ -1,3 +1,4 @@
+import { mapSchools } from '@companion/contracts/school';
 import type { ChatRequest } from '@companion/contracts/chat';
 import type { HadithEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
@@ -6,7 +7,6 @@ import type { Candidates } from '../../../corpus';
 import type { JsonRequest } from '../../../models/chat-model';
 import { answerDraftSchema, type AnswerDraft } from '../answer-draft';
 import { selectCandidates } from '../candidate-refs';
-import { mapSchools } from '../map-schools';
 import { getAnswerInstructions, type AnswerStyle } from './answer-instructions';
 
 interface SourceCandidate {
