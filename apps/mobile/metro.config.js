@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Generated JSON with this extension stays out of the bytecode. See src/ports/bundled-content.ts.
+config.resolver.assetExts.push('content');
+
 config.transformer.getTransformOptions = async () => ({
   transform: {
     // Leaves imports to Babel, as `lazyImports` in babel.config.js requires.

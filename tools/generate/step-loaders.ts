@@ -3,6 +3,7 @@ import type { GenerateStep } from './generate-step';
 /** In execution order. Each import is deferred, because a step may import an earlier one's output. */
 export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
   () => import('./steps/quran'),
+  () => import('./steps/quran-assets'),
   () => import('./steps/hadith-summaries'),
   () => import('./steps/cities'),
   () => import('./steps/sample-photos'),

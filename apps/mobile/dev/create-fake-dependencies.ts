@@ -18,7 +18,7 @@ import type { SimulatedDevice } from './simulated-device';
 /** The ports whose implementation differs between the browser preview and tests. */
 type HostPorts = Pick<
   Dependencies,
-  'cryptography' | 'databaseStorage' | 'fileStore' | 'viewCapture'
+  'bundledContent' | 'cryptography' | 'databaseStorage' | 'fileStore' | 'viewCapture'
 >;
 
 export function createFakeDependencies(

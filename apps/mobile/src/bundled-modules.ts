@@ -1,3 +1,4 @@
 // Metro lists these directories at build time and evaluates each file on first use.
 export const routeModules = require.context('./app', true, /\.tsx$/);
 export const localeModules = require.context('.', true, /\/locales\/\w+\.json$/);
+export const contentModules = require.context('../generated/content', true, /\.content$/);

@@ -40,6 +40,10 @@ jest.mock('expo-audio', () => ({}));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-sensors', () => ({}));
 jest.mock('react-native-image-crop-picker', () => ({}));
+// Jest has no Metro asset registry.
+jest.mock('../src/adapters/bundled-content', () => ({
+  createBundledContent: require('./node-bundled-content').createNodeBundledContent,
+}));
 
 const SERVER_URL = 'https://api.example';
 const RESPONSE_BODIES = {

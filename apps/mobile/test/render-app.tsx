@@ -10,6 +10,7 @@ import type { AiService } from '../src/ports/ai-service';
 import type { Dependencies } from '../src/ports/dependencies';
 import { App } from '../src/shell/app';
 import { createLibsqlConnection } from './libsql-connection';
+import { createNodeBundledContent } from './node-bundled-content';
 import { nodeCryptography } from './node-cryptography';
 
 interface RenderAppOptions extends Partial<Omit<Dependencies, 'aiService'>> {
@@ -36,6 +37,7 @@ export async function renderApp({
   const device = createSimulatedDevice(deviceState);
   const files = new Map<string, string>();
   const fakes = createFakeDependencies(device, {
+    bundledContent: createNodeBundledContent(),
     cryptography: nodeCryptography,
     databaseStorage: createSqliteStorage(() => createLibsqlConnection()),
     fileStore: createFakeFileStore(files),

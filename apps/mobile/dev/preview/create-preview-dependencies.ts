@@ -6,6 +6,7 @@ import { createFakeDependencies } from '../create-fake-dependencies';
 import { createFakeMicrophone } from '../fakes/microphone';
 import type { SimulatedDevice } from '../simulated-device';
 import {
+  createBrowserBundledContent,
   createBrowserCryptography,
   createBrowserDatabaseStorage,
   loadBrowserFileStore,
@@ -18,6 +19,7 @@ export async function createPreviewDependencies(
   serverUrl: string | undefined,
 ): Promise<Dependencies> {
   const dependencies = createFakeDependencies(device, {
+    bundledContent: createBrowserBundledContent(),
     cryptography: createBrowserCryptography(),
     databaseStorage: createBrowserDatabaseStorage(),
     fileStore: await loadBrowserFileStore(),

@@ -3,6 +3,7 @@ import { createAiService } from './ai-service';
 import { createAudioPlayer } from './audio-player';
 import { createBarcodeScanner } from './barcode-scanner';
 import { createBilling } from './billing';
+import { createBundledContent } from './bundled-content';
 import { createCameraPreview } from './camera-preview';
 import { createClipboard } from './clipboard';
 import { createConnectivity } from './connectivity';
@@ -32,6 +33,7 @@ export function createDependencies(serverUrl: string): Dependencies {
     audioPlayer: createAudioPlayer(),
     barcodeScanner: createBarcodeScanner(),
     billing: createBilling(),
+    bundledContent: createBundledContent(),
     cameraPreview: createCameraPreview(),
     clipboard: createClipboard(),
     connectivity: createConnectivity(),

@@ -3,6 +3,7 @@ import type { AiService } from './ai-service';
 import type { AudioPlayer } from './audio-player';
 import type { BarcodeScanner } from './barcode-scanner';
 import type { Billing } from './billing';
+import type { BundledContent } from './bundled-content';
 import type { CameraPreview } from './camera-preview';
 import type { Clipboard } from './clipboard';
 import type { Connectivity } from './connectivity';
@@ -30,6 +31,7 @@ export interface Dependencies {
   audioPlayer: AudioPlayer;
   barcodeScanner: BarcodeScanner;
   billing: Billing;
+  bundledContent: BundledContent;
   cameraPreview: CameraPreview;
   clipboard: Clipboard;
   connectivity: Connectivity;

@@ -1,0 +1,2 @@
+export { ContentPlaceholder } from './content-placeholder';
+export { mapContent, useContent, useContents, type ContentState } from './use-content';
