@@ -1,19 +1,19 @@
 import { parseArgs } from 'node:util';
 import { SingleBar } from 'cli-progress';
-import { CORPUS_MANIFEST, listOutdatedEntries } from '../../apps/server/src/corpus/corpus-manifest';
+import {
+  CORPUS_MANIFEST,
+  listOutdatedEntries,
+  SERVED_ENTRIES,
+} from '../../apps/server/src/corpus/corpus-manifest';
 import { getCorpusDirectory } from '../repository-paths';
 import { runCommand } from '../run-command';
 import { downloadCorpus } from './download-corpus';
 
 const IDLE_TIMEOUT_MS = 15_000;
-/** The files that only `npm run verify:content` reads. */
-const VERIFICATION_PATH_PATTERN = /^fiqh\//;
 
 await runCommand(async () => {
   const { values } = parseArgs({ options: { 'served-only': { type: 'boolean' } } });
-  const manifest = values['served-only']
-    ? CORPUS_MANIFEST.filter(({ path }) => !VERIFICATION_PATH_PATTERN.test(path))
-    : CORPUS_MANIFEST;
+  const manifest = values['served-only'] ? SERVED_ENTRIES : CORPUS_MANIFEST;
   const corpusDirectory = getCorpusDirectory();
   const entries = listOutdatedEntries(manifest, corpusDirectory);
   if (entries.length > 0) {

@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import {
+  assertFilesUnmodified,
+  SERVED_ENTRIES,
+} from '../../apps/server/src/corpus/corpus-manifest';
 import { writeFileAtomically } from '../atomic-file';
+import { getCorpusDirectory } from '../repository-paths';
 import { listImportedFiles } from './list-imported-files';
 
 /** File contents by path relative to the step's `outputDirectory`. */
@@ -42,6 +47,14 @@ function writeChangedFile(filePath: string, content: string | Buffer): void {
   if (!hasContent(filePath, content)) writeFileAtomically(filePath, content);
 }
 
+function assertCorpusInputsUnmodified({ inputPaths }: GenerateStep): void {
+  const corpusDirectory = getCorpusDirectory();
+  const entries = SERVED_ENTRIES.filter((entry) =>
+    inputPaths.some((inputPath) => path.join(corpusDirectory, entry.path).startsWith(inputPath)),
+  );
+  assertFilesUnmodified(entries, corpusDirectory);
+}
+
 /** Skips the step when neither its inputs nor its outputs changed since its last run. */
 export async function runStep(step: GenerateStep): Promise<void> {
   const fingerprintPath = path.join(step.outputDirectory, FINGERPRINT_FILE_NAME);
@@ -51,6 +64,7 @@ export async function runStep(step: GenerateStep): Promise<void> {
     inputFingerprint + computeFingerprint([step.outputDirectory]);
   if (hasContent(fingerprintPath, getFingerprint())) return;
 
+  assertCorpusInputsUnmodified(step);
   for (const [relativePath, content] of Object.entries(await step.createFiles())) {
     writeChangedFile(path.join(step.outputDirectory, relativePath), content);
   }

@@ -1,15 +1,7 @@
-import {
-  parseModelConfig,
-  type Environment,
-  type ModelConfig,
-  type ModelPrefix,
-} from '../src/config';
-import { createOpenAiChatModel } from '../src/models/chat-model';
-import { createOpenAiImageModel } from '../src/models/image-model';
-import { createOpenAiSpeechModel } from '../src/models/speech-model';
-import { createOpenAiTranscriptionModel } from '../src/models/transcription-model';
-import { createOpenAiVisionModel } from '../src/models/vision-model';
-import type { Models } from '../src/server-context';
+import type { Environment } from '../src/config';
+import type { Metrics } from '../src/metrics/metrics';
+import { listConfiguredPrefixes } from '../src/models/model-config';
+import { createModelFactories, type Models } from '../src/models/model-factories';
 import { createFakeChatModel } from './fakes/chat-model';
 import { createFakeImageModel } from './fakes/image-model';
 import { createFakeSpeechModel } from './fakes/speech-model';
@@ -17,27 +9,20 @@ import { createFakeTranscriptionModel } from './fakes/transcription-model';
 import { createFakeVisionModel } from './fakes/vision-model';
 
 /** The real adapter for each model whose base URL is set, and a fake for the rest. */
-export function createDevModels(environment: Environment): Models {
-  function selectModel<Model>(
-    prefix: ModelPrefix,
-    createAdapter: (config: ModelConfig) => Model,
-    createFake: () => Model,
-  ): Model {
-    if (!environment[`${prefix}_MODEL_BASE_URL`]) return createFake();
-    // A local model server needs no key.
-    const variables = { [`${prefix}_MODEL_API_KEY`]: 'unused', ...environment };
-    return createAdapter(parseModelConfig(prefix, variables));
-  }
-
+export function createDevModels(environment: Environment, metrics: Metrics): Models {
+  const prefixes = listConfiguredPrefixes(environment);
+  // A local model server needs no key.
+  const defaultKeys = Object.fromEntries(
+    prefixes.map((prefix) => [`${prefix}_MODEL_API_KEY`, 'unused']),
+  );
+  const factories = createModelFactories({ ...defaultKeys, ...environment }, metrics);
   return {
-    chat: selectModel('CHAT', createOpenAiChatModel, createFakeChatModel),
-    vision: selectModel('VISION', createOpenAiVisionModel, createFakeVisionModel),
-    image: selectModel('IMAGE', createOpenAiImageModel, createFakeImageModel),
-    transcription: selectModel(
-      'TRANSCRIPTION',
-      createOpenAiTranscriptionModel,
-      createFakeTranscriptionModel,
-    ),
-    speech: selectModel('SPEECH', createOpenAiSpeechModel, createFakeSpeechModel),
+    chat: prefixes.includes('CHAT') ? factories.chat() : createFakeChatModel(),
+    vision: prefixes.includes('VISION') ? factories.vision() : createFakeVisionModel(),
+    image: prefixes.includes('IMAGE') ? factories.image() : createFakeImageModel(),
+    transcription: prefixes.includes('TRANSCRIPTION')
+      ? factories.transcription()
+      : createFakeTranscriptionModel(),
+    speech: prefixes.includes('SPEECH') ? factories.speech() : createFakeSpeechModel(),
   };
 }

@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import cors from '@fastify/cors';
-import { getModelProviderName, parseServerConfig } from '../src/config';
+import { parseServerConfig } from '../src/config';
+import { createMetrics } from '../src/metrics/metrics';
+import { getModelProviderName } from '../src/models/model-config';
 import { parseRateLimits } from '../src/rate-limits/rate-limit-config';
 import { prepareServer, startServer } from '../src/start-server';
 import { exitOnStartupError } from '../src/startup-error';
@@ -16,10 +18,12 @@ async function runDevServer(): Promise<void> {
     DATABASE_URL: await prepareDevDatabase(),
   };
   const config = parseServerConfig(environment);
+  const metrics = createMetrics();
   const server = await prepareServer({
     config,
+    metrics,
     rateLimits: parseRateLimits(environment),
-    models: createDevModels(environment),
+    models: createDevModels(environment, metrics),
     modelProviderName: getModelProviderName(environment) || 'Development server (no model)',
     purchaseVerifiers: createFakePurchaseVerifiers(),
   });

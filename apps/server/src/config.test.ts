@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getModelProviderName, parseModelConfig, parseServerConfig } from './config';
+import { parseServerConfig } from './config';
+import { getModelProviderName, parseModelConfig } from './models/model-config';
 
 const ENVIRONMENT = { DATABASE_URL: 'postgres://localhost/test', CORPUS_DIRECTORY: 'corpus' };
 

@@ -1,16 +1,9 @@
-import {
-  assertRequiredVariables,
-  getModelProviderName,
-  parseModelConfig,
-  parseServerConfig,
-} from './config';
+import { parseServerConfig } from './config';
 import { listMissingCorpusFiles } from './corpus';
 import { createPurchaseVerifiers } from './features/purchases/create-purchase-verifiers';
-import { createOpenAiChatModel } from './models/chat-model';
-import { createOpenAiImageModel } from './models/image-model';
-import { createOpenAiSpeechModel } from './models/speech-model';
-import { createOpenAiTranscriptionModel } from './models/transcription-model';
-import { createOpenAiVisionModel } from './models/vision-model';
+import { createMetrics } from './metrics/metrics';
+import { assertRequiredVariables, getModelProviderName } from './models/model-config';
+import { createModelFactories } from './models/model-factories';
 import { parseRateLimits } from './rate-limits/rate-limit-config';
 import { prepareServer, startServer } from './start-server';
 import { exitOnStartupError, StartupError } from './startup-error';
@@ -29,12 +22,14 @@ async function runProductionServer(): Promise<void> {
   assertRequiredVariables(environment);
   const config = parseServerConfig(environment);
   const rateLimits = parseRateLimits(environment);
+  const metrics = createMetrics();
+  const factories = createModelFactories(environment, metrics);
   const models = {
-    chat: createOpenAiChatModel(parseModelConfig('CHAT', environment)),
-    vision: createOpenAiVisionModel(parseModelConfig('VISION', environment)),
-    image: createOpenAiImageModel(parseModelConfig('IMAGE', environment)),
-    transcription: createOpenAiTranscriptionModel(parseModelConfig('TRANSCRIPTION', environment)),
-    speech: createOpenAiSpeechModel(parseModelConfig('SPEECH', environment)),
+    chat: factories.chat(),
+    vision: factories.vision(),
+    image: factories.image(),
+    transcription: factories.transcription(),
+    speech: factories.speech(),
   };
   const purchaseVerifiers = createPurchaseVerifiers(environment);
   assertCorpusIsComplete(config.corpusDirectory);
@@ -42,6 +37,7 @@ async function runProductionServer(): Promise<void> {
   const server = await prepareServer({
     config,
     rateLimits,
+    metrics,
     models,
     modelProviderName: getModelProviderName(environment),
     purchaseVerifiers,

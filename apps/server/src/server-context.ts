@@ -3,22 +3,12 @@ import type { Corpus } from './corpus';
 import type { Database } from './database/database';
 import type { KeyedHashFunction } from './database/keyed-hash';
 import type { PurchaseVerifiers } from './features/purchases/create-purchase-verifiers';
-import type { ChatModel } from './models/chat-model';
-import type { ImageModel } from './models/image-model';
-import type { SpeechModel } from './models/speech-model';
-import type { TranscriptionModel } from './models/transcription-model';
-import type { VisionModel } from './models/vision-model';
+import type { Metrics } from './metrics/metrics';
+import type { Models } from './models/model-factories';
+import type { MemoryBudget } from './rate-limits/memory-budget';
 import type { RateLimiter } from './rate-limits/rate-limiter';
 
-export interface Models {
-  chat: ChatModel;
-  vision: VisionModel;
-  image: ImageModel;
-  transcription: TranscriptionModel;
-  speech: SpeechModel;
-}
-
-/** What every feature's routes may use. */
+/** The dependencies of the features' routes. */
 export interface ServerContext {
   config: ServerConfig;
   database: Database;
@@ -27,5 +17,7 @@ export interface ServerContext {
   modelProviderName: string;
   purchaseVerifiers: PurchaseVerifiers;
   rateLimiter: RateLimiter;
+  mediaMemory: MemoryBudget;
+  metrics: Metrics;
   computeKeyedHash: KeyedHashFunction;
 }

@@ -1,9 +1,13 @@
 import closeWithGrace from 'close-with-grace';
-import type { ServerConfig } from './config';
+import { MAX_DEADLINE_SECONDS, type ServerConfig } from './config';
 import { prepareCorpus } from './corpus';
+import { assertFilesUnmodified, SERVED_ENTRIES } from './corpus/corpus-manifest';
 import { createServer } from './create-server';
 import { connectDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
+import { limitQueryDuration } from './database/query-timeout';
+import { getVoiceActivityModel } from './features/calls/voice-activity-model';
+import { createMetricsServer } from './metrics/metrics-server';
 import type { RateLimits } from './rate-limits/rate-limit-config';
 import type { Server } from './http/server-type';
 import type { ServerContext } from './server-context';
@@ -11,23 +15,42 @@ import { StartupError } from './startup-error';
 
 interface PrepareServerOptions extends Pick<
   ServerContext,
-  'config' | 'models' | 'modelProviderName' | 'purchaseVerifiers'
+  'config' | 'metrics' | 'models' | 'modelProviderName' | 'purchaseVerifiers'
 > {
   rateLimits: RateLimits;
 }
 
 /** Longer than the deadline of any HTTP request, and than the time for which calls drain. */
-const SHUTDOWN_TIMEOUT_MS = 200_000;
+const SHUTDOWN_TIMEOUT_MS = (MAX_DEADLINE_SECONDS + 20) * 1000;
 const IDLE_CONNECTION_POLL_MS = 100;
 
-/** Connects to the database, migrates it and imports the corpus. */
+/** Migrates the database, imports the corpus and opens the metrics listener. */
 export async function prepareServer(options: PrepareServerOptions): Promise<Server> {
-  const { database, pool } = await connectDatabase(options.config.databaseUrl);
+  const { databaseUrl, corpusDirectory, metricsHost, metricsPort } = options.config;
+  assertFilesUnmodified(SERVED_ENTRIES, corpusDirectory);
+  const { database, pool } = await connectDatabase(databaseUrl);
   await migrateDatabase(database);
-  const corpus = await prepareCorpus(database, options.config.corpusDirectory);
+  const corpus = await prepareCorpus(database, corpusDirectory);
+  // Only now, because a migration or an import may take minutes.
+  limitQueryDuration(pool);
+  // Loading blocks the event loop, so it must not wait for the first call.
+  if (options.config.maxConcurrentCalls > 0) await getVoiceActivityModel();
+
   const server = await createServer({ ...options, database, pool, corpus });
   server.addHook('onClose', () => pool.end());
+  if (metricsPort !== undefined) {
+    const metricsServer = createMetricsServer(options.metrics.registry);
+    await metricsServer.listen({ host: metricsHost, port: metricsPort }).catch((error: unknown) => {
+      throw toListenError(error, 'METRICS_PORT', metricsPort);
+    });
+    server.addHook('onClose', () => metricsServer.close());
+  }
   return server;
+}
+
+function toListenError(error: unknown, variableName: string, port: number): unknown {
+  if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') return error;
+  return new StartupError(`Port ${port} is in use. Set ${variableName} to a free port.`);
 }
 
 /** Listens until SIGTERM or SIGINT, then lets open requests finish. */
@@ -39,8 +62,7 @@ export async function startServer(server: Server, { host, port }: ServerConfig):
       listenTextResolver: (address) => `listening on port ${new URL(address).port}`,
     });
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new StartupError(`Port ${port} is in use. Set PORT to a free port.`);
+    throw toListenError(error, 'PORT', port);
   }
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
     if (err) server.log.error({ err }, 'shutting down after an uncaught error');

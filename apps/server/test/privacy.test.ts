@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { createImagePromptReview } from '../dev/fakes/image-prompt-review';
-import { MODEL_PREFIXES } from '../src/config';
+import { MODEL_PREFIXES } from '../src/models/model-config';
 import { createUtterance, readSpeech } from '../dev/harness/call-audio';
 import { connectCallClient } from '../dev/harness/call-client';
 import {

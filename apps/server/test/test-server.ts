@@ -3,9 +3,11 @@ import { createFakePurchaseVerifiers } from '../dev/fakes/purchase-verifiers';
 import { parseServerConfig, type Environment } from '../src/config';
 import { createServer } from '../src/create-server';
 import type { Database } from '../src/database/database';
+import { createMetrics, type Metrics } from '../src/metrics/metrics';
+import type { Models } from '../src/models/model-factories';
 import { parseRateLimits } from '../src/rate-limits/rate-limit-config';
 import type { Server } from '../src/http/server-type';
-import type { Models, ServerContext } from '../src/server-context';
+import type { ServerContext } from '../src/server-context';
 import { postJson, type PostOptions } from '../dev/harness/http-client';
 import {
   createTestDatabase,
@@ -25,6 +27,7 @@ export interface TestServer {
   url: string;
   database: Database;
   logLines: string[];
+  metrics: Metrics;
   /** Posts JSON with a new install ID, unless `options.headers` has one. */
   post: (path: string, body: unknown, options?: PostOptions) => Promise<Response>;
   close: () => Promise<void>;
@@ -43,13 +46,15 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     ...options.environment,
   };
   const logLines: string[] = [];
+  const metrics = createMetrics();
   const server = await createServer({
+    metrics,
     config: parseServerConfig(environment),
     rateLimits: parseRateLimits(environment),
     database,
     pool,
     corpus: options.corpus ?? sharedCorpus.corpus,
-    models: { ...createDevModels(environment), ...options.models },
+    models: { ...createDevModels(environment, metrics), ...options.models },
     modelProviderName: 'Test provider',
     purchaseVerifiers: options.purchaseVerifiers ?? createFakePurchaseVerifiers(),
     logStream: { write: (line) => logLines.push(line) },
@@ -64,6 +69,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     url,
     database,
     logLines,
+    metrics,
     post: (path, body, postOptions) => postJson(`${url}${path}`, body, postOptions),
     async close() {
       const closing = server.close();

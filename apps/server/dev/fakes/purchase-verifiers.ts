@@ -5,7 +5,13 @@ import type { PurchaseVerifier } from '../../src/features/purchases/purchase-ver
 export function createFakePurchaseVerifiers(): PurchaseVerifiers {
   const verifier: PurchaseVerifier = {
     verifyReceipt: ({ productId, purchaseToken }) =>
-      Promise.resolve({ transactionId: purchaseToken, productId, quantity: 1, state: 'purchased' }),
+      Promise.resolve({
+        transactionId: purchaseToken,
+        productId,
+        quantity: 1,
+        state: 'purchased',
+        isSandbox: false,
+      }),
   };
   return { app_store: verifier, google_play: verifier };
 }

@@ -7,6 +7,7 @@ const CHARACTERS_PER_SECOND = 40;
 /** Returns silence whose duration is proportional to the length of the text. */
 export function createFakeSpeechModel(): SpeechModel {
   return {
+    cacheKey: 'fake',
     synthesizeSpeech({ text }) {
       const samples = new Int16Array((text.length * SAMPLE_RATE) / CHARACTERS_PER_SECOND);
       return Promise.resolve(encodeWav(samples, SAMPLE_RATE));

@@ -7,7 +7,8 @@ import {
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import type { Environment, ModelConfig, ModelPrefix } from '../../src/config';
+import type { Environment } from '../../src/config';
+import type { ModelConfig, ModelPrefix } from '../../src/models/model-config';
 
 export interface MockRequest {
   /** Relative to the base URL, such as /chat/completions. */
@@ -66,7 +67,13 @@ export async function startMockModelServer(): Promise<MockModelServer> {
   });
   await once(server.listen({ host: '127.0.0.1', port: 0, backlog: 2048 }), 'listening');
   const { port } = server.address() as AddressInfo;
-  const config = { baseUrl: `http://127.0.0.1:${port}/v1`, name: 'mock-model', apiKey: 'mock-key' };
+  const config = {
+    baseUrl: `http://127.0.0.1:${port}/v1`,
+    name: 'mock-model',
+    apiKey: 'mock-key',
+    timeoutMs: 25_000,
+    extraBody: {},
+  };
   return {
     config,
     requests,

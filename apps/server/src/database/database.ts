@@ -4,8 +4,10 @@ import { StartupError } from '../startup-error';
 import type { CoreTables } from './migrations/001-core';
 import type { CorpusTables } from './migrations/002-corpus';
 import type { PurchaseTables } from './migrations/003-purchases';
+import type { NarrationTables } from './migrations/004-narration';
+import { TimeLimitedClient } from './query-timeout';
 
-export type Database = Kysely<CoreTables & CorpusTables & PurchaseTables>;
+export type Database = Kysely<CoreTables & CorpusTables & PurchaseTables & NarrationTables>;
 
 export interface DatabaseConnection {
   database: Database;
@@ -14,8 +16,8 @@ export interface DatabaseConnection {
 }
 
 const POOL_SIZE = 10;
-/** Also bounds the wait for a free connection during a burst. */
-const CONNECTION_TIMEOUT_MS = 20_000;
+/** The longest wait for a free connection during a burst. */
+const CHECKOUT_TIMEOUT_MS = 20_000;
 
 /** A lost connection fails its query and leaves the pool; an unhandled event ends the process. */
 function ignoreConnectionError(): undefined {
@@ -26,7 +28,8 @@ export async function connectDatabase(databaseUrl: string): Promise<DatabaseConn
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: CHECKOUT_TIMEOUT_MS,
+    Client: TimeLimitedClient,
     keepAlive: true,
   });
   pool.on('error', ignoreConnectionError);

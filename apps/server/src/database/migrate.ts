@@ -3,11 +3,13 @@ import type { Database } from './database';
 import { coreMigration } from './migrations/001-core';
 import { corpusMigration } from './migrations/002-corpus';
 import { purchasesMigration } from './migrations/003-purchases';
+import { narrationMigration } from './migrations/004-narration';
 
 const MIGRATIONS = {
   '001-core': coreMigration,
   '002-corpus': corpusMigration,
   '003-purchases': purchasesMigration,
+  '004-narration': narrationMigration,
 };
 
 /** Safe when replicas start together: the migrator holds an advisory lock. */

@@ -21,7 +21,10 @@ interface ApiErrorOptions extends ErrorOptions {
   retryAfterSeconds?: number;
 }
 
-/** An error whose code and message are sent to the client. `cause` is never sent. */
+/**
+ * An error whose code and message are sent to the client. `cause` is never sent. From status 429
+ * upward the message is also logged, so it must then hold no client input and no model output.
+ */
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly statusCode: number;

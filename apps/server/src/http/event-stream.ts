@@ -44,7 +44,10 @@ export async function sendEventStream(
     if (!reply.raw.destroyed) {
       const cause: unknown = signal.aborted ? signal.reason : error;
       reply.log.error({ err: cause }, 'event stream failed');
-      stream.write(formatEvent({ event: 'error', data: toErrorBody(cause) }));
+      const errorBody = toErrorBody(cause);
+      reply.errorCode = errorBody.code;
+      await reply.onStreamFailure?.();
+      stream.write(formatEvent({ event: 'error', data: errorBody }));
     }
   } finally {
     clearInterval(heartbeatTimer);

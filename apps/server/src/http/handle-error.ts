@@ -25,5 +25,6 @@ export function handleError(
   if (apiError.retryAfterSeconds !== undefined) {
     reply.header('retry-after', apiError.retryAfterSeconds);
   }
+  reply.errorCode = apiError.code;
   return reply.code(apiError.statusCode).send(toErrorBody(apiError));
 }

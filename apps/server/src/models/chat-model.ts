@@ -2,10 +2,10 @@ import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ChatCompletionMessageParam } from 'openai/resources';
 import { Allow, parse as parsePartialJson } from 'partial-json';
 import type { z } from 'zod';
-import type { ModelConfig } from '../config';
+import type { ModelConfig } from './model-config';
 import { ApiError } from '../http/api-error';
-import { createOpenAiClient, toModelError } from './openai-client';
-import { ModelRefusalError, streamCompletion } from './stream-completion';
+import { applyExtraBody, createOpenAiClient, toModelError } from './openai-client';
+import { ModelRefusalError, streamCompletion, type UsageListener } from './stream-completion';
 
 export { ModelRefusalError };
 
@@ -37,8 +37,8 @@ export interface ChatModel {
   ): AsyncIterable<JsonSnapshot<Output>>;
 }
 
-/** Our heartbeats keep the app waiting, so the server must notice a silent model itself. */
-const STALL_TIMEOUT_MS = 25_000;
+/** Stops a model that emits whitespace without end. It includes a model's reasoning tokens. */
+const MAX_OUTPUT_TOKEN_COUNT = 8192;
 
 function buildMessages(request: JsonRequest<unknown>): ChatCompletionMessageParam[] {
   const { instructions, input, imageUrl } = request;
@@ -61,25 +61,29 @@ function parseFinishedItems(text: string): unknown {
   return parsePartialJson(text.slice(0, text.lastIndexOf('}') + 1), Allow.COLLECTION);
 }
 
-export function createOpenAiChatModel(
-  config: ModelConfig,
-  stallTimeoutMs = STALL_TIMEOUT_MS,
-): ChatModel {
+export function createOpenAiChatModel(config: ModelConfig, onUsage?: UsageListener): ChatModel {
   const client = createOpenAiClient(config);
 
   async function* streamJson<Output>(
     request: JsonRequest<Output>,
     signal: AbortSignal,
   ): AsyncGenerator<JsonSnapshot<Output>> {
-    const parameters = {
-      model: config.name,
-      store: false,
-      messages: buildMessages(request),
-      response_format: zodResponseFormat(request.schema, request.name),
-    };
+    const parameters = applyExtraBody(
+      {
+        model: config.name,
+        store: false,
+        stream: true,
+        stream_options: { include_usage: true },
+        max_completion_tokens: MAX_OUTPUT_TOKEN_COUNT,
+        messages: buildMessages(request),
+        response_format: zodResponseFormat(request.schema, request.name),
+      },
+      config,
+    );
+    const options = { signal, stallTimeoutMs: config.timeoutMs, onUsage };
     let text = '';
     try {
-      for await (const delta of streamCompletion(client, parameters, { signal, stallTimeoutMs })) {
+      for await (const delta of streamCompletion(client, parameters, options)) {
         if (text === '' && /^\s*[^\s{]/.test(delta)) {
           throw new ApiError('model_error', 'model output is not a JSON object');
         }

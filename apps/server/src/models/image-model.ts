@@ -1,8 +1,8 @@
 import { BadRequestError } from 'openai';
-import type { ModelConfig } from '../config';
+import type { ModelConfig } from './model-config';
 import { ApiError } from '../http/api-error';
 import { ModelRefusalError } from './chat-model';
-import { createOpenAiClient, toModelError } from './openai-client';
+import { applyExtraBody, createOpenAiClient, toModelError } from './openai-client';
 
 export interface ImageModel {
   /** Returns an image file in any format. Throws a ModelRefusalError or an ApiError. */
@@ -24,7 +24,16 @@ export function createOpenAiImageModel(config: ModelConfig): ImageModel {
     async generateImage(prompt, signal) {
       const { data } = await client.images
         .generate(
-          { model: config.name, prompt, n: 1, size: '1024x1024', response_format: responseFormat },
+          applyExtraBody(
+            {
+              model: config.name,
+              prompt,
+              n: 1,
+              size: '1024x1024',
+              response_format: responseFormat,
+            },
+            config,
+          ),
           { signal },
         )
         .catch((error: unknown) => {

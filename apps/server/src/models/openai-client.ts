@@ -1,19 +1,28 @@
 import OpenAI, { APIConnectionTimeoutError, RateLimitError } from 'openai';
-import type { ModelConfig } from '../config';
+import type { ModelConfig } from './model-config';
 import { ApiError } from '../http/api-error';
 
 const PROVIDER_RETRY_AFTER_SECONDS = 10;
 
 /** The client's timeout does not cover a stalled stream, so pass a signal with every request. */
-export function createOpenAiClient({ baseUrl, apiKey }: ModelConfig): OpenAI {
+export function createOpenAiClient({ baseUrl, apiKey, timeoutMs }: ModelConfig): OpenAI {
   return new OpenAI({
     baseURL: baseUrl,
     apiKey,
+    timeout: timeoutMs,
     // Before a retry the client sleeps for any Retry-After and ignores the signal. The app retries.
     maxRetries: 0,
     // Overrides OPENAI_LOG, which would print request bodies.
     logLevel: 'off',
   });
+}
+
+export function applyExtraBody<const Body extends object>(
+  body: Body,
+  { extraBody }: ModelConfig,
+): Body {
+  const entries = Object.entries({ ...body, ...extraBody });
+  return Object.fromEntries(entries.filter(([, value]) => value !== null)) as Body;
 }
 
 /** Replaces a model client's error, whose message may echo the user's input. */

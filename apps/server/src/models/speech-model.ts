@@ -1,5 +1,5 @@
-import type { ModelConfig } from '../config';
-import { createOpenAiClient, toModelError } from './openai-client';
+import type { ModelConfig } from './model-config';
+import { applyExtraBody, createOpenAiClient, toModelError } from './openai-client';
 import { rewriteWavHeader } from './wav';
 
 interface SpeechRequest {
@@ -9,6 +9,8 @@ interface SpeechRequest {
 }
 
 export interface SpeechModel {
+  /** Differs between models and settings that may speak the same text differently. */
+  cacheKey: string;
   /** Returns a WAV file at the model's own sample rate. Throws an ApiError. */
   synthesizeSpeech(request: SpeechRequest, signal: AbortSignal): Promise<Buffer>;
 }
@@ -16,10 +18,14 @@ export interface SpeechModel {
 export function createOpenAiSpeechModel(config: ModelConfig): SpeechModel {
   const client = createOpenAiClient(config);
   return {
+    cacheKey: JSON.stringify([config.name, config.extraBody]),
     async synthesizeSpeech({ text, voiceName }, signal) {
       try {
         const response = await client.audio.speech.create(
-          { model: config.name, input: text, voice: voiceName, response_format: 'wav' },
+          applyExtraBody(
+            { model: config.name, input: text, voice: voiceName, response_format: 'wav' },
+            config,
+          ),
           { signal },
         );
         return rewriteWavHeader(new Uint8Array(await response.arrayBuffer()));

@@ -1,5 +1,5 @@
 import type OpenAI from 'openai';
-import type { ChatCompletionCreateParamsStreaming } from 'openai/resources';
+import type { ChatCompletionCreateParamsStreaming, CompletionUsage } from 'openai/resources';
 import { ApiError } from '../http/api-error';
 
 export class ModelRefusalError extends Error {
@@ -9,11 +9,16 @@ export class ModelRefusalError extends Error {
   }
 }
 
+/** Receives the token counts of each completion whose server reports them. */
+export type UsageListener = (usage: CompletionUsage) => void;
+
 interface StreamOptions {
   signal: AbortSignal;
   stallTimeoutMs: number;
+  onUsage: UsageListener | undefined;
 }
 
+/** For a server that ignores the request's token limit. */
 const MAX_OUTPUT_LENGTH = 40_000;
 
 /**
@@ -22,14 +27,10 @@ const MAX_OUTPUT_LENGTH = 40_000;
  */
 export async function* streamCompletion(
   client: OpenAI,
-  parameters: Omit<ChatCompletionCreateParamsStreaming, 'stream'>,
-  { signal, stallTimeoutMs }: StreamOptions,
+  parameters: ChatCompletionCreateParamsStreaming,
+  { signal, stallTimeoutMs, onUsage }: StreamOptions,
 ): AsyncGenerator<string> {
-  // `timeout` covers only the wait for the response headers.
-  const stream = await client.chat.completions.create(
-    { ...parameters, stream: true },
-    { signal, timeout: stallTimeoutMs },
-  );
+  const stream = await client.chat.completions.create(parameters, { signal });
   let isStalled = false;
   const stallTimer = setTimeout(() => {
     isStalled = true;
@@ -39,10 +40,12 @@ export async function* streamCompletion(
   let refusal = '';
   let contentLength = 0;
   let finishReason: string | undefined;
+  let totalUsage: CompletionUsage | undefined;
   try {
     // An abort ends this loop without an error, and leaving the loop closes the connection.
-    for await (const { choices } of stream) {
+    for await (const { choices, usage } of stream) {
       stallTimer.refresh();
+      totalUsage = usage ?? totalUsage;
       const { delta, finish_reason } = choices[0] ?? {};
       finishReason = finish_reason ?? finishReason;
       refusal += delta?.refusal ?? '';
@@ -54,6 +57,7 @@ export async function* streamCompletion(
     }
   } finally {
     clearTimeout(stallTimer);
+    if (totalUsage) onUsage?.(totalUsage);
   }
 
   if (isStalled) throw new ApiError('timeout', `model sent nothing for ${stallTimeoutMs} ms`);

@@ -1,7 +1,7 @@
 import type { Language } from '@companion/contracts/language';
 import { toFile } from 'openai';
-import type { ModelConfig } from '../config';
-import { createOpenAiClient, toModelError } from './openai-client';
+import type { ModelConfig } from './model-config';
+import { applyExtraBody, createOpenAiClient, toModelError } from './openai-client';
 
 interface TranscriptionRequest {
   wav: Buffer;
@@ -20,7 +20,7 @@ export function createOpenAiTranscriptionModel(config: ModelConfig): Transcripti
       try {
         const file = await toFile(wav, 'utterance.wav', { type: 'audio/wav' });
         const { text } = await client.audio.transcriptions.create(
-          { model: config.name, file, language, response_format: 'json' },
+          applyExtraBody({ model: config.name, file, language, response_format: 'json' }, config),
           { signal },
         );
         return text.trim();

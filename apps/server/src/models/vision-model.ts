@@ -1,8 +1,9 @@
 import type { Language } from '@companion/contracts/language';
 import { labelReadingSchema, type LabelReading } from '@companion/contracts/vision';
 import { z } from 'zod';
-import type { ModelConfig } from '../config';
+import type { ModelConfig } from './model-config';
 import { createOpenAiChatModel, ModelRefusalError, type JsonRequest } from './chat-model';
+import type { UsageListener } from './stream-completion';
 import { VISION_INSTRUCTIONS } from './vision-instructions';
 
 const draftSegmentSchema = z.object({
@@ -36,8 +37,8 @@ interface TaskInput {
 
 const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
 
-export function createOpenAiVisionModel(config: ModelConfig): VisionModel {
-  const chatModel = createOpenAiChatModel(config);
+export function createOpenAiVisionModel(config: ModelConfig, onUsage?: UsageListener): VisionModel {
+  const chatModel = createOpenAiChatModel(config, onUsage);
 
   async function runTask<Result>(
     name: keyof typeof VISION_INSTRUCTIONS,

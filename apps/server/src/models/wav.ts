@@ -12,8 +12,11 @@ export function encodeWav(samples: Int16Array, sampleRate: number): Buffer {
 
 /**
  * A server that streams a WAV file writes placeholder lengths into its header, from which a
- * player computes a wrong duration. Throws when `bytes` is not a WAV file.
+ * player computes a wrong duration. Throws when `bytes` is not a WAV file or has no samples.
  */
 export function rewriteWavHeader(bytes: Uint8Array): Buffer {
-  return Buffer.from(new wavefile.WaveFile(bytes).toBuffer());
+  const wav = new wavefile.WaveFile(bytes);
+  const { samples } = wav.data as { samples: Uint8Array };
+  if (samples.length === 0) throw new Error('WAV file has no samples');
+  return Buffer.from(wav.toBuffer());
 }

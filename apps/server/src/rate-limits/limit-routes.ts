@@ -26,17 +26,18 @@ export function limitRoutes(scope: Server, rateLimiter: RateLimiter): void {
   });
 
   // Before the body is read, so that a client over its limit occupies no memory.
-  scope.addHook('onRequest', async (request) => {
+  scope.addHook('onRequest', async (request, reply) => {
     const { capability } = request.routeOptions.config;
     if (!capability || request.ws) return;
-    request.quota = rateLimiter.createQuota(capability, identifyClient(request));
-    await request.quota.chargeHourlyLimits();
+    const quota = rateLimiter.createQuota(capability, identifyClient(request));
+    request.quota = quota;
+    reply.onStreamFailure = () => quota.refundFailure();
+    await quota.chargeHourlyLimits();
   });
 
   // After validation, so that an invalid body spends no budget.
   scope.addHook('preHandler', async (request) => request.quota?.chargeDailyBudget());
 
-  // An event stream has status 200 even when it fails, so `sendEventStream` refunds it.
   scope.addHook('onSend', async ({ quota }, { statusCode }) => {
     if (statusCode >= 500) await quota?.refundFailure();
     else if (statusCode >= 400) await quota?.refundDailyBudget();

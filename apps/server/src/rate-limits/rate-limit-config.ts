@@ -19,6 +19,7 @@ const DEFAULT_RATE_LIMITS = {
   call_turn: { installPerHour: 200, ipPerHour: 2000, dailyBudget: 50_000 },
   narration: { installPerHour: 200, ipPerHour: 2000, dailyBudget: 50_000 },
   purchase: { installPerHour: 60, ipPerHour: 600, dailyBudget: 200_000 },
+  sandbox_purchase: { installPerHour: 6, ipPerHour: 20, dailyBudget: 500 },
   report: { installPerHour: 20, ipPerHour: 200, dailyBudget: 20_000 },
 } satisfies Record<string, Omit<RateLimit, 'ipPerDay'>>;
 

@@ -2,7 +2,7 @@ import type pg from 'pg';
 import type { KeyedHashFunction } from '../database/keyed-hash';
 import type { Client } from '../http/client';
 import { incrementCounter, type Counter, type RefundFunction } from './counter';
-import { getNetworkKey } from './network-key';
+import { DEVICE_PREFIX_LENGTH, getNetworkKey, SITE_PREFIX_LENGTH } from './network-key';
 import type { Capability, RateLimit, RateLimits } from './rate-limit-config';
 
 /** The charges for one use of a capability. Over a limit, a charge throws `rate_limited`. */
@@ -26,9 +26,6 @@ export const BUDGET_KEY = 'budget';
 
 const HOUR_SECONDS = 3600;
 const DAY_SECONDS = 86_400;
-/** One device controls an IPv6 /64, and one customer of a provider up to a /48. */
-const DEVICE_PREFIX_LENGTH = 64;
-const SITE_PREFIX_LENGTH = 48;
 
 export function createRateLimiter(
   pool: pg.Pool,

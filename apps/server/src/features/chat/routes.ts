@@ -5,9 +5,9 @@ import type { Server } from '../../http/server-type';
 import type { ServerContext } from '../../server-context';
 import { answerQuestion } from './answer-question';
 
-const CHAT_DEADLINE_MS = 120_000;
-
 export async function registerChatRoutes(server: Server, context: ServerContext): Promise<void> {
+  const deadlineMs = context.config.deadlinesMs.chat;
+
   server.post(
     '/chat',
     {
@@ -22,7 +22,7 @@ export async function registerChatRoutes(server: Server, context: ServerContext)
       },
     },
     async (request, reply) => {
-      await sendEventStream(reply, { deadlineMs: CHAT_DEADLINE_MS }, (signal) =>
+      await sendEventStream(reply, { deadlineMs }, (signal) =>
         answerQuestion(context, request.body, { style: 'written', signal }),
       );
     },

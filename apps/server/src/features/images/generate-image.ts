@@ -2,8 +2,8 @@ import { findPromptViolation } from '@companion/moderation/image-prompt-rules';
 import type { ImageEvent, ImageRefusalReason, ImageRequest } from '@companion/contracts/images';
 import sharp from 'sharp';
 import { ModelRefusalError } from '../../models/chat-model';
+import type { Models } from '../../models/model-factories';
 import { toModelError } from '../../models/openai-client';
-import type { Models } from '../../server-context';
 import { buildImagePrompt } from './build-image-prompt';
 import { reviewPrompt } from './review-prompt';
 

@@ -4,10 +4,9 @@ import type { Server } from '../../http/server-type';
 import type { ServerContext } from '../../server-context';
 import { generateImage } from './generate-image';
 
-/** Generation alone can take two minutes. */
-const DEADLINE_MS = 180_000;
-
 export async function registerImageRoutes(server: Server, context: ServerContext): Promise<void> {
+  const deadlineMs = context.config.deadlinesMs.image;
+
   server.post(
     '/images',
     {
@@ -19,7 +18,7 @@ export async function registerImageRoutes(server: Server, context: ServerContext
       },
     },
     async (request, reply) => {
-      await sendEventStream(reply, { deadlineMs: DEADLINE_MS }, async function* (signal) {
+      await sendEventStream(reply, { deadlineMs }, async function* (signal) {
         yield await generateImage(context.models, request.body, signal);
       });
     },

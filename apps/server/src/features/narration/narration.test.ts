@@ -10,15 +10,18 @@ import { encodeWav } from '../../models/wav';
 const REQUEST = { storyId: 'muhammad', pageIndex: 0, language: 'en' };
 const WAV = encodeWav(Int16Array.of(1, 2, 3), 24_000);
 const synthesizeSpeech = vi.fn();
+const speechModel = { cacheKey: '', synthesizeSpeech };
 
 let testServer: TestServer;
 beforeAll(async () => {
   testServer = await startTestServer({
     environment: { VOICE_NAME: 'fable', VOICE_LANGUAGES: 'en,ur', NARRATION_INSTALL_LIMIT: '1' },
-    models: { speech: { synthesizeSpeech } },
+    models: { speech: speechModel },
   });
 });
-beforeEach(() => {
+beforeEach(async () => {
+  speechModel.cacheKey = 'first-model';
+  await testServer.database.deleteFrom('narration_clips').execute();
   synthesizeSpeech.mockReset().mockResolvedValue(WAV);
 });
 afterAll(() => testServer.close());
@@ -44,6 +47,22 @@ describe('POST /v1/narration', () => {
       text: expect.stringContaining('named Muhammad (peace and blessings be upon him).'),
       voiceName: 'fable',
     });
+  });
+
+  it('synthesizes a page once for concurrent users', async () => {
+    const results = await Promise.all([1, 2, 3].map(async () => readEvents(await postNarration())));
+
+    expect(results).toMatchObject(Array(3).fill([{ data: { wavBase64: WAV.toString('base64') } }]));
+    expect(synthesizeSpeech).toHaveBeenCalledOnce();
+  });
+
+  it('synthesizes a page again for another model', async () => {
+    await readEvents(await postNarration());
+
+    speechModel.cacheKey = 'second-model';
+    await readEvents(await postNarration());
+
+    expect(synthesizeSpeech).toHaveBeenCalledTimes(2);
   });
 
   it.each([
@@ -84,6 +103,7 @@ describe('POST /v1/narration', () => {
     );
     const abortController = new AbortController();
     await postNarration({}, { signal: abortController.signal });
+    await vi.waitFor(() => expect(synthesizeSpeech).toHaveBeenCalled());
 
     abortController.abort();
 

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import {
   narrationRequestSchema,
   type NarrationEvent,
@@ -9,9 +10,10 @@ import { ApiError } from '../../http/api-error';
 import { sendEventStream } from '../../http/event-stream';
 import type { Server } from '../../http/server-type';
 import type { ServerContext } from '../../server-context';
+import { createClipCache } from './clip-cache';
 
-/** A page is up to a minute of speech, and a self-hosted model can be slower than real time. */
-const DEADLINE_MS = 120_000;
+/** The file, and the base64 event that waits for a slow client. */
+const BYTES_PER_CLIP_BYTE = 2.5;
 
 function getPageText({ storyId, pageIndex, language }: NarrationRequest): string {
   const page = loadStoryPages(storyId)[pageIndex];
@@ -23,7 +25,9 @@ export async function registerNarrationRoutes(
   server: Server,
   context: ServerContext,
 ): Promise<void> {
+  const deadlineMs = context.config.deadlinesMs.narration;
   const { voiceName, voiceLanguages } = context.config;
+  const clipCache = createClipCache(context);
 
   server.post(
     '/narration',
@@ -36,7 +40,7 @@ export async function registerNarrationRoutes(
       },
     },
     async (request, reply) => {
-      const { language } = request.body;
+      const { storyId, pageIndex, language } = request.body;
       const text = getPageText(request.body);
       if (!voiceLanguages.includes(language)) {
         throw new ApiError(
@@ -45,11 +49,14 @@ export async function registerNarrationRoutes(
         );
       }
 
-      await sendEventStream(reply, { deadlineMs: DEADLINE_MS }, async function* (signal) {
-        const wav = await context.models.speech.synthesizeSpeech(
-          { text: expandHonorifics(text, language), voiceName },
+      await sendEventStream(reply, { deadlineMs }, async function* (signal) {
+        const { wav, isCached } = await clipCache.loadClip({
+          pageKey: `${storyId}/${pageIndex}/${language}`,
+          text: expandHonorifics(text, language),
           signal,
-        );
+        });
+        if (isCached) await request.quota?.refundDailyBudget();
+        finished(reply.raw, context.mediaMemory.reserveBytes(wav.length * BYTES_PER_CLIP_BYTE));
         const data = { text, voiceName, wavBase64: wav.toString('base64') };
         yield { event: 'narration', data } satisfies NarrationEvent;
       });

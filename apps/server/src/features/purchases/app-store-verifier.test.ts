@@ -39,6 +39,7 @@ describe('createAppStoreVerifier', () => {
         productId: 'gems_50',
         quantity: 2,
         state: 'purchased',
+        isSandbox: environment === 'Sandbox',
       });
     },
   );

@@ -57,7 +57,8 @@ export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifi
         throw new ApiError('purchase_rejected', 'purchaseToken lacks transactionId or productId');
       }
       const state = revocationDate === undefined ? 'purchased' : 'revoked';
-      return { transactionId, productId, quantity, state };
+      const isSandbox = transaction.environment !== Environment.PRODUCTION;
+      return { transactionId, productId, quantity, state, isSandbox };
     },
   };
 }

@@ -39,6 +39,7 @@ describe('createGooglePlayVerifier', () => {
       productId: 'gems_50',
       quantity: 3,
       state: 'purchased',
+      isSandbox: false,
     });
   });
 

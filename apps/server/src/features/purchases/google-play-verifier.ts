@@ -7,6 +7,8 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Indexed by Google's `purchaseState`. */
 const PURCHASE_STATES: VerifiedPurchase['state'][] = ['purchased', 'revoked', 'pending'];
+/** Google's `purchaseType` for a licence tester's purchase. */
+const TEST_PURCHASE_TYPE = 0;
 
 /** 401 and 403 concern our credentials or quota, so they count as an outage. */
 const invalidTokenErrorSchema = z.object({
@@ -49,6 +51,7 @@ export function createGooglePlayVerifier(
         productId: data.productId ?? productId,
         quantity: data.quantity ?? 1,
         state,
+        isSandbox: data.purchaseType === TEST_PURCHASE_TYPE,
       };
     },
   };

@@ -1,11 +1,13 @@
 import type { PurchaseRequest } from '@companion/contracts/purchases';
 
-/** What the store attests. No field is taken from the client on trust. */
+/** What the store attests. No field comes from the client unverified. */
 export interface VerifiedPurchase {
   transactionId: string;
   productId: string;
   quantity: number;
   state: 'purchased' | 'pending' | 'revoked';
+  /** A test purchase, for which nobody paid. */
+  isSandbox: boolean;
 }
 
 export interface PurchaseVerifier {

@@ -4,17 +4,42 @@ import {
   type PurchaseResponse,
 } from '@companion/contracts/purchases';
 import { ApiError } from '../../http/api-error';
+import type { Client } from '../../http/client';
 import type { ServerContext } from '../../server-context';
+
+function computeTransactionHash(
+  { computeKeyedHash }: ServerContext,
+  transactionKey: string,
+): string {
+  return computeKeyedHash(JSON.stringify([transactionKey]));
+}
+
+/** Store reviewers need sandbox purchases credited, but a tester can make any number for free. */
+async function chargeSandboxQuota(
+  context: ServerContext,
+  transactionKey: string,
+  client: Client,
+): Promise<void> {
+  const earlierRedemption = await context.database
+    .selectFrom('redeemed_transactions')
+    .select('transaction_hash')
+    .where('transaction_hash', '=', computeTransactionHash(context, transactionKey))
+    .executeTakeFirst();
+  if (earlierRedemption) return;
+  const quota = context.rateLimiter.createQuota('sandbox_purchase', client);
+  await quota.chargeHourlyLimits();
+  await quota.chargeDailyBudget();
+}
 
 /** Binds the transaction to the first install that presents it. True when that is `installId`. */
 async function claimTransaction(
-  { database, computeKeyedHash }: ServerContext,
+  context: ServerContext,
   transactionKey: string,
   installId: string,
 ): Promise<boolean> {
-  const transactionHash = computeKeyedHash(JSON.stringify([transactionKey]));
-  const redemptionHash = computeKeyedHash(JSON.stringify([transactionKey, installId]));
-  const storedRow = await database
+  const transactionHash = computeTransactionHash(context, transactionKey);
+  const redemptionHash = context.computeKeyedHash(JSON.stringify([transactionKey, installId]));
+  const storedRow = await context.database
     .insertInto('redeemed_transactions')
     .values({ transaction_hash: transactionHash, redemption_hash: redemptionHash })
     // Unlike DO NOTHING, an update that changes nothing returns the existing row.
@@ -29,7 +54,7 @@ async function claimTransaction(
 export async function redeemPurchase(
   context: ServerContext,
   request: PurchaseRequest,
-  installId: string,
+  client: Client,
 ): Promise<PurchaseResponse> {
   const purchase = await context.purchaseVerifiers[request.store].verifyReceipt(request);
 
@@ -39,7 +64,8 @@ export async function redeemPurchase(
   if (purchase.state === 'revoked') throw new ApiError('purchase_settled', 'purchase was revoked');
 
   const transactionKey = `${request.store}:${purchase.transactionId}`;
-  const claimingInstallId = request.originalInstallId?.toLowerCase() ?? installId;
+  if (purchase.isSandbox) await chargeSandboxQuota(context, transactionKey, client);
+  const claimingInstallId = request.originalInstallId?.toLowerCase() ?? client.installId;
   if (!(await claimTransaction(context, transactionKey, claimingInstallId))) {
     throw new ApiError('purchase_settled', 'transaction was redeemed by another install');
   }

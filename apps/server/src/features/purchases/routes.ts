@@ -19,6 +19,6 @@ export async function registerPurchaseRoutes(
         response: { 200: purchaseResponseSchema, default: errorBodySchema },
       },
     },
-    (request) => redeemPurchase(context, request.body, identifyClient(request).installId),
+    (request) => redeemPurchase(context, request.body, identifyClient(request)),
   );
 }

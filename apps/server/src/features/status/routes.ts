@@ -1,10 +1,19 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { errorBodySchema } from '@companion/contracts/errors';
 import { serverInfoSchema } from '@companion/contracts/server-info';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { createDatabaseError } from '../../http/api-error';
+import { ApiError, createDatabaseError } from '../../http/api-error';
 import type { Server } from '../../http/server-type';
 import type { ServerContext } from '../../server-context';
+
+/** Includes the wait for a connection, which is long while requests queue for a frozen database. */
+const HEALTH_TIMEOUT_MS = 3000;
+
+async function rejectAfterTimeout(): Promise<never> {
+  await delay(HEALTH_TIMEOUT_MS, undefined, { ref: false });
+  throw new ApiError('timeout', `SELECT 1 exceeded ${HEALTH_TIMEOUT_MS} ms`);
+}
 
 export async function registerStatusRoutes(server: Server, context: ServerContext): Promise<void> {
   const { config, database, modelProviderName } = context;
@@ -22,7 +31,7 @@ export async function registerStatusRoutes(server: Server, context: ServerContex
     },
     async () => {
       try {
-        await sql`SELECT 1`.execute(database);
+        await Promise.race([sql`SELECT 1`.execute(database), rejectAfterTimeout()]);
       } catch (error) {
         throw createDatabaseError(error);
       }

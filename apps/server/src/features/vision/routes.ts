@@ -3,19 +3,28 @@ import {
   MAX_IMAGE_BYTE_COUNT,
   visionEventSchema,
   visionRequestSchema,
+  type VisionRequest,
 } from '@companion/contracts/vision';
 import { sendEventStream } from '../../http/event-stream';
 import type { Server } from '../../http/server-type';
 import type { ServerContext } from '../../server-context';
 import { registerFlatJsonParser } from './flat-json-parser';
-import { prepareImage } from './prepare-image';
+import { createPhotoAdmission } from './photo-admission';
 import { runVisionTask } from './run-vision-task';
 
-const DEADLINE_MS = 120_000;
 /** Base64 takes four characters for three bytes; the rest is room for the other fields. */
 const BODY_LIMIT = Math.ceil(MAX_IMAGE_BYTE_COUNT / 3) * 4 + 1024;
 
+/** Empties `body.imageBase64`, which the request would otherwise retain until the model answers. */
+function takeImageFile(body: VisionRequest): Buffer {
+  const file = Buffer.from(body.imageBase64, 'base64');
+  body.imageBase64 = '';
+  return file;
+}
+
 export async function registerVisionRoutes(server: Server, context: ServerContext): Promise<void> {
+  const deadlineMs = context.config.deadlinesMs.vision;
+  const admission = createPhotoAdmission(context.mediaMemory);
   registerFlatJsonParser(server);
 
   server.post(
@@ -23,6 +32,7 @@ export async function registerVisionRoutes(server: Server, context: ServerContex
     {
       config: { capability: 'vision' },
       bodyLimit: BODY_LIMIT,
+      onRequest: async (request, reply) => admission.admitUpload(request, reply),
       schema: {
         summary: 'Translate a photo, read its ingredient list or describe it',
         body: visionRequestSchema,
@@ -33,9 +43,9 @@ export async function registerVisionRoutes(server: Server, context: ServerContex
       },
     },
     async (request, reply) => {
-      const { task, language, imageBase64 } = request.body;
-      const jpeg = await prepareImage(Buffer.from(imageBase64, 'base64'));
-      await sendEventStream(reply, { deadlineMs: DEADLINE_MS }, async function* (signal) {
+      const { task, language } = request.body;
+      const jpeg = await admission.preparePhoto(takeImageFile(request.body), reply);
+      await sendEventStream(reply, { deadlineMs }, async function* (signal) {
         const { corpus, models } = context;
         yield await runVisionTask(task, { corpus, model: models.vision, jpeg, language, signal });
       });
