@@ -5,6 +5,7 @@ import { readdirSync } from 'node:fs';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
+const SERVER = 'apps/server/src';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', '*.config.ts'];
 
 /** Only adapters may import these. */
@@ -62,6 +63,43 @@ function createModuleRules(layer, name) {
   };
 }
 
+/** `layers` lists paths below `root`, highest layer first. No layer imports from a higher one. */
+function createLayerZones(root, layers) {
+  const layerPaths = layers.map((names) => names.map((name) => `${root}/${name}`));
+  return layerPaths.slice(1).map((target, index) => ({
+    target,
+    from: layerPaths.slice(0, index + 1).flat(),
+  }));
+}
+
+/** A feature imports another only through its index.ts. */
+function createFeatureZones(root, features) {
+  return features.map((feature) => ({
+    target: `${root}/features/${feature}`,
+    from: `${root}/features`,
+    except: [feature, ...features.map((name) => `${name}/index.ts`)],
+  }));
+}
+
+function createServerZones() {
+  return [
+    ...createLayerZones(SERVER, [
+      ['main.ts', 'list-reports.ts', 'start-server.ts', 'create-server.ts', 'v1-routes.ts'],
+      ['features'],
+      ['server-context.ts'],
+      ['grounding'],
+      ['corpus'],
+      ['models'],
+      ['rate-limits'],
+      ['database', 'metrics'],
+      ['http'],
+    ]),
+    ...createFeatureZones(SERVER, readdirSync(new URL(`${SERVER}/features`, import.meta.url))),
+    { target: `${SERVER}/corpus/search`, from: `${SERVER}/corpus/import` },
+    { target: `${SERVER}/corpus/import`, from: `${SERVER}/corpus/search` },
+  ];
+}
+
 function createImportZones() {
   const layers = [
     ['app'],
@@ -106,15 +144,9 @@ function createImportZones() {
       ]),
       from: `${APP}/adapters`,
     },
-    ...layers.slice(1).map((layer, index) => ({
-      target: resolveLayer(layer),
-      from: resolveLayer(layers.slice(0, index + 1).flat()),
-    })),
-    ...FEATURES.map((feature) => ({
-      target: `${APP}/features/${feature}`,
-      from: `${APP}/features`,
-      except: [feature, ...FEATURES.map((name) => `${name}/index.ts`)],
-    })),
+    ...createLayerZones(APP, layers),
+    ...createFeatureZones(APP, FEATURES),
+    ...createServerZones(),
   ];
 }
 
@@ -184,5 +216,14 @@ export default defineConfig(
   },
   FEATURES.map((name) => createModuleRules('features', name)),
   listAppDirectory('services').map((name) => createModuleRules('services', name)),
+  {
+    files: ['tools/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['**/test/**'], message: 'Move shared code to dev/harness.' }] },
+      ],
+    },
+  },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -12,7 +12,7 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'bare', expoConfig: require('../app.config').default },
 }));
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: () => require('./libsql-connection').createLibsqlConnection(),
+  openDatabaseAsync: () => require('../dev/harness/libsql-connection').createLibsqlConnection(),
 }));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },

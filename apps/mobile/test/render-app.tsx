@@ -9,9 +9,9 @@ import { createSqliteStorage } from '../src/database/sqlite-storage';
 import type { AiService } from '../src/ports/ai-service';
 import type { Dependencies } from '../src/ports/dependencies';
 import { App } from '../src/shell/app';
-import { createLibsqlConnection } from './libsql-connection';
+import { createLibsqlConnection } from '../dev/harness/libsql-connection';
 import { createNodeBundledContent } from './node-bundled-content';
-import { nodeCryptography } from './node-cryptography';
+import { nodeCryptography } from '../dev/harness/node-cryptography';
 
 interface RenderAppOptions extends Partial<Omit<Dependencies, 'aiService'>> {
   route?: string;

@@ -8,8 +8,8 @@ import { resolveHold, resolveInterruptedHolds } from '../src/features/image-stud
 import { walletCollection } from '../src/services/wallet/collections';
 import { createWalletRepository } from '../src/services/wallet/wallet-repository';
 import type { DatabaseStorage } from '../src/ports/database-storage';
-import { createLibsqlConnection } from './libsql-connection';
-import { nodeCryptography } from './node-cryptography';
+import { createLibsqlConnection } from '../dev/harness/libsql-connection';
+import { nodeCryptography } from '../dev/harness/node-cryptography';
 
 /** The balance as a sum over what has happened, independent of the wallet's running total. */
 class WalletModel {

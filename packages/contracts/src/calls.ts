@@ -17,6 +17,7 @@ export const CALL_CLOSE_CODES = {
   server_error: 1011,
   invalid_message: 4000,
   language_unsupported: 4001,
+  /** The close reason is the number of seconds until the limit resets, when that is known. */
   rate_limited: 4002,
   audio_rate_exceeded: 4003,
   output_buffer_full: 4004,

@@ -10,7 +10,7 @@ import {
   renderConnectedCall,
   TURN_EVENTS,
 } from '../call-actions';
-import { createLibsqlConnection } from '../libsql-connection';
+import { createLibsqlConnection } from '../../dev/harness/libsql-connection';
 import { renderApp } from '../render-app';
 import { pressButton } from '../user-actions';
 

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createSqliteStorage } from '../../src/database/sqlite-storage';
-import { createDatabaseFiles } from '../database-files';
+import { createDatabaseFiles } from '../../dev/harness/database-files';
 import { createPendingRequest } from '../pending-request';
 import { renderApp } from '../render-app';
 import { seedWallet } from '../seed-wallet';

@@ -14,7 +14,7 @@ import {
   playSpotRound,
 } from '../games/spot-the-difference-actions';
 import { completeScrambleRound, playScrambleRound } from '../games/word-scramble-actions';
-import { createLibsqlConnection } from '../libsql-connection';
+import { createLibsqlConnection } from '../../dev/harness/libsql-connection';
 import { renderApp } from '../render-app';
 import { pressButton } from '../user-actions';
 

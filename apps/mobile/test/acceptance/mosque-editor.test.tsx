@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSqliteStorage } from '../../src/database/sqlite-storage';
-import { createLibsqlConnection } from '../libsql-connection';
+import { createLibsqlConnection } from '../../dev/harness/libsql-connection';
 import { listBuiltCells, openMosqueRoute, pressCell, selectTool } from '../mosque-actions';
 import { pressButton } from '../user-actions';
 

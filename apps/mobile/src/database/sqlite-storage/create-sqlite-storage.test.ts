@@ -1,7 +1,7 @@
 import { addRxPlugin, createRxDatabase, type RxCollectionCreator, type RxDatabase } from 'rxdb';
 import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
-import { createDatabaseFiles } from '../../../test/database-files';
-import { createLibsqlConnection } from '../../../test/libsql-connection';
+import { createDatabaseFiles } from '../../../dev/harness/database-files';
+import { createLibsqlConnection } from '../../../dev/harness/libsql-connection';
 import type { DatabaseStorage } from '../../ports/database-storage';
 import { createSqliteStorage } from '.';
 

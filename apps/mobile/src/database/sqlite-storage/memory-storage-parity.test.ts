@@ -7,7 +7,7 @@ import {
   type RxStorage,
 } from 'rxdb';
 import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
-import { createLibsqlConnection } from '../../../test/libsql-connection';
+import { createLibsqlConnection } from '../../../dev/harness/libsql-connection';
 import { createSqliteStorage } from '.';
 
 interface Note {

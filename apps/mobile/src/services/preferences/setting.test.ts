@@ -1,5 +1,5 @@
-import { createLibsqlConnection } from '../../../test/libsql-connection';
-import { nodeCryptography } from '../../../test/node-cryptography';
+import { createLibsqlConnection } from '../../../dev/harness/libsql-connection';
+import { nodeCryptography } from '../../../dev/harness/node-cryptography';
 import { getCollection } from '../../database/collection-definition';
 import { createDatabase } from '../../database/create-database';
 import { createSqliteStorage } from '../../database/sqlite-storage';

@@ -2,17 +2,20 @@ import type { CallRequest } from '@companion/contracts/calls';
 import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import { identifyClient, type Client } from '../../http/client';
 import type { ServerContext } from '../../server-context';
-import { acquireCallLease, type CallLease } from './call-lease';
+import type { CallLease } from './call-lease';
 import type { CallInput, CallSocket } from './call-socket';
 
 const START_TIMEOUT_MS = 10_000;
 
-export interface AdmittedCall {
+export interface CallStart {
+  client: Client;
+  request: CallRequest;
+}
+
+export interface AdmittedCall extends CallStart {
   context: ServerContext;
   socket: CallSocket;
-  client: Client;
   lease: CallLease;
-  request: CallRequest;
   log: FastifyBaseLogger;
 }
 
@@ -28,12 +31,12 @@ function receiveFirstInput(socket: CallSocket): Promise<CallInput | undefined> {
   });
 }
 
-/** Resolves to undefined when it has closed the socket. Throws a `rate_limited` ApiError. */
-export async function admitCall(
+/** Resolves to undefined when it has closed the socket. */
+export async function receiveCallStart(
   context: ServerContext,
   socket: CallSocket,
   httpRequest: FastifyRequest,
-): Promise<AdmittedCall | undefined> {
+): Promise<CallStart | undefined> {
   const input = await receiveFirstInput(socket);
   if (input?.type !== 'start') {
     socket.close('invalid_message');
@@ -44,10 +47,5 @@ export async function admitCall(
     socket.close('language_unsupported');
     return undefined;
   }
-  const client = identifyClient(httpRequest, installId);
-  const quota = context.rateLimiter.createQuota('call', client);
-  await quota.chargeHourlyLimits();
-  await quota.chargeDailyBudget();
-  const lease = await acquireCallLease(context, client.installId);
-  return { context, socket, client, lease, request, log: httpRequest.log };
+  return { client: identifyClient(httpRequest, installId), request };
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../server-context';
 const LEASE_DURATION_MS = (MAX_CALL_SECONDS + 60) * 1000;
 
 export interface CallLease {
-  /** False once the install has started a newer call on any replica. */
+  /** False once the install has started a newer call on any replica. Never rejects. */
   isCurrent(): Promise<boolean>;
 }
 
@@ -31,12 +31,17 @@ export async function acquireCallLease(
 
   return {
     async isCurrent() {
-      const counter = await database
-        .selectFrom('rate_limits')
-        .select('points')
-        .where('key', '=', key)
-        .executeTakeFirst();
-      return counter?.points === callNumber;
+      try {
+        const counter = await database
+          .selectFrom('rate_limits')
+          .select('points')
+          .where('key', '=', key)
+          .executeTakeFirst();
+        return counter?.points === callNumber;
+      } catch {
+        // A database outage must not end open calls, and no newer call can start during one.
+        return true;
+      }
     },
   };
 }

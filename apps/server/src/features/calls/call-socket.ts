@@ -30,7 +30,7 @@ export interface CallSocket {
   /** Replaces the previous listener. */
   setInputListener(listener: (input: CallInput) => void): void;
   sendEvent(event: CallEvent, wav?: Buffer): void;
-  close(reason: CallCloseReason): void;
+  close(reason: CallCloseReason, retryAfterSeconds?: number): void;
 }
 
 function parseFrame(frame: Buffer, isBinary: boolean): CallInput | undefined {
@@ -66,10 +66,10 @@ export function createCallSocket(webSocket: WebSocket): CallSocket {
   const tryConsumeBytes = createInputLimiter();
   let inputListener: ((input: CallInput) => void) | undefined;
 
-  function closeSocket(reason: CallCloseReason): void {
+  function closeSocket(reason: CallCloseReason, retryAfterSeconds?: number): void {
     if (signal.aborted) return;
     abortController.abort();
-    webSocket.close(CALL_CLOSE_CODES[reason], reason);
+    webSocket.close(CALL_CLOSE_CODES[reason], String(retryAfterSeconds ?? reason));
   }
 
   function handleFrame(frame: Buffer, isBinary: boolean): void {

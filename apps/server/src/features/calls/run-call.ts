@@ -2,7 +2,7 @@ import { MAX_CALL_SECONDS } from '@companion/contracts/calls';
 import pLimit from 'p-limit';
 import type { AdmittedCall } from './admit-call';
 import type { CallInput } from './call-socket';
-import { createTurnRunner } from './turn-runner';
+import { createTurnRunner, type TurnCounts } from './turn-runner';
 import { createUtteranceDetector, type UtteranceDetector } from './utterance-detector';
 import type { VoiceActivityModel } from './voice-activity-model';
 
@@ -10,7 +10,7 @@ const CLOCK_INTERVAL_MS = 1000;
 const LEASE_CHECK_INTERVAL_SECONDS = 5;
 
 /** Alternates between listening and answering. Resolves when the socket closes. */
-export function runCall(call: AdmittedCall, model: VoiceActivityModel): Promise<void> {
+export function runCall(call: AdmittedCall, model: VoiceActivityModel): Promise<TurnCounts> {
   const { context, socket, lease } = call;
   const turnRunner = createTurnRunner(call);
   const startTime = performance.now();
@@ -49,6 +49,8 @@ export function runCall(call: AdmittedCall, model: VoiceActivityModel): Promise<
   }
 
   return new Promise((resolve, reject) => {
+    if (socket.signal.aborted) return resolve(turnRunner.counts);
+
     async function handleInput(input: CallInput): Promise<void> {
       const utterance = await processInput(input);
       if (!detector?.hasSpeech()) return;
@@ -67,7 +69,7 @@ export function runCall(call: AdmittedCall, model: VoiceActivityModel): Promise<
       clearInterval(clockTimer);
       turnRunner.cancelTurn();
       detector = undefined;
-      resolve();
+      resolve(turnRunner.counts);
     });
     socket.sendEvent({ type: 'ready' });
   });

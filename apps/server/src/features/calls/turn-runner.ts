@@ -1,15 +1,20 @@
-import type { CallEvent } from '@companion/contracts/calls';
+import { CALL_PATH, type CallEvent } from '@companion/contracts/calls';
 import type { HistoryMessage } from '@companion/contracts/chat';
 import { buildHistory } from '@companion/contracts/chat-history';
-import { ApiError, toErrorBody } from '../../http/api-error';
+import { ApiError, toApiError, toErrorBody } from '../../http/api-error';
+import type { Quota } from '../../rate-limits/rate-limiter';
 import type { AdmittedCall } from './admit-call';
 import { answerUtterance } from './answer-utterance';
 
-const TURN_DEADLINE_MS = 30_000;
+export interface TurnCounts {
+  answeredCount: number;
+  failedCount: number;
+}
 
 interface TurnRunner {
+  counts: TurnCounts;
   /** Checks the next turn's limits once, while the user still speaks, so the reply does not wait. */
-  prepareTurn(): Promise<void>;
+  prepareTurn(): Promise<Quota>;
   /** Reports a model failure to the client. Rejects only when the call cannot continue. */
   runTurn(utterance: Int16Array): Promise<void>;
   /** Aborts the model requests of the current turn, which then sends nothing more. */
@@ -25,27 +30,46 @@ function toHistoryMessages(event: CallEvent): HistoryMessage[] {
 
 export function createTurnRunner(call: AdmittedCall): TurnRunner {
   const { context, socket, client, lease, request, log } = call;
+  const { config, metrics, rateLimiter } = context;
+  const deadlineMs = config.deadlinesMs.callTurn;
+  const counts = { answeredCount: 0, failedCount: 0 };
   let { history } = request;
   let currentTurn: AbortController | undefined;
-  let limitCheck: Promise<void> | undefined;
+  let limitCheck: Promise<Quota> | undefined;
 
-  async function checkLimits(): Promise<void> {
-    if (!(await lease.isCurrent())) return socket.close('replaced');
-    const quota = context.rateLimiter.createQuota('call_turn', client);
-    await quota.chargeHourlyLimits();
-    await quota.chargeDailyBudget();
+  async function checkLimits(): Promise<Quota> {
+    const quota = rateLimiter.createQuota('call_turn', client);
+    if (!(await lease.isCurrent())) {
+      socket.close('replaced');
+      return quota;
+    }
+    try {
+      await quota.chargeHourlyLimits();
+      await quota.chargeDailyBudget();
+    } catch (error) {
+      if (toApiError(error).code === 'rate_limited') throw error;
+      // A database outage must not end the call. MAX_CALL_SECONDS still bounds its turns.
+      log.warn({ err: error }, 'counting a call turn failed');
+    }
+    return quota;
   }
 
-  function prepareTurn(): Promise<void> {
+  function prepareTurn(): Promise<Quota> {
     limitCheck ??= checkLimits();
     return limitCheck;
   }
 
-  async function sendReply(utterance: Int16Array, turn: AbortController): Promise<void> {
+  async function sendReply(
+    utterance: Int16Array,
+    turn: AbortController,
+    quota: Quota,
+  ): Promise<void> {
     const { signal } = turn;
+    const recordDuration = metrics.callTurnSeconds.startTimer();
 
     function sendEvent(event: CallEvent, wav?: Buffer): void {
       if (signal.aborted) return;
+      if (event.type === 'answer' || event.type === 'refusal') counts.answeredCount += 1;
       history = buildHistory([...history, ...toHistoryMessages(event)]);
       socket.sendEvent(event, wav);
     }
@@ -53,17 +77,22 @@ export function createTurnRunner(call: AdmittedCall): TurnRunner {
     function failTurn(error: unknown): void {
       if (signal.aborted) return;
       log.error({ err: error }, 'call turn failed');
-      sendEvent({ type: 'turn_ended', error: toErrorBody(error) });
+      const errorBody = toErrorBody(error);
+      metrics.errors.inc({ route: CALL_PATH, code: errorBody.code });
+      counts.failedCount += 1;
+      void quota.refundFailure();
+      sendEvent({ type: 'turn_ended', error: errorBody });
       turn.abort();
     }
 
     const deadlineTimer = setTimeout(
-      () => failTurn(new ApiError('timeout', `turn exceeded ${TURN_DEADLINE_MS} ms`)),
-      TURN_DEADLINE_MS,
+      () => failTurn(new ApiError('timeout', `turn exceeded ${deadlineMs} ms`)),
+      deadlineMs,
     );
     try {
       await answerUtterance(context, { ...request, history }, utterance, { signal, sendEvent });
       sendEvent({ type: 'turn_ended' });
+      recordDuration();
     } catch (error) {
       failTurn(error);
     } finally {
@@ -72,6 +101,7 @@ export function createTurnRunner(call: AdmittedCall): TurnRunner {
   }
 
   return {
+    counts,
     prepareTurn,
     async runTurn(utterance) {
       const turn = new AbortController();
@@ -79,8 +109,8 @@ export function createTurnRunner(call: AdmittedCall): TurnRunner {
       socket.sendEvent({ type: 'turn_started' });
       const preparation = prepareTurn();
       limitCheck = undefined;
-      await preparation;
-      if (!turn.signal.aborted) await sendReply(utterance, turn);
+      const quota = await preparation;
+      if (!turn.signal.aborted) await sendReply(utterance, turn, quota);
     },
     cancelTurn: () => currentTurn?.abort(),
   };

@@ -48,7 +48,7 @@ async function loadVoiceActivityModel(): Promise<VoiceActivityModel> {
 
 let modelPromise: Promise<VoiceActivityModel> | undefined;
 
-/** Loads the model on first use, so that a process without calls saves over 100 MB. */
+/** Loads the model once per process. */
 export function getVoiceActivityModel(): Promise<VoiceActivityModel> {
   modelPromise ??= loadVoiceActivityModel().catch((error: unknown) => {
     modelPromise = undefined;

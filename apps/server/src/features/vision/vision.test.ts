@@ -179,6 +179,7 @@ describe('outcomes', () => {
 
   it('returns 429 when the install exceeds the vision rate limit', async () => {
     const headers = { [INSTALL_ID_HEADER]: crypto.randomUUID() };
+    modelServer.handle('/chat/completions', respondWithResult([]));
     await readEvents(await postImage(JPEG, 'translate', headers));
 
     const response = await postImage(JPEG, 'translate', headers);

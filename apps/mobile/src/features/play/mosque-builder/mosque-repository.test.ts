@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createLibsqlConnection } from '../../../../test/libsql-connection';
-import { nodeCryptography } from '../../../../test/node-cryptography';
+import { createLibsqlConnection } from '../../../../dev/harness/libsql-connection';
+import { nodeCryptography } from '../../../../dev/harness/node-cryptography';
 import { createGrid, seedCity } from '../../../../test/mosque-grids';
 import { createDatabase } from '../../../database/create-database';
 import { createSqliteStorage } from '../../../database/sqlite-storage';

@@ -1,6 +1,6 @@
 import { createFakeFileStore } from '../../../../dev/fakes/file-store';
-import { createLibsqlConnection } from '../../../../test/libsql-connection';
-import { nodeCryptography } from '../../../../test/node-cryptography';
+import { createLibsqlConnection } from '../../../../dev/harness/libsql-connection';
+import { nodeCryptography } from '../../../../dev/harness/node-cryptography';
 import { createDatabase } from '../../../database/create-database';
 import { createSqliteStorage } from '../../../database/sqlite-storage';
 import { scansCollections } from './collections';

@@ -1,5 +1,5 @@
 import Database from 'libsql';
-import type { SqliteConnection } from '../src/database/sqlite-storage';
+import type { SqliteConnection } from '../../src/database/sqlite-storage';
 
 /** Real SQLite for Node, behind the methods that expo-sqlite provides on a phone. */
 export async function createLibsqlConnection(path = ':memory:'): Promise<SqliteConnection> {

@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
-import type { Cryptography } from '../src/ports/cryptography';
+import type { Cryptography } from '../../src/ports/cryptography';
 
 export const nodeCryptography: Cryptography = {
   createUuid: randomUUID,

@@ -1,15 +1,22 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { SqliteConnection } from '../../src/database/sqlite-storage';
 import { createLibsqlConnection } from './libsql-connection';
 
+interface DatabaseFiles {
+  openConnection: () => Promise<SqliteConnection>;
+  /** Searches the bytes of the main, -wal and -shm files. */
+  containsText: (text: string) => boolean;
+  remove: () => void;
+}
+
 /** A SQLite database in a temporary directory, for tests that inspect or reopen its files. */
-export function createDatabaseFiles() {
+export function createDatabaseFiles(): DatabaseFiles {
   const directory = mkdtempSync(join(tmpdir(), 'companion-database-'));
   return {
     openConnection: () => createLibsqlConnection(join(directory, 'companion.db')),
-    /** Searches the bytes of the main, -wal and -shm files. */
-    containsText: (text: string) =>
+    containsText: (text) =>
       readdirSync(directory).some((name) => readFileSync(join(directory, name)).includes(text)),
     remove: () => rmSync(directory, { recursive: true }),
   };
