@@ -1,7 +1,14 @@
 import 'intl-pluralrules';
 import type { Language } from '@companion/contracts/language';
-import { createInstance, type i18n, type ResourceKey, type ResourceLanguage } from 'i18next';
+import {
+  createInstance,
+  type i18n,
+  type PostProcessorModule,
+  type ResourceKey,
+  type ResourceLanguage,
+} from 'i18next';
 import { localeModules } from '../bundled-modules';
+import { localizeDigits } from './localize-digits';
 import { getNamespace } from './namespace';
 
 function loadNamespaces(language: Language): ResourceLanguage {
@@ -14,7 +21,11 @@ function loadNamespaces(language: Language): ResourceLanguage {
 }
 
 export function createI18n(language: Language): i18n {
-  const instance = createInstance();
+  const instance = createInstance().use<PostProcessorModule>({
+    type: 'postProcessor',
+    name: 'localizeDigits',
+    process: (text) => localizeDigits(text, language),
+  });
   // Resolves synchronously because the resources are passed in.
   void instance.init({
     lng: language,
@@ -22,6 +33,7 @@ export function createI18n(language: Language): i18n {
     resources: { [language]: loadNamespaces(language) },
     defaultNS: 'common',
     interpolation: { escapeValue: false },
+    postProcess: 'localizeDigits',
     saveMissing: true,
     missingKeyHandler: (_languages, namespace, key) => {
       console.error(`Missing translation key ${namespace}:${key} for language ${language}`);

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLanguage } from '../i18n/language-context';
-import { getDirection } from '../i18n/languages';
+import { getDirection, type TextLanguage } from '../i18n/languages';
+import { localizeDigits } from '../i18n/localize-digits';
 import type { ColorName } from './theme/themes';
 import { getFontStyle, type FontOptions } from './theme/typography';
 
@@ -11,7 +12,16 @@ interface TextProps extends NativeTextProps, Partial<FontOptions> {
   isCentered?: boolean;
 }
 
-/** `language` selects the typeface and direction; it defaults to the interface language. */
+function localizeChildren(children: ReactNode, language: TextLanguage): ReactNode {
+  if (language !== 'bn') return children;
+  return Children.map(children, (child) =>
+    typeof child === 'string' || typeof child === 'number'
+      ? localizeDigits(String(child), language)
+      : child,
+  );
+}
+
+/** `language` selects the typeface, direction and digits; it defaults to the interface language. */
 export function Text({
   variant = 'body',
   color = 'text',
@@ -20,6 +30,7 @@ export function Text({
   weight,
   scale,
   style,
+  children,
   ...textProps
 }: TextProps): ReactNode {
   const interfaceLanguage = useLanguage();
@@ -31,7 +42,9 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[styles.text(font, color, isCentered), isTruncatedUrdu && styles.overhang, style]}
-    />
+    >
+      {localizeChildren(children, font.language)}
+    </NativeText>
   );
 }
 
