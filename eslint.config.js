@@ -16,6 +16,7 @@ const DEVICE_LIBRARIES = [
   '!expo-status-bar',
   '@siteed/*',
   'react-native-image-crop-picker',
+  'react-native-notify-kit',
   'react-native-view-shot',
 ];
 

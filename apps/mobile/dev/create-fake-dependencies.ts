@@ -8,6 +8,7 @@ import { createFakeKeepAwake } from './fakes/keep-awake';
 import { createFakeLocation } from './fakes/location';
 import { createFakeMicrophone } from './fakes/microphone';
 import { createFakeMotionSensors } from './fakes/motion-sensors';
+import { createFakeNotifications } from './fakes/notifications';
 import { createFakePhotoLibrary } from './fakes/photo-library';
 import { createFakePhotos } from './fakes/photos';
 import { createFakeProductLookup } from './fakes/product-lookup';
@@ -37,6 +38,7 @@ export function createFakeDependencies(
     location: createFakeLocation(device),
     microphone: createFakeMicrophone(device),
     motionSensors: createFakeMotionSensors(device),
+    notifications: createFakeNotifications(device),
     photoLibrary: createFakePhotoLibrary(device),
     photos: createFakePhotos(device),
     productLookup: createFakeProductLookup(device),

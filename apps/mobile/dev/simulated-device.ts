@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, type ApiErrorCode } from '../src/ports/api-error';
 import type { HapticEffect } from '../src/ports/haptics';
+import type { DeliveryObstacle, ScheduledNotification } from '../src/ports/notifications';
 
 export const FAKE_REFUSAL_TEXT = 'I cannot help with that request.';
 
@@ -19,6 +20,12 @@ export interface DeviceState {
   /** Null selects the first sample. */
   samplePhotoId: string | null;
   nextFailure: ApiErrorCode | 'refusal' | null;
+  notificationObstacle: DeliveryObstacle | null;
+  maxPendingNotificationCount: number;
+  /** Earliest first. */
+  pendingNotifications: ScheduledNotification[];
+  /** Setting this delivers the earliest pending notification and responds to it. */
+  notificationResponse: 'tap' | 'prayed' | null;
   languageCodes: string[];
   installId: string;
   clipboardText: string;
@@ -44,6 +51,10 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
     microphoneInput: 'question',
     samplePhotoId: null,
     nextFailure: null,
+    notificationObstacle: null,
+    maxPendingNotificationCount: 64,
+    pendingNotifications: [],
+    notificationResponse: null,
     languageCodes: ['en'],
     installId: crypto.randomUUID(),
     clipboardText: '',

@@ -35,6 +35,9 @@ jest.mock('expo-iap', () => ({
   purchaseUpdatedListener: () => ({ remove() {} }),
 }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => undefined }));
+jest.mock('expo-task-manager', () => ({ defineTask() {} }));
 jest.mock('@siteed/audio-studio', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-media-library', () => ({}));

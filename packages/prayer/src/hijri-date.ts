@@ -1,6 +1,7 @@
 import { gregorianToHijri } from '@tabby_ai/hijri-converter';
-import { addDays, type CalendarDate } from './calendar-date';
+import { addDays, listDates, type CalendarDate } from './calendar-date';
 
+export const RAMADAN = 9;
 export const MAX_HIJRI_ADJUSTMENT_DAYS = 2;
 
 export type HijriMonth = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12;
@@ -21,4 +22,23 @@ export function computeHijriDate(
   if (adjustedDate.year < SUPPORTED_YEARS.first || adjustedDate.year > SUPPORTED_YEARS.last)
     return undefined;
   return gregorianToHijri(adjustedDate) as HijriDate;
+}
+
+/** The Gregorian dates of the Hijri month that includes `date`. Empty outside the supported years. */
+export function listHijriMonthDates(date: CalendarDate, adjustmentDays: number): CalendarDate[] {
+  const hijriDate = computeHijriDate(date, adjustmentDays);
+  if (!hijriDate) return [];
+  return listDates(addDays(date, 1 - hijriDate.day), 30).filter(
+    (monthDate) => computeHijriDate(monthDate, adjustmentDays)?.month === hijriDate.month,
+  );
+}
+
+const LUNAR_YEAR_DAYS = 354;
+const MIDDLE_OF_MONTH = 15;
+
+/** The same Hijri day and month one year after `date`. The 30th of a shorter month is its 29th. */
+export function addHijriYear(date: CalendarDate): CalendarDate {
+  const day = computeHijriDate(date, 0)?.day ?? MIDDLE_OF_MONTH;
+  const monthDates = listHijriMonthDates(addDays(date, LUNAR_YEAR_DAYS + MIDDLE_OF_MONTH - day), 0);
+  return monthDates.slice(0, day).at(-1) ?? addDays(date, LUNAR_YEAR_DAYS);
 }

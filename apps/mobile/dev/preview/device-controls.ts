@@ -57,6 +57,21 @@ export const DEVICE_CONTROLS = [
     Silence: 'silence',
     'Phone call': 'phone_call',
   }),
+  defineControl('Notifications', 'notificationObstacle', {
+    Allowed: null,
+    Denied: 'permission',
+    'No exact alarms': 'exactAlarms',
+    Muted: 'sound',
+    'Battery saving': 'battery',
+  }),
+  defineControl('Pending notification limit', 'maxPendingNotificationCount', {
+    iOS: 64,
+    Android: 400,
+  }),
+  defineControl('Next notification', 'notificationResponse', {
+    Tap: 'tap',
+    'Press “I prayed”': 'prayed',
+  }),
   defineControl('Location permission', 'isLocationAllowed', PERMISSION_OPTIONS),
   defineControl('Camera permission', 'isCameraAllowed', PERMISSION_OPTIONS),
   defineControl('Microphone permission', 'isMicrophoneAllowed', PERMISSION_OPTIONS),

@@ -17,6 +17,7 @@ import { createKeepAwake } from './keep-awake';
 import { createDeviceLocation } from './location';
 import { createMicrophone } from './microphone';
 import { createMotionSensors } from './motion-sensors';
+import { createNotifications } from './notifications/create-notifications';
 import { createPhotoLibrary } from './photo-library';
 import { createPhotos } from './photos';
 import { createProductLookup } from './product-lookup';
@@ -46,6 +47,7 @@ export function createDependencies(serverUrl: string): Dependencies {
     location: createDeviceLocation(),
     microphone: createMicrophone(),
     motionSensors: createMotionSensors(),
+    notifications: createNotifications(),
     photoLibrary: createPhotoLibrary(),
     photos: createPhotos(),
     productLookup: createProductLookup(),

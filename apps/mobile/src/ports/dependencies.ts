@@ -16,6 +16,7 @@ import type { KeepAwake } from './keep-awake';
 import type { DeviceLocation } from './location';
 import type { Microphone } from './microphone';
 import type { MotionSensors } from './motion-sensors';
+import type { Notifications } from './notifications';
 import type { PhotoLibrary } from './photo-library';
 import type { Photos } from './photos';
 import type { ProductLookup } from './product-lookup';
@@ -44,6 +45,7 @@ export interface Dependencies {
   location: DeviceLocation;
   microphone: Microphone;
   motionSensors: MotionSensors;
+  notifications: Notifications;
   photoLibrary: PhotoLibrary;
   photos: Photos;
   productLookup: ProductLookup;

@@ -1,0 +1,3 @@
+export { DeliveryNotices } from './delivery-notices';
+export type { Reminder, ReminderContext, ReminderSource } from './reminder-source';
+export { useNotificationPermission } from './use-notification-permission';

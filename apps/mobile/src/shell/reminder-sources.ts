@@ -1,0 +1,3 @@
+import type { ReminderSource } from '../services/reminders';
+
+export const REMINDER_SOURCES: ReminderSource[] = [];
