@@ -1,3 +1,4 @@
+import type { Language } from '@companion/contracts/language';
 import { mapSchools, SCHOOLS, schoolSchema } from '@companion/contracts/school';
 import { hadithRefSchema, quranRefSchema } from '@companion/scripture/source-ref';
 import { z } from 'zod';
@@ -27,6 +28,9 @@ export const SUBJECTS = [
   'oaths',
   'rites',
   'funerals',
+  'character',
+  'history',
+  'sayings',
 ] as const;
 export type Subject = (typeof SUBJECTS)[number];
 
@@ -85,6 +89,20 @@ export const translationFileSchema = z.record(
 );
 export type TopicTranslation = z.infer<typeof translationFileSchema>[string];
 
+export type LocalizedTopic = Topic & {
+  text: TopicText;
+  /** The language of `text`: English when the topic has no current translation. */
+  language: Language;
+};
+
+/** What a list of topics shows, without the cost of loading their text. */
+export interface CatalogEntry extends Pick<
+  LocalizedTopic,
+  'id' | 'subject' | 'quranRefs' | 'language'
+> {
+  title: string;
+}
+
 export function listTopicRefs({ quranRefs, hadithRefs }: Topic): string[] {
   return [...quranRefs, ...hadithRefs];
 }
@@ -96,6 +114,18 @@ export function getEnglishText({ title, questions, summary, positions }: Topic):
     summary,
     positions: positions && mapSchools((school) => positions[school].text),
   };
+}
+
+/** `translations` holds the texts in `language` by topic ID. */
+export function localizeTopic(
+  topic: Topic,
+  language: Language,
+  translations: Record<string, TopicText>,
+): LocalizedTopic {
+  const text = translations[topic.id];
+  return text
+    ? { ...topic, text, language }
+    : { ...topic, text: getEnglishText(topic), language: 'en' };
 }
 
 /** The summary, then the positions in the order of SCHOOLS. */

@@ -8,7 +8,6 @@ import {
   type Topic,
   type TopicTranslation,
 } from '@companion/knowledge-base/topic-schema';
-import { z } from 'zod';
 import { listJsonFiles, readJsonFile } from '../../json-file';
 import { resolveRepositoryPath } from '../../repository-paths';
 
@@ -19,7 +18,8 @@ export const TRANSLATION_DIRECTORY = resolveRepositoryPath(
 
 export function readTopics(): Topic[] {
   return listJsonFiles(TOPIC_DIRECTORY).flatMap((filePath) => {
-    const subject = z.enum(SUBJECTS).parse(path.basename(filePath, '.json'));
+    const subject = SUBJECTS.find((name) => name === path.basename(filePath, '.json'));
+    if (!subject) throw new RangeError(`${filePath} must be named after an element of SUBJECTS`);
     return readJsonFile(filePath, topicFileSchema).map((topic) => ({ ...topic, subject }));
   });
 }

@@ -2,7 +2,6 @@ import type { HadithEvidence } from '@companion/contracts/evidence';
 import { hasPublishedTranslations } from '@companion/scripture/quran-text';
 import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
 import type { Database } from '../database/database';
-import { FIQH_TOPICS } from './fiqh-topics/fiqh-topics';
 import { listMissingFiles, TRANSLATION_FILES } from './import/corpus-files';
 import { importCorpus } from './import/import-corpus';
 import { getHadithFiles } from './import/read-hadith';
@@ -12,8 +11,6 @@ import { findHadith } from './search/hadith-search';
 import { createRetriever, type Retriever } from './search/retrieve-candidates';
 import { createVerseMatcher, type VerseMatcher } from './verse-matching';
 
-export type { FiqhTopic } from './fiqh-topics/fiqh-topic';
-export { getManualTitle } from './fiqh-topics/manuals';
 export type { Candidates } from './search/retrieve-candidates';
 
 export interface Corpus extends QuotationVerifier, Pick<VerseMatcher, 'findVerseMatches'> {
@@ -55,7 +52,7 @@ export async function prepareCorpus(database: Database, corpusDirectory: string)
   const verseMatcher = createVerseMatcher();
   return {
     missingFiles: listMissingCorpusFiles(corpusDirectory),
-    retrieveCandidates: await createRetriever(database, FIQH_TOPICS),
+    retrieveCandidates: await createRetriever(database),
     getHadithEvidence: async (ref) => (await findHadith(database, [ref]))[0],
     findVerseMatches: verseMatcher.findVerseMatches,
     ...createQuotationVerifier(await listHadithTexts(database), verseMatcher),

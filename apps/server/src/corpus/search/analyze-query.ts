@@ -1,9 +1,8 @@
 import type { Language } from '@companion/contracts/language';
+import { hasFollowUpCue } from '@companion/knowledge-base/search/follow-up';
 import type { Database } from '../../database/database';
 import { analyzeTexts, type AnalyzedText } from '../text-analysis/analyze-text';
 import { detectLanguage } from '../text-analysis/detect-language';
-import { splitWords } from '@companion/text/split-words';
-import followUpCues from './follow-up-cues.json';
 
 export interface AnalyzedQuery extends AnalyzedText {
   text: string;
@@ -14,16 +13,6 @@ export interface AnalyzedQuery extends AnalyzedText {
 /** A question with more terms is self-contained even when it has a cue such as "it". */
 const MAX_FOLLOW_UP_TERM_COUNT = 4;
 const MAX_CONTEXT_QUESTION_COUNT = 3;
-
-/** In "is it allowed to", the pronoun refers to nothing earlier. */
-const IMPERSONAL_IT_PATTERN = / it (?:is )?\S+ (?:to|for|that) /;
-
-function padWords(text: string): string {
-  return ` ${splitWords(text).join(' ')} `;
-}
-
-const OPENING_CUES = followUpCues.openings.map(padWords);
-const REFERRING_CUES = followUpCues.backReferences.map(padWords);
 
 export async function analyzeQuery(
   database: Database,
@@ -37,12 +26,7 @@ export async function analyzeQuery(
 
 function isFollowUp({ text, terms }: AnalyzedQuery): boolean {
   if (terms.length > MAX_FOLLOW_UP_TERM_COUNT) return false;
-  const words = padWords(text).replace(IMPERSONAL_IT_PATTERN, ' ');
-  return (
-    terms.length === 0 ||
-    OPENING_CUES.some((cue) => words.startsWith(cue)) ||
-    REFERRING_CUES.some((cue) => words.includes(cue))
-  );
+  return terms.length === 0 || hasFollowUpCue(text);
 }
 
 /** The previous questions that `query` depends on, newest first. Empty unless it is a follow-up. */

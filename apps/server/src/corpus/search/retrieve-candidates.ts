@@ -1,10 +1,10 @@
 import type { HadithEvidence, QuranEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
+import { listTopics } from '@companion/knowledge-base/bundled-library';
+import { listTopicRefs } from '@companion/knowledge-base/topic-schema';
 import { findNamedRefs } from '@companion/scripture/find-named-refs';
 import { parseSourceRef, type SourceRef } from '@companion/scripture/source-ref';
 import type { Database } from '../../database/database';
-import { listTopicRefs, type FiqhTopic } from '../fiqh-topics/fiqh-topic';
-import { createTopicMatcher, type TopicMatch } from '../fiqh-topics/topic-matcher';
 import { joinTexts } from '../text-analysis/analyze-text';
 import { analyzeContext, analyzeQuery } from './analyze-query';
 import { searchHadith, selectHadith } from './hadith-search';
@@ -12,6 +12,7 @@ import { readQuranEvidence, searchVerses } from './quran-search';
 import { scoreRefList, type RefScores } from './ref-scores';
 import { selectVerseRanges } from './select-verse-ranges';
 import { createSubjectMatcher } from './subject-index';
+import { findTopicCandidates, type TopicCandidate } from './topic-candidates';
 import { listVerseQueries, weighTerms } from './weigh-query';
 
 // The numeric constants are heuristics with no recorded derivation. To measure a change, run
@@ -32,13 +33,12 @@ interface RetrievalRequest {
 export interface Candidates {
   quran: QuranEvidence[];
   hadith: HadithEvidence[];
-  topics: TopicMatch[];
+  topics: TopicCandidate[];
 }
 
 export type Retriever = (request: RetrievalRequest) => Promise<Candidates>;
 
 const MAX_SOURCE_COUNT = 10;
-const MAX_TOPIC_COUNT = 3;
 
 /** Scores of the first ref of a curated list. The best text search result scores 1. */
 const PROPOSED_REF_SCORE = 1.5;
@@ -59,28 +59,10 @@ function scoreCuratedRefs(lists: CuratedList[], kind: SourceRef['kind']): RefSco
   );
 }
 
-/** Keeps the best match of each topic. */
-function mergeTopicMatches(matches: TopicMatch[]): TopicMatch[] {
-  return matches
-    .toSorted(
-      (left, right) =>
-        Number(right.isStrongMatch) - Number(left.isStrongMatch) || right.score - left.score,
-    )
-    .filter(
-      (match, index, sortedMatches) =>
-        sortedMatches.findIndex(({ topic }) => topic === match.topic) === index,
-    )
-    .slice(0, MAX_TOPIC_COUNT);
-}
-
-export async function createRetriever(
-  database: Database,
-  fiqhTopics: FiqhTopic[],
-): Promise<Retriever> {
-  const matchTopics = await createTopicMatcher(database, fiqhTopics);
+export async function createRetriever(database: Database): Promise<Retriever> {
   const matchSubjects = await createSubjectMatcher(
     database,
-    fiqhTopics.map(({ questions }) => questions.join(' ')),
+    listTopics().map(({ questions }) => questions.join(' ')),
   );
 
   return async ({ queries: texts, language, refs = [], previousQuestions = [] }) => {
@@ -91,19 +73,22 @@ export async function createRetriever(
     if (!question) throw new RangeError('queries.length must be >= 1, received 0');
 
     const questionRefs = findNamedRefs(question.text);
-    const questionTopics = matchTopics(question);
+    const topics = findTopicCandidates(
+      {
+        question: question.text,
+        language,
+        previousQuestions: questionRefs.length > 0 ? [] : previousQuestions,
+      },
+      texts.slice(1),
+    );
     const isSelfContained =
-      questionRefs.length > 0 || questionTopics.some(({ isStrongMatch }) => isStrongMatch);
+      questionRefs.length > 0 || topics.some(({ isStrongMatch }) => isStrongMatch);
     const contextQuestions = isSelfContained
       ? []
       : await analyzeContext(database, question, previousQuestions);
     const context = contextQuestions.length > 0 ? joinTexts(contextQuestions) : undefined;
     const allQueries = [...queries, ...contextQuestions];
 
-    const topics = mergeTopicMatches([
-      ...(context ? matchTopics(question, context) : questionTopics),
-      ...rewrittenQueries.flatMap((query) => matchTopics(query)),
-    ]);
     const pinnedRefs = [
       ...questionRefs,
       ...[...rewrittenQueries, ...contextQuestions].flatMap(({ text }) => findNamedRefs(text)),

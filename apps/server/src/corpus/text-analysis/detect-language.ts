@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@companion/contracts/language';
-import { GLOSSARIES, GLOSSARY_FILES, listWordPatterns } from './glossary';
+import { listWordPatterns } from '@companion/text/glossary';
+import { GLOSSARIES, GLOSSARY_FILES } from './glossary';
 import { splitWords } from '@companion/text/split-words';
 
 const ENGLISH_WORDS = new Set(

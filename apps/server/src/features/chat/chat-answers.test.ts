@@ -8,12 +8,12 @@ import {
   respondWithDraft,
 } from '../../../dev/harness/chat-fixtures';
 import { setUpChatHarness } from '../../../test/chat-harness';
-import { FIQH_TOPICS } from '../../corpus/fiqh-topics/fiqh-topics';
+import { listTopics } from '@companion/knowledge-base/bundled-library';
 import { getNotice } from './notices';
 
 const { modelServer, requestAnswer, requestEvents } = await setUpChatHarness();
 
-const topic = FIQH_TOPICS.find(({ id }) => id === 'wudu-sleep');
+const topic = listTopics().find(({ id }) => id === 'wudu-sleep');
 const hadithRef = topic?.hadithRefs[0];
 assert(topic && hadithRef);
 
@@ -94,7 +94,7 @@ describe('school positions', () => {
 
   it.each([
     ['the model does not confirm the topic', null, 'Is wudu broken by sleeping?'],
-    ['the topic was not a candidate', topic.id, 'Does sleeping all day break the fast?'],
+    ['the topic was not a candidate', topic.id, 'Is zakat due on crops?'],
   ])('cites no manual when %s', async (_title, topicId, question) => {
     const answer = await requestAnswer({ topicId }, { question });
 

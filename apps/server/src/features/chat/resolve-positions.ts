@@ -1,6 +1,7 @@
 import type { SchoolSource } from '@companion/contracts/chat';
 import { mapSchools, type School } from '@companion/contracts/school';
-import { getManualTitle, type FiqhTopic } from '../../corpus';
+import { getSchoolSource, type Position } from '@companion/knowledge-base/position';
+import type { Topic } from '@companion/knowledge-base/topic-schema';
 import type { AnswerDraft, Passage } from './answer-draft';
 import { getNotice } from './notices';
 import { guardProse, joinPassages, type GuardContext } from './prose-guard';
@@ -9,18 +10,9 @@ interface ResolvedPosition extends Passage {
   source: SchoolSource | null;
 }
 
-type TopicPosition = FiqhTopic['positions'][School];
-
-function getSchoolSource(position: TopicPosition): SchoolSource | null {
-  if (position.basis === 'unsourced') return null;
-  const { work, volume, page, endPage } = position.citation;
-  const { basis, text: englishText } = position;
-  return { work: getManualTitle(work), volume, page, endPage, basis, englishText };
-}
-
 /** A translation that is missing, or that the guard alters, gives way to the English text. */
 function resolveTopicPosition(
-  position: TopicPosition,
+  position: Position,
   passages: Passage[],
   context: GuardContext,
 ): ResolvedPosition {
@@ -35,7 +27,7 @@ function resolveTopicPosition(
 
 export function resolvePositions(
   draft: AnswerDraft,
-  topic: FiqhTopic | undefined,
+  topic: Topic | undefined,
   context: GuardContext,
 ): Record<School, ResolvedPosition> {
   const emptyText = getNotice(
@@ -43,7 +35,8 @@ export function resolvePositions(
     context.language,
   );
   return mapSchools((school) => {
-    if (topic) return resolveTopicPosition(topic.positions[school], draft.schools[school], context);
+    if (topic?.positions)
+      return resolveTopicPosition(topic.positions[school], draft.schools[school], context);
     const sentences = guardProse(draft.schools[school], context);
     return {
       text: joinPassages(sentences) || emptyText,

@@ -68,7 +68,7 @@ export function createAnswerRequest(
         [...candidates.quran, ...candidates.hadith],
         [...topic.quranRefs, ...topic.hadithRefs],
       ).map(({ ref }) => ref),
-      positions: mapSchools((school) => topic.positions[school].text),
+      positions: mapSchools((school) => topic.positions?.[school].text ?? ''),
     })),
     answerLanguage: LANGUAGE_NAMES.of(request.language) ?? request.language,
     languageCode: request.language,

@@ -1,0 +1,71 @@
+import { existsSync } from 'node:fs';
+import type { Language } from '@companion/contracts/language';
+import type { Lexicon } from '@companion/knowledge-base/search/term-extractor';
+import { parseEntries } from '@companion/text/glossary';
+import { splitWords } from '@companion/text/split-words';
+import { z } from 'zod';
+import {
+  GLOSSARY_FILES,
+  glossaryFileSchema,
+} from '../../../apps/server/src/corpus/text-analysis/glossary';
+import { readJsonFile } from '../../json-file';
+import { resolveRepositoryPath } from '../../repository-paths';
+
+/** The everyday wording of questions. It overrides the glossaries of the server's search. */
+export const SEARCH_TERM_DIRECTORY = resolveRepositoryPath(
+  'packages/knowledge-base/content/search-terms',
+);
+/** The terms that the translations use, by English term. */
+export const GLOSSARY_DIRECTORY = resolveRepositoryPath(
+  'packages/knowledge-base/content/glossaries',
+);
+
+const translationGlossarySchema = z.record(
+  z.string(),
+  z.object({ term: z.string(), synonyms: z.array(z.string()) }),
+);
+
+function readTranslationTerms(language: Language): Record<string, string[]> {
+  const filePath = `${GLOSSARY_DIRECTORY}/${language}.json`;
+  if (!existsSync(filePath)) return {};
+  return Object.fromEntries(
+    Object.entries(readJsonFile(filePath, translationGlossarySchema)).map(
+      ([englishTerm, { term, synonyms }]) => [englishTerm, [term, ...synonyms]],
+    ),
+  );
+}
+
+function readSearchTerms(language: Language): z.infer<typeof glossaryFileSchema> {
+  return readJsonFile(`${SEARCH_TERM_DIRECTORY}/${language}.json`, glossaryFileSchema);
+}
+
+export function readStopWords(language: Language): Set<string> {
+  return new Set(
+    [readSearchTerms(language), GLOSSARY_FILES[language]].flatMap(({ stopWords }) =>
+      splitWords(stopWords),
+    ),
+  );
+}
+
+function readLexicon(language: Language): Lexicon {
+  const englishStopWords = readStopWords('en');
+  const romanizedTerms =
+    language === 'en' ? GLOSSARY_FILES.romanized.terms : readTranslationTerms(language);
+  const glossaryEntries = [
+    ...parseEntries(GLOSSARY_FILES[language].terms),
+    ...parseEntries(romanizedTerms, true),
+  ].map(({ wordPatterns, englishWords }) => ({
+    wordPatterns,
+    englishWords: englishWords.filter((word) => !englishStopWords.has(word)),
+  }));
+  return {
+    // Of two entries with the same variant, the earlier one applies.
+    entries: [...parseEntries(readSearchTerms(language).terms), ...glossaryEntries],
+    stopWords: [...readStopWords(language)],
+  };
+}
+
+/** The lexicons that a text in `language` passes through. */
+export function readLexicons(language: Language): Lexicon[] {
+  return [...new Set<Language>([language, 'en'])].map(readLexicon);
+}
