@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { globSync } from 'tinyglobby';
 import {
   assertFilesUnmodified,
   SERVED_ENTRIES,
@@ -55,6 +56,13 @@ function assertCorpusInputsUnmodified({ inputPaths }: GenerateStep): void {
   assertFilesUnmodified(entries, corpusDirectory);
 }
 
+/** Metro bundles every content asset that exists, including one that an earlier run left. */
+function removeStaleAssets(outputDirectory: string, files: GeneratedFiles): void {
+  for (const relativePath of globSync('**/*.content', { cwd: outputDirectory })) {
+    if (!(relativePath in files)) rmSync(path.join(outputDirectory, relativePath));
+  }
+}
+
 /** Skips the step when neither its inputs nor its outputs changed since its last run. */
 export async function runStep(step: GenerateStep): Promise<void> {
   const fingerprintPath = path.join(step.outputDirectory, FINGERPRINT_FILE_NAME);
@@ -65,7 +73,9 @@ export async function runStep(step: GenerateStep): Promise<void> {
   if (hasContent(fingerprintPath, getFingerprint())) return;
 
   assertCorpusInputsUnmodified(step);
-  for (const [relativePath, content] of Object.entries(await step.createFiles())) {
+  const files = await step.createFiles();
+  removeStaleAssets(step.outputDirectory, files);
+  for (const [relativePath, content] of Object.entries(files)) {
     writeChangedFile(path.join(step.outputDirectory, relativePath), content);
   }
   writeChangedFile(fingerprintPath, getFingerprint());

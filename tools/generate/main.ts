@@ -12,7 +12,7 @@ for (const loadStep of STEP_LOADERS) {
 if (process.env.STORE_BUILD === '1') {
   await runCommand(async () => {
     // Imported here because the module reads the generated files.
-    const { hasPublishedTranslations } = await import('@companion/scripture/quran-text');
+    const { hasPublishedTranslations } = await import('@companion/scripture/quran-editions');
     if (!hasPublishedTranslations()) {
       throw new Error(
         'A store build requires the published translations: run `npm run corpus:download`',

@@ -4,6 +4,9 @@ import type { GenerateStep } from './generate-step';
 export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
   () => import('./steps/quran'),
   () => import('./steps/quran-assets'),
+  () => import('./steps/quran-commentary'),
+  () => import('./steps/quran-search'),
+  () => import('./steps/mushaf'),
   () => import('./steps/hadith-summaries'),
   () => import('./steps/topics'),
   () => import('./steps/topic-assets'),

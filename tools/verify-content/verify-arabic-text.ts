@@ -9,7 +9,13 @@ function listWords(text: string): string[] {
   return text.replace(TYPOGRAPHIC_SIGN_PATTERN, '').normalize('NFC').trim().split(/\s+/);
 }
 
-/** Compares every letter and vowel of a surah with Tanzil, which prefixes the basmala to verse 1. */
+/** Tanzil prefixes the basmala to verse 1. */
+export function removeBasmalaPrefix(text: string, surahNumber: number, verseIndex: number): string {
+  const prefixWordCount = verseIndex === 0 && getBasmala(surahNumber) ? BASMALA_WORD_COUNT : 0;
+  return text.split(' ').slice(prefixWordCount).join(' ');
+}
+
+/** Compares every letter and vowel of a surah with Tanzil. */
 export function verifyArabicText(
   surahNumber: number,
   verses: readonly string[],
@@ -21,8 +27,9 @@ export function verifyArabicText(
     ];
   }
   return verses.flatMap((text, verseIndex) => {
-    const prefixWordCount = verseIndex === 0 && getBasmala(surahNumber) ? BASMALA_WORD_COUNT : 0;
-    const tanzilWords = listWords(tanzilVerses[verseIndex] ?? '').slice(prefixWordCount);
+    const tanzilWords = listWords(
+      removeBasmalaPrefix(tanzilVerses[verseIndex] ?? '', surahNumber, verseIndex),
+    );
     const isEqual = listWords(text).join(' ') === tanzilWords.join(' ');
     return isEqual ? [] : `quran:${surahNumber}:${verseIndex + 1} differs from Tanzil`;
   });

@@ -1,11 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import {
-  createQuranEvidence,
-  getArabicVerses,
-  getBasmala,
-  getQuranEvidence,
-  getTranslatedVerses,
-} from './quran-text';
+import { getArabicVerses, getBasmala, getQuranEvidence, getTranslatedVerses } from './quran-text';
 import { SURAHS } from './surahs';
 
 describe('getArabicVerses', () => {
@@ -43,17 +37,5 @@ describe('getQuranEvidence', () => {
 
   it('throws for a verse that does not exist', () => {
     expect(() => getQuranEvidence('quran:1:8', 'en')).toThrow('received quran:1:8');
-  });
-});
-
-describe('createQuranEvidence', () => {
-  it('has no translation when that of one verse is unavailable', () => {
-    const passage = {
-      ref: 'quran:1:1-2',
-      arabicVerses: ['نص', 'نص'],
-      translatedVerses: ['Synthetic verse', ''],
-    };
-
-    expect(createQuranEvidence(passage, 'en').text).toBe('');
   });
 });

@@ -22,3 +22,8 @@ export function getSurah(surahNumber: number): Surah {
   if (!surah) throw new RangeError(`surahNumber must be 1-${SURAH_COUNT}, received ${surahNumber}`);
   return surah;
 }
+
+/** Al-Fatiha counts the basmala as verse 1, and At-Tawba has none. */
+export function hasBasmalaHeading(surahNumber: number): boolean {
+  return surahNumber !== 1 && surahNumber !== 9;
+}

@@ -6,7 +6,7 @@ import {
   writeCorpusFile,
 } from '../../../apps/server/dev/harness/synthetic-corpus';
 import { readDevelopmentVerses, readSurahs } from './npm-sources';
-import { cleanVerseText, readTranslation } from './translations';
+import { cleanVerseText, readFootnotes, readTranslation } from './translations';
 
 describe('readTranslation', () => {
   it('uses the published edition when its file exists', () => {
@@ -57,6 +57,47 @@ describe('readTranslation', () => {
     const { verses } = readTranslation(language, createTemporaryDirectory());
 
     expect(verses[surahNumber - 1][verseNumber - 1]).toBe('');
+  });
+});
+
+describe('a published edition', () => {
+  function writeEdition(language, entry) {
+    const corpusDirectory = createTemporaryDirectory();
+    const surahs = readSurahs().map(({ number, verseCount }) => [
+      number,
+      Array(verseCount).fill(entry),
+    ]);
+    writeCorpusFile(
+      corpusDirectory,
+      TRANSLATION_FILES[language],
+      JSON.stringify(Object.fromEntries(surahs)),
+    );
+    return corpusDirectory;
+  }
+
+  it.each([
+    [5, 1],
+    [6, 37],
+    [65, 3],
+  ])('withholds the wrong Bengali verse %i:%i', (surahNumber, verseNumber) => {
+    const { verses } = readTranslation('bn', writeEdition('bn', { text: 'নমুনা' }));
+
+    expect(verses[surahNumber - 1].slice(verseNumber - 1, verseNumber + 1)).toEqual(['', 'নমুনা']);
+  });
+
+  it('loses only the stray character of Urdu 17:23', () => {
+    const { verses } = readTranslation('ur', writeEdition('ur', { text: 'نمونہ.[1] s' }));
+
+    expect(verses[16][22]).toBe('نمونہ.');
+  });
+
+  it('keeps the markers of a verse with its footnotes', () => {
+    const entry = { text: '(1) Synthetic[2] verse', footnotes: '[2] A note\n [3] Another' };
+
+    expect(readFootnotes('en', writeEdition('en', entry))[0][1]).toEqual({
+      markedText: 'Synthetic[2] verse',
+      footnotes: '[2] A note\n[3] Another',
+    });
   });
 });
 

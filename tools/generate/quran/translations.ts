@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { Language } from '@companion/contracts/language';
+import type { FootnotesByVerseNumber, VerseFootnotes } from '@companion/scripture/quran-commentary';
 import {
   readCorpusFile,
   TRANSLATION_FILES,
@@ -19,6 +20,8 @@ export interface Translation {
 interface EditionDefects {
   missingVerses: string[];
   corruptVerses: string[];
+  /** By verse, a typing error that is part of no word, so the rest of the verse is sound. */
+  strayCharacters: Record<string, string>;
 }
 
 const VERSE_NUMBER_PREFIX = /^(?:\(\d+\)|\d+\.?)\s*/;
@@ -30,45 +33,86 @@ const ARABIC_PRESENTATION_FORMS = /[\ufe70-\ufefc]/g;
 const HIGH_HAMZA = '\u0674';
 const HAMZA_ABOVE = '\u0654';
 
-/** Removes the edition's numbering and re-encodes letters that the Urdu font lacks. No word changes. */
-export function cleanVerseText(text: string): string {
+/** Re-encodes letters that the Urdu font lacks, and collapses spaces. No word changes. */
+function normalizeEncoding(text: string): string {
   return text
-    .replace(VERSE_NUMBER_PREFIX, '')
-    .replace(FOOTNOTE_MARKER_BEFORE_WORD, ' ')
-    .replace(FOOTNOTE_MARKER, '')
-    .replace(BENGALI_FOOTNOTE_MARKER, '')
     .replace(ARABIC_PRESENTATION_FORMS, (character) => character.normalize('NFKC'))
     .replaceAll(HIGH_HAMZA, HAMZA_ABOVE)
     .replace(/\s+/g, ' ')
     .trim();
 }
 
-/** Puts every verse at its own index, with an empty string for each defective one. */
+/** Removes the edition's verse number and footnote markers. */
+export function cleanVerseText(text: string): string {
+  return normalizeEncoding(
+    text
+      .replace(VERSE_NUMBER_PREFIX, '')
+      .replace(FOOTNOTE_MARKER_BEFORE_WORD, ' ')
+      .replace(FOOTNOTE_MARKER, '')
+      .replace(BENGALI_FOOTNOTE_MARKER, ''),
+  );
+}
+
+/** Puts every verse at its own index, with an empty string for each missing or corrupt one. */
 function removeDefects(surahs: VersesBySurah, defects: EditionDefects): VersesBySurah {
   return surahs.map((entries, surahIndex) => {
     const verses: string[] = [];
     const getNextVerseKey = (): string => `${surahIndex + 1}:${verses.length + 1}`;
-    for (const text of entries) {
+    for (const entry of entries) {
       if (defects.missingVerses.includes(getNextVerseKey())) verses.push('');
+      const strayCharacter = defects.strayCharacters[getNextVerseKey()];
+      const text = strayCharacter ? entry.replace(strayCharacter, ' ') : entry;
       verses.push(defects.corruptVerses.includes(getNextVerseKey()) ? '' : text);
     }
     return verses;
   });
 }
 
+/** Has no surahs when `corpusDirectory` lacks the edition. */
+function readPublishedVerses(language: Language, corpusDirectory: string): VerseFootnotes[][] {
+  const file = TRANSLATION_FILES[language];
+  if (!existsSync(path.join(corpusDirectory, file))) return [];
+  const surahs = readCorpusFile(corpusDirectory, file, verseFileSchema);
+  const texts = surahs.map((verses) => verses.map(({ text }) => text));
+  return removeDefects(texts, editions[language].published).map((verses, surahIndex) =>
+    verses.map((markedText, verseIndex) => ({
+      markedText,
+      footnotes: surahs[surahIndex]?.[verseIndex]?.footnotes ?? '',
+    })),
+  );
+}
+
+export function readDevelopmentTranslation(language: Language): Translation {
+  const { development } = editions[language];
+  const surahs = removeDefects(readDevelopmentVerses(development.moduleName), development);
+  const verses = surahs.map((texts) => texts.map(cleanVerseText));
+  return { credit: development.credit, isPublished: false, verses };
+}
+
 /** Uses the published edition when `corpusDirectory` has it, and otherwise the npm edition. */
 export function readTranslation(language: Language, corpusDirectory: string): Translation {
-  const { publishedCredit, development } = editions[language];
-  const publishedFile = TRANSLATION_FILES[language];
-  const isPublished = existsSync(path.join(corpusDirectory, publishedFile));
-  const surahs = isPublished
-    ? readCorpusFile(corpusDirectory, publishedFile, verseFileSchema).map((verses) =>
-        verses.map(({ text }) => text),
-      )
-    : removeDefects(readDevelopmentVerses(development.moduleName), development);
-  return {
-    credit: isPublished ? publishedCredit : development.credit,
-    isPublished,
-    verses: surahs.map((verses) => verses.map(cleanVerseText)),
-  };
+  const surahs = readPublishedVerses(language, corpusDirectory);
+  if (surahs.length === 0) return readDevelopmentTranslation(language);
+  const verses = surahs.map((entries) =>
+    entries.map(({ markedText }) => cleanVerseText(markedText)),
+  );
+  return { credit: editions[language].published.credit, isPublished: true, verses };
+}
+
+/** One entry for each surah of the published edition. The npm editions have no footnotes. */
+export function readFootnotes(
+  language: Language,
+  corpusDirectory: string,
+): FootnotesByVerseNumber[] {
+  return readPublishedVerses(language, corpusDirectory).map((verses) => {
+    const footnotesByVerseNumber: FootnotesByVerseNumber = {};
+    verses.forEach(({ markedText, footnotes }, verseIndex) => {
+      if (markedText === '' || footnotes.trim() === '') return;
+      footnotesByVerseNumber[verseIndex + 1] = {
+        markedText: normalizeEncoding(markedText.replace(VERSE_NUMBER_PREFIX, '')),
+        footnotes: footnotes.split('\n').map(normalizeEncoding).filter(Boolean).join('\n'),
+      };
+    });
+    return footnotesByVerseNumber;
+  });
 }

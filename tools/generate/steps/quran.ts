@@ -1,3 +1,4 @@
+import type { VerseKey } from '@companion/scripture/verse-ids';
 import path from 'node:path';
 import { LANGUAGES } from '@companion/contracts/language';
 import type { Surah } from '@companion/scripture/surahs';
@@ -9,6 +10,7 @@ import {
   readUthmaniVerses,
   type VersesBySurah,
 } from '../quran/npm-sources';
+import { readStructure } from '../quran/structure';
 import { readTranslation } from '../quran/translations';
 
 type FileEntry = [relativePath: string, content: string];
@@ -43,15 +45,23 @@ function createLoaderModule(moduleName: string, editions: string[], surahs: Sura
   ];
 }
 
+function listEmptyVerses(surahs: VersesBySurah): VerseKey[] {
+  return surahs.flatMap((verses, surahIndex) =>
+    verses.flatMap((text, verseIndex) =>
+      text === '' ? { surahNumber: surahIndex + 1, verseNumber: verseIndex + 1 } : [],
+    ),
+  );
+}
+
 function createFiles(): GeneratedFiles {
   const surahs = readSurahs();
   const translations = LANGUAGES.map((language) => ({
     language,
     ...readTranslation(language, getCorpusDirectory()),
   }));
-  const editions = translations.map(({ language, credit, isPublished }) => [
+  const editions = translations.map(({ language, credit, isPublished, verses }) => [
     language,
-    { credit, isPublished },
+    { credit, isPublished, unavailableVerses: listEmptyVerses(verses) },
   ]);
   return Object.fromEntries([
     ...createSurahFiles('uthmani', readUthmaniVerses(), surahs),
@@ -60,6 +70,7 @@ function createFiles(): GeneratedFiles {
     ...createLoaderModule('text', ['uthmani', ...LANGUAGES], surahs),
     ...createLoaderModule('imlai-text', ['imlai'], surahs),
     ['surahs.json', JSON.stringify(surahs)],
+    ['structure.json', JSON.stringify(readStructure(getCorpusDirectory()))],
     ['editions.json', JSON.stringify(Object.fromEntries(editions))],
   ]);
 }

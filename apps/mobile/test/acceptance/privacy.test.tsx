@@ -1,4 +1,4 @@
-import { getTranslatorCredit } from '@companion/scripture/quran-text';
+import { getTranslatorCredit } from '@companion/scripture/quran-editions';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp } from '../render-app';

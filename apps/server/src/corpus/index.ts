@@ -1,5 +1,5 @@
 import type { HadithEvidence } from '@companion/contracts/evidence';
-import { hasPublishedTranslations } from '@companion/scripture/quran-text';
+import { hasPublishedTranslations } from '@companion/scripture/quran-editions';
 import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
 import type { Database } from '../database/database';
 import { listMissingFiles, TRANSLATION_FILES } from './import/corpus-files';

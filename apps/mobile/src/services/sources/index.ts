@@ -1,3 +1,4 @@
+export { EnglishFallback } from './english-fallback';
 export { HadithEvidenceCard } from './hadith-evidence-card';
 export { ManualCitation, useCitationLabel } from './manual-citation';
 export { QuranEvidenceCard } from './quran-evidence-card';

@@ -1,4 +1,5 @@
 import type { QuranEvidence } from '@companion/contracts/evidence';
+import { isTranslationAvailable } from '@companion/scripture/quran-editions';
 import { parseQuranRef } from '@companion/scripture/source-ref';
 import { getSurahName } from '@companion/scripture/surah-names';
 import { getSurah } from '@companion/scripture/surahs';
@@ -6,6 +7,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n/language-context';
 import { Card, Column, Divider, ListRow, spacing, Text } from '../../ui';
+import { EnglishFallback } from './english-fallback';
 import { openVerse } from './open-verse';
 import { PassageText } from './passage-text';
 import { useSourceLabel } from './use-source-label';
@@ -22,6 +24,8 @@ export function QuranEvidenceCard({ evidence, children }: QuranEvidenceCardProps
   const { ref: sourceRef, arabicText, text, language, translator } = evidence;
   const range = parseQuranRef(sourceRef);
   if (!range) return null;
+  // Evidence that an earlier release stored can hold a text that is now known to be wrong.
+  const isAvailable = text !== '' && isTranslationAvailable(range, language);
   return (
     <Card isPadded={false}>
       <ListRow
@@ -33,10 +37,19 @@ export function QuranEvidenceCard({ evidence, children }: QuranEvidenceCardProps
       />
       <Divider />
       <Column gap="sm" style={{ padding: spacing.lg }}>
-        <PassageText arabicText={arabicText} arabicScale={1.12} text={text} language={language} />
-        <Text variant="micro" weight="regular" color="textMuted" language="en">
-          {translator}
-        </Text>
+        <PassageText
+          arabicText={arabicText}
+          arabicScale={1.12}
+          text={isAvailable ? text : ''}
+          language={language}
+        />
+        {isAvailable ? (
+          <Text variant="micro" weight="regular" color="textMuted" language="en">
+            {translator}
+          </Text>
+        ) : (
+          <EnglishFallback range={range} />
+        )}
         {children}
       </Column>
     </Card>

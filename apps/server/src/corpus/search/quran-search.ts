@@ -1,6 +1,6 @@
 import type { QuranEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
-import { createQuranEvidence } from '@companion/scripture/quran-text';
+import { createQuranEvidence } from '@companion/scripture/quran-editions';
 import { formatQuranRef, type VerseRange } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@companion/contracts/language';
-import { getTranslatorCredit } from '@companion/scripture/quran-text';
+import { getTranslatorCredit } from '@companion/scripture/quran-editions';
 import { useRouter } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';

@@ -1,4 +1,5 @@
-import { getBasmala, getTranslatorCredit } from '@companion/scripture/quran-text';
+import { getTranslatorCredit } from '@companion/scripture/quran-editions';
+import { getBasmala } from '@companion/scripture/quran-text';
 import type { Surah } from '@companion/scripture/surahs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,9 +1,6 @@
 import type { Language } from '@companion/contracts/language';
-import {
-  getArabicVerses,
-  getTranslatedVerses,
-  getTranslatorCredit,
-} from '@companion/scripture/quran-text';
+import { getTranslatorCredit } from '@companion/scripture/quran-editions';
+import { getArabicVerses, getTranslatedVerses } from '@companion/scripture/quran-text';
 import { searchSurahs } from '@companion/scripture/search-surahs';
 import type { Surah } from '@companion/scripture/surahs';
 import { foldText } from '@companion/text/fold-text';

@@ -1,0 +1,4 @@
+declare module 'seek-bzip' {
+  const bzip: { decode(compressed: Buffer): Buffer };
+  export default bzip;
+}
