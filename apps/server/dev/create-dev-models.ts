@@ -18,6 +18,10 @@ export function createDevModels(environment: Environment, metrics: Metrics): Mod
   const factories = createModelFactories({ ...defaultKeys, ...environment }, metrics);
   return {
     chat: prefixes.includes('CHAT') ? factories.chat() : createFakeChatModel(),
+    verification:
+      prefixes.includes('CHAT') || prefixes.includes('VERIFICATION')
+        ? factories.verification()
+        : createFakeChatModel(),
     vision: prefixes.includes('VISION') ? factories.vision() : createFakeVisionModel(),
     image: prefixes.includes('IMAGE') ? factories.image() : createFakeImageModel(),
     transcription: prefixes.includes('TRANSCRIPTION')

@@ -26,6 +26,7 @@ async function runProductionServer(): Promise<void> {
   const factories = createModelFactories(environment, metrics);
   const models = {
     chat: factories.chat(),
+    verification: factories.verification(),
     vision: factories.vision(),
     image: factories.image(),
     transcription: factories.transcription(),

@@ -5,6 +5,8 @@ import {
   CHAT_REQUEST,
   createDraft,
   getAnswer,
+  getTaskInput,
+  getTaskName,
   readChatEvents,
   respondWithDraft,
 } from '../dev/harness/chat-fixtures';
@@ -15,9 +17,15 @@ import {
 } from '../dev/harness/mock-model-server';
 import { startTestServer, type TestServer } from './test-server';
 
+/** The topic of CHAT_REQUEST, and a hadith that it cites. */
+export const WUDU_TOPIC_ID = 'wudu-sleep';
+export const WUDU_HADITH_REF = 'muslim:376c';
+
 interface ChatHarness {
   modelServer: MockModelServer;
   testServer: TestServer;
+  /** The input of each model request of that name, in order. */
+  listTaskInputs: (taskName: string) => unknown[];
   requestEvents: (handler: MockHandler, request?: Partial<ChatRequest>) => Promise<ChatEvent[]>;
   requestAnswer: (draft: Partial<AnswerDraft>, request?: Partial<ChatRequest>) => Promise<Answer>;
 }
@@ -38,6 +46,8 @@ export async function setUpChatHarness(): Promise<ChatHarness> {
   return {
     modelServer,
     testServer,
+    listTaskInputs: (taskName) =>
+      modelServer.requests.filter((request) => getTaskName(request) === taskName).map(getTaskInput),
     requestEvents,
     requestAnswer: async (draft, request) =>
       getAnswer(await requestEvents(respondWithDraft(createDraft(draft)), request)),

@@ -16,7 +16,13 @@ import {
   SPEECH_PATH,
   TRANSCRIPTION_PATH,
 } from '../dev/harness/call-models';
-import { CHAT_REQUEST, createDraft, createProse, getTaskName } from '../dev/harness/chat-fixtures';
+import {
+  CHAT_REQUEST,
+  createDraft,
+  createParagraph,
+  getTaskName,
+} from '../dev/harness/chat-fixtures';
+import { DEFAULT_PLAN } from '../src/features/chat/prompts/plan-request';
 import { listRoutes } from './list-routes';
 import { respondWithCompletion } from '../dev/harness/mock-chat-completion';
 import {
@@ -78,8 +84,9 @@ const VALID_REQUESTS = Object.entries(BODIES_BY_PATH).flatMap(([path, bodies]) =
 );
 
 const OUTPUTS_BY_TASK: Record<string, object> = {
-  search_plan: { queries: [MARKER], refs: [MARKER] },
-  answer: createDraft({ summary: createProse(`${MARKER}.`) }),
+  search_plan: { ...DEFAULT_PLAN, queries: [MARKER], refs: [MARKER] },
+  answer: createDraft({ blocks: [createParagraph(`${MARKER}.`)] }),
+  verification: { results: [{ id: 1, reason: MARKER, fault: 'none' }] },
   image_prompt_review: createImagePromptReview({ prompt: MARKER }),
   image_translation: {
     refusal: null,

@@ -106,7 +106,9 @@ export const answerSchema = sourcesSchema.extend({
   isPlainReply: z.boolean().optional(),
   /** True when the user may be in crisis. The app shows the support card. */
   needsSupport: z.boolean().optional(),
-  /** What the search found, when no verified answer cites anything. None of it is evidence. */
+  /** True when the model's text could not be verified. `summary` ends by saying so. */
+  isIncomplete: z.boolean().optional(),
+  /** What the search found, when the answer is incomplete or cites nothing. None of it is evidence. */
   searchResults: sourcesSchema
     .extend({ topics: z.array(answerTopicSchema.pick({ id: true, title: true })) })
     .optional(),

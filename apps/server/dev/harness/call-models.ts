@@ -5,7 +5,9 @@ import { respondWithJson, type MockHandler, type MockModelServer } from './mock-
 export const TRANSCRIPTION_PATH = '/audio/transcriptions';
 export const COMPLETION_PATH = '/chat/completions';
 export const SPEECH_PATH = '/audio/speech';
-export const TRANSCRIBED_QUESTION = 'Is wudu broken by sleeping?';
+/** Its personal details keep the library from answering it. */
+export const TRANSCRIBED_QUESTION =
+  'Is wudu broken by sleeping on my sofa during a football match?';
 
 const SPEECH_SAMPLE_RATE = 24_000;
 

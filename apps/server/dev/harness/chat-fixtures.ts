@@ -4,8 +4,12 @@ import {
   type ChatEvent,
   type ChatRequest,
 } from '@companion/contracts/chat';
-import type { AnswerDraft, Passage } from '../../src/features/chat/answer-draft';
-import type { SearchPlan } from '../../src/features/chat/prompts/rewrite-request';
+import type { AnswerDraft, DraftBlock, DraftSentence } from '../../src/features/chat/answer-draft';
+import type { AnswerInput } from '../../src/features/chat/prompts/answer-request';
+import { DEFAULT_PLAN } from '../../src/features/chat/prompts/plan-request';
+import type { Claim } from '../../src/grounding/claim';
+import type { VerificationInput } from '../../src/grounding/verification-request';
+import { createVerification } from '../fakes/chat-model';
 import { readEvents } from './http-client';
 import { respondWithCompletion, type CompletionOptions } from './mock-chat-completion';
 import type { MockHandler, MockRequest } from './mock-model-server';
@@ -15,27 +19,37 @@ export const CHAT_REQUEST: ChatRequest = {
   history: [],
   language: 'en',
   school: 'all',
+  skipTopicAnswer: true,
 };
 
-export function createProse(...sentences: string[]): Passage[] {
-  return sentences.map((text) => ({ sourceIds: [], text }));
+/** The mock verifier rejects every claim that contains this sentence. */
+export const FAULTY_SENTENCE = 'The Prophet praised robots.';
+
+export function createParagraph(...sentences: (string | DraftSentence)[]): DraftBlock {
+  return {
+    type: 'paragraph',
+    sentences: sentences.map((item) =>
+      typeof item === 'string' ? { sourceIds: [], text: item } : item,
+    ),
+  };
 }
 
 export function createDraft(overrides: Partial<AnswerDraft> = {}): AnswerDraft {
   return {
     refusal: null,
     kind: 'fiqh',
-    topicId: null,
-    summary: createProse('First sentence.', 'Second sentence.'),
+    needsSupport: false,
+    needsReferral: false,
+    topicIds: [],
+    blocks: [createParagraph('First sentence.', 'Second sentence.')],
     quranIds: ['quran:5:6'],
     hadith: [],
     schools: {
-      hanafi: createProse('Hanafi draft.'),
-      maliki: createProse('Maliki draft.'),
-      shafii: createProse('Shafii draft.'),
-      hanbali: createProse('Hanbali draft.'),
+      hanafi: 'Hanafi draft.',
+      maliki: 'Maliki draft.',
+      shafii: 'Shafii draft.',
+      hanbali: 'Hanbali draft.',
     },
-    needsReferral: false,
     ...overrides,
   };
 }
@@ -44,16 +58,39 @@ export function getTaskName({ body }: MockRequest): string {
   return (body.response_format as { json_schema: { name: string } }).json_schema.name;
 }
 
-/** Answers both of the pipeline's model calls. `options` applies to the answer only. */
+export function getTaskInput({ body }: MockRequest): unknown {
+  const [, userMessage] = body.messages as [unknown, { content: string }];
+  return JSON.parse(userMessage.content);
+}
+
+export function respondWithVerification(
+  options: CompletionOptions = {},
+  isFaulty = ({ text }: Claim): boolean => text.includes(FAULTY_SENTENCE),
+): MockHandler {
+  return (request, response) => {
+    const verification = createVerification(getTaskInput(request) as VerificationInput, isFaulty);
+    return respondWithCompletion(verification, options)(request, response);
+  };
+}
+
+/** Answers every model call of the pipeline. `options` applies to the draft only. */
 export function respondWithDraft(
   draft: AnswerDraft | string,
   options: CompletionOptions = {},
-  searchPlan: SearchPlan | string = { queries: [], refs: [] },
+  {
+    plan = respondWithCompletion(DEFAULT_PLAN),
+    verification = respondWithVerification(),
+    redraft,
+  }: Partial<Record<'plan' | 'verification' | 'redraft', MockHandler>> = {},
 ): MockHandler {
-  return (request, response) =>
-    getTaskName(request) === 'answer'
-      ? respondWithCompletion(draft, options)(request, response)
-      : respondWithCompletion(searchPlan)(request, response);
+  return (request, response) => {
+    const taskName = getTaskName(request);
+    if (taskName === 'search_plan') return plan(request, response);
+    if (taskName === 'verification') return verification(request, response);
+    if (redraft && (getTaskInput(request) as AnswerInput).redraft)
+      return redraft(request, response);
+    return respondWithCompletion(draft, options)(request, response);
+  };
 }
 
 export async function readChatEvents(response: Response): Promise<ChatEvent[]> {

@@ -1,3 +1,4 @@
+import { APIError } from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ChatCompletionMessageParam } from 'openai/resources';
 import { Allow, parse as parsePartialJson } from 'partial-json';
@@ -92,6 +93,9 @@ export function createOpenAiChatModel(config: ModelConfig, onUsage?: UsageListen
       }
       yield { isComplete: true, output: request.schema.parse(JSON.parse(text)) };
     } catch (error) {
+      // Azure reports a filtered prompt as HTTP 400, or as an error event of the stream.
+      if (error instanceof APIError && error.code === 'content_filter')
+        throw new ModelRefusalError('');
       throw error instanceof ModelRefusalError ? error : toModelError(error);
     }
   }

@@ -9,7 +9,8 @@ import {
 
 /** The models that the production server requires. */
 export const MODEL_PREFIXES = ['CHAT', 'VISION', 'IMAGE', 'TRANSCRIPTION', 'SPEECH'] as const;
-export type ModelPrefix = (typeof MODEL_PREFIXES)[number] | 'CHAT_FALLBACK';
+const ALL_MODEL_PREFIXES = [...MODEL_PREFIXES, 'CHAT_FALLBACK', 'VERIFICATION'] as const;
+export type ModelPrefix = (typeof ALL_MODEL_PREFIXES)[number];
 
 export interface ModelConfig {
   baseUrl: string;
@@ -25,6 +26,7 @@ export interface ModelConfig {
 const DEFAULT_TIMEOUT_SECONDS: Record<ModelPrefix, number> = {
   CHAT: 25,
   CHAT_FALLBACK: 25,
+  VERIFICATION: 25,
   VISION: 25,
   IMAGE: 180,
   TRANSCRIPTION: 30,
@@ -62,8 +64,7 @@ export function parseModelConfig(prefix: ModelPrefix, environment: Environment):
 
 /** The models whose base URL is set. */
 export function listConfiguredPrefixes(environment: Environment): ModelPrefix[] {
-  const prefixes: ModelPrefix[] = [...MODEL_PREFIXES, 'CHAT_FALLBACK'];
-  return prefixes.filter((prefix) => environment[`${prefix}_MODEL_BASE_URL`]);
+  return ALL_MODEL_PREFIXES.filter((prefix) => environment[`${prefix}_MODEL_BASE_URL`]);
 }
 
 /** Names in one message every variable that the production server requires and lacks. */

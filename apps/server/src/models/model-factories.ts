@@ -11,6 +11,8 @@ import { createOpenAiVisionModel, type VisionModel } from './vision-model';
 
 export interface Models {
   chat: ChatModel;
+  /** Checks the claims of an answer. It is `chat` unless VERIFICATION_MODEL_BASE_URL is set. */
+  verification: ChatModel;
   vision: VisionModel;
   image: ImageModel;
   transcription: TranscriptionModel;
@@ -36,13 +38,23 @@ export function createModelFactories(environment: Environment, metrics: Metrics)
     );
   }
 
+  const prefixes = listConfiguredPrefixes(environment);
+  let chatModel: ChatModel | undefined;
+
+  /** Drafting and verification share one instance, and so the fallback model's cooldown. */
+  function getChatModel(): ChatModel {
+    chatModel ??= prefixes.includes('CHAT_FALLBACK')
+      ? createFallbackChatModel(createChatModel('CHAT'), createChatModel('CHAT_FALLBACK'), () =>
+          metrics.primaryModelFailures.inc(),
+        )
+      : createChatModel('CHAT');
+    return chatModel;
+  }
+
   return {
-    chat: () =>
-      listConfiguredPrefixes(environment).includes('CHAT_FALLBACK')
-        ? createFallbackChatModel(createChatModel('CHAT'), createChatModel('CHAT_FALLBACK'), () =>
-            metrics.primaryModelFailures.inc(),
-          )
-        : createChatModel('CHAT'),
+    chat: getChatModel,
+    verification: () =>
+      prefixes.includes('VERIFICATION') ? createChatModel('VERIFICATION') : getChatModel(),
     vision: () =>
       createOpenAiVisionModel(
         parseModelConfig('VISION', environment),

@@ -3,6 +3,7 @@ import { labelReadingSchema, type LabelReading } from '@companion/contracts/visi
 import { z } from 'zod';
 import type { ModelConfig } from './model-config';
 import { createOpenAiChatModel, ModelRefusalError, type JsonRequest } from './chat-model';
+import { getLanguageName } from './language-name';
 import type { UsageListener } from './stream-completion';
 import { VISION_INSTRUCTIONS } from './vision-instructions';
 
@@ -35,8 +36,6 @@ interface TaskInput {
   texts?: string[];
 }
 
-const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
-
 export function createOpenAiVisionModel(config: ModelConfig, onUsage?: UsageListener): VisionModel {
   const chatModel = createOpenAiChatModel(config, onUsage);
 
@@ -50,7 +49,7 @@ export function createOpenAiVisionModel(config: ModelConfig, onUsage?: UsageList
     const request: JsonRequest<{ refusal: string | null; result: Result }> = {
       name,
       instructions: VISION_INSTRUCTIONS[name],
-      input: { targetLanguage: LANGUAGE_NAMES.of(language), texts },
+      input: { targetLanguage: getLanguageName(language), texts },
       imageUrl: jpeg && `data:image/jpeg;base64,${jpeg.toString('base64')}`,
       schema: z.object({ refusal: z.string().nullable(), result: resultSchema }),
     };

@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { CALL_SAMPLE_RATE, type CallEvent, type CallRequest } from '@companion/contracts/calls';
 import { MAX_QUESTION_LENGTH } from '@companion/contracts/chat';
 import { expandHonorifics } from '@companion/stories/expand-honorifics';
+import type { FastifyBaseLogger } from 'fastify';
 import { encodeWav } from '../../models/wav';
 import type { ServerContext } from '../../server-context';
 import { answerQuestion } from '../chat';
@@ -9,15 +10,16 @@ import { createSpeechQueue } from './speech-queue';
 
 interface TurnOptions {
   signal: AbortSignal;
+  log: FastifyBaseLogger;
   sendEvent: (event: CallEvent, wav?: Buffer) => void;
 }
 
-/** Transcribes `utterance`, then speaks each checked sentence while the rest is drafted. */
+/** Transcribes `utterance`, then speaks each verified sentence while the rest is drafted. */
 export async function answerUtterance(
   context: ServerContext,
   request: CallRequest,
   utterance: Int16Array,
-  { signal, sendEvent }: TurnOptions,
+  { signal, log, sendEvent }: TurnOptions,
 ): Promise<void> {
   const { models, config } = context;
   const transcript = await models.transcription.transcribeSpeech(
@@ -37,14 +39,16 @@ export async function answerUtterance(
 
   // The request for each sentence adds an abort listener, and Node warns above ten.
   setMaxListeners(Infinity, signal);
-  const speechQueue = createSpeechQueue(synthesizeSpeech, (text, wav) =>
+  const speech = createSpeechQueue(synthesizeSpeech, (text, wav) =>
     sendEvent({ type: 'sentence', text }, wav),
   );
-  const chatEvents = answerQuestion(context, { ...request, question }, { style: 'spoken', signal });
+  const chatEvents = answerQuestion(context, { ...request, question }, { signal, log, speech });
   for await (const { event, data } of chatEvents) {
     if (event === 'answer') sendEvent({ type: 'answer', answer: data });
-    if (event === 'refusal') sendEvent({ type: 'refusal', text: data.text });
-    if (event === 'summary_delta' || event === 'refusal') speechQueue.addSentence(data.text.trim());
+    if (event === 'refusal') {
+      sendEvent({ type: 'refusal', ...data });
+      speech.addSentence(data.text);
+    }
   }
-  await speechQueue.waitUntilSent();
+  await speech.waitUntilSent();
 }

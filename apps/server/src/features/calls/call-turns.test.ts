@@ -17,7 +17,13 @@ import {
   TRANSCRIBED_QUESTION,
   TRANSCRIPTION_PATH,
 } from '../../../dev/harness/call-models';
-import { createDraft, createProse, respondWithDraft } from '../../../dev/harness/chat-fixtures';
+import {
+  createDraft,
+  createParagraph,
+  FAULTY_SENTENCE,
+  respondWithDraft,
+  respondWithVerification,
+} from '../../../dev/harness/chat-fixtures';
 import { respondWithJson, startMockModelServer } from '../../../dev/harness/mock-model-server';
 import { startTestServer } from '../../../test/test-server';
 import { concatenateSamples } from './utterance-detector';
@@ -182,6 +188,32 @@ describe('a turn', () => {
     expect(await runTurnWithDraft({})).toEqual([{ type: 'turn_started' }, { type: 'turn_ended' }]);
   });
 
+  it('speaks a library answer without the chat model', async () => {
+    modelServer.handle(
+      TRANSCRIPTION_PATH,
+      respondWithJson({ text: 'Is wudu broken by sleeping?' }),
+    );
+
+    const events = await runTurnWithDraft({});
+
+    const { answer } = events.find((event) => event.type === 'answer');
+    expect(listSentences(events).join(' ')).toBe(answer.summary);
+    expect(listRequests(COMPLETION_PATH)).toEqual([]);
+  });
+
+  it('says the referral aloud', async () => {
+    const events = await runTurnWithDraft({ needsReferral: true });
+
+    expect(listSentences(events).at(-1)).toContain('qualified scholar');
+  });
+
+  it('saves the positions of the schools, which it does not speak', async () => {
+    const events = await runTurnWithDraft({});
+
+    const { answer } = events.find((event) => event.type === 'answer');
+    expect(answer.schools).toEqual(createDraft().schools);
+  });
+
   it('speaks a refusal', async () => {
     const events = await runTurnWithDraft({ refusal: 'I cannot help with that.' });
 
@@ -189,7 +221,9 @@ describe('a turn', () => {
   });
 
   it('speaks at most 12 sentences', async () => {
-    const events = await runTurnWithDraft({ summary: createProse(...Array(20).fill('Be kind.')) });
+    const events = await runTurnWithDraft({
+      blocks: [createParagraph(...Array(20).fill('Be kind.'))],
+    });
 
     expect(listSentences(events)).toHaveLength(12);
   });
@@ -203,16 +237,23 @@ describe('source checks', () => {
     expect(answer.quran.map(({ ref }) => ref)).toEqual(['quran:5:6']);
   });
 
-  it('does not speak an invented quotation', async () => {
-    const summary = createProse('The Prophet said: "This invented sentence is in no collection."');
+  it('does not speak a sentence that fails verification', async () => {
+    const events = await runTurnWithDraft({ blocks: [createParagraph(FAULTY_SENTENCE)] });
 
-    const [sentence] = listSentences(await runTurnWithDraft({ summary }));
+    expect(listSentences(events)).toEqual([expect.stringContaining('could not check')]);
+  });
 
-    expect(sentence).not.toContain('invented');
+  it('synthesizes a sentence once, while it is being verified', async () => {
+    const verification = respondWithVerification({ beforeEnding: waitForRequest(SPEECH_PATH) });
+    modelServer.handle(COMPLETION_PATH, respondWithDraft(createDraft(), {}, { verification }));
+
+    const events = await (await openCall()).runTurn();
+
+    expect(listRequests(SPEECH_PATH).map(({ body }) => body.input)).toEqual(listSentences(events));
   });
 
   it.each([
-    ['summary', { summary: createProse('Be patient.', arabicText) }, ['Be patient.']],
+    ['summary', { blocks: [createParagraph('Be patient.', arabicText)] }, ['Be patient.']],
     ['refusal', { refusal: arabicText }, []],
   ])('does not recite an Arabic verse in a %s', async (_name, draft, expectedSentences) => {
     expect(listSentences(await runTurnWithDraft(draft))).toEqual(expectedSentences);

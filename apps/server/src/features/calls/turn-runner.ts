@@ -90,7 +90,11 @@ export function createTurnRunner(call: AdmittedCall): TurnRunner {
       deadlineMs,
     );
     try {
-      await answerUtterance(context, { ...request, history }, utterance, { signal, sendEvent });
+      await answerUtterance(context, { ...request, history }, utterance, {
+        signal,
+        log,
+        sendEvent,
+      });
       sendEvent({ type: 'turn_ended' });
       recordDuration();
     } catch (error) {

@@ -1,35 +1,42 @@
 import { z } from 'zod';
+import type { Claim } from '../../grounding/claim';
 
-/** One sentence of model prose, with the candidates on which it rests. */
-const passageSchema = z.object({ sourceIds: z.array(z.string()), text: z.string() });
-export type Passage = z.infer<typeof passageSchema>;
+const sentenceSchema = z.object({ sourceIds: z.array(z.string()), text: z.string() });
+export type DraftSentence = z.infer<typeof sentenceSchema>;
 
-const proseSchema = z.array(passageSchema);
+/** Not a discriminated union, whose JSON schema (`oneOf`) providers reject. */
+const blockSchema = z.union([
+  z.object({ type: z.enum(['paragraph', 'step']), sentences: z.array(sentenceSchema) }),
+  z.object({ type: z.enum(['recitation']), id: z.string() }),
+]);
+export type DraftBlock = z.infer<typeof blockSchema>;
 
-/** The model's untrusted output. Models write the keys in this order, so the summary streams early. */
-export const answerDraftSchema = z.object({
+/** The keys that a model writes first. An unfinished draft that has them all can be streamed. */
+export const draftOpeningSchema = z.object({
   refusal: z.string().nullable(),
   kind: z.enum(['fiqh', 'belief_or_history', 'conversation']),
-  topicId: z.string().nullable(),
-  summary: proseSchema,
+  needsSupport: z.boolean(),
+  needsReferral: z.boolean(),
+  topicIds: z.array(z.string()),
+  blocks: z.array(blockSchema),
+});
+export type DraftOpening = z.infer<typeof draftOpeningSchema>;
+
+/** The model's untrusted output. */
+export const answerDraftSchema = draftOpeningSchema.extend({
   quranIds: z.array(z.string()),
   hadith: z.array(z.object({ id: z.string(), explanation: z.string() })),
   schools: z.object({
-    hanafi: proseSchema,
-    maliki: proseSchema,
-    shafii: proseSchema,
-    hanbali: proseSchema,
+    hanafi: z.string(),
+    maliki: z.string(),
+    shafii: z.string(),
+    hanbali: z.string(),
   }),
-  needsReferral: z.boolean(),
 });
 export type AnswerDraft = z.infer<typeof answerDraftSchema>;
 
-const partialDraftSchema = z.object({
-  refusal: z.literal('').nullish(),
-  summary: proseSchema,
-});
-
-/** The summary passages of an unfinished draft that can no longer change; none after a refusal. */
-export function getFinishedPassages(partialDraft: unknown): Passage[] {
-  return partialDraftSchema.safeParse(partialDraft).data?.summary ?? [];
+/** A sentence or a recitation of the summary. */
+export interface SummaryClaim extends Claim {
+  /** The type of the block that this claim opens; undefined when it continues one. */
+  openedBlockType?: DraftBlock['type'];
 }

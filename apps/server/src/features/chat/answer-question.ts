@@ -1,37 +1,52 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ChatEvent, ChatRequest, Sources } from '@companion/contracts/chat';
-import { listSourceRefs } from './candidate-refs';
-import { retrieveCandidates, rewriteQuery } from './find-candidates';
-import { generateAnswer, type AnswerDependencies, type AnswerOptions } from './generate-answer';
+import type { AnswerDependencies, AnswerOptions } from './answer-job';
+import { describeCandidates } from './describe-candidates';
+import { requestPlan, retrieveCandidates } from './find-candidates';
+import { generateAnswer } from './generate-answer';
+import { answerFromLibrary, findAnsweringTopic } from './library-answer';
+import { DEFAULT_PLAN } from './prompts/plan-request';
 
 function createSourcesEvent({ quran, hadith }: Sources): ChatEvent {
   return { event: 'sources', data: { quran, hadith } };
 }
 
+/** The app sends the conversation's latest photo with every question that follows it. */
+function omitEarlierPhoto(request: ChatRequest): ChatRequest {
+  return request.history.length === 0 ? request : { ...request, photoContext: undefined };
+}
+
 /**
- * The pipeline of chat, photo questions and calls. Yields `sources` (again if a rewritten query
- * changes them), then one `summary_delta` per checked sentence, then `answer` or `refusal`.
+ * The pipeline of chat, photo questions and calls. Yields `sources` (again if the plan changes
+ * them), then one `summary_delta` per verified sentence, then `answer` or `refusal`.
  * A failure is thrown. The caller applies rate limits.
  */
 export async function* answerQuestion(
   dependencies: AnswerDependencies,
-  request: ChatRequest,
+  receivedRequest: ChatRequest,
   options: AnswerOptions,
 ): AsyncGenerator<ChatEvent> {
-  const { corpus, models } = dependencies;
-  const firstCandidates = await retrieveCandidates(corpus, request);
-  yield createSourcesEvent(firstCandidates);
-
-  const hasStrongMatch = firstCandidates.topics.some(({ isStrongMatch }) => isStrongMatch);
-  const searchPlan = hasStrongMatch
-    ? undefined
-    : await rewriteQuery(models.chat, request, options.signal);
-  const candidates = searchPlan
-    ? await retrieveCandidates(corpus, request, searchPlan)
-    : firstCandidates;
-  if (!isDeepStrictEqual(listSourceRefs(candidates), listSourceRefs(firstCandidates))) {
-    yield createSourcesEvent(candidates);
+  const topic = findAnsweringTopic(receivedRequest, options);
+  if (topic) {
+    yield* answerFromLibrary(dependencies, receivedRequest, topic, options);
+    return;
   }
 
-  yield* generateAnswer(dependencies, request, candidates, options);
+  const { corpus } = dependencies;
+  const firstCandidates = await retrieveCandidates(corpus, omitEarlierPhoto(receivedRequest));
+  const firstSourcesEvent = createSourcesEvent(firstCandidates);
+  yield firstSourcesEvent;
+
+  const needsPlan =
+    receivedRequest.photoContext || !firstCandidates.topics.some((match) => match.isStrongMatch);
+  const plan = needsPlan
+    ? await requestPlan(dependencies, receivedRequest, options.signal)
+    : DEFAULT_PLAN;
+  const request = plan.isAboutPhoto ? receivedRequest : omitEarlierPhoto(receivedRequest);
+  const candidates = needsPlan ? await retrieveCandidates(corpus, request, plan) : firstCandidates;
+  const sourcesEvent = createSourcesEvent(candidates);
+  if (!isDeepStrictEqual(sourcesEvent, firstSourcesEvent)) yield sourcesEvent;
+
+  const context = describeCandidates(request, candidates);
+  yield* generateAnswer({ ...dependencies, ...options, request, plan, candidates, context });
 }

@@ -7,7 +7,7 @@ import { getNotice } from './notices';
 
 const { modelServer, testServer, requestEvents } = await setUpChatHarness();
 
-const UNFINISHED_DRAFT = JSON.stringify(createDraft()).replace(/sentence\."}],"quranIds.*/, '');
+const UNFINISHED_DRAFT = JSON.stringify(createDraft()).replace(/sentence\."}]}],"quranIds.*/, '');
 const REFUSAL = 'I can’t invent what the Prophet said.\nPlease ask something else.';
 
 describe('model failures', () => {
@@ -15,7 +15,7 @@ describe('model failures', () => {
     ['malformed JSON', respondWithDraft('Sure! Here it is'), 'model_error'],
     ['JSON of another shape', respondWithDraft('{"summary":"text"}'), 'model_error'],
     ['empty output', respondWithDraft(''), 'model_error'],
-    ['an empty summary', respondWithDraft(createDraft({ summary: [] })), 'model_error'],
+    ['an empty summary', respondWithDraft(createDraft({ blocks: [] })), 'model_error'],
     ['truncation', respondWithDraft(UNFINISHED_DRAFT, { finishReason: 'length' }), 'model_error'],
     [
       'endless output',
@@ -41,6 +41,11 @@ describe('model failures', () => {
     [
       'a content filter',
       respondWithDraft('', { finishReason: 'content_filter' }),
+      getNotice('refusal', 'en'),
+    ],
+    [
+      'a filtered prompt',
+      respondWithJson({ error: { code: 'content_filter' } }, 400),
       getNotice('refusal', 'en'),
     ],
   ])('sends only a refusal after %s', async (_title, handler, text) => {

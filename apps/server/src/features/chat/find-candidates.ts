@@ -1,52 +1,54 @@
 import { MAX_QUESTION_LENGTH, type ChatRequest } from '@companion/contracts/chat';
 import type { Candidates, Corpus } from '../../corpus';
 import { ApiError } from '../../http/api-error';
-import type { ChatModel } from '../../models/chat-model';
-import { createRewriteRequest, type SearchPlan } from './prompts/rewrite-request';
+import type { AnswerDependencies } from './answer-job';
+import { createPlanRequest, DEFAULT_PLAN, type AnswerPlan } from './prompts/plan-request';
+import { mergeShortSurahs } from './short-surahs';
 
-const REWRITE_TIMEOUT_MS = 8000;
-const MAX_REWRITTEN_QUERY_COUNT = 3;
+const MAX_PLANNED_QUERY_COUNT = 3;
 const MAX_PROPOSED_REF_COUNT = 6;
 
-export function retrieveCandidates(
+export function listPreviousQuestions({ history }: ChatRequest): string[] {
+  return history.filter(({ role }) => role === 'user').map(({ text }) => text);
+}
+
+export async function retrieveCandidates(
   corpus: Corpus,
-  { question, history, language, photoContext = '' }: ChatRequest,
-  searchPlan: SearchPlan = { queries: [], refs: [] },
+  request: ChatRequest,
+  plan = DEFAULT_PLAN,
 ): Promise<Candidates> {
-  const queries = [
-    question,
-    photoContext,
-    ...searchPlan.queries.slice(0, MAX_REWRITTEN_QUERY_COUNT),
-  ];
-  return corpus
+  const { question, language, photoContext = '' } = request;
+  const queries = [question, photoContext, ...plan.queries.slice(0, MAX_PLANNED_QUERY_COUNT)];
+  const candidates = await corpus
     .retrieveCandidates({
       queries: queries.filter(Boolean).map((query) => query.slice(0, MAX_QUESTION_LENGTH)),
-      refs: searchPlan.refs.slice(0, MAX_PROPOSED_REF_COUNT),
+      refs: plan.refs.slice(0, MAX_PROPOSED_REF_COUNT),
       language,
-      previousQuestions: history.filter(({ role }) => role === 'user').map(({ text }) => text),
+      previousQuestions: listPreviousQuestions(request),
     })
     .catch((cause: unknown) => {
       throw new ApiError('server_error', 'searching the database failed', { cause });
     });
+  return { ...candidates, quran: mergeShortSurahs(candidates.quran) };
 }
 
-/** Resolves to undefined when the model fails or is slow: the first search then has to do. */
-export async function rewriteQuery(
-  model: ChatModel,
+/** Resolves to DEFAULT_PLAN when the model fails or exceeds `config.planTimeoutMs`. */
+export async function requestPlan(
+  { models, config }: AnswerDependencies,
   request: ChatRequest,
   signal: AbortSignal,
-): Promise<SearchPlan | undefined> {
+): Promise<AnswerPlan> {
   // Node 20 can garbage-collect an AbortSignal.timeout that only AbortSignal.any refers to.
   const timeoutController = new AbortController();
   const timer = setTimeout(() => {
     timeoutController.abort();
-  }, REWRITE_TIMEOUT_MS);
+  }, config.planTimeoutMs);
   try {
-    const rewriteSignal = AbortSignal.any([signal, timeoutController.signal]);
-    return await model.generateJson(createRewriteRequest(request), rewriteSignal);
+    const planSignal = AbortSignal.any([signal, timeoutController.signal]);
+    return await models.chat.generateJson(createPlanRequest(request), planSignal);
   } catch {
     signal.throwIfAborted();
-    return undefined;
+    return DEFAULT_PLAN;
   } finally {
     clearTimeout(timer);
   }

@@ -1,71 +1,64 @@
-import type { ChatEvent, ChatRequest } from '@companion/contracts/chat';
-import type { Candidates, Corpus } from '../../corpus';
-import { ApiError } from '../../http/api-error';
-import { ModelRefusalError, type ChatModel } from '../../models/chat-model';
-import { getFinishedPassages, type AnswerDraft } from './answer-draft';
-import { listSourceRefs } from './candidate-refs';
+import type { ChatEvent } from '@companion/contracts/chat';
+import { VerificationError } from '../../grounding/check-claims';
+import { isSafeRefusal } from '../../grounding/exact-checks';
+import { filterVerifiedClaims } from '../../grounding/filter-verified-claims';
+import { ModelRefusalError } from '../../models/chat-model';
+import type { AnswerJob } from './answer-job';
+import { finishIncompleteAnswer, finishVerifiedAnswer, isSupportNeeded } from './finish-answer';
 import { getNotice } from './notices';
-import type { AnswerStyle } from './prompts/answer-instructions';
-import { createAnswerRequest } from './prompts/answer-request';
-import { guardUncitedText, joinPassages, type GuardContext } from './prose-guard';
-import { resolveCitations } from './resolve-citations';
+import { streamDraft, type AnswerProgress, type DraftOutcome } from './stream-draft';
 import { createSummaryBuilder } from './summary-builder';
 
-export interface AnswerDependencies {
-  corpus: Corpus;
-  models: { chat: ChatModel };
+function createRefusalEvent(
+  job: AnswerJob,
+  progress: AnswerProgress,
+  checkedText: string | undefined,
+): ChatEvent {
+  const text = checkedText || getNotice('refusal', job.request.language);
+  const needsSupport = isSupportNeeded(job, progress) || undefined;
+  return { event: 'refusal', data: { text, needsSupport } };
 }
 
-export interface AnswerOptions {
-  style: AnswerStyle;
-  signal: AbortSignal;
-}
-
-function createRefusalEvent(refusalText: string, context: GuardContext): ChatEvent {
-  const text = guardUncitedText(refusalText, context);
-  return { event: 'refusal', data: { text: text || getNotice('refusal', context.language) } };
-}
-
-export async function* generateAnswer(
-  { corpus, models }: AnswerDependencies,
-  request: ChatRequest,
-  candidates: Candidates,
-  { style, signal }: AnswerOptions,
+async function* finishOutcome(
+  job: AnswerJob,
+  progress: AnswerProgress,
+  outcome: DraftOutcome,
 ): AsyncGenerator<ChatEvent> {
-  const { language } = request;
-  const context: GuardContext = {
-    verifier: corpus,
-    candidateRefs: listSourceRefs(candidates),
-    language,
-  };
-  const summary = createSummaryBuilder(context, style);
-
-  function* finishAnswer(draft: AnswerDraft): Generator<ChatEvent> {
-    if (draft.refusal?.trim()) throw new ModelRefusalError(draft.refusal);
-    yield* summary.finish(draft.summary);
-    if (summary.sentences.length === 0) throw new ApiError('model_error', 'model summary is empty');
-
-    const answer = resolveCitations(draft, summary.sentences, candidates, context);
-    if (listSourceRefs(answer).length === 0 && draft.kind !== 'conversation') {
-      yield* summary.appendNotice(getNotice('noSource', language));
-    }
-    // A caller hears only the summary, and never sees the app's referral card.
-    if (style === 'spoken' && answer.needsReferral) {
-      yield* summary.appendNotice(getNotice('referral', language));
-    }
-    yield { event: 'answer', data: { ...answer, summary: joinPassages(summary.sentences) } };
+  if (outcome.status === 'passed') {
+    yield* finishVerifiedAnswer(job, progress, outcome.draft);
+  } else if (outcome.status === 'refused') {
+    const claim = { type: 'sentence' as const, text: outcome.text, sourceIds: [] };
+    const [verifiedClaim] = await filterVerifiedClaims(job, [claim], job);
+    yield createRefusalEvent(job, progress, verifiedClaim?.text);
+  } else {
+    yield* finishIncompleteAnswer(job, progress);
   }
+}
 
+/** Drafts, and redrafts once from the first claim that fails. Yields only what has passed. */
+export async function* generateAnswer(job: AnswerJob): AsyncGenerator<ChatEvent> {
+  const summary = createSummaryBuilder(job.request.language, job.speech);
+  const progress: AnswerProgress = { summary, topicIds: [], openings: [] };
+  let isRedrafting = false;
   try {
-    const snapshots = models.chat.streamJson(
-      createAnswerRequest(request, candidates, style),
-      signal,
-    );
-    for await (const { isComplete, output } of snapshots) {
-      yield* isComplete ? finishAnswer(output) : summary.update(getFinishedPassages(output));
+    let outcome = yield* streamDraft(job, progress);
+    if (outcome.status === 'rejected') {
+      isRedrafting = true;
+      outcome = yield* streamDraft(job, progress, outcome.redraft);
     }
+    yield* finishOutcome(job, progress, outcome);
   } catch (error) {
-    if (!(error instanceof ModelRefusalError)) throw error;
-    yield createRefusalEvent(error.text, context);
+    job.signal.throwIfAborted();
+    if (error instanceof ModelRefusalError) {
+      const isSafe = isSafeRefusal(error.text, job.context, job.corpus);
+      yield createRefusalEvent(job, progress, isSafe ? error.text : undefined);
+      return;
+    }
+    // A failed first draft is an error, for which the app offers a retry, unless it is a crisis.
+    const hasFallback =
+      error instanceof VerificationError || isRedrafting || isSupportNeeded(job, progress);
+    if (!hasFallback) throw error;
+    job.log.warn({ err: error }, 'answer is incomplete');
+    yield* finishIncompleteAnswer(job, progress);
   }
 }

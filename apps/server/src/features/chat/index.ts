@@ -1,2 +1,2 @@
 export { answerQuestion } from './answer-question';
-export { containsArabicPassage, guardUncitedText } from './prose-guard';
+export type { SpeechOutput } from './answer-job';

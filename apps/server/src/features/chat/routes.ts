@@ -23,7 +23,7 @@ export async function registerChatRoutes(server: Server, context: ServerContext)
     },
     async (request, reply) => {
       await sendEventStream(reply, { deadlineMs }, (signal) =>
-        answerQuestion(context, request.body, { style: 'written', signal }),
+        answerQuestion(context, request.body, { signal, log: request.log }),
       );
     },
   );

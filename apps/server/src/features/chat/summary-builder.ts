@@ -1,47 +1,61 @@
-import type { ChatEvent } from '@companion/contracts/chat';
-import type { Passage } from './answer-draft';
-import type { AnswerStyle } from './prompts/answer-instructions';
-import {
-  containsArabicPassage,
-  createProseGuard,
-  joinPassages,
-  type GuardContext,
-} from './prose-guard';
+import type { AnswerBlock, ChatEvent } from '@companion/contracts/chat';
+import type { Language } from '@companion/contracts/language';
+import type { SummaryClaim } from './answer-draft';
+import type { SpeechOutput } from './answer-job';
+import { formatBlocks } from './format-blocks';
+import { getNotice, type NoticeName } from './notices';
+import { findRecitationBlock } from './recitations';
 
-/** Each method returns one `summary_delta` per new sentence; together they equal the summary. */
-interface SummaryBuilder {
-  sentences: Passage[];
-  /** `passages` is every passage that the model has finished so far. */
-  update(passages: Passage[]): ChatEvent[];
-  finish(passages: Passage[]): ChatEvent[];
-  appendNotice(text: string): ChatEvent[];
+/** Collects what the user may see and hear. The returned deltas add up to `getText()`. */
+export interface SummaryBuilder {
+  claims: readonly SummaryClaim[];
+  blocks: AnswerBlock[];
+  getText(): string;
+  /** `claim` must have passed its checks. */
+  appendClaim(claim: SummaryClaim): ChatEvent;
+  appendNotice(name: NoticeName): ChatEvent;
 }
 
-export function createSummaryBuilder(context: GuardContext, style: AnswerStyle): SummaryBuilder {
-  const guard = createProseGuard(context);
-  const sentences: Passage[] = [];
-  let receivedCount = 0;
+/** A recitation belongs to the step before it, while a paragraph ends a list of steps. */
+function getNextStepNumber(blocks: AnswerBlock[]): number {
+  const previous = blocks.findLast(({ type }) => type !== 'recitation');
+  return previous?.type === 'step' ? previous.number + 1 : 1;
+}
 
-  function appendSentence(sentence: Passage): ChatEvent[] {
-    // A synthetic voice must not recite scripture, even when the wording is correct.
-    if (style === 'spoken' && containsArabicPassage(sentence.text)) return [];
-    const emittedLength = joinPassages(sentences).length;
-    sentences.push(sentence);
-    return [
-      { event: 'summary_delta', data: { text: joinPassages(sentences).slice(emittedLength) } },
-    ];
+export function createSummaryBuilder(language: Language, speech?: SpeechOutput): SummaryBuilder {
+  const claims: SummaryClaim[] = [];
+  const blocks: AnswerBlock[] = [];
+  const getText = (): string => formatBlocks(blocks, language);
+
+  function extendBlocks({ openedBlockType, text, sourceIds }: SummaryClaim): void {
+    const lastBlock = blocks.at(-1);
+    if (openedBlockType === 'recitation') {
+      blocks.push(...sourceIds.flatMap((id) => findRecitationBlock(id, language) ?? []));
+    } else if (openedBlockType === 'step') {
+      blocks.push({ type: 'step', number: getNextStepNumber(blocks), text });
+    } else if (openedBlockType === 'paragraph' || !lastBlock || lastBlock.type === 'recitation') {
+      blocks.push({ type: 'paragraph', text });
+    } else {
+      lastBlock.text += ` ${text}`;
+    }
   }
 
-  function updateSummary(passages: Passage[]): ChatEvent[] {
-    const newPassages = passages.slice(receivedCount);
-    receivedCount += newPassages.length;
-    return newPassages.flatMap((passage) => guard.addPassage(passage)).flatMap(appendSentence);
+  function appendClaim(claim: SummaryClaim): ChatEvent {
+    const emittedLength = getText().length;
+    claims.push(claim);
+    extendBlocks(claim);
+    if (claim.type === 'sentence') speech?.addSentence(claim.text);
+    return { event: 'summary_delta', data: { text: getText().slice(emittedLength) } };
   }
 
   return {
-    sentences,
-    update: updateSummary,
-    finish: (passages) => [...updateSummary(passages), ...guard.flush().flatMap(appendSentence)],
-    appendNotice: (text) => appendSentence({ text, sourceIds: [] }),
+    claims,
+    blocks,
+    getText,
+    appendClaim,
+    appendNotice(name) {
+      const text = getNotice(name, language);
+      return appendClaim({ type: 'sentence', text, sourceIds: [], openedBlockType: 'paragraph' });
+    },
   };
 }

@@ -46,8 +46,15 @@ export async function registerVisionRoutes(server: Server, context: ServerContex
       const { task, language } = request.body;
       const jpeg = await admission.preparePhoto(takeImageFile(request.body), reply);
       await sendEventStream(reply, { deadlineMs }, async function* (signal) {
-        const { corpus, models } = context;
-        yield await runVisionTask(task, { corpus, model: models.vision, jpeg, language, signal });
+        const model = context.models.vision;
+        yield await runVisionTask(task, {
+          ...context,
+          model,
+          jpeg,
+          language,
+          signal,
+          log: request.log,
+        });
       });
     },
   );

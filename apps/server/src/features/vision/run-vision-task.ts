@@ -1,16 +1,11 @@
 import type { VisionEvent, VisionRequest } from '@companion/contracts/vision';
 import { ModelRefusalError } from '../../models/chat-model';
-import { guardUncitedText } from '../chat';
+import { checkRefusal, verifyReasons } from './check-model-prose';
 import { formatPhotoContext } from './photo-context';
 import { translatePhoto } from './translate-photo';
 import type { VisionJob } from './vision-job';
 
 const NO_LEGIBLE_TEXT: VisionEvent = { event: 'no_legible_text', data: {} };
-
-/** Checks the model's own words. A transcription or translation must keep what the photo says. */
-function guardModelText(text: string, { corpus, language }: VisionJob): string {
-  return guardUncitedText(text, { verifier: corpus, candidateRefs: [], language });
-}
 
 const TASK_HANDLERS: Record<VisionRequest['task'], (job: VisionJob) => Promise<VisionEvent>> = {
   async translate(job) {
@@ -19,10 +14,7 @@ const TASK_HANDLERS: Record<VisionRequest['task'], (job: VisionJob) => Promise<V
   },
   async ingredients(job) {
     const reading = await job.model.readLabel(job.jpeg, job.language, job.signal);
-    const ingredients = reading.ingredients.map((ingredient) => ({
-      ...ingredient,
-      reason: guardModelText(ingredient.reason, job),
-    }));
+    const ingredients = await verifyReasons(reading.ingredients, job);
     const isEmpty = reading.transcription.trim() === '' && ingredients.length === 0;
     return isEmpty ? NO_LEGIBLE_TEXT : { event: 'ingredients', data: { ...reading, ingredients } };
   },
@@ -40,6 +32,6 @@ export async function runVisionTask(
     return await TASK_HANDLERS[task](job);
   } catch (error) {
     if (!(error instanceof ModelRefusalError)) throw error;
-    return { event: 'refusal', data: { text: guardModelText(error.text, job) } };
+    return { event: 'refusal', data: { text: checkRefusal(error.text, job) } };
   }
 }

@@ -5,6 +5,7 @@ import { getSampleLabel, getSampleText } from '@companion/sample-photos/sample-c
 import { getSamplePhoto } from '@companion/sample-photos/sample-photos';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createVerification } from '../../../dev/fakes/chat-model';
 import { readEvents } from '../../../dev/harness/http-client';
 import { respondWithCompletion } from '../../../dev/harness/mock-chat-completion';
 import {
@@ -17,9 +18,16 @@ import { startTestServer } from '../../../test/test-server';
 const JPEG = Buffer.from(getSamplePhoto('verse').base64, 'base64');
 const EMPTY_DESCRIPTION = { description: '', transcription: '', englishTranslation: '' };
 
+/** Rejects every claim about the Prophet. */
+const verification = {
+  generateJson: async ({ input }) =>
+    createVerification(input, ({ text }) => text.includes('Prophet')),
+};
+
 const modelServer = await startMockModelServer();
 const server = await startTestServer({
   environment: { ...modelServer.getEnvironment('VISION'), VISION_INSTALL_LIMIT: '1' },
+  models: { verification },
 });
 
 beforeEach(() => {

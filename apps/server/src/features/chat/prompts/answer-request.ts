@@ -1,85 +1,71 @@
-import { mapSchools } from '@companion/contracts/school';
 import type { ChatRequest } from '@companion/contracts/chat';
-import type { HadithEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
-import type { School, SchoolPreference } from '@companion/contracts/school';
-import type { Candidates } from '../../../corpus';
+import type { SchoolPreference } from '@companion/contracts/school';
+import type { Claim, SourceText, TopicText } from '../../../grounding/claim';
 import type { JsonRequest } from '../../../models/chat-model';
+import { getLanguageName } from '../../../models/language-name';
 import { answerDraftSchema, type AnswerDraft } from '../answer-draft';
-import { selectCandidates } from '../candidate-refs';
-import { getAnswerInstructions, type AnswerStyle } from './answer-instructions';
+import type { AnswerJob } from '../answer-job';
+import { needsExplanation } from '../describe-candidates';
+import { RECITATION_TITLES } from '../recitations';
+import { getAnswerInstructions } from './answer-instructions';
+import { selectExcerpt } from './select-excerpt';
 
-interface SourceCandidate {
-  id: string;
-  text: string;
-}
+type SourceCandidate = Omit<SourceText, 'arabicText'>;
 
-interface TopicCandidate {
-  id: string;
-  title: string;
-  isCloseMatch: boolean;
-  summary: string;
-  /** The candidates that the topic cites. */
-  sourceIds: string[];
-  positions: Record<School, string>;
+export interface Redraft {
+  shownText: string;
+  rejectedClaim: Claim;
+  reason: string;
 }
 
 export interface AnswerInput extends Pick<ChatRequest, 'question' | 'history' | 'photoContext'> {
+  /** Titles by ID. */
+  recitations: Record<string, string>;
   quran: SourceCandidate[];
-  hadith: (SourceCandidate & Pick<HadithEvidence, 'speaker' | 'isDisputed'>)[];
-  topics: TopicCandidate[];
+  hadith: (SourceCandidate & { needsExplanation: boolean })[];
+  topics: TopicText[];
   answerLanguage: string;
   languageCode: Language;
   preferredSchool: SchoolPreference;
-}
-
-/** A few hadith run to several pages, which would crowd a small model's context. */
-const MAX_CANDIDATE_LENGTH = 1500;
-
-const MIN_CLOSE_MATCH_SCORE = 0.6;
-
-const LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
-
-function toSourceCandidate(id: string, text: string): SourceCandidate {
-  const isTooLong = text.length > MAX_CANDIDATE_LENGTH;
-  return { id, text: isTooLong ? `${text.slice(0, MAX_CANDIDATE_LENGTH)}…` : text };
+  isCrisis: boolean;
+  redraft?: Redraft;
 }
 
 export function createAnswerRequest(
-  request: ChatRequest,
-  candidates: Candidates,
-  style: AnswerStyle,
+  { request, plan, candidates, context, speech }: AnswerJob,
+  redraft?: Redraft,
 ): JsonRequest<AnswerDraft> {
+  const query = [request.question, ...plan.queries].join(' ');
+  const filterSources = (ref: string): SourceText[] =>
+    context.sources.filter(({ id }) => id === ref);
   const input: AnswerInput = {
-    quran: candidates.quran.map(({ ref, text, arabicText }) =>
-      toSourceCandidate(ref, text || arabicText),
+    // First, because providers cache the part of a prompt that requests share.
+    recitations: RECITATION_TITLES,
+    quran: candidates.quran
+      .flatMap(({ ref }) => filterSources(ref))
+      .map(({ id, text, translation, notes }) => ({ id, text, translation, notes })),
+    hadith: candidates.hadith.flatMap((evidence) =>
+      filterSources(evidence.ref).map(({ id, text, notes }) => ({
+        id,
+        text: selectExcerpt(text, query),
+        notes,
+        needsExplanation: needsExplanation(evidence, request.language),
+      })),
     ),
-    hadith: candidates.hadith.map(({ ref, text, speaker, isDisputed }) => ({
-      ...toSourceCandidate(ref, text),
-      speaker,
-      isDisputed,
-    })),
-    topics: candidates.topics.map(({ topic, score, isStrongMatch }) => ({
-      id: topic.id,
-      title: topic.title,
-      isCloseMatch: isStrongMatch || score >= MIN_CLOSE_MATCH_SCORE,
-      summary: topic.summary,
-      sourceIds: selectCandidates(
-        [...candidates.quran, ...candidates.hadith],
-        [...topic.quranRefs, ...topic.hadithRefs],
-      ).map(({ ref }) => ref),
-      positions: mapSchools((school) => topic.positions?.[school].text ?? ''),
-    })),
-    answerLanguage: LANGUAGE_NAMES.of(request.language) ?? request.language,
+    topics: context.topics,
+    answerLanguage: getLanguageName(request.language),
     languageCode: request.language,
     preferredSchool: request.school,
+    isCrisis: plan.isCrisis,
     history: request.history,
     photoContext: request.photoContext,
     question: request.question,
+    redraft,
   };
   return {
     name: 'answer',
-    instructions: getAnswerInstructions(style),
+    instructions: getAnswerInstructions(speech !== undefined),
     input,
     schema: answerDraftSchema,
   };

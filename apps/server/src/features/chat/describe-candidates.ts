@@ -1,0 +1,49 @@
+import type { HadithEvidence, QuranEvidence } from '@companion/contracts/evidence';
+import type { Language } from '@companion/contracts/language';
+import { getEnglishText, type Topic } from '@companion/knowledge-base/topic-schema';
+import { getQuranEvidence } from '@companion/scripture/quran-text';
+import type { Candidates } from '../../corpus';
+import type { GroundingContext, SourceText, TopicText } from '../../grounding/claim';
+import { RECITATION_SOURCES } from './recitations';
+
+export function needsExplanation(evidence: HadithEvidence, language: Language): boolean {
+  return language !== 'en';
+}
+
+function describeVerses({ ref, arabicText, text, language }: QuranEvidence): SourceText {
+  if (language === 'en') return { id: ref, text, arabicText, notes: [] };
+  return {
+    id: ref,
+    text: getQuranEvidence(ref, 'en').text,
+    translation: text,
+    arabicText,
+    notes: [],
+  };
+}
+
+function describeHadith(evidence: HadithEvidence): SourceText {
+  const { ref, text, arabicText, grade, isDisputed, speaker } = evidence;
+  const notes = [
+    isDisputed ? `Graded ${grade}, but its grading is disputed.` : `Graded ${grade}.`,
+    speaker !== 'prophet' &&
+      'These are the words of a companion or a successor, not of the Prophet.',
+  ];
+  return { id: ref, text, arabicText, notes: notes.filter((note) => note !== false) };
+}
+
+function describeTopic(topic: Topic): TopicText {
+  const { title, summary, positions } = getEnglishText(topic);
+  return { id: topic.id, title, summary, positions };
+}
+
+/** The one description of the candidates that the drafting model and the checks both read. */
+export function describeCandidates(
+  request: GroundingContext['request'],
+  { quran, hadith, topics }: Candidates,
+): GroundingContext {
+  return {
+    request,
+    sources: [...quran.map(describeVerses), ...hadith.map(describeHadith), ...RECITATION_SOURCES],
+    topics: topics.map(({ topic }) => describeTopic(topic)),
+  };
+}

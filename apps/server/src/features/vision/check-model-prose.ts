@@ -1,0 +1,33 @@
+import type { ModelIngredient } from '@companion/contracts/vision';
+import { createEmptyContext } from '../../grounding/claim';
+import { isSafeRefusal } from '../../grounding/exact-checks';
+import { filterVerifiedClaims } from '../../grounding/filter-verified-claims';
+import type { VisionJob } from './vision-job';
+
+// Only the model's own words are checked. A transcription or translation keeps what the photo says.
+
+/** Empties each reason that fails verification. The ingredient keeps its status. */
+export async function verifyReasons(
+  ingredients: ModelIngredient[],
+  job: VisionJob,
+): Promise<ModelIngredient[]> {
+  const { language, signal, log } = job;
+  const formatClaim = ({ name, reason }: ModelIngredient): string => `${name}: ${reason}`;
+  const verifiedClaims = await filterVerifiedClaims(
+    job,
+    ingredients
+      .filter(({ reason }) => reason !== '')
+      .map((ingredient) => ({ type: 'sentence', text: formatClaim(ingredient), sourceIds: [] })),
+    { context: createEmptyContext(language), signal, log },
+  );
+  return ingredients.map((ingredient) =>
+    verifiedClaims.some(({ text }) => text === formatClaim(ingredient))
+      ? ingredient
+      : { ...ingredient, reason: '' },
+  );
+}
+
+/** Returns an empty text, for which the app has its own message, unless `text` may be shown. */
+export function checkRefusal(text: string, { corpus, language }: VisionJob): string {
+  return isSafeRefusal(text, createEmptyContext(language), corpus) ? text : '';
+}
