@@ -15,6 +15,8 @@ interface Predictor<Input, Prediction> {
 export interface EvaluationSuite<Input, Prediction extends object> {
   /** One input line, with its label. The runner reads `id` itself. */
   recordSchema: z.ZodType<Input>;
+  /** The input when the command names none. */
+  defaultInputPath?: string;
   /** Prepares whatever data or database the product code needs. */
   createPredictor(): Predictor<Input, Prediction> | Promise<Predictor<Input, Prediction>>;
   computeScores(results: EvaluationResult<Input, Prediction>[]): Record<string, number>;

@@ -37,15 +37,15 @@ await runCommand(async () => {
     allowPositionals: true,
     options: { output: { type: 'string' } },
   });
-  const [suiteName = '', inputPath] = positionals;
-  const loadSuite = SUITE_LOADERS[suiteName];
-  if (!loadSuite || !inputPath) {
+  const [suiteName = '', inputArgument] = positionals;
+  const { suite } = (await SUITE_LOADERS[suiteName]?.()) ?? {};
+  const inputPath = inputArgument ?? suite?.defaultInputPath;
+  if (!suite || !inputPath) {
     throw new Error(
       `Usage: npm run evaluate -- <${Object.keys(SUITE_LOADERS).join('|')}> <input.jsonl> [--output <predictions.jsonl>]`,
     );
   }
 
-  const { suite } = await loadSuite();
   const results = await runSuite(suite, readFileSync(resolveArgumentPath(inputPath), 'utf8'));
   if (values.output)
     writeFileSync(resolveArgumentPath(values.output), results.map(formatOutputLine).join(''));

@@ -4,6 +4,7 @@ type SuiteLoader = () => Promise<{ suite: EvaluationSuite<unknown, object> }>;
 
 /** By the name that `npm run evaluate` takes. */
 export const SUITE_LOADERS: Record<string, SuiteLoader> = {
+  claims: () => import('./suites/claims'),
   halal: () => import('./suites/halal'),
   ingredients: () => import('./suites/ingredients'),
   quotations: () => import('./suites/quotations'),
