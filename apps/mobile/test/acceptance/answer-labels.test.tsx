@@ -55,7 +55,7 @@ it('cites a sourced position and labels the others as unchecked', async () => {
 });
 
 it('shows the English of a translated position on request', async () => {
-  await renderAnswer(createHanafiSource('The English original text.'));
+  await renderAnswer({ language: 'fr', ...createHanafiSource('The English original text.') });
   screen.getByText('AI translation');
 
   await pressButton('Show English');

@@ -28,7 +28,9 @@ async function verifyClaims(
 ): Promise<[Claim, string][]> {
   if (claims.length === 0) return [];
   const request = createVerificationRequest(claims, precedingClaims, context);
-  const { results } = await model.generateJson(request, signal).catch((cause: unknown) => {
+  // The model client leaves a listener on each signal that it gets, and Node warns above ten.
+  const requestSignal = AbortSignal.any([signal]);
+  const { results } = await model.generateJson(request, requestSignal).catch((cause: unknown) => {
     signal.throwIfAborted();
     throw new VerificationError('verification request failed', { cause });
   });

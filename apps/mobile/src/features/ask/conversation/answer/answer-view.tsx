@@ -1,37 +1,49 @@
 import type { Answer } from '@companion/contracts/chat';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HadithEvidenceCard, QuranEvidenceCard } from '../../../../services/sources';
-import { Column, Notice, Section, Text } from '../../../../ui';
+import { Card, Column, Notice, Section, Text } from '../../../../ui';
+import { AnswerBlocks } from './answer-blocks';
 import { SchoolsSection } from './schools-section';
+import { SearchResultsSection } from './search-results-section';
+import { SourceCards } from './source-cards';
+import { SummarySection } from './summary-section';
+
+function PlainReply({ answer }: { answer: Answer }): ReactNode {
+  return (
+    <Column gap="sm">
+      <Card>
+        <AnswerBlocks answer={answer} />
+      </Card>
+      <SourceCards quran={answer.quran} hadith={answer.hadith} />
+    </Column>
+  );
+}
 
 export function AnswerView({ answer }: { answer: Answer }): ReactNode {
-  const { t } = useTranslation('ask/conversation');
+  const { t } = useTranslation('ask/conversation/answer');
+  if (answer.isPlainReply) return <PlainReply answer={answer} />;
+
+  const { quran, hadith } = answer;
+  // An incomplete answer does not show that no verse, hadith or position exists.
+  const showsEmptySections = !answer.isIncomplete;
   return (
     <Column gap="xl">
-      <Section title={t('answer.summary')}>
-        <Text selectable scale={1.06} language={answer.language}>
-          {answer.summary}
-        </Text>
-        {answer.needsReferral && (
-          <Notice tone="warning" icon={GraduationCap} message={t('answer.referral')} />
-        )}
-      </Section>
-      <Section title={t('answer.quran')}>
-        {answer.quran.length === 0 && <Text color="textMuted">{t('answer.noQuran')}</Text>}
-        {answer.quran.map((evidence) => (
-          <QuranEvidenceCard key={evidence.ref} evidence={evidence} />
-        ))}
-      </Section>
-      <Section title={t('answer.hadith')}>
-        {answer.hadith.length === 0 && <Text color="textMuted">{t('answer.noHadith')}</Text>}
-        {answer.hadith.map((evidence) => (
-          <HadithEvidenceCard key={evidence.ref} evidence={evidence} />
-        ))}
-      </Section>
-      <SchoolsSection answer={answer} />
-      <Notice message={t('answer.disclaimer')} />
+      <SummarySection answer={answer} />
+      {(quran.length > 0 || showsEmptySections) && (
+        <Section title={t('quran')}>
+          {quran.length === 0 && <Text color="textMuted">{t('noQuran')}</Text>}
+          <SourceCards quran={quran} />
+        </Section>
+      )}
+      {(hadith.length > 0 || showsEmptySections) && (
+        <Section title={t('hadith')}>
+          {hadith.length === 0 && <Text color="textMuted">{t('noHadith')}</Text>}
+          <SourceCards hadith={hadith} />
+        </Section>
+      )}
+      {showsEmptySections && <SchoolsSection answer={answer} />}
+      <SearchResultsSection answer={answer} />
+      <Notice message={t(answer.isFromLibrary ? 'libraryDisclaimer' : 'disclaimer')} />
     </Column>
   );
 }

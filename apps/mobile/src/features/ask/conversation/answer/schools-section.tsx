@@ -1,28 +1,77 @@
 import type { Answer } from '@companion/contracts/chat';
-import type { ReactNode } from 'react';
+import Languages from 'lucide-react-native/icons/languages';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../../i18n/language-context';
 import { useOrderedSchools } from '../../../../services/preferences';
-import { ListGroup, Section, Text } from '../../../../ui';
+import { Badge, Button, Column, ListGroup, Row, Section, Text } from '../../../../ui';
+import { hasCitedPosition, listPositionGroups, type PositionGroup } from './position-groups';
 import { SchoolPosition } from './school-position';
+import { useMissingPositionsText } from './use-missing-positions-text';
 
-export function SchoolsSection({ answer }: { answer: Answer }): ReactNode {
-  const { t } = useTranslation('ask/conversation');
-  const schools = useOrderedSchools();
-  const hasCitation = schools.some((school) => answer.schoolSources[school] !== null);
+function GroupPositions({ group }: { group: PositionGroup }): ReactNode {
+  const { t } = useTranslation('ask/conversation/answer');
+  const interfaceLanguage = useLanguage();
+  const schools = useOrderedSchools().filter((school) => group.schools[school] !== '');
+  const missingText = useMissingPositionsText()(group);
+  const [isEnglishShown, setIsEnglishShown] = useState(false);
+  const isCited = hasCitedPosition([group]);
   return (
-    <Section title={t('schools.title')}>
-      {answer.isOutsideFiqh && <Text color="textMuted">{t('schools.outsideFiqh')}</Text>}
-      {answer.topicTitle !== null && (
-        <Text variant="caption" color="textMuted">
-          {t('schools.topic', { title: answer.topicTitle })}
-        </Text>
+    <Column gap="sm">
+      {group.title !== null && (
+        <Row gap="sm" wraps>
+          <Text variant="label" color="textMuted" language={group.language}>
+            {group.title}
+          </Text>
+          {group.language === 'en' && interfaceLanguage !== 'en' && (
+            <Badge icon={Languages} label={t('schools.original')} />
+          )}
+        </Row>
       )}
       <ListGroup>
         {schools.map((school) => (
-          <SchoolPosition key={school} school={school} answer={answer} />
+          <SchoolPosition
+            key={school}
+            school={school}
+            group={group}
+            isEnglishShown={isEnglishShown}
+          />
         ))}
       </ListGroup>
-      {hasCitation && (
+      {missingText !== undefined && <Text color="textMuted">{missingText}</Text>}
+      {isCited && group.language !== 'en' && (
+        <Row gap="none" justify="space-between" wraps>
+          <Badge
+            icon={Languages}
+            label={t(isEnglishShown ? 'schools.original' : 'schools.translated')}
+          />
+          <Button
+            variant="plain"
+            label={t(isEnglishShown ? 'schools.showTranslation' : 'schools.showEnglish')}
+            onPress={() => setIsEnglishShown(!isEnglishShown)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+export function SchoolsSection({ answer }: { answer: Answer }): ReactNode {
+  const { t } = useTranslation('ask/conversation/answer');
+  const groups = listPositionGroups(answer);
+  return (
+    <Section title={t('schools.title')}>
+      <Column gap="lg">
+        {groups.length === 0 && (
+          <Text color="textMuted">
+            {t(answer.isOutsideFiqh ? 'schools.outsideFiqh' : 'schools.allMissing')}
+          </Text>
+        )}
+        {groups.map((group) => (
+          <GroupPositions key={group.title} group={group} />
+        ))}
+      </Column>
+      {hasCitedPosition(groups) && (
         <Text variant="caption" color="textMuted">
           {t('schools.provenance')}
         </Text>

@@ -3,44 +3,62 @@ import type { School } from '@companion/contracts/school';
 import { useTranslation } from 'react-i18next';
 import { useOrderedSchools } from '../../../../services/preferences';
 import { useCitationLabel, useSourceLabel, useHadithFormatter } from '../../../../services/sources';
+import { hasCitedPosition, listPositionGroups, type PositionGroup } from './position-groups';
+import { useMissingPositionsText } from './use-missing-positions-text';
 
-function joinTexts(texts: (string | false | null)[], separator = '\n'): string {
+const PARAGRAPH_BREAK = '\n\n';
+
+function joinTexts(texts: (string | false | undefined)[], separator = '\n'): string {
   return texts.filter(Boolean).join(separator);
 }
 
 /** Returns a function that writes an answer as plain text, with every label that qualifies it. */
 export function useAnswerFormatter(): (answer: Answer) => string {
-  const { t } = useTranslation(['ask/conversation', 'common']);
+  const { t } = useTranslation(['ask/conversation/answer', 'common']);
   const getSourceLabel = useSourceLabel();
   const getCitationLabel = useCitationLabel();
+  const getMissingPositionsText = useMissingPositionsText();
   const formatHadith = useHadithFormatter();
   const schools = useOrderedSchools();
 
-  function formatPosition(answer: Answer, school: School): string {
-    const text = answer.schools[school];
-    const source = answer.schoolSources[school];
+  function formatPosition(group: PositionGroup, school: School): string {
+    const text = group.schools[school];
+    const source = group.schoolSources[school];
     if (text === '') return '';
     return joinTexts([
       t(`common:schools.${school}`),
       text,
       source ? getCitationLabel(source) : t('schools.unchecked'),
-      source && source.englishText !== text && t('schools.translated'),
+      source !== null && source.englishText !== text && t('schools.translated'),
     ]);
   }
 
-  return (answer) =>
-    joinTexts(
+  function formatTitle(title: string | null): string {
+    return title === null ? '' : t('schools.topic', { title });
+  }
+
+  return (answer) => {
+    const groups = listPositionGroups(answer);
+    return joinTexts(
       [
+        formatTitle(answer.topicTitle),
         answer.summary,
-        answer.needsReferral && t('answer.referral'),
+        answer.needsReferral && t('referral'),
         ...answer.quran.map(({ ref, arabicText, text, translator }) =>
           joinTexts([getSourceLabel(ref), arabicText, text, translator]),
         ),
         ...answer.hadith.map(formatHadith),
         answer.isOutsideFiqh && t('schools.outsideFiqh'),
-        ...schools.map((school) => formatPosition(answer, school)),
-        t('answer.disclaimer'),
+        ...groups.flatMap((group) => [
+          groups.length > 1 && formatTitle(group.title),
+          group.isAgreed && t('schools.agreed'),
+          ...schools.map((school) => formatPosition(group, school)),
+          getMissingPositionsText(group),
+        ]),
+        hasCitedPosition(groups) && t('schools.provenance'),
+        !answer.isPlainReply && t(answer.isFromLibrary ? 'libraryDisclaimer' : 'disclaimer'),
       ],
-      '\n\n',
+      PARAGRAPH_BREAK,
     );
+  };
 }
