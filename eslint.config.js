@@ -86,8 +86,7 @@ function createServerZones() {
   return [
     ...createLayerZones(SERVER, [
       ['main.ts', 'list-reports.ts', 'start-server.ts', 'create-server.ts', 'v1-routes.ts'],
-      ['features'],
-      ['server-context.ts'],
+      ['features', 'server-context.ts'],
       ['grounding'],
       ['corpus'],
       ['models'],

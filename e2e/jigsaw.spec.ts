@@ -2,14 +2,14 @@ import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
 import { openApp } from './open-app';
 
-type Labels = Record<'start' | 'piece' | 'cell' | 'complete', string>;
+type JigsawLabels = Record<'start' | 'piece' | 'cell' | 'complete', string>;
 
 function readLabels(language: string) {
   const path = `../apps/mobile/src/features/play/jigsaw/locales/${language}.json`;
-  return JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8')) as Labels;
+  return JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8')) as JigsawLabels;
 }
 
-async function dragFirstPieceToItsCell(page: Page, labels: Labels) {
+async function dragFirstPieceToTargetCell(page: Page, labels: JigsawLabels) {
   const piecePattern = new RegExp(labels.piece.replace(/{{\w+}}/g, '(\\d)'));
   const piece = page.getByRole('button', { name: piecePattern }).first();
   const [, row = '', column = ''] =
@@ -31,7 +31,7 @@ for (const { language, viewport } of [
     await page.getByRole('button', { name: labels.start }).click();
 
     for (let placedCount = 1; placedCount <= 9; placedCount += 1) {
-      await dragFirstPieceToItsCell(page, labels);
+      await dragFirstPieceToTargetCell(page, labels);
       await expect(page.getByText(`${placedCount}/9`)).toBeVisible();
     }
 

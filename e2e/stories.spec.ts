@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { openApp } from './open-app';
 
-/** Drags across the picture, between two shares of the viewport's width. */
-async function swipePage(page, startShare, endShare) {
+/** Drags across the illustration, between two fractions of the viewport's width. */
+async function swipePage(page, startFraction, endFraction) {
   const { width } = page.viewportSize();
-  await page.mouse.move(width * startShare, 200);
+  await page.mouse.move(width * startFraction, 200);
   await page.mouse.down();
-  await page.mouse.move(width * endShare, 200, { steps: 10 });
+  await page.mouse.move(width * endFraction, 200, { steps: 10 });
   await page.mouse.up();
 }
 

@@ -10,7 +10,7 @@ interface DownloadOptions {
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
-/** The server answered, with something other than the file. */
+/** A response whose status, length or checksum is wrong. */
 class ResponseError extends Error {}
 
 async function fetchContent(
@@ -62,7 +62,7 @@ function describeError(error: unknown): string {
 
 /**
  * Downloads `entries` and returns one message for each failure. A file is written only once its
- * checksum matches. A network or disk failure cancels the queue, because the rest would fail alike.
+ * checksum matches. A network or disk failure cancels the queue, because it would affect every other entry.
  */
 export async function downloadCorpus(
   entries: ManifestEntry[],

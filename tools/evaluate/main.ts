@@ -6,15 +6,15 @@ import { runCommand } from '../run-command';
 import { runSuite, type EvaluationSuite, type TimedResult } from './evaluation-suite';
 import { SUITE_LOADERS } from './suite-loaders';
 
-type Suite = EvaluationSuite<unknown, object>;
-type Result = TimedResult<unknown, object>;
+type AnySuite = EvaluationSuite<unknown, object>;
+type AnyTimedResult = TimedResult<unknown, object>;
 
 /** npm runs scripts in the repository root and records the caller's directory in INIT_CWD. */
 function resolveArgumentPath(filePath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', filePath);
 }
 
-function summarizeResults(suite: Suite, results: Result[]): Record<string, number> {
+function summarizeResults(suite: AnySuite, results: AnyTimedResult[]): Record<string, number> {
   const scores = {
     records: results.length,
     ...suite.computeScores(results),
@@ -28,7 +28,7 @@ function summarizeResults(suite: Suite, results: Result[]): Record<string, numbe
   );
 }
 
-function formatOutputLine({ id, durationMs, prediction }: Result): string {
+function formatOutputLine({ id, durationMs, prediction }: AnyTimedResult): string {
   return `${JSON.stringify({ id, durationMs, ...prediction })}\n`;
 }
 

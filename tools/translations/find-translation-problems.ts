@@ -31,7 +31,7 @@ function hasExpectedScript(text: string, language: Language): boolean {
     (total, script) => total + countLetters(script),
     0,
   );
-  // A third leaves room for product names and codes, which keep their own script.
+  // The threshold of a third allows product names and codes, which keep their own script.
   return countLetters(EXPECTED_SCRIPTS[language]) >= letterCount / 3;
 }
 

@@ -57,6 +57,6 @@ export async function dropDatabase(name: string): Promise<void> {
 /** Returns DATABASE_URL, or a dev database's URL when it names none or only the maintenance one. */
 export async function prepareDevDatabase(): Promise<string> {
   const adminUrl = getAdminUrl();
-  const namesOwnDatabase = !['', '/', '/postgres'].includes(new URL(adminUrl).pathname);
-  return namesOwnDatabase ? adminUrl : ensureDatabase('companion_dev');
+  const hasDatabaseName = !['', '/', '/postgres'].includes(new URL(adminUrl).pathname);
+  return hasDatabaseName ? adminUrl : ensureDatabase('companion_dev');
 }

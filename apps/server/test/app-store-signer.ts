@@ -6,7 +6,7 @@ const INTERMEDIATE_MARKER = { extname: '1.2.840.113635.100.6.2.1', extn: { null:
 const LEAF_MARKER = { extname: '1.2.840.113635.100.6.11.1', extn: { null: '' } };
 const CERTIFICATE_AUTHORITY = { extname: 'basicConstraints', cA: true };
 
-interface Identity {
+interface CertificateSubject {
   name: string;
   publicKey: string;
   privateKey: string;
@@ -17,7 +17,7 @@ interface AppStoreSigner {
   signTransaction: (payload: object) => string;
 }
 
-function createIdentity(name: string): Identity {
+function createSubject(name: string): CertificateSubject {
   const keyPair = generateKeyPairSync('ec', {
     namedCurve: 'P-256',
     publicKeyEncoding: { type: 'spki', format: 'pem' },
@@ -27,8 +27,8 @@ function createIdentity(name: string): Identity {
 }
 
 function issueCertificate(
-  subject: Identity,
-  issuer: Identity,
+  subject: CertificateSubject,
+  issuer: CertificateSubject,
   extensions: { extname: string }[],
 ): Buffer {
   const certificate = new jsrsasign.KJUR.asn1.x509.Certificate({
@@ -52,9 +52,9 @@ function encodeSegment(value: object): string {
 
 /** Signs transactions in the App Store's format with a newly generated certificate chain. */
 export function createAppStoreSigner(ocspUrl?: string): AppStoreSigner {
-  const root = createIdentity('Test root');
-  const intermediate = createIdentity('Test intermediate');
-  const leaf = createIdentity('Test leaf');
+  const root = createSubject('Test root');
+  const intermediate = createSubject('Test intermediate');
+  const leaf = createSubject('Test leaf');
   const ocsp = ocspUrl ? [{ extname: 'authorityInfoAccess', array: [{ ocsp: ocspUrl }] }] : [];
   const rootCertificate = issueCertificate(root, root, [CERTIFICATE_AUTHORITY]);
   const x5c = [

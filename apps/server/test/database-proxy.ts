@@ -5,9 +5,11 @@ import pg from 'pg';
 
 interface DatabaseProxy {
   url: string;
-  /** Cuts every connection and refuses new ones, as a stopped PostgreSQL does. */
-  stop: () => Promise<void>;
-  start: () => Promise<void>;
+  /** Closes every connection and refuses new ones, as a stopped PostgreSQL does. */
+  stopListening: () => Promise<void>;
+  resumeListening: () => Promise<void>;
+  /** Stops the data of every open connection without closing it, as a network partition does. */
+  freezeConnections: () => void;
 }
 
 export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseProxy> {
@@ -26,12 +28,15 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
   url.searchParams.set('port', String(proxyPort));
   return {
     url: url.href,
-    async stop() {
+    async stopListening() {
       server.close();
       for (const socket of sockets) socket.destroy();
       await once(server, 'close');
     },
-    async start() {
+    freezeConnections() {
+      for (const socket of sockets) socket.unpipe();
+    },
+    async resumeListening() {
       await once(server.listen(proxyPort, '127.0.0.1'), 'listening');
     },
   };

@@ -21,11 +21,11 @@ const STARTUP_TIMEOUT_MS = 600_000;
 const { modelServer, testDatabase, startProcess, close } = await createDeployment();
 const proxy = await startDatabaseProxy(testDatabase.url);
 let limitedServer: ServerProcess;
-let trustingServer: ServerProcess;
+let proxiedServer: ServerProcess;
 let server: ServerProcess;
 
 beforeAll(async () => {
-  [limitedServer, trustingServer, server] = await Promise.all([
+  [limitedServer, proxiedServer, server] = await Promise.all([
     startProcess(LIMITS),
     startProcess({ ...LIMITS, TRUSTED_PROXIES: '127.0.0.1' }),
     startProcess({ DATABASE_URL: proxy.url }),
@@ -35,7 +35,7 @@ beforeEach(async () => {
   resetCallModels(modelServer);
   await testDatabase.database.deleteFrom('rate_limits').execute();
 });
-afterAll(() => Promise.all([close(), proxy.stop()]));
+afterAll(() => Promise.all([close(), proxy.stopListening()]));
 
 function configureModel(options: CompletionOptions) {
   modelServer.handle('/chat/completions', respondWithDraft(createDraft(), options));
@@ -74,7 +74,7 @@ describe('rate limits', () => {
     const headers = { 'x-install-id': randomUUID() };
 
     const answerCount = await countAnswers(30, (index) =>
-      isAnswered(index % 2 ? limitedServer : trustingServer, headers),
+      isAnswered(index % 2 ? limitedServer : proxiedServer, headers),
     );
 
     expect(answerCount).toBe(7);
@@ -96,10 +96,10 @@ describe('rate limits', () => {
 
   it.each([
     ['ignore X-Forwarded-For without a trusted proxy', () => limitedServer, '', 10],
-    ['count the address that a trusted proxy reports', () => trustingServer, '', 15],
+    ['count the address that a trusted proxy reports', () => proxiedServer, '', 15],
     [
       'ignore what a client adds before the proxy’s entry',
-      () => trustingServer,
+      () => proxiedServer,
       ', 198.51.100.1',
       10,
     ],
@@ -113,7 +113,7 @@ describe('rate limits', () => {
 
   it('stop model spending at the daily budget', async () => {
     await countAnswers(30, (index) =>
-      isAnswered(trustingServer, { 'x-forwarded-for': `192.0.2.${index}` }),
+      isAnswered(proxiedServer, { 'x-forwarded-for': `192.0.2.${index}` }),
     );
 
     expect(modelServer.requests).toHaveLength(20);
@@ -125,18 +125,30 @@ describe('one process', () => {
     const requests = Array.from({ length: 20 }, () => isAnswered(server));
     await Promise.race(requests);
 
-    await proxy.stop();
+    await proxy.stopListening();
     await Promise.allSettled(requests);
     const chatResponse = await postJson(`${server.url}/v1/chat`, CHAT_REQUEST);
     const healthResponse = await fetch(`${server.url}/health`);
-    await proxy.start();
+    await proxy.resumeListening();
 
     expect([chatResponse.status, healthResponse.status]).toEqual([503, 503]);
     expect(await chatResponse.json()).toMatchObject({ message: 'database is unavailable' });
     expect(await isAnswered(server)).toBe(true);
   });
 
-  it('reports a model that dies mid-stream and answers the next question', async () => {
+  it('keeps a call open while PostgreSQL is down', async () => {
+    const call = await startCall(server.url);
+    await proxy.stopListening();
+    await call.runTurn();
+    await proxy.resumeListening();
+
+    const events = await call.runTurn();
+
+    expect(events.map(({ type }) => type)).toContain('answer');
+    await call.close();
+  });
+
+  it('reports a model that disconnects mid-stream and answers the next question', async () => {
     const disconnectModel = pauseModel('disconnect');
     const events = await openStream(server);
 
@@ -147,7 +159,7 @@ describe('one process', () => {
     expect(await isAnswered(server)).toBe(true);
   });
 
-  it('aborts the model requests of clients that vanish and answers the next question', async () => {
+  it('aborts the model requests of clients that disconnect and answers the next question', async () => {
     pauseModel();
     const controllers = Array.from({ length: 20 }, () => new AbortController());
     await Promise.all(controllers.map(({ signal }) => openStream(server, signal)));

@@ -98,6 +98,48 @@ describe('findPromptViolation', () => {
   });
 
   it.each([
+    'Eid card for mum and dad',
+    'Eid card for my mum, dad and kids with lanterns',
+    'Eid Mubarak, mum and dad',
+    'Carte de l’Aïd pour maman et papa',
+    'Kad raya buat ibu dan bapa',
+    'Kaarka ciidda ee hooyo iyo aabo',
+    'امی اور ابا کے لیے عید کارڈ',
+    'মা ও বাবার জন্য ঈদ কার্ড',
+  ])('leaves a recipient to the review: %s', (prompt) => {
+    expect(findPromptViolation(prompt)).toBeUndefined();
+  });
+
+  it.each([
+    'Masjid Sheikh Zayed',
+    'King Fahd fountain',
+    'Angel Falls at sunset',
+    'Mawlid an-Nabi lanterns',
+    'Lanternes du Mawlid du Prophète',
+    'Tanglung Maulid Nabi',
+    'Faynuusyada Mawliidka Nabiga',
+    'Masjidka Sheekh Zaayid',
+    'عید میلاد النبی کی لالٹینیں',
+    'بلال مسجد میں چراغاں',
+    'ঈদে মিলাদুন নবী লণ্ঠন',
+    'নবীর মসজিদে সূর্যাস্ত',
+  ])('leaves the name of a place or occasion to the review: %s', (prompt) => {
+    expect(findPromptViolation(prompt)).toBeUndefined();
+  });
+
+  it.each([
+    "A mosque at sunset. Don't include people",
+    'Do not draw people in the courtyard',
+    'Une mosquée au coucher du soleil. Ne montre personne',
+    'Masjid waktu senja. Jangan lukis orang',
+    'Masjid qorrax dhac. Dad ha ku darin',
+    'غروب آفتاب میں مسجد۔ لوگوں کو شامل نہ کریں',
+    'সূর্যাস্তে মসজিদ। মানুষ রাখবেন না',
+  ])('leaves a negation to the review: %s', (prompt) => {
+    expect(findPromptViolation(prompt)).toBeUndefined();
+  });
+
+  it.each([
     ['upper case', 'AN ANGEL'],
     ['missing accents', 'le prophete'],
     ['full-width letters', 'ａｎｇｅｌ'],

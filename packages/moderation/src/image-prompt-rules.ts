@@ -1,94 +1,98 @@
 import type { ImageRefusalReason } from '@companion/contracts/images';
-import { foldText } from '@companion/text/fold-text';
-import { z } from 'zod';
-import bn from '../content/image-prompt-terms/bn.json';
-import en from '../content/image-prompt-terms/en.json';
-import fr from '../content/image-prompt-terms/fr.json';
-import ms from '../content/image-prompt-terms/ms.json';
-import so from '../content/image-prompt-terms/so.json';
-import ur from '../content/image-prompt-terms/ur.json';
+import { isNumber, splitWords } from '@companion/text/split-words';
+import { findTerms, type TermKind } from './image-prompt-terms';
 
-/** Words separated by single spaces. A trailing `*` matches any suffix. */
-const termListSchema = z.array(z.string().regex(/^[\p{L}\p{M} *<>]+$/u)).min(1);
+/** The kinds of one term. An unknown word has none. */
+type Token = TermKind[];
 
-const promptTermsSchema = z.strictObject({
-  sacredFigures: termListSchema,
-  people: termListSchema,
-  inappropriate: termListSchema,
-  sacredObjects: termListSchema,
-  /** Refused only in a prompt that also has one of `sacredObjects`. */
-  desecrations: termListSchema,
-  /** Articles and honorifics that may occur inside a `<name>`. */
-  nameParticles: termListSchema,
-  /** Phrases that contain a refused term but depict nobody. Slots: `<name>`, `<people>`, `<word>`. */
-  allowedPhrases: termListSchema,
-});
-type TermListName = keyof z.infer<typeof promptTermsSchema>;
-
-interface PromptPatterns {
-  allowedPhrases: RegExp;
-  refusals: { reason: ImageRefusalReason; requiredPatterns: RegExp[] }[];
+/** Consecutive figures, as in "mum, dad and the kids". A sentence's edge has no token. */
+interface FigureGroup {
+  previousToken: Token | undefined;
+  figures: Token[];
+  nextToken: Token | undefined;
 }
 
-/** In order of precedence. Each needs a term from every one of its lists. */
-const REFUSAL_RULES: { reason: ImageRefusalReason; listNames: TermListName[] }[] = [
-  { reason: 'inappropriate', listNames: ['inappropriate'] },
-  { reason: 'inappropriate', listNames: ['sacredObjects', 'desecrations'] },
-  { reason: 'sacred_figure', listNames: ['sacredFigures'] },
-  { reason: 'people', listNames: ['people'] },
-];
+const SENTENCE_END_PATTERN = /[.!?\n۔؟।]/u;
+const CLAUSE_END_PATTERN = /[,;:،؛]/u;
+/** Stands for the punctuation between two clauses. */
+const SEPARATOR: Token = [];
 
-const HONORIFIC_LIGATURES = /[\uFDFA\uFDFB]/gu;
+function tokenizeClause(clause: string): Token[] {
+  const words = splitWords(clause).filter((word) => !isNumber(word));
+  const tokens: Token[] = [];
+  let wordIndex = 0;
+  while (wordIndex < words.length) {
+    const terms = findTerms(words, wordIndex);
+    const wordCount = Math.max(1, ...terms.map((term) => term.words.length));
+    tokens.push(terms.filter((term) => term.words.length === wordCount).map(({ kind }) => kind));
+    wordIndex += wordCount;
+  }
+  return tokens.filter((token) => !token.includes('fillerWords'));
+}
 
-/** Surrounds each word with spaces. Punctuation becomes a `|` token, which no phrase can span. */
-function normalizePrompt(prompt: string): string {
-  const clauses = foldText(prompt.replace(HONORIFIC_LIGATURES, ' ')).replace(
-    /[,.;:!?\n،۔؛؟।]/gu,
-    ' | ',
+function isFigure(token: Token | undefined): boolean {
+  return token !== undefined && (token.includes('sacredFigures') || token.includes('people'));
+}
+
+/** Omits a separator between two figures, so that a list of them is one group. */
+function tokenizeSentence(sentence: string): Token[] {
+  const tokens = sentence
+    .split(CLAUSE_END_PATTERN)
+    .flatMap((clause) => [SEPARATOR, ...tokenizeClause(clause)])
+    .slice(1);
+  return tokens.filter(
+    (token, index) =>
+      token !== SEPARATOR || !isFigure(tokens[index - 1]) || !isFigure(tokens[index + 1]),
   );
-  return ` ${clauses} `.replace(/(?:[^\p{L}\p{M}|]|\p{Lm})+/gu, ' ');
 }
 
-function compilePatterns(): PromptPatterns {
-  const languages = [en, ur, bn, ms, so, fr].map((terms) => promptTermsSchema.parse(terms));
-  const joinTerms = (listName: TermListName): string =>
-    languages
-      .flatMap((terms) => terms[listName])
-      // An alternation takes its first match, so a phrase must precede any prefix of it.
-      .sort((first, second) => second.length - first.length)
-      .map((term) => foldText(term).replaceAll('*', '[^ ]*'))
-      .join('|');
-  const compileWholeWords = (source: string, flags = ''): RegExp =>
-    new RegExp(` (?:${source})(?= )`, flags);
-
-  const figure = joinTerms('sacredFigures');
-  const particle = joinTerms('nameParticles');
-  // Such as "the prophet muhammad pbuh".
-  const name = `(?:(?:${particle}) ){0,2}(?:${figure})(?: (?:${figure}|${particle})){0,4}`;
-  const allowedPhrases = joinTerms('allowedPhrases')
-    .replaceAll('<name>', name)
-    .replaceAll('<people>', `(?:${joinTerms('people')})`)
-    .replaceAll('<word>', '[a-z]{4,}');
-
-  return {
-    allowedPhrases: compileWholeWords(allowedPhrases, 'g'),
-    refusals: REFUSAL_RULES.map(({ reason, listNames }) => ({
-      reason,
-      requiredPatterns: listNames.map((listName) => compileWholeWords(joinTerms(listName))),
-    })),
-  };
+function findFigureGroups(tokens: Token[]): FigureGroup[] {
+  return tokens.flatMap((token, startIndex) => {
+    const previousToken = tokens[startIndex - 1];
+    if (!isFigure(token) || isFigure(previousToken)) return [];
+    let endIndex = startIndex;
+    while (isFigure(tokens[endIndex])) endIndex += 1;
+    return {
+      previousToken,
+      figures: tokens.slice(startIndex, endIndex),
+      nextToken: tokens[endIndex],
+    };
+  });
 }
 
-let patterns: PromptPatterns | undefined;
+function isClauseEdge(token: Token | undefined): boolean {
+  return token === undefined || token === SEPARATOR;
+}
+
+/** Beside any other word, a figure may be part of a name, a recipient or a colour. */
+function isDepicted({ previousToken, nextToken }: FigureGroup): boolean {
+  const isMarkedBefore = previousToken?.includes('wordsBeforeFigure') ?? false;
+  const isMarkedAfter = nextToken?.includes('wordsAfterFigure') ?? false;
+  if (isMarkedBefore) return isMarkedAfter || isClauseEdge(nextToken);
+  return isMarkedAfter && isClauseEdge(previousToken);
+}
+
+function listDepictedKinds(prompt: string): TermKind[] {
+  const sentences = prompt.split(SENTENCE_END_PATTERN).map(tokenizeSentence);
+  const hasOnlyFigures = sentences.flat().every(isFigure);
+  return sentences
+    .flatMap(findFigureGroups)
+    .filter((group) => hasOnlyFigures || isDepicted(group))
+    .flatMap(({ figures }) => figures.flat());
+}
 
 /**
- * Returns why `prompt` must be refused, or undefined. The terms of all six languages apply to every
- * prompt. Paraphrases pass these rules and are left to the server's model check.
+ * Returns why `prompt` must be refused, or undefined. It refuses only wording that has one reading.
+ * Every other prompt goes to the server's model review, without which no image is generated.
  */
 export function findPromptViolation(prompt: string): ImageRefusalReason | undefined {
-  patterns ??= compilePatterns();
-  const text = normalizePrompt(prompt).replace(patterns.allowedPhrases, ' |');
-  return patterns.refusals.find(({ requiredPatterns }) =>
-    requiredPatterns.every((pattern) => pattern.test(text)),
-  )?.reason;
+  const words = splitWords(prompt);
+  const kinds = words.flatMap((_word, index) => findTerms(words, index)).map(({ kind }) => kind);
+  if (kinds.includes('ambiguityMarkers')) return undefined;
+  if (kinds.includes('inappropriate')) return 'inappropriate';
+  if (kinds.includes('sacredObjects') && kinds.includes('desecrations')) return 'inappropriate';
+
+  const depictedKinds = listDepictedKinds(prompt);
+  if (depictedKinds.includes('sacredFigures')) return 'sacred_figure';
+  return depictedKinds.includes('people') ? 'people' : undefined;
 }

@@ -16,7 +16,7 @@ const WIDTH = 800;
 const HEIGHT = 560;
 const ILLEGIBLE_BLUR_SIGMA = 12;
 
-function drawPaper(color: string): Buffer {
+function drawBackground(color: string): Buffer {
   return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
     <rect width="100%" height="100%" fill="${color}"/>
     <rect x="24" y="24" width="${WIDTH - 48}" height="${HEIGHT - 48}" rx="10" fill="#fdf8ea"/>
@@ -42,7 +42,7 @@ async function drawPhoto(id: SamplePhotoId): Promise<Buffer> {
     align: 'centre',
     rgba: true,
   } as const;
-  return sharp(drawPaper(label ? '#b4532a' : '#3f6b57'))
+  return sharp(drawBackground(label ? '#b4532a' : '#3f6b57'))
     .composite([{ input: { text } }])
     .jpeg()
     .toBuffer();

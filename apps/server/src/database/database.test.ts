@@ -7,7 +7,7 @@ it('names DATABASE_URL and the fix when PostgreSQL is unreachable', async () => 
   const testDatabase = await createTestDatabase();
   onTestFinished(testDatabase.close);
   const proxy = await startDatabaseProxy(testDatabase.url);
-  await proxy.stop();
+  await proxy.stopListening();
 
   await expect(connectDatabase(proxy.url)).rejects.toThrow(/Start PostgreSQL.*DATABASE_URL/);
 });

@@ -15,8 +15,8 @@ async function loadGeneratedSecret(database: Database): Promise<string> {
 }
 
 /**
- * Without `hashSecret` the key is generated once and stored beside the hashes, so that whoever
- * reads the database could test guesses against them.
+ * Without `hashSecret` the key is generated once and stored beside the hashes, so read access to
+ * the database allows a dictionary attack on them.
  */
 export async function createKeyedHashFunction(
   database: Database,

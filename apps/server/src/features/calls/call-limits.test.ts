@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { CALL_CLOSE_CODES, MAX_FRAME_SAMPLE_COUNT } from '@companion/contracts/calls';
 import { afterAll, afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createSilence, createUtterance } from '../../../dev/harness/call-audio';
@@ -9,13 +10,13 @@ const { url, close } = await startTestServer();
 afterAll(close);
 afterEach(() => vi.useRealTimers());
 
-async function startOwnServer(options: Parameters<typeof startTestServer>[0]) {
+async function startIsolatedServer(options: Parameters<typeof startTestServer>[0]) {
   const testServer = await startTestServer(options);
   onTestFinished(testServer.close);
   return testServer;
 }
 
-/** Leaves setTimeout alone, on which the database pool's own timeouts run. */
+/** Does not fake setTimeout, which the database pool's timeouts use. */
 function useFakeClock() {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval', 'performance'] });
 }
@@ -49,12 +50,61 @@ describe('admission', () => {
   });
 
   it.each(['CALL_IP_LIMIT', 'MAX_CONCURRENT_CALLS'])('refuses a call beyond %s', async (name) => {
-    const server = await startOwnServer({ environment: { [name]: '1' } });
+    const server = await startIsolatedServer({ environment: { [name]: '1' } });
     await startCall(server.url);
 
     await expect(startCall(server.url)).rejects.toThrow(
       `closed with ${CALL_CLOSE_CODES.rate_limited}`,
     );
+  });
+});
+
+describe('an install with one call left', () => {
+  const installId = randomUUID();
+
+  it('keeps it when a full server refuses the call', async () => {
+    const server = await startIsolatedServer({
+      environment: { CALL_INSTALL_LIMIT: '1', MAX_CONCURRENT_CALLS: '1' },
+    });
+    const otherCall = await startCall(server.url);
+    await expect(startCall(server.url, { installId })).rejects.toThrow();
+
+    await otherCall.close();
+
+    await expect(
+      vi.waitFor(() => startCall(server.url, { installId }), 20_000),
+    ).resolves.toBeDefined();
+  });
+
+  it('keeps it when every turn failed', async () => {
+    const transcription = { transcribeSpeech: () => Promise.reject(new Error('model is down')) };
+    const server = await startIsolatedServer({
+      environment: { CALL_INSTALL_LIMIT: '1' },
+      models: { transcription },
+    });
+    const call = await startCall(server.url, { installId });
+    await call.runTurn();
+
+    await call.close();
+
+    await expect(
+      vi.waitFor(() => startCall(server.url, { installId }), 20_000),
+    ).resolves.toBeDefined();
+  });
+
+  it('learns from the close reason when it can call again', async () => {
+    const server = await startIsolatedServer({ environment: { CALL_INSTALL_LIMIT: '1' } });
+    await startCall(server.url, { installId });
+    const call = await connectCallClient(server.url);
+
+    call.sendMessage({
+      type: 'start',
+      installId,
+      request: { history: [], language: 'en', school: 'all' },
+    });
+
+    const [, reason] = await once(call.webSocket, 'close');
+    expect(Number(reason)).toBeGreaterThan(3000);
   });
 });
 
@@ -110,8 +160,8 @@ describe('a call', () => {
 
   it('closes when the client does not read its audio', async () => {
     const speech = { synthesizeSpeech: async () => Buffer.alloc(32 * 1024 * 1024) };
-    const { server, url: ownUrl } = await startOwnServer({ models: { speech } });
-    const call = await startCall(ownUrl);
+    const { server, url: isolatedUrl } = await startIsolatedServer({ models: { speech } });
+    const call = await startCall(isolatedUrl);
     const [serverSocket] = server.websocketServer.clients;
 
     call.webSocket.pause();
@@ -123,7 +173,7 @@ describe('a call', () => {
   });
 
   it('closes when the install exceeds the turn rate limit', async () => {
-    const server = await startOwnServer({ environment: { CALL_TURN_INSTALL_LIMIT: '1' } });
+    const server = await startIsolatedServer({ environment: { CALL_TURN_INSTALL_LIMIT: '1' } });
     const call = await startCall(server.url);
     await call.runTurn();
 
@@ -151,7 +201,7 @@ describe('a call', () => {
   });
 
   it('answers at 14:59 and closes at 15:00', async () => {
-    const server = await startOwnServer({ environment: { CALL_IDLE_SECONDS: '3600' } });
+    const server = await startIsolatedServer({ environment: { CALL_IDLE_SECONDS: '3600' } });
     useFakeClock();
     const call = await startCall(server.url);
     vi.advanceTimersByTime(899_000);
@@ -164,7 +214,7 @@ describe('a call', () => {
 
   it('ends a turn with a timeout when a model does not respond', async () => {
     const speech = { synthesizeSpeech: () => new Promise<Buffer>(() => undefined) };
-    const call = await startCall((await startOwnServer({ models: { speech } })).url);
+    const call = await startCall((await startIsolatedServer({ models: { speech } })).url);
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     call.sendAudio(createUtterance());
     await call.readUntil('answer');

@@ -5,7 +5,7 @@ import { concatenateSamples, createUtteranceDetector } from './utterance-detecto
 
 const createSound = (durationMs: number) => createSilence(durationMs).fill(1);
 
-/** Uses a model that takes any sound for speech. */
+/** Uses a model that scores every non-zero sample as speech. */
 async function detectUtteranceSeconds(...chunks: Int16Array[]) {
   const detector = createUtteranceDetector({ createScorer: () => async (window) => window[0] });
   const utterance = await detector.addSamples(concatenateSamples(chunks));

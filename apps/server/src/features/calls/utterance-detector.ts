@@ -6,14 +6,14 @@ function countWindows(durationMs: number): number {
 }
 
 /**
- * With this threshold, onset and hangover, the model segmented 75 of 75 synthetic utterances at
+ * With this threshold, onset and end silence, the model segmented 75 of 75 synthetic utterances at
  * 30 to 0 dB SNR and triggered on none of 15 noise clips. Human speech is untested.
  */
 const SPEECH_THRESHOLD = 0.5;
 /** Shorter sounds, such as a click, start no utterance. */
 const ONSET_WINDOW_COUNT = countWindows(96);
 /** Shorter pauses end no utterance. */
-const HANGOVER_WINDOW_COUNT = countWindows(700);
+const END_SILENCE_WINDOW_COUNT = countWindows(700);
 /** Audio kept from before the onset, because a word can begin below the threshold. */
 const PRE_ROLL_WINDOW_COUNT = countWindows(400);
 /** A longer utterance is cut here and answered. */
@@ -57,7 +57,7 @@ export function createUtteranceDetector(model: VoiceActivityModel): UtteranceDet
       return false;
     }
     return (
-      silenceRunLength >= HANGOVER_WINDOW_COUNT || windows.length >= MAX_UTTERANCE_WINDOW_COUNT
+      silenceRunLength >= END_SILENCE_WINDOW_COUNT || windows.length >= MAX_UTTERANCE_WINDOW_COUNT
     );
   }
 

@@ -10,11 +10,11 @@ import { reviewPrompt } from './review-prompt';
 const IMAGE_SIDE_PIXELS = 1024;
 const JPEG_QUALITY = 90;
 
-function createRefusal(reason: ImageRefusalReason): ImageEvent {
-  return { event: 'refusal', data: { reason } };
+function createRefusal(reason: ImageRefusalReason, text?: string): ImageEvent {
+  return { event: 'refusal', data: { reason, text } };
 }
 
-/** Also proves that the model's bytes decode, so that nobody pays for a broken file. */
+/** Throws when `image` does not decode, so that a corrupt file is never charged for. */
 function encodeSquareJpeg(image: Buffer): Promise<Buffer> {
   return sharp(image)
     .resize(IMAGE_SIDE_PIXELS, IMAGE_SIDE_PIXELS)
@@ -39,7 +39,7 @@ export async function generateImage(
     const jpeg = await encodeSquareJpeg(image);
     return { event: 'image', data: { imageBase64: jpeg.toString('base64') } };
   } catch (error) {
-    if (error instanceof ModelRefusalError) return createRefusal('inappropriate');
-    throw toModelError(error);
+    if (!(error instanceof ModelRefusalError)) throw toModelError(error);
+    return createRefusal('inappropriate', error.text.trim() || undefined);
   }
 }

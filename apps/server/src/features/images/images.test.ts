@@ -146,3 +146,18 @@ describe('createOpenAiImageModel', () => {
     expect(findGenerationRequest()?.body.response_format).toBe(expectedFormat);
   });
 });
+
+it('passes on a model’s own refusal verbatim', async () => {
+  const text = 'I can’t help with that request.';
+  modelServer.handle(REVIEW_PATH, respondWithCompletion(text, { isRefusal: true }));
+
+  const events = await readEvents(await server.post('/v1/images', request));
+
+  expect(events).toEqual([{ event: 'refusal', data: { reason: 'inappropriate', text } }]);
+});
+
+it('generates a calligraphy background without a review when the prompt is empty', async () => {
+  await requestImage({ style: 'calligraphy', prompt: '' });
+
+  expect(modelServer.requests.map(({ path }) => path)).toEqual([GENERATION_PATH]);
+});

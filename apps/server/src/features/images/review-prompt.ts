@@ -44,11 +44,18 @@ Answer with a JSON object that has these three fields.
 "colors" lists up to three colours that suit the prompt, from: ${ORNAMENT_COLORS.join(', ')}.
 "pattern" is the one that suits the prompt best, from: ${ORNAMENT_PATTERNS.join(', ')}.`;
 
-export function reviewPrompt(
+const EMPTY_PROMPT_REVIEW: PromptReview = {
+  verdict: 'allowed',
+  colors: [],
+  pattern: 'manuscript illumination',
+};
+
+export async function reviewPrompt(
   chatModel: ChatModel,
   prompt: string,
   signal: AbortSignal,
 ): Promise<PromptReview> {
+  if (prompt === '') return EMPTY_PROMPT_REVIEW;
   return chatModel.generateJson(
     {
       name: 'image_prompt_review',

@@ -19,7 +19,9 @@ export async function registerImageRoutes(server: Server, context: ServerContext
     },
     async (request, reply) => {
       await sendEventStream(reply, { deadlineMs }, async function* (signal) {
-        yield await generateImage(context.models, request.body, signal);
+        const event = await generateImage(context.models, request.body, signal);
+        if (event.event === 'refusal') await request.quota?.refundDailyBudget();
+        yield event;
       });
     },
   );

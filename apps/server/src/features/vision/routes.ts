@@ -12,7 +12,7 @@ import { registerFlatJsonParser } from './flat-json-parser';
 import { createPhotoAdmission } from './photo-admission';
 import { runVisionTask } from './run-vision-task';
 
-/** Base64 takes four characters for three bytes; the rest is room for the other fields. */
+/** Base64 takes four characters for three bytes; 1,024 bytes are for the other fields. */
 const BODY_LIMIT = Math.ceil(MAX_IMAGE_BYTE_COUNT / 3) * 4 + 1024;
 
 /** Empties `body.imageBase64`, which the request would otherwise retain until the model answers. */
