@@ -27,13 +27,29 @@ describe('config', () => {
     );
   });
 
+  it.each([
+    ['CHAT_MODEL_EXTRA_BODY', '{store:null}'],
+    ['CHAT_MODEL_EXTRA_BODY', '[]'],
+    ['CHAT_MODEL_TIMEOUT_SECONDS', '25000'],
+  ])('rejects %s=%s', (name, value) => {
+    const environment = {
+      CHAT_MODEL_BASE_URL: 'https://a.example',
+      CHAT_MODEL_NAME: 'name',
+      CHAT_MODEL_API_KEY: 'key',
+      [name]: value,
+    };
+
+    expect(() => parseModelConfig('CHAT', environment)).toThrow(`${name} is invalid`);
+  });
+
   it('names the model hosts when no provider name is set', () => {
     const name = getModelProviderName({
       CHAT_MODEL_BASE_URL: 'https://a.example/v1',
       VISION_MODEL_BASE_URL: 'https://a.example/v1',
       IMAGE_MODEL_BASE_URL: 'https://b.example/v1',
+      CHAT_FALLBACK_MODEL_BASE_URL: 'https://c.example/v1',
     });
 
-    expect(name).toBe('a.example, b.example');
+    expect(name).toBe('a.example, b.example, c.example');
   });
 });

@@ -13,13 +13,15 @@ export interface CompletionOptions {
   ending?: 'finish' | 'stall' | 'disconnect';
   /** A stream waits for this between its text and its ending. */
   beforeEnding?: Promise<unknown>;
+  /** Sent with a stream's last chunk. */
+  usage?: object;
 }
 
 const ENVELOPE = { id: 'chatcmpl-mock', created: 0, model: 'mock-model' };
 
-function formatChunk(delta: object, finishReason: string | null = null): string {
+function formatChunk(delta: object, finishReason: string | null = null, usage?: object): string {
   const choices = [{ index: 0, delta, finish_reason: finishReason }];
-  return `data: ${JSON.stringify({ ...ENVELOPE, object: 'chat.completion.chunk', choices })}\n\n`;
+  return `data: ${JSON.stringify({ ...ENVELOPE, object: 'chat.completion.chunk', choices, usage })}\n\n`;
 }
 
 /** A handler of /chat/completions, streamed when the request asks for it. */
@@ -47,6 +49,7 @@ export function respondWithCompletion(
     }
     await options.beforeEnding;
     if (ending === 'disconnect') response.socket?.end();
-    if (ending === 'finish') response.end(`${formatChunk({}, finishReason)}data: [DONE]\n\n`);
+    if (ending === 'finish')
+      response.end(`${formatChunk({}, finishReason, options.usage)}data: [DONE]\n\n`);
   };
 }

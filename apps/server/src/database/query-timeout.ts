@@ -11,15 +11,15 @@ export class TimeLimitedClient extends pg.Client {
 }
 
 /**
- * Closes a connection that stays checked out for `timeoutMs`, which rejects its query. After pg's
+ * Closes a connection that stays checked out for QUERY_TIMEOUT_MS, which rejects its query. After pg's
  * own `query_timeout`, Kysely would return the frozen connection to the pool.
  */
-export function limitQueryDuration(pool: pg.Pool, timeoutMs = QUERY_TIMEOUT_MS): void {
+export function limitQueryDuration(pool: pg.Pool): void {
   const timers = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
   pool.on('acquire', (client) => {
     timers.set(
       client,
-      setTimeout(() => void client.end(), timeoutMs),
+      setTimeout(() => void client.end(), QUERY_TIMEOUT_MS),
     );
   });
   pool.on('release', (_error, client) => clearTimeout(timers.get(client)));

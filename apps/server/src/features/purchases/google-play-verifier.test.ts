@@ -43,6 +43,12 @@ describe('createGooglePlayVerifier', () => {
     });
   });
 
+  it('marks a licence tester’s purchase as sandbox', async () => {
+    const purchase = await verifyReceipt(respondWithJson({ purchaseState: 0, purchaseType: 0 }));
+
+    expect(purchase.isSandbox).toBe(true);
+  });
+
   it('identifies a purchase without an order ID by its token, with a quantity of 1', async () => {
     const purchase = await verifyReceipt(respondWithJson({ purchaseState: 0 }));
 

@@ -110,3 +110,33 @@ describe('POST /v1/purchases', () => {
     expect([...values]).toEqual(Array(4).fill(expect.stringMatching(/^[0-9a-f]{64}$/)));
   });
 });
+
+describe('sandbox purchases', () => {
+  const HOURLY_LIMIT = 6;
+
+  async function redeemUpToLimit(isSandbox: boolean) {
+    const installId = randomUUID();
+    for (let count = 0; count < HOURLY_LIMIT; count++) {
+      purchase = { ...purchase, transactionId: randomUUID(), isSandbox };
+      await postPurchase(installId);
+    }
+    return installId;
+  }
+
+  it.each([
+    ['are limited per install', true, 429],
+    ['have a limit that paid purchases do not share', false, 200],
+  ])('%s', async (_title, isSandbox, expectedStatus) => {
+    const installId = await redeemUpToLimit(isSandbox);
+
+    purchase.transactionId = randomUUID();
+
+    expect((await postPurchase(installId)).status).toBe(expectedStatus);
+  });
+
+  it('can be repeated at the limit, in case a response was lost', async () => {
+    const installId = await redeemUpToLimit(true);
+
+    expect((await postPurchase(installId)).status).toBe(200);
+  });
+});
