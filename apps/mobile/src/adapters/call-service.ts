@@ -39,12 +39,12 @@ export function createCallService(apiClient: ApiClient): CallService {
         socket.close();
       }
 
-      function closeConnection(serverReason?: CallCloseReason): void {
+      function closeConnection(serverReason?: CallCloseReason, retryAfterSeconds?: number): void {
         if (status === 'closed') return;
         const networkReason: DisconnectReason =
           status === 'ready' ? 'connection_lost' : 'unreachable';
         closeSocket();
-        listener.onDisconnect(serverReason ?? networkReason);
+        listener.onDisconnect(serverReason ?? networkReason, retryAfterSeconds);
       }
 
       function handleFrame(frame: string | ArrayBuffer): void {
@@ -71,7 +71,8 @@ export function createCallService(apiClient: ApiClient): CallService {
       socket.onopen = () => sendMessage({ type: 'start', installId, request });
       socket.onmessage = ({ data }) => handleFrame(data as string | ArrayBuffer);
       // A close event follows every error event.
-      socket.onclose = ({ code }) => closeConnection(findCloseReason(code));
+      socket.onclose = ({ code, reason }) =>
+        closeConnection(findCloseReason(code), Number(reason) || undefined);
       signal.addEventListener('abort', closeSocket);
 
       return {

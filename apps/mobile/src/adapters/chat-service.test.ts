@@ -102,7 +102,12 @@ it.each([
   [429, 'rate_limited'],
   [502, 'server_error'],
 ])('maps status %i from a proxy to %s', async (status, expectedCode) => {
-  global.fetch = async () => ({ ok: false, status, json: async () => JSON.parse('<html>') });
+  global.fetch = async () => ({
+    ok: false,
+    headers: new Headers(),
+    status,
+    json: async () => JSON.parse('<html>'),
+  });
 
   expect(await sendQuestion()).toMatchObject({ code: expectedCode });
 });

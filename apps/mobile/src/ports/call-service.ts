@@ -15,7 +15,7 @@ export type CallServiceEvent = Exclude<CallEvent, { type: 'sentence' }> | Spoken
 /** No method is called before `startCall` returns, after `onDisconnect` or after an abort. */
 export interface CallListener {
   onEvent(event: CallServiceEvent): void;
-  onDisconnect(reason: DisconnectReason): void;
+  onDisconnect(reason: DisconnectReason, retryAfterSeconds?: number): void;
 }
 
 /** Every method does nothing before the `ready` event and after the call has ended. */

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FakeBilling } from '../../dev/fakes/billing';
+import { ApiError } from '../../src/ports/api-error';
 import { renderApp } from '../render-app';
 import { pressButton } from '../user-actions';
 
@@ -142,6 +143,27 @@ describe('an unfinished purchase', () => {
     await restartApp('/store');
 
     expect(await screen.findByText('60 gems')).toBeOnTheScreen();
+  });
+
+  it('keeps its notice after a restart while the server is down', async () => {
+    const verifyPurchase = jest.fn().mockRejectedValue(new ApiError('unreachable'));
+    const { restartApp } = await renderStore({ purchaseVerifier: { verifyPurchase } });
+    await pressButton(BUY_BUTTON);
+    await screen.findByText(/Your payment is safe/);
+
+    await restartApp('/store');
+
+    expect(await screen.findByText(/Your payment is safe/)).toBeOnTheScreen();
+  });
+
+  it('is credited without any action when the server returns', async () => {
+    jest.useFakeTimers();
+    await buyDuringServerOutage();
+
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(await screen.findByText('60 gems')).toBeOnTheScreen();
+    expect(screen.queryByText(/Your payment is safe/)).toBeNull();
   });
 
   it('is credited on reconnect', async () => {

@@ -2,12 +2,21 @@ import { errorBodySchema } from '@companion/contracts/errors';
 import { SILENCE_TIMEOUT_MS } from '@companion/contracts/transport';
 import { ApiError } from '../../ports/api-error';
 
+/** 96 kbit/s. `fetch` reports no upload progress, so the upload's time is estimated. */
+const MIN_UPLOAD_BYTES_PER_SECOND = 12_000;
+
+function estimateUploadMs(body: RequestInit['body']): number {
+  const byteCount = typeof body === 'string' ? body.length : 0;
+  return Math.floor(byteCount / MIN_UPLOAD_BYTES_PER_SECOND) * 1000;
+}
+
 /** A proxy can answer with a body of its own, in which case the status decides. */
 async function readApiError(response: Response): Promise<ApiError> {
   const body = errorBodySchema.safeParse(await response.json().catch(() => undefined));
-  if (body.success) return new ApiError(body.data.code, body.data.message);
+  const retryAfterSeconds = Number(response.headers.get('retry-after'));
+  if (body.success) return new ApiError(body.data.code, body.data.message, retryAfterSeconds);
   const code = response.status === 429 ? 'rate_limited' : 'server_error';
-  return new ApiError(code, `response.status is ${response.status}`);
+  return new ApiError(code, `response.status is ${response.status}`, retryAfterSeconds);
 }
 
 /**
@@ -31,7 +40,7 @@ function readChunk(
 
 /**
  * Sends a request and passes each chunk of a successful response to `onChunk`. Rejects with an
- * ApiError, also when no byte arrives for SILENCE_TIMEOUT_MS.
+ * ApiError, also when no byte arrives for SILENCE_TIMEOUT_MS after the upload.
  */
 export async function readResponse(
   url: string,
@@ -42,7 +51,7 @@ export async function readResponse(
   const abortRequest = (): void => abortController.abort();
   if (signal?.aborted) abortRequest();
   signal?.addEventListener('abort', abortRequest);
-  let silenceTimer = setTimeout(abortRequest, SILENCE_TIMEOUT_MS);
+  let silenceTimer = setTimeout(abortRequest, estimateUploadMs(init.body) + SILENCE_TIMEOUT_MS);
 
   try {
     const response = await fetch(url, { ...init, signal: abortController.signal });

@@ -53,7 +53,7 @@ function ReportSheet({
         {t('report.privacy')}
       </Text>
       {state.status === 'error' ? (
-        <RequestErrorNotice code={state.code} onRetry={submitReport} />
+        <RequestErrorNotice code={state.code} retryTime={state.retryTime} onRetry={submitReport} />
       ) : (
         <Button
           label={t('report.send')}

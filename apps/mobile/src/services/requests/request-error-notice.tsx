@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Row, StarBadge, Text, useAnnouncement } from '../../ui';
 import type { RequestErrorCode } from './use-request';
+import { useRetryMessage } from './use-retry-message';
 
 /** The codes that have a message of their own. */
 const ERROR_ICONS = {
@@ -27,13 +28,20 @@ function hasOwnMessage(code: RequestErrorCode): code is keyof typeof ERROR_ICONS
 
 interface RequestErrorNoticeProps {
   code: RequestErrorCode;
+  /** When a limit ends, in epoch milliseconds. */
+  retryTime?: number;
   onRetry: () => void;
 }
 
-export function RequestErrorNotice({ code, onRetry }: RequestErrorNoticeProps): ReactNode {
+export function RequestErrorNotice({
+  code,
+  retryTime,
+  onRetry,
+}: RequestErrorNoticeProps): ReactNode {
   const { t } = useTranslation(['requests', 'common']);
   const messageKey = hasOwnMessage(code) ? code : 'server_error';
   const title = t(`errors.${messageKey}.title`);
+  const retryMessage = useRetryMessage(retryTime);
   useAnnouncement(title);
   return (
     <Card role="alert">
@@ -42,7 +50,7 @@ export function RequestErrorNotice({ code, onRetry }: RequestErrorNoticeProps): 
         <Column gap="none" fills>
           <Text variant="label">{title}</Text>
           <Text variant="caption" color="textMuted">
-            {t(`errors.${messageKey}.message`)}
+            {retryMessage ?? t(`errors.${messageKey}.message`)}
           </Text>
         </Column>
       </Row>

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ApiError, type ApiErrorCode } from '../../ports/api-error';
+import { ApiError, getRetryTime, type ApiErrorCode } from '../../ports/api-error';
 import type { Connectivity } from '../../ports/connectivity';
 import { useDependencies } from '../../ports/dependencies';
 import { useEnsureConsent } from '../consent/consent-context';
@@ -11,7 +11,7 @@ type RequestState<Input, Output> =
   | { status: 'idle' }
   | { status: 'pending'; input: Input }
   | { status: 'success'; input: Input; output: Output }
-  | { status: 'error'; input: Input; code: RequestErrorCode };
+  | { status: 'error'; input: Input; code: RequestErrorCode; retryTime?: number };
 
 export interface Request<Input, Output> {
   state: RequestState<Input, Output>;
@@ -52,7 +52,8 @@ export function useRequest<Input, Output>(
       if (!signal.aborted) setState({ status: 'success', input, output });
     } catch (error) {
       if (signal.aborted) return;
-      setState({ status: 'error', input, code: await classifyError(error, connectivity) });
+      const code = await classifyError(error, connectivity);
+      setState({ status: 'error', input, code, retryTime: getRetryTime(error) });
     }
   }
 

@@ -47,7 +47,9 @@ interface OutcomeProps {
 function OutcomeMessage({ call, outcome }: OutcomeProps): ReactNode {
   const { t } = useTranslation(['ask/call', 'common']);
   if (!hasCallMessage(outcome)) {
-    return <RequestErrorNotice code={outcome} onRetry={call.startCall} />;
+    return (
+      <RequestErrorNotice code={outcome} retryTime={call.retryTime} onRetry={call.startCall} />
+    );
   }
   if (outcome === 'no_gems' && call.state.needsSupport) {
     return <Notice message={t('continueByText')} />;

@@ -1,5 +1,6 @@
 import { CALL_SAMPLE_RATE, type CallRequest } from '@companion/contracts/calls';
 import { AppState } from 'react-native';
+import { ApiError } from '../../../ports/api-error';
 import type {
   CallConnection,
   CallServiceEvent,
@@ -33,7 +34,10 @@ interface CallSessionOptions {
 }
 
 export interface CallSession {
-  /** Resolves when the call has ended and released the microphone, the socket and the screen. */
+  /**
+   * Settles when the call has ended and released the microphone, the socket and the screen.
+   * Rejects with an ApiError when a rate limit ended it.
+   */
   runCall(request: CallRequest): Promise<SessionEndReason>;
   endCall(reason: SessionEndReason): void;
   interruptReply(): void;
@@ -52,6 +56,7 @@ export function createCallSession(options: CallSessionOptions): CallSession {
   /** Defined from the end of an utterance until its reply has played or been interrupted. */
   let replyPlayer: ReplyPlayer | undefined;
   let endReason: SessionEndReason = 'ended_by_user';
+  let retryAfterSeconds: number | undefined;
   let isMuted = false;
   let echoSamplesRemaining = 0;
 
@@ -59,6 +64,11 @@ export function createCallSession(options: CallSessionOptions): CallSession {
     if (signal.aborted) return;
     endReason = reason;
     abortController.abort();
+  }
+
+  function handleDisconnect(reason: DisconnectReason, limitSeconds?: number): void {
+    retryAfterSeconds = limitSeconds;
+    endSession(reason);
   }
 
   function billElapsedTime(elapsedSeconds: number): void {
@@ -140,7 +150,7 @@ export function createCallSession(options: CallSessionOptions): CallSession {
     if (signal.aborted) return;
     connection = aiService.startCall(
       request,
-      { onEvent: handleEvent, onDisconnect: endSession },
+      { onEvent: handleEvent, onDisconnect: handleDisconnect },
       signal,
     );
   }
@@ -163,6 +173,7 @@ export function createCallSession(options: CallSessionOptions): CallSession {
     appStateSubscription.remove();
     unsubscribeConnectivity();
     releaseWakeLock();
+    if (endReason === 'rate_limited') throw new ApiError(endReason, endReason, retryAfterSeconds);
     return endReason;
   }
 

@@ -25,6 +25,8 @@ export interface Call {
   state: CallState;
   /** Undefined until the call ends. */
   outcome: CallOutcome | undefined;
+  /** When the rate limit that ended the call resets. */
+  retryTime: number | undefined;
   voiceLanguages: Language[];
   /** The loudness of the user's voice, from 0 to 1. */
   audioLevel: SharedValue<number>;
@@ -98,6 +100,7 @@ export function useCall(conversationId: string): Call {
   return {
     state,
     outcome: getOutcome(),
+    retryTime: request.state.status === 'error' ? request.state.retryTime : undefined,
     voiceLanguages,
     audioLevel,
     messageWriter,

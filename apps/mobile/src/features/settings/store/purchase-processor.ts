@@ -11,12 +11,17 @@ export interface PurchaseProcessor {
   stopProcessing(): Promise<void>;
 }
 
-export function createPurchaseProcessor(dependencies: PurchaseDependencies): PurchaseProcessor {
-  const { billing } = dependencies;
+/** `setHasUnverifiedPurchase` receives whether a paid transaction still awaits the server. */
+export function createPurchaseProcessor(
+  dependencies: PurchaseDependencies,
+  setHasUnverifiedPurchase: (hasUnverifiedPurchase: boolean) => void,
+): PurchaseProcessor {
+  const { billing, walletRepository } = dependencies;
   const abortController = new AbortController();
   const activeRedemptions = new Map<string, Promise<PurchaseResult>>();
   /** By transaction ID, since the last purchase sheet opened. */
   const recentCredits = new Map<string, PurchaseResult>();
+  const unverifiedIds = new Set<string>();
 
   /** Concurrent reports of one transaction share one redemption. */
   async function redeemOnce(transaction: StoreTransaction): Promise<PurchaseResult> {
@@ -32,6 +37,9 @@ export function createPurchaseProcessor(dependencies: PurchaseDependencies): Pur
     activeRedemptions.set(transactionId, redemption);
     const result = await redemption;
     if (result.status === 'credited') recentCredits.set(transactionId, result);
+    if (result.status === 'unverified') unverifiedIds.add(transactionId);
+    else unverifiedIds.delete(transactionId);
+    setHasUnverifiedPurchase(unverifiedIds.size > 0);
     return result;
   }
 
@@ -39,8 +47,27 @@ export function createPurchaseProcessor(dependencies: PurchaseDependencies): Pur
     return Promise.all(transactions.map(redeemOnce));
   }
 
+  async function listUnfinishedTransactions(): Promise<StoreTransaction[]> {
+    try {
+      const transactions = await billing.getUnfinishedTransactions();
+      // The store no longer lists a transaction that it has refunded.
+      for (const id of unverifiedIds) {
+        if (!transactions.some(({ transactionId }) => transactionId === id))
+          unverifiedIds.delete(id);
+      }
+      return transactions;
+    } catch (error) {
+      // Without the store, only the wallet's claims show that a paid pack is not credited yet.
+      const { purchaseClaims } = await walletRepository.getWallet();
+      for (const { transactionId } of purchaseClaims) unverifiedIds.add(transactionId);
+      throw error;
+    } finally {
+      setHasUnverifiedPurchase(unverifiedIds.size > 0);
+    }
+  }
+
   async function recoverPurchases(): Promise<PurchaseResult[]> {
-    const transactions = await billing.getUnfinishedTransactions();
+    const transactions = await listUnfinishedTransactions();
     if (transactions.length === 0) return [{ status: 'nothing_to_restore' }];
     return redeemTransactions(transactions);
   }

@@ -8,15 +8,27 @@ import { createPurchaseProcessor, type PurchaseProcessor } from './purchase-proc
 import { countCreditedGems, type PurchaseResult } from './purchase-result';
 
 const PurchaseContext = createContext<PurchaseProcessor | undefined>(undefined);
+const UnverifiedPurchaseContext = createContext(false);
 
-/** Redeems unfinished purchases at launch, on reconnect, on return to the app and on approval. */
+/** The delay doubles up to a value that stays within the server's 60 attempts an hour. */
+const FIRST_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 120_000;
+
+/**
+ * Redeems unfinished purchases at launch, on reconnect, on return to the app and on approval, and
+ * periodically while one is unverified.
+ */
 export function PurchaseProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('settings/store');
   const { billing, connectivity, installIdentity, purchaseVerifier } = useDependencies();
   const walletRepository = useWalletRepository();
   const showToast = useToast();
+  const [hasUnverifiedPurchase, setHasUnverifiedPurchase] = useState(false);
   const [processor] = useState(() =>
-    createPurchaseProcessor({ billing, installIdentity, purchaseVerifier, walletRepository }),
+    createPurchaseProcessor(
+      { billing, installIdentity, purchaseVerifier, walletRepository },
+      setHasUnverifiedPurchase,
+    ),
   );
 
   const announceCredit = useEffectEvent((results: PurchaseResult[]) => {
@@ -47,11 +59,35 @@ export function PurchaseProvider({ children }: { children: ReactNode }): ReactNo
     };
   }, [billing, connectivity, processor]);
 
-  return <PurchaseContext value={processor}>{children}</PurchaseContext>;
+  useEffect(() => {
+    if (!hasUnverifiedPurchase) return;
+    let delayMs = FIRST_RETRY_DELAY_MS;
+    let timer = setTimeout(retryVerification, delayMs);
+
+    function retryVerification(): void {
+      delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS);
+      timer = setTimeout(retryVerification, delayMs);
+      void processor.recoverPurchases().then((results) => announceCredit(results));
+    }
+
+    return () => clearTimeout(timer);
+  }, [hasUnverifiedPurchase, processor]);
+
+  return (
+    <PurchaseContext value={processor}>
+      <UnverifiedPurchaseContext value={hasUnverifiedPurchase}>
+        {children}
+      </UnverifiedPurchaseContext>
+    </PurchaseContext>
+  );
 }
 
 export function usePurchaseProcessor(): PurchaseProcessor {
   const processor = use(PurchaseContext);
   if (!processor) throw new Error('usePurchaseProcessor requires a PurchaseProvider');
   return processor;
+}
+
+export function useHasUnverifiedPurchase(): boolean {
+  return use(UnverifiedPurchaseContext);
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useDependencies } from '../../../ports/dependencies';
-import { usePurchaseProcessor } from './purchase-provider';
+import { useHasUnverifiedPurchase, usePurchaseProcessor } from './purchase-provider';
 import { countCreditedGems, type PurchaseResult } from './purchase-result';
 
 type CheckoutState =
@@ -10,7 +10,7 @@ type CheckoutState =
 
 interface Checkout {
   state: CheckoutState;
-  /** The results of the last purchase or restore. */
+  /** The results of the last purchase or restore, and of any purchase that is still unverified. */
   results: PurchaseResult[];
   buyProduct: (productId: string) => void;
   restorePurchases: () => void;
@@ -27,6 +27,9 @@ function getCurrentResults(state: CheckoutState, purchaseCount: number): Purchas
 export function useCheckout(purchaseCount: number): Checkout {
   const { haptics } = useDependencies();
   const processor = usePurchaseProcessor();
+  const unverifiedResults: PurchaseResult[] = useHasUnverifiedPurchase()
+    ? [{ status: 'unverified' }]
+    : [];
   const [state, setState] = useState<CheckoutState>({ status: 'idle', results: [] });
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isRunningRef = useRef(false);
@@ -46,7 +49,7 @@ export function useCheckout(purchaseCount: number): Checkout {
 
   return {
     state,
-    results: getCurrentResults(state, purchaseCount),
+    results: [...getCurrentResults(state, purchaseCount), ...unverifiedResults],
     buyProduct: (productId) =>
       void runOperation({ status: 'buying', productId }, () => processor.buyProduct(productId)),
     restorePurchases: () =>
