@@ -66,6 +66,7 @@ async function checkSpeechModel({ config, voiceName, signal }: CheckInput): Prom
 export const MODEL_CHECKS: Record<ModelPrefix, (input: CheckInput) => Promise<void>> = {
   CHAT: checkChatModel,
   CHAT_FALLBACK: checkChatModel,
+  VERIFICATION: checkChatModel,
   VISION: checkVisionModel,
   IMAGE: checkImageModel,
   TRANSCRIPTION: checkTranscriptionModel,

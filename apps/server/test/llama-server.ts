@@ -1,23 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { vi } from 'vitest';
+import { findFreePort } from '../dev/harness/free-port';
 import type { ModelConfig } from '../src/models/model-config';
 import { createTinyGgufModel } from './tiny-gguf-model';
 
 export const CONTEXT_TOKEN_COUNT = 65_536;
 const API_KEY = 'test-key';
-
-async function findFreePort(): Promise<number> {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Runs the `llama-server` on PATH with a generated model. */
 export async function startLlamaServer(): Promise<{ config: ModelConfig; close: () => void }> {

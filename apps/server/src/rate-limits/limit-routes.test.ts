@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Fastify from 'fastify';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createFakeImageModel } from '../../dev/fakes/image-model';
+import { CHAT_REQUEST } from '../../dev/harness/chat-fixtures';
 import { startTestServer } from '../../test/test-server';
 import { ApiError } from '../http/api-error';
 import { limitRoutes } from './limit-routes';
@@ -70,6 +71,7 @@ describe('the daily budget', () => {
       '/v1/vision',
       { task: 'translate', language: 'en', imageBase64: 'AAAA' },
     ],
+    ['a library answer', '/v1/chat', { ...CHAT_REQUEST, skipTopicAnswer: false }],
     ['a prompt that the rules refuse', '/v1/images', { ...IMAGE_REQUEST, prompt: 'A man praying' }],
   ])('is not charged for %s', async (_title, path, body) => {
     await sendRequest({ path, body });

@@ -22,9 +22,14 @@ export async function registerChatRoutes(server: Server, context: ServerContext)
       },
     },
     async (request, reply) => {
-      await sendEventStream(reply, { deadlineMs }, (signal) =>
-        answerQuestion(context, request.body, { signal, log: request.log }),
-      );
+      await sendEventStream(reply, { deadlineMs }, async function* (signal) {
+        const options = { signal, log: request.log };
+        for await (const event of answerQuestion(context, request.body, options)) {
+          const isLibraryAnswer = event.event === 'answer' && event.data.isFromLibrary;
+          if (isLibraryAnswer) await request.quota?.refundDailyBudget();
+          yield event;
+        }
+      });
     },
   );
 }

@@ -1,9 +1,11 @@
 import { findPromptViolation } from '@companion/moderation/image-prompt-rules';
 import type { ImageEvent, ImageRefusalReason, ImageRequest } from '@companion/contracts/images';
 import sharp from 'sharp';
+import { createEmptyContext } from '../../grounding/claim';
+import { isSafeRefusal } from '../../grounding/exact-checks';
 import { ModelRefusalError } from '../../models/chat-model';
-import type { Models } from '../../models/model-factories';
 import { toModelError } from '../../models/openai-client';
+import type { ServerContext } from '../../server-context';
 import { buildImagePrompt } from './build-image-prompt';
 import { reviewPrompt } from './review-prompt';
 
@@ -24,7 +26,7 @@ function encodeSquareJpeg(image: Buffer): Promise<Buffer> {
 
 /** Fails closed: no image is generated unless both the rules and the review allow the prompt. */
 export async function generateImage(
-  models: Models,
+  { corpus, models }: ServerContext,
   request: ImageRequest,
   signal: AbortSignal,
 ): Promise<ImageEvent> {
@@ -40,6 +42,8 @@ export async function generateImage(
     return { event: 'image', data: { imageBase64: jpeg.toString('base64') } };
   } catch (error) {
     if (!(error instanceof ModelRefusalError)) throw toModelError(error);
-    return createRefusal('inappropriate', error.text.trim() || undefined);
+    const text = error.text.trim();
+    const isShown = text !== '' && isSafeRefusal(text, createEmptyContext('en'), corpus);
+    return createRefusal('inappropriate', isShown ? text : undefined);
   }
 }

@@ -19,7 +19,7 @@ export async function registerImageRoutes(server: Server, context: ServerContext
     },
     async (request, reply) => {
       await sendEventStream(reply, { deadlineMs }, async function* (signal) {
-        const event = await generateImage(context.models, request.body, signal);
+        const event = await generateImage(context, request.body, signal);
         if (event.event === 'refusal') await request.quota?.refundDailyBudget();
         yield event;
       });
