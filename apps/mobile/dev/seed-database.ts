@@ -1,8 +1,8 @@
-import { createDatabase } from '../src/database/create-database';
+import { getCollection } from '../src/database/collection-definition';
 import type { DatabaseSeeder } from '../src/database/reset-context';
 import type { Dependencies } from '../src/ports/dependencies';
-import { saveSetting } from '../src/services/preferences';
-import { COLLECTION_DEFINITIONS } from '../src/shell/collection-definitions';
+import { settingCollection } from '../src/services/preferences/collections';
+import { openDatabase } from '../src/shell/open-database';
 
 /** Writes `settings` by key and runs `seed`, before the app opens the database. */
 export async function seedDatabase(
@@ -10,8 +10,12 @@ export async function seedDatabase(
   settings: object,
   seed?: DatabaseSeeder,
 ): Promise<void> {
-  const database = await createDatabase(dependencies, COLLECTION_DEFINITIONS);
-  for (const [key, value] of Object.entries(settings)) await saveSetting(database, { key }, value);
+  const database = await openDatabase(dependencies);
+  await getCollection(database, settingCollection).bulkUpsert(
+    Object.entries(settings)
+      .filter(([, value]) => value !== undefined)
+      .map(([key, value]) => ({ key, json: JSON.stringify(value) })),
+  );
   await seed?.(database);
   await database.close();
 }

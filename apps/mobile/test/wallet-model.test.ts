@@ -76,7 +76,9 @@ const ACTIONS: Record<string, Action> = {
   },
   async hold({ walletRepository }, model) {
     const id = String(model.images.size);
-    await runTwiceConcurrently(() => walletRepository.holdGems({ id, gems: 5 }));
+    await runTwiceConcurrently(() =>
+      walletRepository.holdGems({ id, owner: 'image-studio', gems: 5 }),
+    );
     if (model.getBalance() >= 5) model.images.set(id, 'held');
   },
   async saveImage({ galleryRepository }, model, index) {
@@ -126,4 +128,16 @@ it.each([
   );
 
   await fc.assert(property, { seed: 20270107, numRuns: 30 });
+});
+
+it("leaves another feature's hold open at a restart", async () => {
+  const storage = createSqliteStorage(createLibsqlConnection);
+  const hold = { id: 'minute', owner: 'call', gems: 1 };
+  const { walletRepository } = await launchSession(storage);
+  await walletRepository.grantDailyGems();
+  await walletRepository.holdGems(hold);
+
+  const session = await launchSession(storage);
+
+  expect(await session.walletRepository.getWallet()).toMatchObject({ gems: 9, holds: [hold] });
 });

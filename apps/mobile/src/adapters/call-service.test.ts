@@ -115,6 +115,16 @@ it('reports an event that violates the contract as a server error', () => {
   expect(onDisconnect.mock.calls).toEqual([['server_error']]);
 });
 
+it('ignores an event of an unknown type', () => {
+  const { onDisconnect, onEvent } = startReadyCall();
+  onEvent.mockClear();
+
+  receiveEvent({ type: 'added_later' });
+
+  expect(onDisconnect).not.toHaveBeenCalled();
+  expect(onEvent).not.toHaveBeenCalled();
+});
+
 it('disconnects after 30 seconds without a frame', () => {
   const { onDisconnect } = startReadyCall();
 

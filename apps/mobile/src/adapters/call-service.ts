@@ -10,17 +10,21 @@ import {
 import { SILENCE_TIMEOUT_MS } from '@companion/contracts/transport';
 import type { CallService, DisconnectReason } from '../ports/call-service';
 import type { ApiClient } from './http/api-client';
+import { isKnownEvent } from './http/is-known-event';
 
 function findCloseReason(code: number | undefined): CallCloseReason | undefined {
   const reasons = Object.keys(CALL_CLOSE_CODES) as CallCloseReason[];
   return reasons.find((reason) => CALL_CLOSE_CODES[reason] === code);
 }
 
-function parseEvent(json: string): CallEvent | undefined {
+function parseEvent(json: string): CallEvent | 'unknown' | 'invalid' {
   try {
-    return callEventSchema.parse(JSON.parse(json));
+    const event = JSON.parse(json) as { type?: unknown };
+    return isKnownEvent(callEventSchema, 'type', event.type)
+      ? callEventSchema.parse(event)
+      : 'unknown';
   } catch {
-    return undefined;
+    return 'invalid';
   }
 }
 
@@ -56,7 +60,8 @@ export function createCallService(apiClient: ApiClient): CallService {
           return;
         }
         const event = parseEvent(frame);
-        if (!event) return closeConnection('server_error');
+        if (event === 'unknown') return;
+        if (event === 'invalid') return closeConnection('server_error');
         if (event.type === 'ready') status = 'ready';
         if (event.type === 'sentence') sentenceText = event.text;
         else listener.onEvent(event);

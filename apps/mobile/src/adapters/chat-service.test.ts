@@ -65,6 +65,16 @@ it('decodes characters whose bytes are split across chunks', async () => {
   expect(onSummaryDelta.mock.calls).toEqual([['وضو']]);
 });
 
+it('ignores unknown events before and after the answer', async () => {
+  mockStream([
+    'event: added_later\ndata: not JSON\n\n',
+    formatEvent('answer', answer),
+    formatEvent('usage', {}),
+  ]);
+
+  expect(await sendQuestion()).toEqual({ kind: 'answer', answer });
+});
+
 it('times out after 30 s of silence', async () => {
   mockStream([formatEvent('answer', answer)], 30_001);
 

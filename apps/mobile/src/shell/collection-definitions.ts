@@ -1,24 +1,25 @@
-import { conversationsCollections } from '../features/ask/conversation/collections';
-import { imageStudioCollections } from '../features/image-studio/collections';
-import { gamesCollections } from '../features/play/common/collections';
-import { mosqueBuilderCollections } from '../features/play/mosque-builder/collections';
-import { storiesCollections } from '../features/play/stories/collections';
-import { scansCollections } from '../features/scan/history/collections';
-import { affirmationsCollections } from '../features/worship/affirmations/collections';
-import { quranCollections } from '../features/worship/quran/collections';
-import { preferencesCollections } from '../services/preferences/collections';
-import { walletCollections } from '../services/wallet/collections';
+import type { AnyCollectionDefinition } from '../database/collection-definition';
+import { recordCollection } from '../database/records/collections';
+import {
+  conversationCollection,
+  messageCollection,
+} from '../features/ask/conversation/collections';
+import { generatedImageCollection } from '../features/image-studio/collections';
+import { gameScoreCollection } from '../features/play/common/collections';
+import { mosqueCollection } from '../features/play/mosque-builder/collections';
+import { scanCollection } from '../features/scan/history/collections';
+import { settingCollection } from '../services/preferences/collections';
+import { walletCollection } from '../services/wallet/collections';
 
-/** RxDB's free edition opens at most 13 collections. */
-export const COLLECTION_DEFINITIONS = [
-  ...affirmationsCollections,
-  ...conversationsCollections,
-  ...gamesCollections,
-  ...imageStudioCollections,
-  ...mosqueBuilderCollections,
-  ...preferencesCollections,
-  ...quranCollections,
-  ...scansCollections,
-  ...storiesCollections,
-  ...walletCollections,
+/** RxDB's free edition opens at most 13 collections, so small data is stored as records. */
+export const COLLECTION_DEFINITIONS: readonly AnyCollectionDefinition[] = [
+  conversationCollection,
+  messageCollection,
+  scanCollection,
+  generatedImageCollection,
+  gameScoreCollection,
+  mosqueCollection,
+  recordCollection,
+  settingCollection,
+  walletCollection,
 ];

@@ -1,9 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { RxDatabase } from 'rxdb/plugins/core';
-import { createDatabase } from '../database/create-database';
 import type { DatabaseSeeder, ResetApp } from '../database/reset-context';
 import type { Dependencies } from '../ports/dependencies';
-import { COLLECTION_DEFINITIONS } from './collection-definitions';
+import { openDatabase } from './open-database';
 
 interface ResetRequest {
   openDatabase: RxDatabase;
@@ -30,7 +29,7 @@ async function startSession(
     await dependencies.photos.deleteTemporaryFiles();
     await dependencies.databaseStorage.eraseAll();
   }
-  const database = await createDatabase(dependencies, COLLECTION_DEFINITIONS);
+  const database = await openDatabase(dependencies);
   if (resetRequest) {
     // The seed can hold a purchase that only the old install ID may redeem, so it is saved first.
     await resetRequest.seedDatabase?.(database);

@@ -1,21 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getCollection } from '../../src/database/collection-definition';
-import { storyProgressCollection } from '../../src/features/play/stories/collections';
+import { createRecordStore } from '../../src/database/records';
+import { storyProgressKind } from '../../src/features/play/stories/record-kinds';
 import { renderApp } from '../render-app';
 import { findPageText } from '../story-actions';
 import { pressButton, pressControl } from '../user-actions';
 
-function createProgressSeeder(progress) {
-  return async (database) => {
-    await getCollection(database, storyProgressCollection).insert({
-      storyId: 'nuh',
+function createProgressSeeder({ storyId = 'nuh', ...progress }) {
+  return (database) =>
+    createRecordStore(database, storyProgressKind).saveRecord(storyId, {
       finished: false,
-      updatedAt: '2027-01-01T00:00:00.000Z',
       ...progress,
     });
-  };
 }
 
 async function swipePage(event) {

@@ -4,6 +4,7 @@ import { createParser } from 'eventsource-parser';
 import type { ZodType } from 'zod';
 import { ApiError } from '../../ports/api-error';
 import type { InstallIdentity } from '../../ports/install-identity';
+import { isKnownEvent } from './is-known-event';
 import { readResponse } from './read-response';
 
 interface ApiRequest {
@@ -19,7 +20,7 @@ export interface ApiClient {
   getInstallId(): string;
   requestBytes(request: ApiRequest): Promise<Uint8Array>;
   requestJson<Result>(request: ApiRequest, schema: ZodType<Result>): Promise<Result>;
-  /** Reads server-sent `{event, data}` pairs and returns the last. An `error` event rejects. */
+  /** Reads server-sent `{event, data}` pairs and returns the last known one. An `error` event rejects. */
   requestEvents<Event>(
     request: ApiRequest,
     schema: ZodType<Event>,
@@ -87,6 +88,7 @@ export function createApiClient(serverUrl: string, installIdentity: InstallIdent
           const { code, message } = parseResponse(() => errorBodySchema.parse(JSON.parse(data)));
           throw new ApiError(code, message);
         }
+        if (!isKnownEvent(schema, 'event', event)) return;
         lastEvent = parseResponse(() => schema.parse({ event, data: JSON.parse(data) as unknown }));
         onEvent?.(lastEvent);
       },

@@ -1,20 +1,23 @@
-import type { ImageStyle } from '@companion/contracts/images';
+import { IMAGE_STYLES } from '@companion/contracts/images';
+import { z } from 'zod';
 import type { CollectionDefinition } from '../../database/collection-definition';
 
-export interface GeneratedImage {
+const generatedImageSchema = z.object({
   /** Also the ID of the wallet hold that paid for the image. */
-  id: string;
-  prompt: string;
-  style: ImageStyle;
+  id: z.string(),
+  prompt: z.string(),
+  style: z.enum(IMAGE_STYLES),
   /** The verse that a calligraphy image shows. */
-  verseRef?: string;
+  verseRef: z.string().optional(),
   /** Relative to the file store. */
-  filePath: string;
-  createdAt: string;
-}
+  filePath: z.string(),
+  createdAt: z.iso.datetime(),
+});
+export type GeneratedImage = z.infer<typeof generatedImageSchema>;
 
 export const generatedImageCollection: CollectionDefinition<GeneratedImage> = {
   name: 'generated_images',
+  documentSchema: generatedImageSchema,
   schema: {
     version: 0,
     type: 'object',
@@ -31,5 +34,3 @@ export const generatedImageCollection: CollectionDefinition<GeneratedImage> = {
     indexes: ['createdAt'],
   },
 };
-
-export const imageStudioCollections = [generatedImageCollection];

@@ -2,7 +2,7 @@ import type { ImageRefusalReason, ImageRequest } from '@companion/contracts/imag
 import type { Dependencies } from '../../ports/dependencies';
 import { IMAGE_COST_GEMS } from '../../services/wallet';
 import type { CalligraphyText } from './calligraphy-texts';
-import { resolveHold, type StudioRepositories } from './resolve-holds';
+import { HOLD_OWNER, resolveHold, type StudioRepositories } from './resolve-holds';
 import type { TypesetCalligraphy } from './use-typesetting';
 
 export interface ImageDraft extends ImageRequest {
@@ -33,7 +33,7 @@ export async function generateImage(
   if (isCancelled()) return { status: 'cancelled' };
 
   const id = cryptography.createUuid();
-  const isHeld = await walletRepository.holdGems({ id, gems: IMAGE_COST_GEMS });
+  const isHeld = await walletRepository.holdGems({ id, owner: HOLD_OWNER, gems: IMAGE_COST_GEMS });
   if (!isHeld) return { status: 'insufficient_gems' };
 
   try {

@@ -1,6 +1,8 @@
 import type { WalletRepository } from '../../services/wallet';
 import type { GalleryRepository } from './gallery-repository';
 
+export const HOLD_OWNER = 'image-studio';
+
 export interface StudioRepositories {
   walletRepository: WalletRepository;
   galleryRepository: GalleryRepository;
@@ -19,8 +21,10 @@ export async function resolveHold(
   }
 }
 
-/** Resolves the holds that a crash left open. Call it at start-up only, when none is in use. */
+/** Resolves the studio's holds that a crash left open. Call it at start-up, when none is in use. */
 export async function resolveInterruptedHolds(repositories: StudioRepositories): Promise<void> {
   const { holds } = await repositories.walletRepository.getWallet();
-  for (const { id } of holds) await resolveHold(repositories, id);
+  for (const { id, owner } of holds) {
+    if (owner === HOLD_OWNER) await resolveHold(repositories, id);
+  }
 }

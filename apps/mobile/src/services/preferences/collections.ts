@@ -1,13 +1,13 @@
+import { z } from 'zod';
 import type { CollectionDefinition } from '../../database/collection-definition';
 
 /** One document per setting, so that features add settings without a schema migration. */
-export interface SettingDocument {
-  key: string;
-  json: string;
-}
+const settingDocumentSchema = z.object({ key: z.string().max(64), json: z.string() });
+export type SettingDocument = z.infer<typeof settingDocumentSchema>;
 
 export const settingCollection: CollectionDefinition<SettingDocument> = {
   name: 'settings',
+  documentSchema: settingDocumentSchema,
   schema: {
     version: 0,
     type: 'object',
@@ -16,5 +16,3 @@ export const settingCollection: CollectionDefinition<SettingDocument> = {
     required: ['key', 'json'],
   },
 };
-
-export const preferencesCollections = [settingCollection];

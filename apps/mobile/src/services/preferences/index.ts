@@ -1,7 +1,7 @@
 export { languageSetting, onboardedSetting, schoolSetting, themeSetting } from './app-settings';
 export { LanguagePicker } from './language-picker';
 export { SchoolPicker } from './school-picker';
-export { defineSetting, saveSetting } from './setting';
+export { defineSetting, readSetting, saveSetting } from './setting';
 export { SettingsProvider, useSetting, useSettingValue } from './settings-context';
 export { useOrderedSchools } from './use-ordered-schools';
 export { useThemeName } from './use-theme-name';

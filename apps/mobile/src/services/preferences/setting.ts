@@ -9,7 +9,10 @@ export interface Setting<Value> {
   defaultValue: Value;
 }
 
-/** `Value` must be JSON-serializable, so represent absence as null. */
+/**
+ * `Value` must be JSON-serializable, so represent absence as null. Start `key` with "device." for
+ * the state of one phone, which backups leave out.
+ */
 export function defineSetting<Value>(
   key: string,
   schema: ZodType<Value>,
@@ -24,13 +27,20 @@ export function parseSetting<Value>(setting: Setting<Value>, json: string | unde
   return result.success ? result.data : setting.defaultValue;
 }
 
+export async function readSetting<Value>(
+  database: RxDatabase,
+  setting: Setting<Value>,
+): Promise<Value> {
+  const document = await getCollection(database, settingCollection).findOne(setting.key).exec();
+  return parseSetting(setting, document?.json);
+}
+
+/** Rejects when `value` fails the setting's schema. */
 export async function saveSetting<Value>(
   database: RxDatabase,
-  { key }: Pick<Setting<Value>, 'key'>,
+  { key, schema }: Setting<Value>,
   value: Value,
 ): Promise<void> {
-  await getCollection(database, settingCollection).upsert({
-    key,
-    json: JSON.stringify(value),
-  });
+  const json = JSON.stringify(schema.parse(value));
+  await getCollection(database, settingCollection).upsert({ key, json });
 }

@@ -1,20 +1,62 @@
-import { createContext, use, useCallback, useMemo, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { BehaviorSubject } from 'rxjs';
 import { useCollection, useDatabase } from '../../database/database-context';
-import { useLiveQuery } from '../../database/use-live-query';
 import { useFailureToast } from '../../ui';
 import { settingCollection, type SettingDocument } from './collections';
 import { parseSetting, saveSetting, type Setting } from './setting';
 
-const SettingsContext = createContext<readonly SettingDocument[]>([]);
+/** Holds undefined until the settings have loaded. */
+type SettingsStore = BehaviorSubject<readonly SettingDocument[] | undefined>;
+
+function createSettingsStore(): SettingsStore {
+  return new BehaviorSubject<readonly SettingDocument[] | undefined>(undefined);
+}
+
+const SettingsContext = createContext(createSettingsStore());
+
+/** Re-renders only when the result of `select` changes. A failed read reaches the error boundary. */
+function useSelection<Selection>(
+  store: SettingsStore,
+  select: (documents: readonly SettingDocument[] | undefined) => Selection,
+): Selection {
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const subscription = store.subscribe({ next: onChange, error: onChange });
+      return () => subscription.unsubscribe();
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () => select(store.getValue()));
+}
 
 /** Renders `children` once the settings have loaded, so that reading one is synchronous. */
 export function SettingsProvider({ children }: { children: ReactNode }): ReactNode {
-  const documents = useLiveQuery(useCollection(settingCollection).find());
-  return documents && <SettingsContext value={documents}>{children}</SettingsContext>;
+  const collection = useCollection(settingCollection);
+  const [store] = useState(createSettingsStore);
+  const isLoaded = useSelection(store, (documents) => documents !== undefined);
+
+  useEffect(() => {
+    const subscription = collection.find().$.subscribe(store);
+    return () => subscription.unsubscribe();
+  }, [collection, store]);
+
+  return isLoaded && <SettingsContext value={store}>{children}</SettingsContext>;
 }
 
 export function useSettingValue<Value>(setting: Setting<Value>): Value {
-  const json = use(SettingsContext).find(({ key }) => key === setting.key)?.json;
+  const json = useSelection(
+    use(SettingsContext),
+    (documents) => documents?.find(({ key }) => key === setting.key)?.json,
+  );
   return useMemo(() => parseSetting(setting, json), [setting, json]);
 }
 

@@ -1,13 +1,22 @@
+import { z } from 'zod';
 import type { CollectionDefinition } from '../../database/collection-definition';
-import type { Wallet } from './wallet';
+import { walletSchema, type Wallet } from './wallet';
 
 /** The ID of the collection's only document. */
 export const WALLET_ID = 'wallet';
 
 export const walletCollection: CollectionDefinition<Wallet & { id: string }> = {
   name: 'wallet',
+  documentSchema: walletSchema.extend({ id: z.literal(WALLET_ID) }),
+  migrationStrategies: {
+    // In version 0 only the image studio held gems.
+    1: (wallet: { holds: object[] }) => ({
+      ...wallet,
+      holds: wallet.holds.map((hold) => ({ ...hold, owner: 'image-studio' })),
+    }),
+  },
   schema: {
-    version: 0,
+    version: 1,
     type: 'object',
     primaryKey: 'id',
     properties: {
@@ -30,5 +39,3 @@ export const walletCollection: CollectionDefinition<Wallet & { id: string }> = {
     ],
   },
 };
-
-export const walletCollections = [walletCollection];

@@ -1,38 +1,45 @@
+import { z } from 'zod';
+
 export const DAILY_GRANT_GEMS = 10;
 export const IMAGE_COST_GEMS = 5;
 export const CALL_MINUTE_COST_GEMS = 1;
 export const FREE_CALL_SECONDS_PER_DAY = 180;
 
-/** Gems deducted for an operation whose result is not saved yet. `id` is the ID of that result. */
-export interface Hold {
-  id: string;
-  gems: number;
-}
+const gemCountSchema = z.int().min(0);
 
-export interface Purchase {
-  transactionId: string;
-  productId: string;
-  gems: number;
-  createdAt: string;
-}
+/** Gems deducted for an operation whose result is not saved yet. `id` is the ID of that result. */
+const holdSchema = z.object({
+  id: z.string(),
+  /** The feature that settles or refunds the hold, also after a crash. */
+  owner: z.string(),
+  gems: gemCountSchema,
+});
+export type Hold = z.infer<typeof holdSchema>;
+
+const purchaseSchema = z.object({
+  transactionId: z.string(),
+  productId: z.string(),
+  gems: gemCountSchema,
+  createdAt: z.string(),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
 
 /** A paid, uncredited transaction that the server may already have bound to `installId`. */
-export interface PurchaseClaim {
-  transactionId: string;
-  installId: string;
-}
+const purchaseClaimSchema = z.object({ transactionId: z.string(), installId: z.string() });
+export type PurchaseClaim = z.infer<typeof purchaseClaimSchema>;
 
 /** One document, because RxDB has no transaction across documents. Dates are local YYYY-MM-DD. */
-export interface Wallet {
+export const walletSchema = z.object({
   /** The spendable balance, which excludes open holds. */
-  gems: number;
+  gems: gemCountSchema,
   /** Every granted date: with only the latest, one wrong future date would block later grants. */
-  grantedDates: string[];
-  freeCallSecondsByDate: Record<string, number>;
-  holds: Hold[];
-  purchases: Purchase[];
-  purchaseClaims: PurchaseClaim[];
-}
+  grantedDates: z.array(z.string()),
+  freeCallSecondsByDate: z.record(z.string(), z.number().min(0)),
+  holds: z.array(holdSchema),
+  purchases: z.array(purchaseSchema),
+  purchaseClaims: z.array(purchaseClaimSchema),
+});
+export type Wallet = z.infer<typeof walletSchema>;
 
 export const EMPTY_WALLET: Wallet = {
   gems: 0,

@@ -1,5 +1,6 @@
 import { CALL_SAMPLE_RATE, type CallRequest } from '@companion/contracts/calls';
 import { AppState } from 'react-native';
+import pLimit from 'p-limit';
 import { ApiError } from '../../../ports/api-error';
 import type {
   CallConnection,
@@ -51,7 +52,7 @@ export function createCallSession(options: CallSessionOptions): CallSession {
   const abortController = new AbortController();
   const { signal } = abortController;
   const meter = createCallMeter(wallet);
-  let billingQueue = Promise.resolve();
+  const enqueueBilling = pLimit(1);
   let connection: CallConnection | undefined;
   /** Defined from the end of an utterance until its reply has played or been interrupted. */
   let replyPlayer: ReplyPlayer | undefined;
@@ -72,8 +73,7 @@ export function createCallSession(options: CallSessionOptions): CallSession {
   }
 
   function billElapsedTime(elapsedSeconds: number): void {
-    billingQueue = billingQueue
-      .then(() => meter.billElapsedTime(elapsedSeconds))
+    enqueueBilling(() => meter.billElapsedTime(elapsedSeconds))
       .then((time) => (time ? dispatch({ type: 'time_billed', time }) : endSession('no_gems')))
       .catch(() => endSession('device_error'));
   }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useRef, useState } from 'react';
 import { useConversationRepository, type Message } from '../conversation';
 
@@ -15,7 +16,7 @@ export function useMessageWriter(conversationId: string): MessageWriter {
   const repository = useConversationRepository();
   const [hasFailed, setHasFailed] = useState(false);
   const unsavedMessagesRef = useRef<SpokenMessage[]>([]);
-  const lastFlushRef = useRef(Promise.resolve(true));
+  const [enqueueFlush] = useState(() => pLimit(1));
 
   async function writeUnsavedMessages(): Promise<boolean> {
     try {
@@ -32,8 +33,7 @@ export function useMessageWriter(conversationId: string): MessageWriter {
   }
 
   function flushMessages(): Promise<boolean> {
-    lastFlushRef.current = lastFlushRef.current.then(writeUnsavedMessages);
-    return lastFlushRef.current;
+    return enqueueFlush(writeUnsavedMessages);
   }
 
   function saveMessage(message: SpokenMessage): void {

@@ -1,25 +1,33 @@
 import type { Answer } from '@companion/contracts/chat';
+import { z } from 'zod';
 import type { CollectionDefinition } from '../../../database/collection-definition';
+import { storedAnswerSchema } from './stored-answer';
 
-export interface Conversation {
-  id: string;
-  title: string;
-  createdAt: string;
-  updatedAt: string;
-}
+const conversationSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;
 
-export interface Message {
-  id: string;
-  conversationId: string;
-  role: 'user' | 'assistant';
+const storedMessageSchema = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  role: z.enum(['user', 'assistant']),
   /** The question, the answer's summary, or a refusal. */
-  text: string;
-  sections?: Answer;
-  viaVoice: boolean;
-  createdAt: string;
-  photo?: { path: string; width: number; height: number };
+  text: z.string(),
+  sections: storedAnswerSchema.optional(),
+  viaVoice: z.boolean(),
+  createdAt: z.iso.datetime(),
+  photo: z.object({ path: z.string(), width: z.number(), height: z.number() }).optional(),
   /** What the vision model found in `photo`. Retries and follow-ups reuse it. */
-  photoContext?: string;
+  photoContext: z.string().optional(),
+});
+export type StoredMessage = z.infer<typeof storedMessageSchema>;
+
+export interface Message extends Omit<StoredMessage, 'sections'> {
+  sections?: Answer;
 }
 
 const ID_FIELD = { type: 'string', maxLength: 64 } as const;
@@ -27,6 +35,7 @@ const TIMESTAMP_FIELD = { type: 'string', format: 'date-time', maxLength: 24 } a
 
 export const conversationCollection: CollectionDefinition<Conversation> = {
   name: 'conversations',
+  documentSchema: conversationSchema,
   schema: {
     version: 0,
     type: 'object',
@@ -42,8 +51,9 @@ export const conversationCollection: CollectionDefinition<Conversation> = {
   },
 };
 
-export const messageCollection: CollectionDefinition<Message> = {
+export const messageCollection: CollectionDefinition<StoredMessage> = {
   name: 'messages',
+  documentSchema: storedMessageSchema,
   schema: {
     version: 0,
     type: 'object',
@@ -63,5 +73,3 @@ export const messageCollection: CollectionDefinition<Message> = {
     indexes: [['conversationId', 'createdAt']],
   },
 };
-
-export const conversationsCollections = [conversationCollection, messageCollection];

@@ -8,7 +8,9 @@ import {
   messageCollection,
   type Conversation,
   type Message,
+  type StoredMessage,
 } from './collections';
+import { mapFromStoredAnswer, mapToStoredAnswer } from './stored-answer';
 
 const MAX_TITLE_LENGTH = 100;
 
@@ -21,9 +23,9 @@ export interface ConversationRepository {
   /** Newest first. */
   queryConversations(): RxQuery<Conversation, RxDocument<Conversation>[]>;
   /** Oldest first. */
-  queryMessages(conversationId: string): RxQuery<Message, RxDocument<Message>[]>;
+  queryMessages(conversationId: string): RxQuery<StoredMessage, RxDocument<StoredMessage>[]>;
   /** The user's messages in every conversation, in no particular order. */
-  listQuestionsSince(date: Date): Promise<Message[]>;
+  listQuestionsSince(date: Date): Promise<StoredMessage[]>;
   /** The first message creates its conversation and gives it a title. */
   addMessage(message: NewMessage): Promise<void>;
   savePhotoContext(messageId: string, photoContext: string): Promise<void>;
@@ -45,6 +47,11 @@ function createNextTimestamp(previousTimestamp: string | undefined): string {
   return new Date(Math.max(Date.now(), earliestTime)).toISOString();
 }
 
+export function mapFromStoredMessage(document: RxDocument<StoredMessage>): Message {
+  const { sections, ...message } = document.toJSON() as StoredMessage;
+  return { ...message, sections: sections && mapFromStoredAnswer(sections) };
+}
+
 export function createConversationRepository(
   database: RxDatabase,
   { cryptography, fileStore }: RepositoryPorts,
@@ -52,7 +59,9 @@ export function createConversationRepository(
   const conversations = getCollection(database, conversationCollection);
   const messages = getCollection(database, messageCollection);
 
-  function queryMessages(conversationId: string): RxQuery<Message, RxDocument<Message>[]> {
+  function queryMessages(
+    conversationId: string,
+  ): RxQuery<StoredMessage, RxDocument<StoredMessage>[]> {
     return messages.find({ selector: { conversationId }, sort: [{ createdAt: 'asc' }] });
   }
 
@@ -72,7 +81,7 @@ export function createConversationRepository(
       messages.find({ selector: { role: 'user', createdAt: { $gte: date.toISOString() } } }).exec(),
 
     // The conversation is written first and deleted last, so that a crash orphans no message.
-    async addMessage({ photo, viaVoice = false, ...message }) {
+    async addMessage({ photo, sections, viaVoice = false, ...message }) {
       const conversation = await conversations.findOne(message.conversationId).exec();
       const createdAt = createNextTimestamp(conversation?.updatedAt);
       if (conversation) {
@@ -87,7 +96,14 @@ export function createConversationRepository(
       }
       const id = cryptography.createUuid();
       const storedPhoto = photo && (await savePhoto(id, photo));
-      await messages.insert({ ...message, id, viaVoice, createdAt, photo: storedPhoto });
+      await messages.insert({
+        ...message,
+        id,
+        viaVoice,
+        createdAt,
+        photo: storedPhoto,
+        sections: sections && mapToStoredAnswer(sections),
+      });
     },
 
     async savePhotoContext(messageId, photoContext) {

@@ -5,6 +5,7 @@ import { useDependencies } from '../../../ports/dependencies';
 import type { Conversation, Message } from './collections';
 import {
   createConversationRepository,
+  mapFromStoredMessage,
   type ConversationRepository,
 } from './conversation-repository';
 
@@ -23,5 +24,5 @@ export function useConversations(): Conversation[] | undefined {
 
 export function useMessages(conversationId: string): Message[] | undefined {
   const documents = useLiveQuery(useConversationRepository().queryMessages(conversationId));
-  return useMemo(() => documents?.map((document) => document.toJSON() as Message), [documents]);
+  return useMemo(() => documents?.map(mapFromStoredMessage), [documents]);
 }

@@ -1,19 +1,22 @@
+import { z } from 'zod';
 import type { CollectionDefinition } from '../../../database/collection-definition';
 
 const GAMES = ['millionaire', 'scramble', 'memory', 'spot', 'puzzle'] as const;
 export type Game = (typeof GAMES)[number];
 
-export interface GameScore {
-  id: string;
-  game: Game;
-  level: number;
+const gameScoreSchema = z.object({
+  id: z.string(),
+  game: z.enum(GAMES),
+  level: z.int().min(0),
   /** Higher is better in every game. */
-  score: number;
-  completedAt: string;
-}
+  score: z.int().min(0),
+  completedAt: z.iso.datetime(),
+});
+export type GameScore = z.infer<typeof gameScoreSchema>;
 
 export const gameScoreCollection: CollectionDefinition<GameScore> = {
   name: 'gameScores',
+  documentSchema: gameScoreSchema,
   schema: {
     version: 0,
     type: 'object',
@@ -29,5 +32,3 @@ export const gameScoreCollection: CollectionDefinition<GameScore> = {
     indexes: [['game', 'score']],
   },
 };
-
-export const gamesCollections = [gameScoreCollection];

@@ -1,13 +1,8 @@
-import { z } from 'zod';
-import { defineSetting, useSetting } from '../../../services/preferences';
-import { GRID_SIZES, type GridSize } from './grid';
-import { landmarkIdSchema, type LandmarkId } from './landmarks';
-
-const solvedPuzzlesSetting = defineSetting(
-  'solvedJigsaws',
-  z.partialRecord(landmarkIdSchema, z.array(z.literal(GRID_SIZES))),
-  {},
-);
+import { useRecords, useRecordStore } from '../../../database/records';
+import { useFailureToast } from '../../../ui';
+import type { GridSize } from './grid';
+import type { LandmarkId } from './landmarks';
+import { solvedJigsawKind } from './record-kinds';
 
 interface SolvedPuzzles {
   solvedCount: number;
@@ -16,17 +11,20 @@ interface SolvedPuzzles {
 }
 
 export function useSolvedPuzzles(): SolvedPuzzles {
-  const [sizesByLandmark, setSizesByLandmark] = useSetting(solvedPuzzlesSetting);
+  const showFailure = useFailureToast();
+  const store = useRecordStore(solvedJigsawKind);
+  const records = useRecords(solvedJigsawKind) ?? [];
 
   function getSolvedSizes(landmarkId: LandmarkId): GridSize[] {
-    return sizesByLandmark[landmarkId] ?? [];
+    return records.find(({ ref }) => ref === landmarkId)?.value ?? [];
   }
 
   function markSolved(landmarkId: LandmarkId, gridSize: GridSize): void {
-    const solvedSizes = getSolvedSizes(landmarkId);
-    if (solvedSizes.includes(gridSize)) return;
-    setSizesByLandmark({ ...sizesByLandmark, [landmarkId]: [...solvedSizes, gridSize] });
+    if (getSolvedSizes(landmarkId).includes(gridSize)) return;
+    store
+      .updateRecord(landmarkId, (gridSizes = []) => [...new Set([...gridSizes, gridSize])])
+      .catch(showFailure);
   }
 
-  return { solvedCount: Object.values(sizesByLandmark).flat().length, getSolvedSizes, markSolved };
+  return { solvedCount: records.flatMap(({ value }) => value).length, getSolvedSizes, markSolved };
 }

@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import type { CollectionDefinition } from '../../../database/collection-definition';
-import type { MosqueGrid } from './mosque-grid';
+import { cellSchema } from './cell-schema';
+import { EMPTY_GRID, type MosqueGrid } from './mosque-grid';
 
 /** What the editor changes. */
 export interface MosqueDesign {
@@ -18,6 +20,14 @@ export interface Mosque extends MosqueDesign {
 
 export const mosqueCollection: CollectionDefinition<Mosque> = {
   name: 'mosques',
+  documentSchema: z.object({
+    id: z.string(),
+    name: z.string(),
+    grid: z.array(cellSchema.nullable()).length(EMPTY_GRID.length),
+    cityX: z.int().optional(),
+    cityY: z.int().optional(),
+    updatedAt: z.iso.datetime(),
+  }),
   schema: {
     version: 0,
     type: 'object',
@@ -34,5 +44,3 @@ export const mosqueCollection: CollectionDefinition<Mosque> = {
     indexes: ['updatedAt'],
   },
 };
-
-export const mosqueBuilderCollections = [mosqueCollection];

@@ -5,7 +5,7 @@ import { createGrid, seedCity } from '../../../../test/mosque-grids';
 import { createDatabase } from '../../../database/create-database';
 import { createSqliteStorage } from '../../../database/sqlite-storage';
 import { CENTRAL_PLOT, HOUSING_BLOCKS, isPlaced, PLOTS } from './city-plan';
-import { mosqueBuilderCollections } from './collections';
+import { mosqueCollection } from './collections';
 import { getMosqueRepository } from './mosque-repository';
 
 const DRAFT_IDS = ['draft-0', 'draft-1', 'draft-2'];
@@ -18,7 +18,7 @@ async function createCity(mosqueCount: number) {
       databaseStorage: createSqliteStorage(() => createLibsqlConnection()),
       cryptography: nodeCryptography,
     },
-    mosqueBuilderCollections,
+    [mosqueCollection],
   );
   await seedCity(database, mosqueCount);
   const repository = getMosqueRepository(database);

@@ -1,26 +1,9 @@
 import { z } from 'zod';
+import { cellSchema } from './cell-schema';
 import templateContent from './content/templates.json';
-import {
-  COLUMN_COUNT,
-  PAINT_COLORS,
-  PART_VARIANTS,
-  PARTS,
-  ROW_COUNT,
-  type Cell,
-  type MosqueGrid,
-} from './mosque-grid';
+import { COLUMN_COUNT, ROW_COUNT, type Cell, type MosqueGrid } from './mosque-grid';
 
 const EMPTY_SYMBOL = '.';
-
-const cellSchema = z.union(
-  PARTS.map((part) =>
-    z.object({
-      part: z.literal(part),
-      variant: z.enum(PART_VARIANTS[part]),
-      color: z.enum(PAINT_COLORS),
-    }),
-  ),
-);
 
 const templateSchema = z.object({
   id: z.enum(['mughal', 'ottoman', 'samarkand', 'moroccan', 'malay']),

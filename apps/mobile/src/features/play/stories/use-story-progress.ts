@@ -1,10 +1,8 @@
-import { useCollection } from '../../../database/database-context';
-import { useLiveQuery } from '../../../database/use-live-query';
-import { storyProgressCollection, type StoryProgress } from './collections';
+import { useRecords } from '../../../database/records';
+import { storyProgressKind, type StoryProgress } from './record-kinds';
 
 /** The most recently read story first; undefined while loading. */
 export function useStoryProgress(): StoryProgress[] | undefined {
-  return useLiveQuery(
-    useCollection(storyProgressCollection).find({ sort: [{ updatedAt: 'desc' }] }),
-  );
+  const records = useRecords(storyProgressKind, { order: 'newestFirst' });
+  return records?.map(({ ref, value }) => ({ ...value, storyId: ref }));
 }

@@ -1,28 +1,27 @@
-import { labelReadingSchema } from '@companion/contracts/vision';
 import { selectRemainingIngredients } from '@companion/halal/apply-model-reading';
-import { assessLabel } from '@companion/halal/assess-label';
-import { ingredientAssessmentSchema } from '@companion/halal/ingredient-assessment';
-import { statusSchema } from '@companion/halal/rule-schema';
-import { z } from 'zod';
-import type { Scan } from '../history';
+import { assessLabel, type Label, type LabelAssessment } from '@companion/halal/assess-label';
+import type { HalalStatus } from '@companion/halal/rule-schema';
+import { storedHalalResultSchema, type Scan, type StoredHalalResult } from '../history';
 
-const labelSchema = z.object({
-  source: z.enum(['photo', 'typed', 'online']),
-  text: z.string(),
-  isCorrected: z.boolean().optional(),
-  modelReading: labelReadingSchema.omit({ transcription: true, productName: true }).optional(),
-  alcoholicCategory: z.string().optional(),
-});
-type SourcedLabel = z.infer<typeof labelSchema>;
+interface SourcedLabel extends Label {
+  source: 'photo' | 'typed' | 'online';
+  isCorrected?: boolean;
+}
 
-/** Stored as the `details` of its scan. Reasons, evidence and school notes follow from each rule ID. */
-export const halalResultSchema = z.object({
-  label: labelSchema,
-  verdict: statusSchema,
-  isIncomplete: z.boolean(),
-  ingredients: z.array(ingredientAssessmentSchema),
-});
-export type HalalResult = z.infer<typeof halalResultSchema>;
+export interface HalalResult extends LabelAssessment {
+  label: SourcedLabel;
+  verdict: HalalStatus;
+}
+
+/** Drops the fields that `storedHalalResultSchema` lacks. */
+function mapToStoredHalalResult(result: HalalResult): StoredHalalResult {
+  return storedHalalResultSchema.parse(result satisfies StoredHalalResult);
+}
+
+/** A field that `HalalResult` requires and older stored results lack gets its default here. */
+export function mapFromStoredHalalResult(storedResult: StoredHalalResult): HalalResult {
+  return storedResult;
+}
 
 /** Returns undefined when `label` is too incomplete for a verdict. */
 export function createHalalResult(label: SourcedLabel): HalalResult | undefined {
@@ -32,9 +31,14 @@ export function createHalalResult(label: SourcedLabel): HalalResult | undefined 
 
 export function createScanContent(
   result: HalalResult,
-): Pick<Scan, 'sourceText' | 'resultText' | 'verdict' | 'details'> {
+): Pick<Scan, 'sourceText' | 'resultText' | 'verdict'> & { details: StoredHalalResult } {
   const { label, verdict } = result;
-  return { sourceText: label.text, resultText: verdict, verdict, details: result };
+  return {
+    sourceText: label.text,
+    resultText: verdict,
+    verdict,
+    details: mapToStoredHalalResult(result),
+  };
 }
 
 export function isPartialReading({ modelReading }: SourcedLabel): boolean {

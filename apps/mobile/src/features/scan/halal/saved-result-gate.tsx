@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, LoadingState, Screen } from '../../../ui';
 import { useScan, type Scan } from '../history';
-import { halalResultSchema, type HalalResult } from './halal-result';
+import { mapFromStoredHalalResult, type HalalResult } from './halal-result';
 
 export interface SavedResult {
   scan: Scan;
@@ -22,7 +22,7 @@ export function SavedResultGate({
   const { scanId } = useLocalSearchParams<{ scanId: string }>();
   const scan = useScan(scanId);
   if (scan?.kind === 'halal')
-    return children({ scan, result: halalResultSchema.parse(scan.details) });
+    return children({ scan, result: mapFromStoredHalalResult(scan.details) });
 
   return (
     <Screen title={t('result.title')}>

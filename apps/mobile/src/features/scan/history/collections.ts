@@ -1,30 +1,41 @@
-import type { Language } from '@companion/contracts/language';
+import { languageSchema } from '@companion/contracts/language';
+import { z } from 'zod';
 import type { CollectionDefinition } from '../../../database/collection-definition';
+import { storedHalalResultSchema, storedStatusSchema } from './stored-halal-result';
+import { storedTranslationSchema } from './stored-translation';
 
-export interface Scan {
-  id: string;
-  kind: 'translate' | 'halal';
-  /** Relative to the file store. Absent when the ingredients were typed or looked up. */
-  imagePath?: string;
-  targetLang?: Language;
-  sourceText: string;
-  resultText: string;
+const scanSummarySchema = z.object({
+  targetLang: languageSchema.optional(),
+  sourceText: z.string(),
+  resultText: z.string(),
   /** The product's name, or the start of the translation. */
-  title?: string;
+  title: z.string().optional(),
   /** The first verse or hadith that a translation recognized. */
-  sourceRef?: string;
-  verdict?: 'halal' | 'doubtful' | 'haram';
-  barcode?: string;
-  /**
-   * The structured result, which the feature of this `kind` validates. It is embedded because
-   * RxDB has no transaction that could save or delete two documents together.
-   */
-  details?: object;
-  createdAt: string;
-}
+  sourceRef: z.string().optional(),
+  verdict: storedStatusSchema.optional(),
+  barcode: z.string().optional(),
+});
+
+/** `details` is embedded because RxDB has no transaction across documents. */
+const scanContentSchema = z.discriminatedUnion('kind', [
+  scanSummarySchema.extend({ kind: z.literal('translate'), details: storedTranslationSchema }),
+  scanSummarySchema.extend({ kind: z.literal('halal'), details: storedHalalResultSchema }),
+]);
+export type ScanContent = z.infer<typeof scanContentSchema>;
+
+const scanSchema = scanContentSchema.and(
+  z.object({
+    id: z.string(),
+    /** Relative to the file store. Absent when the ingredients were typed or looked up. */
+    imagePath: z.string().optional(),
+    createdAt: z.iso.datetime(),
+  }),
+);
+export type Scan = z.infer<typeof scanSchema>;
 
 export const scanCollection: CollectionDefinition<Scan> = {
   name: 'scans',
+  documentSchema: scanSchema,
   schema: {
     version: 0,
     type: 'object',
@@ -47,5 +58,3 @@ export const scanCollection: CollectionDefinition<Scan> = {
     indexes: ['createdAt'],
   },
 };
-
-export const scansCollections = [scanCollection];

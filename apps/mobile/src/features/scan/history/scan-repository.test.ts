@@ -3,22 +3,27 @@ import { createLibsqlConnection } from '../../../../dev/harness/libsql-connectio
 import { nodeCryptography } from '../../../../dev/harness/node-cryptography';
 import { createDatabase } from '../../../database/create-database';
 import { createSqliteStorage } from '../../../database/sqlite-storage';
-import { scansCollections } from './collections';
+import { scanCollection } from './collections';
 import { createScanRepository } from './scan-repository';
 
 const LABEL_SCAN = {
   kind: 'halal',
   sourceText: 'oats',
   resultText: 'halal',
+  details: {
+    label: { source: 'photo', text: 'oats' },
+    verdict: 'halal',
+    isIncomplete: false,
+    ingredients: [],
+  },
   photo: { base64: 'AAAA', width: 1, height: 1 },
 } as const;
 
 async function createRepository() {
   const databaseStorage = createSqliteStorage(() => createLibsqlConnection());
-  const database = await createDatabase(
-    { databaseStorage, cryptography: nodeCryptography },
-    scansCollections,
-  );
+  const database = await createDatabase({ databaseStorage, cryptography: nodeCryptography }, [
+    scanCollection,
+  ]);
   const files = new Map<string, string>();
   return {
     database,

@@ -3,9 +3,7 @@ import { getCollection, purgeRemovedDocuments } from '../../../database/collecti
 import type { Cryptography } from '../../../ports/cryptography';
 import type { FileStore } from '../../../ports/file-store';
 import type { Photo } from '../../../ports/photos';
-import { scanCollection, type Scan } from './collections';
-
-type ScanContent = Omit<Scan, 'id' | 'imagePath' | 'createdAt'>;
+import { scanCollection, type Scan, type ScanContent } from './collections';
 
 export interface ScanRepository {
   /** Newest first. */

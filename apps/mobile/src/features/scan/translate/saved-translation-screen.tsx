@@ -1,10 +1,9 @@
-import { translationSchema } from '@companion/contracts/vision';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, LoadingState, Screen } from '../../../ui';
-import { ScanMenu, ScanPhoto, useScan, type Scan } from '../history';
+import { mapFromStoredTranslation, ScanMenu, ScanPhoto, useScan, type Scan } from '../history';
 import { TranslationView } from './translation-view';
 
 export function SavedTranslationScreen(): ReactNode {
@@ -27,7 +26,7 @@ export function SavedTranslationScreen(): ReactNode {
 function SavedTranslation({ scan }: { scan: Scan | null }): ReactNode {
   const { t } = useTranslation('scan/translate');
   const router = useRouter();
-  if (!scan?.targetLang) {
+  if (scan?.kind !== 'translate' || !scan.targetLang) {
     return (
       <EmptyState icon={ScanText} title={t('result.missing')}>
         <Button label={t('result.scanAnother')} onPress={() => router.replace('/translate')} />
@@ -37,7 +36,7 @@ function SavedTranslation({ scan }: { scan: Scan | null }): ReactNode {
   return (
     <>
       <TranslationView
-        translation={translationSchema.parse(scan.details)}
+        translation={mapFromStoredTranslation(scan.details)}
         language={scan.targetLang}
       />
       <ScanPhoto scan={scan} />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useDependencies } from '../../../ports/dependencies';
 import type { Photo } from '../../../ports/photos';
 import { useFailureToast } from '../../../ui';
-import { useScanRepository } from '../history';
+import { mapToStoredTranslation, useScanRepository } from '../history';
 import { summarizeTranslation } from './segments';
 import { useTranslationText } from './use-translation-text';
 
@@ -36,7 +36,7 @@ export function useSaveTranslation({ photo, language, translation }: TranslatedP
         sourceText: translation.segments.map(({ sourceText }) => sourceText).join('\n'),
         resultText,
         ...summarizeTranslation(translation),
-        details: translation,
+        details: mapToStoredTranslation(translation),
       });
       haptics.playEffect('success');
       setStatus('saved');

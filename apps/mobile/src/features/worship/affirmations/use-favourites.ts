@@ -1,7 +1,6 @@
-import { useCollection } from '../../../database/database-context';
-import { useLiveQuery } from '../../../database/use-live-query';
+import { useRecords, useRecordStore } from '../../../database/records';
 import { useFailureToast } from '../../../ui';
-import { affirmationStateCollection } from './collections';
+import { favouriteAffirmationKind } from './record-kinds';
 
 interface Favourites {
   /** Newest first; undefined while loading. */
@@ -11,16 +10,13 @@ interface Favourites {
 
 export function useFavourites(): Favourites {
   const showFailure = useFailureToast();
-  const collection = useCollection(affirmationStateCollection);
-  const documents = useLiveQuery(
-    collection.find({ selector: { isFavourite: true }, sort: [{ updatedAt: 'desc' }] }),
-  );
+  const store = useRecordStore(favouriteAffirmationKind);
+  const records = useRecords(favouriteAffirmationKind, { order: 'newestFirst' });
   return {
-    favouriteIds: documents?.map(({ id }) => id),
+    favouriteIds: records?.map(({ ref }) => ref),
     setFavourite(id, isFavourite) {
-      collection
-        .upsert({ id, isFavourite, updatedAt: new Date().toISOString() })
-        .catch(showFailure);
+      const write = isFavourite ? store.saveRecord(id, {}) : store.deleteRecord(id);
+      write.catch(showFailure);
     },
   };
 }

@@ -1,8 +1,7 @@
-import { useCollection } from '../../../database/database-context';
-import { useLiveQuery } from '../../../database/use-live-query';
+import { useRecords, useRecordStore } from '../../../database/records';
 import { useDependencies } from '../../../ports/dependencies';
 import { useFailureToast } from '../../../ui';
-import { surahProgressCollection } from './collections';
+import { completedSurahKind } from './record-kinds';
 
 interface SurahProgress {
   completedNumbers: ReadonlySet<number>;
@@ -12,21 +11,15 @@ interface SurahProgress {
 export function useSurahProgress(): SurahProgress {
   const { haptics } = useDependencies();
   const showFailure = useFailureToast();
-  const collection = useCollection(surahProgressCollection);
-  const documents = useLiveQuery(collection.find({ selector: { completed: true } }));
-  const completedNumbers = new Set(documents?.map(({ number }) => number));
+  const store = useRecordStore(completedSurahKind);
+  const completedNumbers = new Set(useRecords(completedSurahKind)?.map(({ ref }) => Number(ref)));
 
   function setCompleted(surahNumber: number, isCompleted: boolean): void {
     if (completedNumbers.has(surahNumber) === isCompleted) return;
     haptics.playEffect(isCompleted ? 'success' : 'impact');
-    collection
-      .upsert({
-        id: String(surahNumber),
-        number: surahNumber,
-        completed: isCompleted,
-        completedAt: isCompleted ? new Date().toISOString() : undefined,
-      })
-      .catch(showFailure);
+    const ref = String(surahNumber);
+    const write = isCompleted ? store.saveRecord(ref, {}) : store.deleteRecord(ref);
+    write.catch(showFailure);
   }
 
   return { completedNumbers, setCompleted };

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, HeroPanel, Text } from '../../../../ui';
-import type { StoryProgress } from '../collections';
+import type { StoryProgress } from '../record-kinds';
 import { StoryRow } from '../story-row';
 
 /** `allProgress` has the most recently read story first. */

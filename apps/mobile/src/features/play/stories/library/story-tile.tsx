@@ -6,7 +6,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../../i18n/language-context';
 import { Badge, Card, Column, Row, spacing } from '../../../../ui';
-import type { StoryProgress } from '../collections';
+import type { StoryProgress } from '../record-kinds';
 import { formatProphetName } from '../format-prophet-name';
 import { SceneView } from '../scenes/scene-view';
 import { StoryHeading } from '../story-heading';

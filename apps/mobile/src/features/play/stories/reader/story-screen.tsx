@@ -5,7 +5,7 @@ import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../../../i18n/language-context';
 import { LoadingState, Screen } from '../../../../ui';
-import type { StoryProgress } from '../collections';
+import type { StoryProgress } from '../record-kinds';
 import { formatProphetName } from '../format-prophet-name';
 import { useStoryProgress } from '../use-story-progress';
 import { Book } from './book';

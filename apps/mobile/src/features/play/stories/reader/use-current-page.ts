@@ -1,9 +1,9 @@
 import type { Story } from '@companion/stories/story-schema';
 import { useRef, useState } from 'react';
-import { useCollection } from '../../../../database/database-context';
+import { useRecordStore } from '../../../../database/records';
 import { useDependencies } from '../../../../ports/dependencies';
 import { useFailureToast } from '../../../../ui';
-import { storyProgressCollection, type StoryProgress } from '../collections';
+import { storyProgressKind, type StoryProgress } from '../record-kinds';
 
 interface CurrentPage {
   /** `story.pageCount` is the closing page, which follows the text. */
@@ -17,7 +17,7 @@ export function useCurrentPage(
   savedProgress: StoryProgress | undefined,
 ): CurrentPage {
   const { haptics } = useDependencies();
-  const collection = useCollection(storyProgressCollection);
+  const store = useRecordStore(storyProgressKind);
   const showFailure = useFailureToast();
   // An update of the app can shorten a story.
   const [pageIndex, setPageIndex] = useState(
@@ -30,12 +30,10 @@ export function useCurrentPage(
     if (isClosingPage) isFinishedRef.current = true;
     setPageIndex(nextPageIndex);
     haptics.playEffect(isClosingPage ? 'success' : 'selection');
-    collection
-      .upsert({
-        storyId: story.id,
+    store
+      .saveRecord(story.id, {
         page: isClosingPage ? 0 : nextPageIndex,
         finished: isFinishedRef.current,
-        updatedAt: new Date().toISOString(),
       })
       .catch(showFailure);
   }
