@@ -1,9 +1,4 @@
-import type {
-  MigrationStrategies,
-  RxCollection,
-  RxDatabase,
-  RxJsonSchema,
-} from 'rxdb/plugins/core';
+import type { RxCollection, RxDatabase, RxJsonSchema } from 'rxdb/plugins/core';
 import type { ZodType } from 'zod';
 
 export interface CollectionDefinition<Document> {
@@ -15,8 +10,10 @@ export interface CollectionDefinition<Document> {
    * needs a new `schema.version`.
    */
   documentSchema: ZodType<Document>;
-  /** Required for every `schema.version` above 0. */
-  migrationStrategies?: MigrationStrategies;
+  /** One for every `schema.version` above 0, which converts a document of the version before. */
+  migrationStrategies?: Record<number, (document: never) => object>;
+  /** By name, the collections of earlier releases whose documents now belong in this one. */
+  mergedCollections?: Record<string, (document: never) => Document[]>;
 }
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- RxJsonSchema is invariant in its document type.

@@ -1,10 +1,7 @@
 import type { RxDatabase } from 'rxdb/plugins/core';
 import { getCollection } from '../database/collection-definition';
 import { createDatabase, type DatabaseDependencies } from '../database/create-database';
-import {
-  insertConvertedRecords,
-  migrateRetiredCollections,
-} from '../database/records/migrate-to-records';
+import { createMigratedRecord, recordCollection } from '../database/records/collections';
 import { settingCollection } from '../services/preferences/collections';
 import { COLLECTION_DEFINITIONS } from './collection-definitions';
 
@@ -14,14 +11,10 @@ async function migrateSolvedJigsaws(database: RxDatabase): Promise<void> {
   if (!setting) return;
   const sizesByLandmark = JSON.parse(setting.json) as Record<string, number[]>;
   const updatedAt = new Date().toISOString();
-  await insertConvertedRecords(
-    database,
-    Object.entries(sizesByLandmark).map(([ref, value]) => ({
-      kind: 'solvedJigsaw',
-      ref,
-      value,
-      updatedAt,
-    })),
+  await getCollection(database, recordCollection).bulkInsert(
+    Object.entries(sizesByLandmark).map(([ref, value]) =>
+      createMigratedRecord({ kind: 'solvedJigsaw', ref, value, updatedAt }),
+    ),
   );
   await setting.remove();
 }
@@ -30,7 +23,6 @@ async function migrateSolvedJigsaws(database: RxDatabase): Promise<void> {
 export async function openDatabase(dependencies: DatabaseDependencies): Promise<RxDatabase> {
   const database = await createDatabase(dependencies, COLLECTION_DEFINITIONS);
   try {
-    await migrateRetiredCollections(database);
     await migrateSolvedJigsaws(database);
     return database;
   } catch (error) {

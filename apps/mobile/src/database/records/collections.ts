@@ -19,10 +19,60 @@ export function getRecordId(kindName: string, ref: string): string {
   return `${kindName}:${ref}`;
 }
 
+/** Creates version 0 of a record from data that release 1.0.0 stored elsewhere. */
+export function createMigratedRecord(
+  record: Pick<RecordDocument, 'kind' | 'ref' | 'value' | 'updatedAt'>,
+): RecordDocument {
+  return { ...record, id: getRecordId(record.kind, record.ref), version: 0 };
+}
+
 /** The small records of every feature share one collection, because RxDB opens at most 13. */
 export const recordCollection: CollectionDefinition<RecordDocument> = {
   name: 'records',
   documentSchema: recordDocumentSchema,
+  mergedCollections: {
+    affirmationStates: ({
+      id,
+      isFavourite,
+      updatedAt,
+    }: {
+      id: string;
+      isFavourite: boolean;
+      updatedAt: string;
+    }) =>
+      isFavourite
+        ? [createMigratedRecord({ kind: 'favouriteAffirmation', ref: id, value: {}, updatedAt })]
+        : [],
+    surahProgress: ({ id, completedAt }: { id: string; completedAt?: string }) =>
+      completedAt
+        ? [
+            createMigratedRecord({
+              kind: 'completedSurah',
+              ref: id,
+              value: {},
+              updatedAt: completedAt,
+            }),
+          ]
+        : [],
+    storyProgress: ({
+      storyId,
+      page,
+      finished,
+      updatedAt,
+    }: {
+      storyId: string;
+      page: number;
+      finished: boolean;
+      updatedAt: string;
+    }) => [
+      createMigratedRecord({
+        kind: 'storyProgress',
+        ref: storyId,
+        value: { page, finished },
+        updatedAt,
+      }),
+    ],
+  },
   schema: {
     version: 0,
     type: 'object',
