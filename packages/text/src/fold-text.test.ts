@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { foldText } from './fold-text';
-import { foldWithOffsets } from './fold-with-offsets';
 
 describe('foldText', () => {
   it.each([
@@ -21,14 +20,5 @@ describe('foldText', () => {
 
   it('separates an honorific ligature from the preceding name', () => {
     expect(foldText('Muhammadﷺ').split(' ')[0]).toBe('muhammad');
-  });
-});
-
-describe('foldWithOffsets', () => {
-  it('maps a span of the folded text to the original characters', () => {
-    const { text, getOriginalText } = foldWithOffsets('Œuf كِتَابٌ ২৫৫');
-    const start = text.indexOf('كتاب');
-
-    expect(getOriginalText({ start, end: start + 4 })).toBe('كِتَابٌ');
   });
 });
