@@ -95,14 +95,6 @@ export type LocalizedTopic = Topic & {
   language: Language;
 };
 
-/** What a list of topics shows, without the cost of loading their text. */
-export interface CatalogEntry extends Pick<
-  LocalizedTopic,
-  'id' | 'subject' | 'quranRefs' | 'language'
-> {
-  title: string;
-}
-
 export function listTopicRefs({ quranRefs, hadithRefs }: Topic): string[] {
   return [...quranRefs, ...hadithRefs];
 }

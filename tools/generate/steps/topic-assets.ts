@@ -4,20 +4,15 @@ import {
   getTranslations,
   listTopics,
 } from '@companion/knowledge-base/bundled-library';
-import { localizeTopic, type CatalogEntry } from '@companion/knowledge-base/topic-schema';
+import { createCatalogEntry, type CatalogEntry } from '@companion/knowledge-base/catalog';
+import { localizeTopic } from '@companion/knowledge-base/topic-schema';
 import { createContentAssets, resolveContentPath } from '../content-assets';
 import type { GenerateStep } from '../generate-step';
 
-function createCatalog(userLanguage: Language): CatalogEntry[] {
+function createCatalog(language: Language): CatalogEntry[] {
   return listTopics()
-    .map((topic) => localizeTopic(topic, userLanguage, getTranslations(userLanguage)))
-    .map(({ id, subject, quranRefs, language, text: { title } }) => ({
-      id,
-      subject,
-      quranRefs,
-      language,
-      title,
-    }));
+    .map((topic) => localizeTopic(topic, language, getTranslations(language)))
+    .map(createCatalogEntry);
 }
 
 export const step: GenerateStep = {

@@ -1,12 +1,13 @@
+import { SCHOOLS, type SchoolPreference } from '@companion/contracts/school';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   LanguagePicker,
   onboardedSetting,
-  SchoolPicker,
+  schoolSetting,
   useSetting,
 } from '../../services/preferences';
-import { Button, Column, HeroPanel, Rosette, Screen, Section, Text } from '../../ui';
+import { Button, Column, HeroPanel, OptionList, Rosette, Screen, Section, Text } from '../../ui';
 
 function WelcomePanel(): ReactNode {
   const { t } = useTranslation('onboarding');
@@ -22,6 +23,25 @@ function WelcomePanel(): ReactNode {
         </Text>
       </Column>
     </HeroPanel>
+  );
+}
+
+function SchoolOptions(): ReactNode {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const [school, setSchool] = useSetting(schoolSetting);
+  return (
+    <OptionList<SchoolPreference>
+      options={[
+        { value: 'all', label: t('notSure'), description: t('common:schools.all') },
+        ...SCHOOLS.map((value) => ({
+          value,
+          label: t(`common:schools.${value}`),
+          description: t(`regions.${value}`),
+        })),
+      ]}
+      selectedValue={school}
+      onSelect={setSchool}
+    />
   );
 }
 
@@ -53,11 +73,13 @@ export function OnboardingScreen(): ReactNode {
         <Text role="heading" variant="title" color="onHero">
           {t('schoolTitle')}
         </Text>
-        <Text color="onHeroMuted">{t('schoolMessage')}</Text>
+        <Text variant="caption" color="onHeroMuted">
+          {t('schoolExplanation')}
+        </Text>
       </HeroPanel>
-      <SchoolPicker />
+      <SchoolOptions />
       <Text variant="caption" color="textMuted" isCentered>
-        {t('privacy')}
+        {t('schoolMessage')} {t('privacy')}
       </Text>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { TopicBookmarksScreen as default } from '../../../features/ask/topics/topic-bookmarks-screen';

@@ -1,0 +1,1 @@
+export { LibraryScreen as default } from '../../../features/ask/topics/library-screen';

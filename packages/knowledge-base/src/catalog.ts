@@ -1,0 +1,26 @@
+import { parseQuranRef } from '@companion/scripture/source-ref';
+import type { LocalizedTopic } from './topic-schema';
+
+/** What a list of topics shows, without the cost of loading their text. */
+export interface CatalogEntry extends Pick<
+  LocalizedTopic,
+  'id' | 'subject' | 'quranRefs' | 'language'
+> {
+  title: string;
+}
+
+export function createCatalogEntry(topic: LocalizedTopic): CatalogEntry {
+  const { id, subject, quranRefs, language, text } = topic;
+  return { id, subject, quranRefs, language, title: text.title };
+}
+
+export function citesVerse(topic: CatalogEntry, surahNumber: number, verseNumber: number): boolean {
+  return topic.quranRefs
+    .map(parseQuranRef)
+    .some(
+      (range) =>
+        range?.surahNumber === surahNumber &&
+        range.firstVerse <= verseNumber &&
+        verseNumber <= range.lastVerse,
+    );
+}
