@@ -1,60 +1,51 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
-import SquarePen from 'lucide-react-native/icons/square-pen';
-import type { ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../../ports/dependencies';
-import { Button, EmptyState, IconButton, LoadingState, Row, spacing, TabScreen } from '../../../ui';
-import { ConversationRow } from './conversation-row';
-import { SuggestedQuestions } from './suggested-questions';
-import { useConversations } from './use-conversations';
+import type { Photo } from '../../../ports/photos';
+import { Column, IconButton, TabScreen } from '../../../ui';
+import { SubjectsSection } from '../topics';
+import { Composer } from './composer';
+import { ConversationsSection } from './conversations-section';
+import { EMPTY_DRAFT } from './draft';
+import { DraftMatches } from './draft-matches';
+import { useQuestionActions } from './use-question-actions';
 
 export function AskScreen(): ReactNode {
   const { t } = useTranslation(['ask/conversation', 'common']);
   const { cryptography } = useDependencies();
-  const conversations = useConversations();
-  const isEmpty = conversations?.length === 0;
+  const { sendQuestion } = useQuestionActions();
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const searchText = useDeferredValue(draft.text.trim());
 
-  const footer = (
-    <Row gap="sm">
-      <Button
-        icon={SquarePen}
-        label={t('newQuestion')}
-        onPress={() => router.push(`/conversation/${cryptography.createUuid()}`)}
-        style={{ flex: 1 }}
-      />
-      <IconButton
-        variant="secondary"
-        icon={Phone}
-        label={t('startCall')}
-        onPress={() => router.push(`/call/${cryptography.createUuid()}`)}
-      />
-    </Row>
+  async function startConversation(text: string, photo?: Photo): Promise<void> {
+    const conversationId = cryptography.createUuid();
+    await sendQuestion(conversationId, text, photo);
+    router.push(`/conversation/${conversationId}`);
+  }
+
+  const callButton = (
+    <IconButton
+      variant="secondary"
+      icon={Phone}
+      label={t('startCall')}
+      onPress={() => router.push(`/call/${cryptography.createUuid()}`)}
+    />
   );
 
   return (
-    <TabScreen title={t('common:tabs.ask')} layout={isEmpty ? 'scroll' : 'bare'} footer={footer}>
-      {!conversations && <LoadingState />}
-      {isEmpty && (
+    <TabScreen title={t('common:tabs.ask')} layout="form" headerAction={callButton}>
+      <Column gap="sm">
+        <Composer draft={draft} onDraftChange={setDraft} onSend={startConversation} />
+      </Column>
+      {searchText === '' ? (
         <>
-          <EmptyState icon={MessageCircle} title={t('empty.title')} message={t('empty.message')} />
-          <SuggestedQuestions
-            onSelect={(suggestionId) =>
-              router.push(`/conversation/${cryptography.createUuid()}?suggestionId=${suggestionId}`)
-            }
-          />
+          <ConversationsSection onSendSuggestion={startConversation} />
+          <SubjectsSection />
         </>
-      )}
-      {conversations && !isEmpty && (
-        <FlashList
-          data={conversations}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ConversationRow conversation={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ padding: spacing.lg }}
-        />
+      ) : (
+        <DraftMatches text={searchText} />
       )}
     </TabScreen>
   );

@@ -1,23 +1,20 @@
-import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/language-context';
 import { detectScriptLanguage } from '../../../i18n/languages';
-import { ReportButton } from '../../../services/requests';
-import { Card, Column, IconButton, Row, Text, useCopyText } from '../../../ui';
+import { Card, Column, Text } from '../../../ui';
+import { EnglishNotice, TopicBookmarkButton } from '../topics';
+import { AnswerActions } from './answer-actions';
 import { AnswerView } from './answer/answer-view';
-import { listSourceRefs } from './answer/list-source-refs';
-import { useAnswerFormatter } from './answer/use-answer-formatter';
 import type { Message } from './collections';
+import { ShareAnswerButton } from './share-answer-button';
 
 export function AssistantMessage({ message }: { message: Message }): ReactNode {
-  const { t } = useTranslation();
   const language = useLanguage();
-  const copyText = useCopyText();
-  const formatAnswer = useAnswerFormatter();
-  const { text, sections, viaVoice } = message;
+  const { text, sections } = message;
+  const libraryTopic = sections?.isFromLibrary ? sections.topics?.[0] : undefined;
   return (
-    <Column gap="xs">
+    <Column gap="sm">
+      {sections && <EnglishNotice answer={sections} />}
       {sections ? (
         <AnswerView answer={sections} />
       ) : (
@@ -27,17 +24,10 @@ export function AssistantMessage({ message }: { message: Message }): ReactNode {
           </Text>
         </Card>
       )}
-      <Row gap="none">
-        <IconButton
-          icon={Copy}
-          label={t('copy')}
-          onPress={() => copyText(sections ? formatAnswer(sections) : text)}
-        />
-        <ReportButton
-          feature={viaVoice ? 'call' : 'chat'}
-          sourceRefs={sections && listSourceRefs(sections)}
-        />
-      </Row>
+      <AnswerActions message={message}>
+        {libraryTopic && <TopicBookmarkButton topicId={libraryTopic.id} />}
+        {sections && <ShareAnswerButton answer={sections} />}
+      </AnswerActions>
     </Column>
   );
 }

@@ -1,55 +1,50 @@
 import { MAX_QUESTION_LENGTH } from '@companion/contracts/chat';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Square from 'lucide-react-native/icons/square';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { Photo } from '../../../ports/photos';
-import {
-  Column,
-  DiscardGuard,
-  IconButton,
-  Row,
-  Text,
-  TextField,
-  useFailureToast,
-} from '../../../ui';
+import { Column, IconButton, Row, Text, TextField, useFailureToast } from '../../../ui';
+import { EMPTY_DRAFT, hasContent, type Draft } from './draft';
 import { AttachedPhoto, AttachPhotoButton } from './photo-attachment';
 
 const MAX_FIELD_HEIGHT = 132;
+/** The length from which the character counter is shown. */
+const MIN_COUNTED_LENGTH = 0.75 * MAX_QUESTION_LENGTH;
 
 interface ComposerProps {
-  isAnswering: boolean;
+  draft: Draft;
+  onDraftChange: (draft: Draft) => void;
   /** Resolves once the question is stored. */
   onSend: (text: string, photo?: Photo) => Promise<void>;
-  onStop: () => void;
+  /** Present while an answer is in progress. Its button replaces Send. */
+  onStop?: () => void;
 }
 
-export function Composer({ isAnswering, onSend, onStop }: ComposerProps): ReactNode {
+export function Composer({ draft, onDraftChange, onSend, onStop }: ComposerProps): ReactNode {
   const { t } = useTranslation('ask/conversation');
   const showFailure = useFailureToast();
-  const [text, setText] = useState('');
-  const [photo, setPhoto] = useState<Photo>();
+  const { text, photo } = draft;
   const question = text.trim();
   const isTooLong = question.length > MAX_QUESTION_LENGTH;
-  const hasDraft = question !== '' || photo !== undefined;
 
   function sendDraft(): void {
     Keyboard.dismiss();
-    setText('');
-    setPhoto(undefined);
+    onDraftChange(EMPTY_DRAFT);
     onSend(question || t('photo.defaultQuestion'), photo).catch((error: unknown) => {
-      setText(text);
-      setPhoto(photo);
+      onDraftChange(draft);
       showFailure(error);
     });
   }
 
   return (
     <>
-      {photo && <AttachedPhoto photo={photo} onRemove={() => setPhoto(undefined)} />}
+      {photo && <AttachedPhoto photo={photo} onRemove={() => onDraftChange({ text })} />}
       <Row gap="sm" align="flex-end">
-        <AttachPhotoButton onPhotoSelected={setPhoto} />
+        <AttachPhotoButton
+          onPhotoSelected={(newPhoto) => onDraftChange({ text, photo: newPhoto })}
+        />
         <Column fills>
           <TextField
             multiline
@@ -57,11 +52,11 @@ export function Composer({ isAnswering, onSend, onStop }: ComposerProps): ReactN
             label={t('composer.label')}
             placeholder={t('composer.placeholder')}
             value={text}
-            onChangeText={setText}
+            onChangeText={(newText) => onDraftChange({ text: newText, photo })}
             style={{ maxHeight: MAX_FIELD_HEIGHT }}
           />
         </Column>
-        {isAnswering ? (
+        {onStop ? (
           <IconButton
             variant="secondary"
             icon={Square}
@@ -74,12 +69,12 @@ export function Composer({ isAnswering, onSend, onStop }: ComposerProps): ReactN
             variant="primary"
             icon={ArrowUp}
             label={t('composer.send')}
-            isDisabled={!hasDraft || isTooLong}
+            isDisabled={!hasContent(draft) || isTooLong}
             onPress={sendDraft}
           />
         )}
       </Row>
-      {question !== '' && (
+      {question.length >= MIN_COUNTED_LENGTH && (
         <Row justify="flex-end">
           {isTooLong && (
             <Text role="alert" variant="micro" color="danger">
@@ -93,7 +88,6 @@ export function Composer({ isAnswering, onSend, onStop }: ComposerProps): ReactN
           >{`${question.length} / ${MAX_QUESTION_LENGTH}`}</Text>
         </Row>
       )}
-      <DiscardGuard hasDraft={hasDraft} />
     </>
   );
 }

@@ -1,51 +1,35 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Photo } from '../../../ports/photos';
-import { EmptyState, IconButton, LoadingState, Row, Screen, useFailureToast } from '../../../ui';
+import { DiscardGuard, EmptyState, IconButton, LoadingState, Row, Screen } from '../../../ui';
+import { useAnswerRequests } from './answer-requests';
 import { Composer } from './composer';
 import { DeleteConversationButton } from './delete-conversation-button';
+import { EMPTY_DRAFT, hasContent } from './draft';
 import { MessageList } from './message-list';
-import { RequestStatus } from './request-status';
-import { SuggestedQuestions, SUGGESTIONS } from './suggested-questions';
-import { useAnswerRequest } from './use-answer-request';
-import { useConversationRepository, useMessages } from './use-conversations';
+import { SuggestedQuestions } from './suggested-questions';
+import { TopicSuggestions } from './topic-suggestions';
+import { useMessages } from './use-conversations';
+import { useQuestionActions } from './use-question-actions';
 
 export function ConversationScreen(): ReactNode {
   const { t } = useTranslation(['ask/conversation', 'common']);
-  const { conversationId, suggestionId } = useLocalSearchParams<{
-    conversationId: string;
-    suggestionId?: string;
-  }>();
-  const repository = useConversationRepository();
+  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
   const messages = useMessages(conversationId);
-  const request = useAnswerRequest(conversationId);
-  const showFailure = useFailureToast();
+  const { requests, stopRequest } = useAnswerRequests();
+  const { sendQuestion } = useQuestionActions();
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [isDeleted, setIsDeleted] = useState(false);
   const isEmpty = messages?.length === 0;
+  const isAnswering = requests[conversationId]?.status === 'pending';
 
-  async function sendQuestion(text: string, photo?: Photo): Promise<void> {
-    await repository.addMessage({ conversationId, role: 'user', text, photo });
-    request.start();
-  }
-
-  const sendSuggestion = useEffectEvent((id: (typeof SUGGESTIONS)[number]['id']) => {
-    router.setParams({ suggestionId: undefined });
-    sendQuestion(t(`suggestions.${id}`)).catch(showFailure);
-  });
-
+  // In an effect, so that DiscardGuard has released the screen first.
   useEffect(() => {
-    const suggestion = SUGGESTIONS.find(({ id }) => id === suggestionId);
-    if (isEmpty && suggestion) sendSuggestion(suggestion.id);
-  }, [isEmpty, suggestionId]);
+    if (isDeleted) router.dismissTo('/ask');
+  }, [isDeleted]);
 
-  function leaveConversation(): void {
-    request.reset();
-    router.dismissTo('/ask');
-  }
-
-  const isAnswering = request.state.status === 'pending';
   const headerAction = (
     <Row gap="none">
       <IconButton
@@ -57,10 +41,22 @@ export function ConversationScreen(): ReactNode {
       {!isEmpty && (
         <DeleteConversationButton
           conversationId={conversationId}
-          onBeforeDelete={leaveConversation}
+          onBeforeDelete={() => setIsDeleted(true)}
         />
       )}
     </Row>
+  );
+  const footer = (
+    <>
+      <TopicSuggestions text={draft.text} />
+      <Composer
+        draft={draft}
+        onDraftChange={setDraft}
+        onSend={(text, photo) => sendQuestion(conversationId, text, photo)}
+        onStop={isAnswering ? () => stopRequest(conversationId) : undefined}
+      />
+      <DiscardGuard hasDraft={hasContent(draft) && !isDeleted} />
+    </>
   );
 
   return (
@@ -68,18 +64,16 @@ export function ConversationScreen(): ReactNode {
       title={t('common:tabs.ask')}
       layout={isEmpty ? 'scroll' : 'bare'}
       headerAction={headerAction}
-      footer={<Composer isAnswering={isAnswering} onSend={sendQuestion} onStop={request.reset} />}
+      footer={footer}
     >
       {!messages && <LoadingState />}
       {isEmpty && (
         <>
           <EmptyState icon={MessageCircle} title={t('prompt')} message={t('empty.message')} />
-          <SuggestedQuestions onSelect={(id) => router.setParams({ suggestionId: id })} />
+          <SuggestedQuestions onSend={(text) => sendQuestion(conversationId, text)} />
         </>
       )}
-      {messages && !isEmpty && (
-        <MessageList messages={messages} unansweredFooter={<RequestStatus request={request} />} />
-      )}
+      {messages && !isEmpty && <MessageList messages={messages} />}
     </Screen>
   );
 }

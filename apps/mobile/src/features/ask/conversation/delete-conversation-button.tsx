@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, IconButton, useFailureToast } from '../../../ui';
+import { useAnswerRequests } from './answer-requests';
 import { useConversationRepository } from './use-conversations';
 
 interface DeleteConversationButtonProps {
@@ -15,10 +16,12 @@ export function DeleteConversationButton({
 }: DeleteConversationButtonProps): ReactNode {
   const { t } = useTranslation(['ask/conversation', 'common']);
   const repository = useConversationRepository();
+  const { stopRequest } = useAnswerRequests();
   const showFailure = useFailureToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteConversation(): void {
+    stopRequest(conversationId);
     onBeforeDelete?.();
     repository.deleteConversation(conversationId).catch(showFailure);
   }

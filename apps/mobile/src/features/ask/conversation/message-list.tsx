@@ -1,54 +1,50 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { spacing } from '../../../ui';
-import { AssistantMessage } from './assistant-message';
 import type { Message } from './collections';
-import { UserMessage } from './user-message';
+import { TurnView } from './turn-view';
+import { groupIntoTurns, type Turn } from './turns';
 
-/** Share of the window kept free below a new question, so that its answer streams in view. */
-const ANSWER_AREA_RATIO = 0.55;
-
-interface MessageListProps {
+/** Memoized, because its screen renders again at each keystroke and streamed sentence. */
+export const MessageList = memo(function MessageList({
+  messages,
+}: {
   messages: Message[];
-  /** Drawn below the last message while that is a question. */
-  unansweredFooter: ReactNode;
-}
-
-function renderMessage({ item }: { item: Message }): ReactElement {
-  // The key resets expanded passages when the list recycles the row.
-  return (
-    <View key={item.id} style={{ paddingBottom: spacing.lg }}>
-      {item.role === 'user' ? <UserMessage message={item} /> : <AssistantMessage message={item} />}
-    </View>
-  );
-}
-
-export function MessageList({ messages, unansweredFooter }: MessageListProps): ReactNode {
-  const listRef = useRef<FlashListRef<Message>>(null);
-  const { height } = useWindowDimensions();
-  const lastQuestionIndex = messages.map(({ role }) => role).lastIndexOf('user');
-  const isUnanswered = lastQuestionIndex === messages.length - 1;
+}): ReactNode {
+  const listRef = useRef<FlashListRef<Turn>>(null);
+  const [listHeight, setListHeight] = useState(0);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const turns = useMemo(() => groupIntoTurns(messages), [messages]);
+  const lastIndex = turns.length - 1;
 
   useEffect(() => {
-    if (lastQuestionIndex > 0) void listRef.current?.scrollToIndex({ index: lastQuestionIndex });
-  }, [lastQuestionIndex]);
+    if (isLoaded && lastIndex > 0) void listRef.current?.scrollToIndex({ index: lastIndex });
+  }, [isLoaded, lastIndex]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={messages}
-      keyExtractor={({ id }) => id}
-      getItemType={({ role }) => role}
-      renderItem={renderMessage}
-      ListFooterComponent={
-        isUnanswered ? (
-          <View style={{ minHeight: height * ANSWER_AREA_RATIO }}>{unansweredFooter}</View>
-        ) : null
-      }
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ padding: spacing.lg }}
-    />
+    <View
+      style={{ flex: 1 }}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
+    >
+      <FlashList
+        ref={listRef}
+        data={turns}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          // The key resets expanded passages when the list recycles the row. The last row is as
+          // tall as the list, so that its question can scroll to the top.
+          <View
+            key={item.id}
+            style={{ padding: spacing.lg, minHeight: index === lastIndex ? listHeight : 0 }}
+          >
+            <TurnView turn={item} isLast={index === lastIndex} />
+          </View>
+        )}
+        onLoad={() => setIsLoaded(true)}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
   );
-}
+});

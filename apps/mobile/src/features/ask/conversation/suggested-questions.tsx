@@ -4,9 +4,9 @@ import MoonStar from 'lucide-react-native/icons/moon-star';
 import Plane from 'lucide-react-native/icons/plane';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow } from '../../../ui';
+import { ListGroup, ListRow, useFailureToast } from '../../../ui';
 
-export const SUGGESTIONS = [
+const SUGGESTIONS = [
   { id: 'wudu', icon: Droplets },
   { id: 'travel', icon: Plane },
   { id: 'fasting', icon: MoonStar },
@@ -14,15 +14,21 @@ export const SUGGESTIONS = [
 ] as const;
 
 export function SuggestedQuestions({
-  onSelect,
+  onSend,
 }: {
-  onSelect: (suggestionId: string) => void;
+  onSend: (text: string) => Promise<void>;
 }): ReactNode {
   const { t } = useTranslation('ask/conversation');
+  const showFailure = useFailureToast();
   return (
     <ListGroup>
       {SUGGESTIONS.map(({ id, icon }) => (
-        <ListRow key={id} icon={icon} title={t(`suggestions.${id}`)} onPress={() => onSelect(id)} />
+        <ListRow
+          key={id}
+          icon={icon}
+          title={t(`suggestions.${id}`)}
+          onPress={() => void onSend(t(`suggestions.${id}`)).catch(showFailure)}
+        />
       ))}
     </ListGroup>
   );

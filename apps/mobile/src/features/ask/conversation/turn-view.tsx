@@ -1,0 +1,83 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/language-context';
+import { RequestErrorNotice } from '../../../services/requests';
+import { Button, Column, Notice, useFailureToast } from '../../../ui';
+import { AnswerProgress } from './answer-progress';
+import { useAnswerRequests } from './answer-requests';
+import { AssistantMessage } from './assistant-message';
+import type { Message } from './collections';
+import { FeatureCardView } from './feature-cards/feature-card-view';
+import { findFeatureCard } from './feature-cards/find-feature-card';
+import { RelatedTopics } from './related-topics';
+import type { Turn } from './turns';
+import { useQuestionActions } from './use-question-actions';
+import { UserMessage } from './user-message';
+
+interface RequestStatusProps {
+  question: Message;
+  isAnsweredByCard: boolean;
+}
+
+/** Shown below a question without a reply: its progress, its error, or a way to ask. */
+function RequestStatus({ question, isAnsweredByCard }: RequestStatusProps): ReactNode {
+  const { t } = useTranslation(['ask/conversation', 'common']);
+  const { requestAnswer } = useQuestionActions();
+  const request = useAnswerRequests().requests[question.conversationId];
+  const askAgain = (): void => requestAnswer(question.conversationId, question.id);
+
+  if (request?.questionId === question.id) {
+    return request.status === 'pending' ? (
+      <AnswerProgress {...request.partialAnswer} />
+    ) : (
+      <RequestErrorNotice code={request.code} retryTime={request.retryTime} onRetry={askAgain} />
+    );
+  }
+  const buttonProps = { isDisabled: request?.status === 'pending', onPress: askAgain };
+  return isAnsweredByCard ? (
+    <Button variant="secondary" icon={MessageCircle} label={t('askCompanion')} {...buttonProps} />
+  ) : (
+    <Notice message={t('status.unanswered')}>
+      <Button label={t('common:retry')} {...buttonProps} />
+    </Notice>
+  );
+}
+
+/** Sends again a question that the library answered. */
+function AskCompanionButton({ question }: { question: Message }): ReactNode {
+  const { t } = useTranslation('ask/conversation');
+  const { sendQuestion } = useQuestionActions();
+  const showFailure = useFailureToast();
+  return (
+    <Button
+      variant="secondary"
+      icon={MessageCircle}
+      label={t('askCompanion')}
+      onPress={() => void sendQuestion(question.conversationId, question.text).catch(showFailure)}
+    />
+  );
+}
+
+export function TurnView({ turn, isLast }: { turn: Turn; isLast: boolean }): ReactNode {
+  const language = useLanguage();
+  const { question, replies } = turn;
+  const card = useMemo(() => question && findFeatureCard(question, language), [question, language]);
+  const replyViews = replies.map((reply) => <AssistantMessage key={reply.id} message={reply} />);
+  if (!question) return <Column gap="lg">{replyViews}</Column>;
+
+  const isUnanswered = replies.length === 0;
+  const isAnsweredByCard = card !== undefined && card.role !== 'offer';
+  return (
+    <Column gap="lg">
+      <UserMessage message={question} />
+      {card && <FeatureCardView card={card} />}
+      {replyViews}
+      {isUnanswered && <RequestStatus question={question} isAnsweredByCard={isAnsweredByCard} />}
+      {isLast && replies.at(-1)?.sections?.isFromLibrary && (
+        <AskCompanionButton question={question} />
+      )}
+      {(isLast || (isUnanswered && !isAnsweredByCard)) && <RelatedTopics turn={turn} />}
+    </Column>
+  );
+}
