@@ -1,24 +1,18 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useDeferredValue, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, spacing, Text, Touchable, TOUCH_TARGET_SIZE } from '../../../ui';
+import { Icon, Row, Text, Touchable, TOUCH_TARGET_SIZE } from '../../../ui';
 import { useMatchingTopics } from '../topics';
 
-const MAX_TOPIC_COUNT = 3;
+const MAX_TOPIC_COUNT = 2;
 
-/** The topics that match a draft, on one line so that they fit above the keyboard. */
+/** The topics that match a draft, in one row so that they fit above the keyboard. */
 export function TopicSuggestions({ text }: { text: string }): ReactNode {
   const topics = useMatchingTopics(useDeferredValue(text), { isPartial: true }).value ?? [];
   if (topics.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ gap: spacing.sm }}
-    >
+    <Row gap="sm" align="stretch">
       {topics.slice(0, MAX_TOPIC_COUNT).map(({ id, title, language }) => (
         <Touchable
           key={id}
@@ -27,17 +21,25 @@ export function TopicSuggestions({ text }: { text: string }): ReactNode {
           style={styles.suggestion}
         >
           <Icon icon={BookOpen} size={16} color="primary" />
-          <Text variant="caption" weight="medium" color="primary" language={language}>
+          <Text
+            variant="caption"
+            weight="medium"
+            color="primary"
+            language={language}
+            numberOfLines={2}
+            style={{ flex: 1 }}
+          >
             {title}
           </Text>
         </Touchable>
       ))}
-    </ScrollView>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   suggestion: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: TOUCH_TARGET_SIZE,

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUserLocation } from '../../../../services/location';
+import { SourceCard } from '../../../../services/sources';
+import { Section } from '../../../../ui';
+import { FindingCard } from '../../../scan/halal';
+import { PrayerSummaryCard } from '../../../worship/prayer-times';
+import type { FeatureCard } from './find-feature-card';
+import { QiblaCard } from './qibla-card';
+
+function PrayerTimesCard(): ReactNode {
+  const { location } = useUserLocation({ mayPrompt: false });
+  return <PrayerSummaryCard location={location} />;
+}
+
+export function FeatureCardView({ card }: { card: FeatureCard }): ReactNode {
+  const { t } = useTranslation('ask/conversation');
+  switch (card.kind) {
+    case 'prayerTimes':
+      return <PrayerTimesCard />;
+    case 'qibla':
+      return <QiblaCard />;
+    case 'verse':
+      return <SourceCard sourceRef={card.ref} />;
+    case 'ingredient':
+      return (
+        <Section title={t('cards.ingredient')}>
+          <FindingCard finding={{ ...card.ingredient, ingredients: [card.ingredient] }} />
+        </Section>
+      );
+  }
+}

@@ -1,0 +1,49 @@
+import type { Language } from '@companion/contracts/language';
+import { assessLabel } from '@companion/halal/assess-label';
+import type { IngredientAssessment } from '@companion/halal/ingredient-assessment';
+import { detectQuestionIntent } from '@companion/knowledge-base/search/question-intent';
+import { detectSelfHarm } from '@companion/moderation/self-harm';
+import type { Message } from '../collections';
+
+/**
+ * 'answer' stands alone, 'fallback' stands alone unless a topic matches strongly, and 'offer' is
+ * only shown beside the answer.
+ */
+type CardRole = 'answer' | 'fallback' | 'offer';
+
+export type FeatureCard = { role: CardRole } & (
+  | { kind: 'prayerTimes' | 'qibla' }
+  | { kind: 'verse'; ref: string }
+  | { kind: 'ingredient'; ingredient: IngredientAssessment }
+);
+
+/** A permitted word gets no card unless it is an additive: "Are dates haram?" may not be about food. */
+function findIngredientCard(text: string): FeatureCard | undefined {
+  const [ingredient, otherIngredient] = assessLabel({ text }).ingredients;
+  if (!ingredient || otherIngredient || ingredient.ruleId === 'unrecognized') return undefined;
+  const isCode = /\p{Nd}/u.test(text);
+  if (ingredient.status !== 'halal' || (isCode && ingredient.additive)) {
+    return { kind: 'ingredient', role: 'fallback', ingredient };
+  }
+  return ingredient.additive && { kind: 'ingredient', role: 'offer', ingredient };
+}
+
+/** A card is derived from its question whenever it is shown, so that its times stay current. */
+export function findFeatureCard(
+  { text, photo }: Pick<Message, 'text' | 'photo'>,
+  _language: Language,
+): FeatureCard | undefined {
+  if (photo || detectSelfHarm(text)) return undefined;
+  const intent = detectQuestionIntent(text);
+  switch (intent?.kind) {
+    case 'prayerTimes':
+    case 'qibla':
+      return { kind: intent.kind, role: 'answer' };
+    case 'verse':
+      return { ...intent, role: 'answer' };
+    case 'ingredient':
+      return findIngredientCard(intent.subject);
+    default:
+      return undefined;
+  }
+}
