@@ -3,7 +3,7 @@ import { CORPUS_MANIFEST, listOutdatedEntries } from '../../apps/server/src/corp
 import { readHadithRows } from '../../apps/server/src/corpus/import/read-hadith';
 import type { CheckContext } from './content-check';
 
-export function createCheckContext(corpusDirectory: string): CheckContext {
+export function assertCompleteCorpus(corpusDirectory: string): void {
   const outdatedPaths = listOutdatedEntries(CORPUS_MANIFEST, corpusDirectory).map(
     ({ path }) => path,
   );
@@ -12,7 +12,10 @@ export function createCheckContext(corpusDirectory: string): CheckContext {
       `CORPUS_DIRECTORY (${corpusDirectory}) has missing or modified files: ${outdatedPaths.join(', ')}. Run "npm run corpus:download".`,
     );
   }
+}
 
+export function createCheckContext(corpusDirectory: string): CheckContext {
+  assertCompleteCorpus(corpusDirectory);
   const rows = HADITH_COLLECTIONS.flatMap((collection) =>
     readHadithRows(corpusDirectory, collection),
   );

@@ -8,6 +8,8 @@ interface ManualPage {
   page: number;
   /** Normalized for searching. */
   text: string;
+  /** As the file has it, with its markup. */
+  markdown: string;
 }
 
 export type PagesByManual = ReadonlyMap<ManualId, ManualPage[]>;
@@ -16,7 +18,7 @@ const HEADER_END_MARKER = '#META#Header#End#';
 /** In OpenITI mARkdown this marker ends its page. */
 const PAGE_MARKER_PATTERN = /PageV(\d+)P(\d+)/g;
 
-function normalizeManualText(text: string): string {
+export function normalizeManualText(text: string): string {
   return normalizeArabic(text)
     .replace(/[^\u0621-\u064a]+/g, ' ')
     .trim();
@@ -31,8 +33,13 @@ export function parseManualPages(markdown: string): ManualPage[] {
     const volume = Number(match[1]);
     const page = Number(match[2]);
     const key = `${volume}:${page}`;
-    const segment = normalizeManualText(body.slice(segmentStart, match.index));
-    pages.set(key, { volume, page, text: `${pages.get(key)?.text ?? ''} ${segment}`.trim() });
+    const pageMarkdown = `${pages.get(key)?.markdown ?? ''} ${body.slice(segmentStart, match.index)}`;
+    pages.set(key, {
+      volume,
+      page,
+      text: normalizeManualText(pageMarkdown),
+      markdown: pageMarkdown,
+    });
     segmentStart = match.index + match[0].length;
   }
   return [...pages.values()];

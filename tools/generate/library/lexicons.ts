@@ -1,7 +1,12 @@
 import { existsSync } from 'node:fs';
 import type { Language } from '@companion/contracts/language';
 import type { Lexicon } from '@companion/knowledge-base/search/term-extractor';
-import { parseEntries } from '@companion/text/glossary';
+import {
+  createReplacer,
+  indexEntries,
+  parseEntries,
+  type GlossaryEntry,
+} from '@companion/text/glossary';
 import { splitWords } from '@companion/text/split-words';
 import { z } from 'zod';
 import {
@@ -25,13 +30,13 @@ const translationGlossarySchema = z.record(
   z.object({ term: z.string(), synonyms: z.array(z.string()) }),
 );
 
-function readTranslationTerms(language: Language): Record<string, string[]> {
+/** Gives each synonym of a translated term the meaning that `entries` give the term itself. */
+function readSynonymEntries(language: Language, entries: GlossaryEntry[]): GlossaryEntry[] {
   const filePath = `${GLOSSARY_DIRECTORY}/${language}.json`;
-  if (!existsSync(filePath)) return {};
-  return Object.fromEntries(
-    Object.entries(readJsonFile(filePath, translationGlossarySchema)).map(
-      ([englishTerm, { term, synonyms }]) => [englishTerm, [term, ...synonyms]],
-    ),
+  if (!existsSync(filePath)) return [];
+  const replaceWords = createReplacer([indexEntries(entries)], readStopWords(language));
+  return Object.values(readJsonFile(filePath, translationGlossarySchema)).flatMap(
+    ({ term, synonyms }) => parseEntries({ [replaceWords(splitWords(term)).join(' ')]: synonyms }),
   );
 }
 
@@ -49,18 +54,17 @@ export function readStopWords(language: Language): Set<string> {
 
 function readLexicon(language: Language): Lexicon {
   const englishStopWords = readStopWords('en');
-  const romanizedTerms =
-    language === 'en' ? GLOSSARY_FILES.romanized.terms : readTranslationTerms(language);
   const glossaryEntries = [
     ...parseEntries(GLOSSARY_FILES[language].terms),
-    ...parseEntries(romanizedTerms, true),
+    ...parseEntries(language === 'en' ? GLOSSARY_FILES.romanized.terms : {}, true),
   ].map(({ wordPatterns, englishWords }) => ({
     wordPatterns,
     englishWords: englishWords.filter((word) => !englishStopWords.has(word)),
   }));
+  // Of two entries with the same variant, the earlier one applies.
+  const entries = [...parseEntries(readSearchTerms(language).terms), ...glossaryEntries];
   return {
-    // Of two entries with the same variant, the earlier one applies.
-    entries: [...parseEntries(readSearchTerms(language).terms), ...glossaryEntries],
+    entries: [...entries, ...readSynonymEntries(language, entries)],
     stopWords: [...readStopWords(language)],
   };
 }
