@@ -10,7 +10,7 @@ export interface RankingQuery {
   isPartial?: boolean;
 }
 
-/** Every share is weighted by the rarity of the terms, and lies between 0 and 1. */
+/** Coverage and similarity weigh each term by its rarity, and lie between 0 and 1. */
 export interface RankedTopic {
   topicId: string;
   score: number;
@@ -20,6 +20,11 @@ export interface RankedTopic {
   similarity: number;
   /** The share of that question that the query contains. */
   variantCoverage: number;
+  /**
+   * Of that question's terms that the query omits, the greatest share of the topic's questions that
+   * has one. "Is vaping haram?" omits "fast", which every question on vaping while fasting has.
+   */
+  omittedTermShare: number;
   /** How many of the query's terms occur nowhere in the topic. */
   missingTermCount: number;
   /** The sum of the weights of the query's terms. It is low for a vague query. */
@@ -27,6 +32,8 @@ export interface RankedTopic {
 }
 
 export type TopicRanker = (query: RankingQuery) => RankedTopic[];
+
+type VariantComparison = Pick<RankedTopic, 'similarity' | 'variantCoverage' | 'omittedTermShare'>;
 
 interface TermLookup {
   weight: number;
@@ -99,25 +106,28 @@ export function createTopicRanker(index: TopicIndex): TopicRanker {
     };
   }
 
-  function compareVariants(
-    lookups: TermLookup[],
-    topicId: string,
-  ): Pick<RankedTopic, 'similarity' | 'variantCoverage'> {
+  function compareVariants(lookups: TermLookup[], topicId: string): VariantComparison {
+    const variants = (index.variantsByTopic[topicId] ?? []).map((variant) => variant.split(' '));
     const queryWeight = sumWeights(lookups);
-    let closest = { similarity: 0, variantCoverage: 0 };
-    for (const variant of index.variantsByTopic[topicId] ?? []) {
-      const variantTerms = variant.split(' ');
+    const matchedTerms = lookups.map(({ hitsByTopic }) => hitsByTopic.get(topicId)?.terms ?? []);
+    let closest = { similarity: 0, variantCoverage: 0, terms: [] as string[] };
+    for (const terms of variants) {
       const sharedWeight = sumValues(
-        lookups.map(({ weight, hitsByTopic }) => {
-          const term = hitsByTopic.get(topicId)?.terms.find((hit) => variantTerms.includes(hit));
-          return term ? Math.min(weight, getWeight(term)) : 0;
+        lookups.map(({ weight }, lookupIndex) => {
+          const sharedTerm = matchedTerms[lookupIndex]?.find((term) => terms.includes(term));
+          return sharedTerm ? Math.min(weight, getWeight(sharedTerm)) : 0;
         }),
       );
-      const variantCoverage = sharedWeight / sumValues(variantTerms.map(getWeight));
+      const variantCoverage = sharedWeight / sumValues(terms.map(getWeight));
       const similarity = Math.sqrt((variantCoverage * sharedWeight) / queryWeight);
-      if (similarity > closest.similarity) closest = { similarity, variantCoverage };
+      if (similarity > closest.similarity) closest = { similarity, variantCoverage, terms };
     }
-    return closest;
+
+    const { terms, ...comparison } = closest;
+    const omittedTermCounts = terms
+      .filter((term) => !matchedTerms.some((matches) => matches.includes(term)))
+      .map((term) => variants.filter((variant) => variant.includes(term)).length);
+    return { ...comparison, omittedTermShare: Math.max(0, ...omittedTermCounts) / variants.length };
   }
 
   return ({ terms, contextTerms = [], isPartial = false }) => {
@@ -134,22 +144,14 @@ export function createTopicRanker(index: TopicIndex): TopicRanker {
     return candidates
       .map(([topicId, bm25Score]) => {
         const queryCoverage = computeCoverage(lookups, topicId);
-        const { similarity, variantCoverage } = compareVariants(lookups, topicId);
+        const comparison = compareVariants(lookups, topicId);
         const score =
           (SCORE_WEIGHTS.bm25 * bm25Score) / bestBm25Score +
           SCORE_WEIGHTS.coverage * queryCoverage +
-          SCORE_WEIGHTS.similarity * similarity;
+          SCORE_WEIGHTS.similarity * comparison.similarity;
         const missingTerms = lookups.filter(({ hitsByTopic }) => !hitsByTopic.has(topicId));
         const missingTermCount = missingTerms.length;
-        return {
-          topicId,
-          score,
-          queryCoverage,
-          similarity,
-          variantCoverage,
-          missingTermCount,
-          queryWeight,
-        };
+        return { topicId, score, queryCoverage, ...comparison, missingTermCount, queryWeight };
       })
       .sort((left, right) => right.score - left.score);
   };

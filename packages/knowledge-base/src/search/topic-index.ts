@@ -6,6 +6,7 @@ import {
   type LocalizedTopic,
   type TopicText,
 } from '../topic-schema';
+import { stemWord } from './stem-word';
 import { createTermExtractor, type Lexicon, type TermExtractor } from './term-extractor';
 
 /** The search data of one language, as JSON. It covers the English text too. */
@@ -30,6 +31,9 @@ export const MINI_SEARCH_OPTIONS: Options = {
   tokenize: (text) => text.split(' '),
   processTerm: (term) => term,
 };
+
+/** These change what a question asks, so they count for a topic only where its questions use them. */
+const QUESTION_ONLY_WORDS = ['before', 'after', 'without', 'why', 'who', 'where', 'meaning'];
 
 function extractTopicTerms(text: TopicText, extractTerms: TermExtractor): TopicTerms {
   return {
@@ -59,13 +63,14 @@ export function buildTopicIndex(
 ): TopicIndex {
   const extractTerms = createTermExtractor(lexicons, language);
   const extractEnglishTerms = createTermExtractor(lexicons.slice(-1), language);
+  const questionOnlyTerms = QUESTION_ONLY_WORDS.map((word) => stemWord(word, language));
   const documents = topics.map((topic) => {
     const parts = [extractTopicTerms(getEnglishText(topic), extractEnglishTerms)];
     if (topic.language !== 'en') parts.push(extractTopicTerms(topic.text, extractTerms));
     return {
       id: topic.id,
       variants: parts.flatMap(({ variants }) => variants),
-      body: parts.flatMap(({ body }) => body),
+      body: parts.flatMap(({ body }) => body).filter((term) => !questionOnlyTerms.includes(term)),
     };
   });
 

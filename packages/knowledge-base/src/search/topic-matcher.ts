@@ -34,21 +34,33 @@ const MIN_RELATED_SIMILARITY = 0.15;
 const MAX_FRAGMENT_WORD_COUNT = 2;
 
 // To measure a change to these, run `npm run evaluate -- topics`.
-const MIN_STRONG_QUERY_COVERAGE = 0.8;
-const MIN_STRONG_QUERY_WEIGHT = 3;
-const MIN_STRONG_SIMILARITY = 0.75;
-const MIN_STRONG_SCORE_MARGIN = 0.08;
+const STRONG_MATCH_LIMITS = {
+  minQueryWeight: 3,
+  minQueryCoverage: 0.7,
+  minVariantCoverage: 0.6,
+  maxOmittedTermShare: 0.5,
+  minScoreMargin: 0.12,
+};
 
-/** True when the best topic has every term of the question, asks nearly the same, and has no rival. */
+function isSameQuestion(topic: RankedTopic | undefined): boolean {
+  return topic !== undefined && topic.similarity > 0.99;
+}
+
+/** True when the best topic has every term of the question, is no narrower, and leads the next. */
 function isConclusive([best, second]: RankedTopic[]): boolean {
-  return (
-    best !== undefined &&
+  if (!best) return false;
+  const limits = STRONG_MATCH_LIMITS;
+  const coversQuestion =
     best.missingTermCount === 0 &&
-    best.queryCoverage >= MIN_STRONG_QUERY_COVERAGE &&
-    best.queryWeight >= MIN_STRONG_QUERY_WEIGHT &&
-    best.similarity >= MIN_STRONG_SIMILARITY &&
-    best.score - (second?.score ?? 0) >= MIN_STRONG_SCORE_MARGIN
-  );
+    best.queryCoverage >= limits.minQueryCoverage &&
+    best.queryWeight >= limits.minQueryWeight;
+  const isNarrower =
+    best.variantCoverage < limits.minVariantCoverage ||
+    best.omittedTermShare >= limits.maxOmittedTermShare;
+  const hasLead =
+    best.score - (second?.score ?? 0) >= limits.minScoreMargin ||
+    (isSameQuestion(best) && !isSameQuestion(second));
+  return coversQuestion && !isNarrower && hasLead;
 }
 
 function createMatches(ranking: RankedTopic[], isFirstStrong: boolean): TopicMatch[] {
