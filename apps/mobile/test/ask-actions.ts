@@ -2,7 +2,9 @@ import { createFakeAnswer } from '../dev/fakes/chat-service';
 import { enterText, pressButton } from './user-actions';
 
 export const CONVERSATION_ROUTE = '/conversation/test-conversation';
-export const QUESTION = 'Is wudu broken by sleeping?';
+export const LIBRARY_QUESTION = 'Is wudu broken by sleeping?';
+/** It has a detail that the library lacks, so the companion answers it. */
+export const QUESTION = 'Is wudu broken by sleeping in a hammock?';
 
 export async function askQuestion(question = QUESTION) {
   await enterText('Your question', question);

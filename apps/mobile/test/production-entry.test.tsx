@@ -80,7 +80,6 @@ it('onboards and answers a question through the production adapters', async () =
   await pressButton('Continue');
   await pressButton('Get started');
   await pressControl('tab', 'Ask');
-  await pressButton('New question');
   await askQuestion();
   await pressButton('Agree and continue');
 

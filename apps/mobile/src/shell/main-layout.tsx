@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
+import { AnswerRequestsProvider } from '../features/ask/conversation/answer-requests';
 import { Text } from '../ui';
 
 function renderHeaderTitle({ children }: { children: string }): ReactNode {
@@ -14,17 +15,19 @@ function renderHeaderTitle({ children }: { children: string }): ReactNode {
 export function MainLayout(): ReactNode {
   const { theme } = useUnistyles();
   return (
-    <Stack
-      screenOptions={{
-        title: '',
-        headerTitle: renderHeaderTitle,
-        headerTitleAlign: 'center',
-        headerTintColor: theme.colors.primary,
-        headerShadowVisible: false,
-        headerBackButtonDisplayMode: 'minimal',
-      }}
-    >
-      <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-    </Stack>
+    <AnswerRequestsProvider>
+      <Stack
+        screenOptions={{
+          title: '',
+          headerTitle: renderHeaderTitle,
+          headerTitleAlign: 'center',
+          headerTintColor: theme.colors.primary,
+          headerShadowVisible: false,
+          headerBackButtonDisplayMode: 'minimal',
+        }}
+      >
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+    </AnswerRequestsProvider>
   );
 }

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FAKE_REFUSAL_TEXT } from '../../dev/simulated-device';
-import { askQuestion, CONVERSATION_ROUTE, QUESTION } from '../ask-actions';
+import { askQuestion, CONVERSATION_ROUTE, createChatMock, QUESTION } from '../ask-actions';
 import { renderApp } from '../render-app';
 import { pressButton } from '../user-actions';
 
@@ -19,6 +19,27 @@ it.each([
 
   await screen.findByText('The four schools');
   expect(screen.getAllByText(QUESTION)).toHaveLength(1);
+});
+
+it('answers the first of two offline questions above the second', async () => {
+  const chat = createChatMock({ summary: 'Reply one' });
+  const { device } = await renderApp({
+    route: CONVERSATION_ROUTE,
+    deviceState: { isOnline: false },
+    aiService: { chat },
+  });
+  await askQuestion('Query one');
+  await screen.findByText("You're offline");
+  await askQuestion('Query two');
+  await screen.findByText("This question hasn't been answered yet.");
+  await screen.findByText("You're offline");
+
+  device.setState({ isOnline: true });
+  fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]);
+
+  await screen.findByText('The four schools');
+  const texts = screen.getAllByText(/^(Query|Reply) /).map(({ props }) => props.children);
+  expect(texts).toEqual(['Query one', 'Reply one', 'Query two']);
 });
 
 it('shows a refusal verbatim', async () => {

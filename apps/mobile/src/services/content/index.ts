@@ -1,3 +1,9 @@
 export { ContentPlaceholder } from './content-placeholder';
 export { mapContent, useContent, useContents, type ContentState } from './use-content';
-export { getVersesPath, useArabicVerses, useQuranEvidence } from './use-quran-text';
+export {
+  getVersesPath,
+  listEvidencePaths,
+  selectQuranEvidence,
+  useArabicVerses,
+  useQuranEvidence,
+} from './use-quran-text';

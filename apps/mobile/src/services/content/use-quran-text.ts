@@ -13,21 +13,29 @@ export function useArabicVerses(surahNumber: number): ContentState<string[]> {
   return useContent(getVersesPath('uthmani', surahNumber));
 }
 
+export function listEvidencePaths({ surahNumber }: VerseRange, language: Language): string[] {
+  return [getVersesPath('uthmani', surahNumber), getVersesPath(language, surahNumber)];
+}
+
+/** `editions` holds the files that `listEvidencePaths` names. */
+export function selectQuranEvidence(
+  range: VerseRange,
+  language: Language,
+  editions: string[][],
+): QuranEvidence {
+  const [arabicVerses = [], translatedVerses = []] = editions.map((verses) =>
+    verses.slice(range.firstVerse - 1, range.lastVerse),
+  );
+  return createQuranEvidence(
+    { ref: formatQuranRef(range), arabicVerses, translatedVerses },
+    language,
+  );
+}
+
 export function useQuranEvidence(
   range: VerseRange,
   language: Language,
 ): ContentState<QuranEvidence> {
-  const { surahNumber, firstVerse, lastVerse } = range;
-  const state = useContents<[string[], string[]]>([
-    getVersesPath('uthmani', surahNumber),
-    getVersesPath(language, surahNumber),
-  ]);
-  return mapContent(state, ([arabicVerses, translatedVerses]) => {
-    const verseTexts = {
-      ref: formatQuranRef(range),
-      arabicVerses: arabicVerses.slice(firstVerse - 1, lastVerse),
-      translatedVerses: translatedVerses.slice(firstVerse - 1, lastVerse),
-    };
-    return createQuranEvidence(verseTexts, language);
-  });
+  const state = useContents<string[][]>(listEvidencePaths(range, language));
+  return mapContent(state, (editions) => selectQuranEvidence(range, language, editions));
 }

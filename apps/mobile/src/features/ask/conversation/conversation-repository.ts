@@ -13,6 +13,8 @@ import {
 import { mapFromStoredAnswer, mapToStoredAnswer } from './stored-answer';
 
 const MAX_TITLE_LENGTH = 100;
+/** Leaves a timestamp free for a reply that arrives after the next question. */
+const MIN_MESSAGE_INTERVAL_MS = 2;
 
 interface NewMessage extends Pick<Message, 'conversationId' | 'role' | 'text' | 'sections'> {
   viaVoice?: boolean;
@@ -24,10 +26,13 @@ export interface ConversationRepository {
   queryConversations(): RxQuery<Conversation, RxDocument<Conversation>[]>;
   /** Oldest first. */
   queryMessages(conversationId: string): RxQuery<StoredMessage, RxDocument<StoredMessage>[]>;
+  queryAllMessages(): RxQuery<StoredMessage, RxDocument<StoredMessage>[]>;
   /** The user's messages in every conversation, in no particular order. */
   listQuestionsSince(date: Date): Promise<StoredMessage[]>;
-  /** The first message creates its conversation and gives it a title. */
-  addMessage(message: NewMessage): Promise<void>;
+  /** The first message creates its conversation and gives it a title. Resolves to the message's ID. */
+  addMessage(message: NewMessage): Promise<string>;
+  /** Stores `reply` directly after `question`, even when later questions exist. */
+  addReply(question: Message, reply: Pick<Message, 'text' | 'sections'>): Promise<void>;
   savePhotoContext(messageId: string, photoContext: string): Promise<void>;
   deleteConversation(conversationId: string): Promise<void>;
 }
@@ -43,7 +48,9 @@ function createTitle(text: string): string {
 
 /** Later than `previousTimestamp` even when the clock was set back, so that order is kept. */
 function createNextTimestamp(previousTimestamp: string | undefined): string {
-  const earliestTime = previousTimestamp ? Date.parse(previousTimestamp) + 1 : 0;
+  const earliestTime = previousTimestamp
+    ? Date.parse(previousTimestamp) + MIN_MESSAGE_INTERVAL_MS
+    : 0;
   return new Date(Math.max(Date.now(), earliestTime)).toISOString();
 }
 
@@ -74,14 +81,31 @@ export function createConversationRepository(
     return { path, width, height };
   }
 
+  async function insertMessage(
+    { photo, sections, viaVoice = false, ...message }: NewMessage,
+    createdAt: string,
+  ): Promise<string> {
+    const id = cryptography.createUuid();
+    await messages.insert({
+      ...message,
+      id,
+      viaVoice,
+      createdAt,
+      photo: photo && (await savePhoto(id, photo)),
+      sections: sections && mapToStoredAnswer(sections),
+    });
+    return id;
+  }
+
   return {
     queryConversations: () => conversations.find({ sort: [{ updatedAt: 'desc' }] }),
     queryMessages,
+    queryAllMessages: () => messages.find(),
     listQuestionsSince: (date) =>
       messages.find({ selector: { role: 'user', createdAt: { $gte: date.toISOString() } } }).exec(),
 
     // The conversation is written first and deleted last, so that a crash orphans no message.
-    async addMessage({ photo, sections, viaVoice = false, ...message }) {
+    async addMessage(message) {
       const conversation = await conversations.findOne(message.conversationId).exec();
       const createdAt = createNextTimestamp(conversation?.updatedAt);
       if (conversation) {
@@ -94,16 +118,12 @@ export function createConversationRepository(
           updatedAt: createdAt,
         });
       }
-      const id = cryptography.createUuid();
-      const storedPhoto = photo && (await savePhoto(id, photo));
-      await messages.insert({
-        ...message,
-        id,
-        viaVoice,
-        createdAt,
-        photo: storedPhoto,
-        sections: sections && mapToStoredAnswer(sections),
-      });
+      return insertMessage(message, createdAt);
+    },
+
+    async addReply({ conversationId, createdAt }, reply) {
+      const replyTime = new Date(Date.parse(createdAt) + 1);
+      await insertMessage({ ...reply, conversationId, role: 'assistant' }, replyTime.toISOString());
     },
 
     async savePhotoContext(messageId, photoContext) {

@@ -59,6 +59,11 @@ export function SummarySection({ answer }: { answer: Answer }): ReactNode {
       }
     >
       <Card>
+        {answer.isFromLibrary && (
+          <Text role="heading" variant="heading" color="primary" language={answer.language}>
+            {answer.topicTitle}
+          </Text>
+        )}
         <AnswerBlocks answer={answer} />
         {listPositionGroups(answer).map((group) => (
           <GroupOverview

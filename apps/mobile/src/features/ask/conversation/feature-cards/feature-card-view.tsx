@@ -25,7 +25,13 @@ export function FeatureCardView({ card }: { card: FeatureCard }): ReactNode {
     case 'ingredient':
       return (
         <Section title={t('cards.ingredient')}>
-          <FindingCard finding={{ ...card.ingredient, ingredients: [card.ingredient] }} />
+          <FindingCard
+            finding={{
+              ...card.ingredient,
+              key: card.ingredient.ruleId,
+              ingredients: [card.ingredient],
+            }}
+          />
         </Section>
       );
   }
