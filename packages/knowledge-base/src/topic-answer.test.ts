@@ -8,7 +8,7 @@ const NO_SOURCES = { quran: [], hadith: [] };
 
 describe('createTopicAnswer', () => {
   it('pairs a translated position with its citation and its English text', () => {
-    const topic = getTopic('fasting-vomiting', 'ur');
+    const topic = getTopic('fasting-forgetful-eating', 'ur');
 
     const answer = createTopicAnswer(topic, NO_SOURCES);
 
