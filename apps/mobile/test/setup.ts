@@ -28,6 +28,9 @@ jest.mock('../src/bundled-modules', () => {
   };
 });
 
+// React's development build captures a stack for every element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 const missingKeyMessages: string[] = [];

@@ -1,10 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -48,9 +49,21 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   );
 }
 
+/** A deep link opens above Home, which then need not render until the user goes back to it. */
+function LazyTabContent({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  return wasFocused && children;
+}
+
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <LazyTabContent>{children}</LazyTabContent>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}
