@@ -1,4 +1,5 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { createFakeDependencies } from '../dev/create-fake-dependencies';
 import { FAKE_MODEL_PROVIDER_NAME } from '../dev/fakes/ai-service';
 import { createFakeFileStore } from '../dev/fakes/file-store';
@@ -9,6 +10,7 @@ import { createSqliteStorage } from '../src/database/sqlite-storage';
 import type { AiService } from '../src/ports/ai-service';
 import type { Dependencies } from '../src/ports/dependencies';
 import { App } from '../src/shell/app';
+import { AppProviders } from '../src/shell/app-providers';
 import { createLibsqlConnection } from '../dev/harness/libsql-connection';
 import { createNodeBundledContent } from './node-bundled-content';
 import { nodeCryptography } from '../dev/harness/node-cryptography';
@@ -24,16 +26,13 @@ interface RenderAppOptions extends Partial<Omit<Dependencies, 'aiService'>> {
   wrapper?: React.ComponentType<React.PropsWithChildren>;
 }
 
-/** Renders the real routes on real SQLite, with a fake behind every other port. */
-export async function renderApp({
-  route = '/',
+async function createTestDevice({
   settings,
   deviceState,
   seed,
   aiService,
-  wrapper,
   ...ports
-}: RenderAppOptions = {}) {
+}: RenderAppOptions) {
   const device = createSimulatedDevice(deviceState);
   const files = new Map<string, string>();
   const fakes = createFakeDependencies(device, {
@@ -49,10 +48,34 @@ export async function renderApp({
     { onboarded: true, consentedProvider: FAKE_MODEL_PROVIDER_NAME, ...settings },
     seed,
   );
+  return { dependencies, device, files };
+}
+
+function waitForText() {
+  return waitFor(() =>
+    expect(screen.queryAllByText(/./, { includeHiddenElements: true })).not.toHaveLength(0),
+  );
+}
+
+/** Renders `element` with the app's providers and no navigator, so it must not contain a `Screen`. */
+export async function renderComponent(element: React.ReactNode, options: RenderAppOptions = {}) {
+  const testDevice = await createTestDevice(options);
+  render(
+    <AppProviders dependencies={testDevice.dependencies}>
+      <View testID="component-root">{element}</View>
+    </AppProviders>,
+  );
+  await screen.findByTestId('component-root');
+  return testDevice;
+}
+
+/** Renders the real routes on real SQLite, with a fake behind every other port. */
+export async function renderApp({ route = '/', wrapper, ...options }: RenderAppOptions = {}) {
+  const { dependencies, device, files } = await createTestDevice(options);
 
   async function launchApp(initialUrl: string) {
     render(<App dependencies={dependencies} initialUrl={initialUrl} />, { wrapper });
-    await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0));
+    await waitForText();
   }
 
   /** Simulates killing the app and opening it at `initialUrl` with the same stored data. */

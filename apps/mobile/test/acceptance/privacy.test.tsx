@@ -4,15 +4,13 @@ import { Platform } from 'react-native';
 import { renderApp } from '../render-app';
 import { pressButton, pressControl } from '../user-actions';
 
-it.each([
-  ['call audio', /microphone’s sound goes to our server/],
-  ['narration', /which story, page and language/],
-  ['the product lookup', /Open Food Facts/],
-  ["the platform's own traffic", Platform.OS === 'ios' ? /iCloud/ : /ML Kit/],
-])('discloses %s', async (_topic, expectedText) => {
+it("discloses call audio, narration, the product lookup and the platform's own traffic", async () => {
   await renderApp({ route: '/privacy' });
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(await screen.findByText(/microphone’s sound goes to our server/)).toBeOnTheScreen();
+  expect(screen.getByText(/which story, page and language/)).toBeOnTheScreen();
+  expect(screen.getByText(/Open Food Facts/)).toBeOnTheScreen();
+  expect(screen.getByText(Platform.OS === 'ios' ? /iCloud/ : /ML Kit/)).toBeOnTheScreen();
 });
 
 it("credits the Qur'an translators", async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { askQuestion, CONVERSATION_ROUTE, createChatMock } from '../ask-actions';
-import { renderApp } from '../render-app';
-import { pressButton, pressControl } from '../user-actions';
+import { createFakeAnswer } from '../../../../dev/fakes/chat-service';
+import { renderComponent } from '../../../../test/render-app';
+import { pressButton, pressControl } from '../../../../test/user-actions';
+import { AssistantMessage } from './assistant-message';
 
 const syntheticHadith = {
   ref: 'abudawud:9999',
@@ -22,15 +23,12 @@ function createHanafiSource(englishText) {
   return { schoolSources: { hanafi, maliki: null, shafii: null, hanbali: null } };
 }
 
-async function renderAnswer(overrides, { aiService = {}, settings = {} } = {}) {
-  const app = await renderApp({
-    route: CONVERSATION_ROUTE,
-    settings,
-    aiService: { chat: createChatMock(overrides), ...aiService },
-  });
-  await askQuestion();
-  await screen.findByText('The four schools');
-  return app;
+function renderAnswer(overrides, options) {
+  const sections = { ...createFakeAnswer('en'), ...overrides };
+  return renderComponent(
+    <AssistantMessage message={{ text: sections.summary, sections }} />,
+    options,
+  );
 }
 
 it('puts the preferred school first and keeps all four', async () => {

@@ -1,0 +1,59 @@
+import { useFonts } from 'expo-font';
+import { SplashScreen } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { DatabaseContext } from '../database/database-context';
+import { ResetContext } from '../database/reset-context';
+import { DependenciesContext, type Dependencies } from '../ports/dependencies';
+import { SettingsProvider } from '../services/preferences';
+import { FONT_ASSETS } from '../ui/theme/font-assets';
+import { AppearanceProvider } from './appearance-provider';
+import { FailureView } from './failure-view';
+import { useDatabaseSession } from './use-database-session';
+
+interface AppProvidersProps {
+  dependencies: Dependencies;
+  children: ReactNode;
+}
+
+function DatabaseProviders({ dependencies, children }: AppProvidersProps): ReactNode {
+  const { state, retry, resetApp } = useDatabaseSession(dependencies);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = state.status !== 'opening' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (state.status !== 'open') {
+    return (
+      <AppearanceProvider>
+        <FailureView kind={state.resetRequest ? 'reset' : 'database'} onRetry={retry} />
+      </AppearanceProvider>
+    );
+  }
+  return (
+    <DatabaseContext value={state.database}>
+      <ResetContext value={resetApp}>
+        <SettingsProvider>
+          <AppearanceProvider>{children}</AppearanceProvider>
+        </SettingsProvider>
+      </ResetContext>
+    </DatabaseContext>
+  );
+}
+
+/** Renders `children` once the database, the settings and the fonts have loaded. */
+export function AppProviders(props: AppProvidersProps): ReactNode {
+  return (
+    <DependenciesContext value={props.dependencies}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <DatabaseProviders {...props} />
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </DependenciesContext>
+  );
+}
