@@ -6,6 +6,7 @@ import { resetCallModels } from '../dev/harness/call-models';
 import {
   CHAT_REQUEST,
   createDraft,
+  getTaskName,
   readChatEvents,
   respondWithDraft,
 } from '../dev/harness/chat-fixtures';
@@ -39,6 +40,10 @@ afterAll(() => Promise.all([close(), proxy.stopListening()]));
 
 function configureModel(options: CompletionOptions) {
   modelServer.handle('/chat/completions', respondWithDraft(createDraft(), options));
+}
+
+function listDraftRequests() {
+  return modelServer.requests.filter((request) => getTaskName(request) === 'answer');
 }
 
 /** Holds every model stream open until the returned function is called. */
@@ -116,7 +121,7 @@ describe('rate limits', () => {
       isAnswered(proxiedServer, { 'x-forwarded-for': `192.0.2.${index}` }),
     );
 
-    expect(modelServer.requests).toHaveLength(20);
+    expect(listDraftRequests()).toHaveLength(20);
   });
 });
 
@@ -167,7 +172,7 @@ describe('one process', () => {
     for (const controller of controllers) controller.abort();
     configureModel({});
 
-    const abortFlags = await Promise.all(modelServer.requests.map(({ wasAborted }) => wasAborted));
+    const abortFlags = await Promise.all(listDraftRequests().map(({ wasAborted }) => wasAborted));
     expect(abortFlags).toEqual(Array(20).fill(true));
     expect(await isAnswered(server)).toBe(true);
   });

@@ -20,7 +20,7 @@ function PlainReply({ answer }: { answer: Answer }): ReactNode {
 }
 
 export function AnswerView({ answer }: { answer: Answer }): ReactNode {
-  const { t } = useTranslation('ask/conversation/answer');
+  const { t } = useTranslation('ask/conversation');
   if (answer.isPlainReply) return <PlainReply answer={answer} />;
 
   const { quran, hadith } = answer;
@@ -30,20 +30,22 @@ export function AnswerView({ answer }: { answer: Answer }): ReactNode {
     <Column gap="xl">
       <SummarySection answer={answer} />
       {(quran.length > 0 || showsEmptySections) && (
-        <Section title={t('quran')}>
-          {quran.length === 0 && <Text color="textMuted">{t('noQuran')}</Text>}
+        <Section title={t('answer.quran')}>
+          {quran.length === 0 && <Text color="textMuted">{t('answer.noQuran')}</Text>}
           <SourceCards quran={quran} />
         </Section>
       )}
       {(hadith.length > 0 || showsEmptySections) && (
-        <Section title={t('hadith')}>
-          {hadith.length === 0 && <Text color="textMuted">{t('noHadith')}</Text>}
+        <Section title={t('answer.hadith')}>
+          {hadith.length === 0 && <Text color="textMuted">{t('answer.noHadith')}</Text>}
           <SourceCards hadith={hadith} />
         </Section>
       )}
       {showsEmptySections && <SchoolsSection answer={answer} />}
       <SearchResultsSection answer={answer} />
-      <Notice message={t(answer.isFromLibrary ? 'libraryDisclaimer' : 'disclaimer')} />
+      <Notice
+        message={t(answer.isFromLibrary ? 'answer.libraryDisclaimer' : 'answer.disclaimer')}
+      />
     </Column>
   );
 }

@@ -8,8 +8,8 @@ import { Badge, Column, Row, spacing, Text } from '../../../../ui';
 import type { PositionGroup } from './position-groups';
 
 export function UncheckedBadge(): ReactNode {
-  const { t } = useTranslation('ask/conversation/answer');
-  return <Badge tone="warning" icon={TriangleAlert} label={t('schools.unchecked')} />;
+  const { t } = useTranslation('ask/conversation');
+  return <Badge tone="warning" icon={TriangleAlert} label={t('answer.schools.unchecked')} />;
 }
 
 interface SchoolPositionProps {
@@ -19,7 +19,7 @@ interface SchoolPositionProps {
 }
 
 export function SchoolPosition({ school, group, isEnglishShown }: SchoolPositionProps): ReactNode {
-  const { t } = useTranslation(['ask/conversation/answer', 'common']);
+  const { t } = useTranslation(['ask/conversation', 'common']);
   const isPreferred = useSettingValue(schoolSetting) === school;
   const source = group.schoolSources[school];
   const englishText = isEnglishShown ? source?.englishText : undefined;
@@ -29,7 +29,7 @@ export function SchoolPosition({ school, group, isEnglishShown }: SchoolPosition
         <Text role="heading" variant="label" weight="bold">
           {t(`common:schools.${school}`)}
         </Text>
-        {isPreferred && <Badge tone="primary" label={t('schools.preferred')} />}
+        {isPreferred && <Badge tone="primary" label={t('answer.schools.preferred')} />}
         {!source && <UncheckedBadge />}
       </Row>
       <Text selectable language={englishText ? 'en' : group.language}>

@@ -10,7 +10,7 @@ import { SchoolPosition } from './school-position';
 import { useMissingPositionsText } from './use-missing-positions-text';
 
 function GroupPositions({ group }: { group: PositionGroup }): ReactNode {
-  const { t } = useTranslation('ask/conversation/answer');
+  const { t } = useTranslation('ask/conversation');
   const interfaceLanguage = useLanguage();
   const schools = useOrderedSchools().filter((school) => group.schools[school] !== '');
   const missingText = useMissingPositionsText()(group);
@@ -24,7 +24,7 @@ function GroupPositions({ group }: { group: PositionGroup }): ReactNode {
             {group.title}
           </Text>
           {group.language === 'en' && interfaceLanguage !== 'en' && (
-            <Badge icon={Languages} label={t('schools.original')} />
+            <Badge icon={Languages} label={t('answer.schools.original')} />
           )}
         </Row>
       )}
@@ -43,11 +43,13 @@ function GroupPositions({ group }: { group: PositionGroup }): ReactNode {
         <Row gap="none" justify="space-between" wraps>
           <Badge
             icon={Languages}
-            label={t(isEnglishShown ? 'schools.original' : 'schools.translated')}
+            label={t(isEnglishShown ? 'answer.schools.original' : 'answer.schools.translated')}
           />
           <Button
             variant="plain"
-            label={t(isEnglishShown ? 'schools.showTranslation' : 'schools.showEnglish')}
+            label={t(
+              isEnglishShown ? 'answer.schools.showTranslation' : 'answer.schools.showEnglish',
+            )}
             onPress={() => setIsEnglishShown(!isEnglishShown)}
           />
         </Row>
@@ -57,14 +59,14 @@ function GroupPositions({ group }: { group: PositionGroup }): ReactNode {
 }
 
 export function SchoolsSection({ answer }: { answer: Answer }): ReactNode {
-  const { t } = useTranslation('ask/conversation/answer');
+  const { t } = useTranslation('ask/conversation');
   const groups = listPositionGroups(answer);
   return (
-    <Section title={t('schools.title')}>
+    <Section title={t('answer.schools.title')}>
       <Column gap="lg">
         {groups.length === 0 && (
           <Text color="textMuted">
-            {t(answer.isOutsideFiqh ? 'schools.outsideFiqh' : 'schools.allMissing')}
+            {t(answer.isOutsideFiqh ? 'answer.schools.outsideFiqh' : 'answer.schools.allMissing')}
           </Text>
         )}
         {groups.map((group) => (
@@ -73,7 +75,7 @@ export function SchoolsSection({ answer }: { answer: Answer }): ReactNode {
       </Column>
       {hasCitedPosition(groups) && (
         <Text variant="caption" color="textMuted">
-          {t('schools.provenance')}
+          {t('answer.schools.provenance')}
         </Text>
       )}
     </Section>

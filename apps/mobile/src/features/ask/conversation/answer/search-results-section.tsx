@@ -1,4 +1,5 @@
 import type { Answer } from '@companion/contracts/chat';
+import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { SourceCards } from './source-cards';
 
 /** Starts closed when the model has read the results and cited none of them. */
 export function SearchResultsSection({ answer }: { answer: Answer }): ReactNode {
-  const { t } = useTranslation('ask/conversation/answer');
+  const { t } = useTranslation('ask/conversation');
   const [isOpened, setIsOpened] = useState(false);
   const { topics = [], quran = [], hadith = [] } = answer.searchResults ?? {};
   if (topics.length + quran.length + hadith.length === 0) return null;
@@ -19,15 +20,15 @@ export function SearchResultsSection({ answer }: { answer: Answer }): ReactNode 
       <Button
         variant="secondary"
         icon={Search}
-        label={t('searchResults.show')}
+        label={t('answer.searchResults.show')}
         onPress={() => setIsOpened(true)}
       />
     );
   }
   return (
-    <Section title={t('searchResults.title')}>
+    <Section title={t('answer.searchResults.title')}>
       <Text variant="caption" color="textMuted">
-        {t('searchResults.caveat')}
+        {t('answer.searchResults.caveat')}
       </Text>
       {topics.length > 0 && (
         <ListGroup>
@@ -37,6 +38,7 @@ export function SearchResultsSection({ answer }: { answer: Answer }): ReactNode 
               icon={Library}
               title={title}
               titleLanguage={detectScriptLanguage(title, answer.language)}
+              onPress={() => router.push(`/topics/${id}`)}
             />
           ))}
         </ListGroup>

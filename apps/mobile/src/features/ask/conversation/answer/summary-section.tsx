@@ -17,7 +17,7 @@ interface GroupOverviewProps {
 
 /** What the user would otherwise scroll past the evidence for: agreement, and their own school. */
 function GroupOverview({ group, isTitleShown }: GroupOverviewProps): ReactNode {
-  const { t } = useTranslation(['ask/conversation/answer', 'common']);
+  const { t } = useTranslation(['ask/conversation', 'common']);
   const preference = useSettingValue(schoolSetting);
   const school = preference !== 'all' && group.schools[preference] !== '' ? preference : undefined;
   if (!school && !group.isAgreed) return null;
@@ -33,10 +33,12 @@ function GroupOverview({ group, isTitleShown }: GroupOverviewProps): ReactNode {
         <Row gap="sm" wraps>
           {school && (
             <Text variant="label" weight="bold" color="primary">
-              {t('schools.own', { school: t(`common:schools.${school}`) })}
+              {t('answer.schools.own', { school: t(`common:schools.${school}`) })}
             </Text>
           )}
-          {group.isAgreed && <Badge tone="success" icon={CheckCheck} label={t('schools.agreed')} />}
+          {group.isAgreed && (
+            <Badge tone="success" icon={CheckCheck} label={t('answer.schools.agreed')} />
+          )}
           {school && !group.schoolSources[school] && <UncheckedBadge />}
         </Row>
         {school && (
@@ -50,12 +52,14 @@ function GroupOverview({ group, isTitleShown }: GroupOverviewProps): ReactNode {
 }
 
 export function SummarySection({ answer }: { answer: Answer }): ReactNode {
-  const { t } = useTranslation('ask/conversation/answer');
+  const { t } = useTranslation('ask/conversation');
   return (
     <Section
-      title={t('summary')}
+      title={t('answer.summary')}
       action={
-        answer.isFromLibrary && <Badge tone="primary" icon={Library} label={t('fromLibrary')} />
+        answer.isFromLibrary && (
+          <Badge tone="primary" icon={Library} label={t('answer.fromLibrary')} />
+        )
       }
     >
       <Card>
@@ -74,7 +78,7 @@ export function SummarySection({ answer }: { answer: Answer }): ReactNode {
         ))}
       </Card>
       {answer.needsReferral && (
-        <Notice tone="warning" icon={GraduationCap} message={t('referral')} />
+        <Notice tone="warning" icon={GraduationCap} message={t('answer.referral')} />
       )}
     </Section>
   );

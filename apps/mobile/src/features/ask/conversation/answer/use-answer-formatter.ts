@@ -14,7 +14,7 @@ function joinTexts(texts: (string | false | undefined)[], separator = '\n'): str
 
 /** Returns a function that writes an answer as plain text, with every label that qualifies it. */
 export function useAnswerFormatter(): (answer: Answer) => string {
-  const { t } = useTranslation(['ask/conversation/answer', 'common']);
+  const { t } = useTranslation(['ask/conversation', 'common']);
   const getSourceLabel = useSourceLabel();
   const getCitationLabel = useCitationLabel();
   const getMissingPositionsText = useMissingPositionsText();
@@ -28,13 +28,13 @@ export function useAnswerFormatter(): (answer: Answer) => string {
     return joinTexts([
       t(`common:schools.${school}`),
       text,
-      source ? getCitationLabel(source) : t('schools.unchecked'),
-      source !== null && source.englishText !== text && t('schools.translated'),
+      source ? getCitationLabel(source) : t('answer.schools.unchecked'),
+      source !== null && source.englishText !== text && t('answer.schools.translated'),
     ]);
   }
 
   function formatTitle(title: string | null): string {
-    return title === null ? '' : t('schools.topic', { title });
+    return title === null ? '' : t('answer.schools.topic', { title });
   }
 
   return (answer) => {
@@ -43,20 +43,21 @@ export function useAnswerFormatter(): (answer: Answer) => string {
       [
         formatTitle(answer.topicTitle),
         answer.summary,
-        answer.needsReferral && t('referral'),
+        answer.needsReferral && t('answer.referral'),
         ...answer.quran.map(({ ref, arabicText, text, translator }) =>
           joinTexts([getSourceLabel(ref), arabicText, text, translator]),
         ),
         ...answer.hadith.map(formatHadith),
-        answer.isOutsideFiqh && t('schools.outsideFiqh'),
+        answer.isOutsideFiqh && t('answer.schools.outsideFiqh'),
         ...groups.flatMap((group) => [
           groups.length > 1 && formatTitle(group.title),
-          group.isAgreed && t('schools.agreed'),
+          group.isAgreed && t('answer.schools.agreed'),
           ...schools.map((school) => formatPosition(group, school)),
           getMissingPositionsText(group),
         ]),
-        hasCitedPosition(groups) && t('schools.provenance'),
-        !answer.isPlainReply && t(answer.isFromLibrary ? 'libraryDisclaimer' : 'disclaimer'),
+        hasCitedPosition(groups) && t('answer.schools.provenance'),
+        !answer.isPlainReply &&
+          t(answer.isFromLibrary ? 'answer.libraryDisclaimer' : 'answer.disclaimer'),
       ],
       PARAGRAPH_BREAK,
     );
