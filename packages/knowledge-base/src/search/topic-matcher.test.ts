@@ -66,9 +66,9 @@ describe('a strong match', () => {
   );
 
   it('is found for a new subject in a conversation', () => {
-    const match = findBestMatch('Are tattoos haram?', { previousQuestions: [SLEEP_QUESTION] });
+    const match = findBestMatch('Is chess haram?', { previousQuestions: [SLEEP_QUESTION] });
 
-    expect(match).toMatchObject({ topicId: 'body-tattoos', isStrongMatch: true });
+    expect(match).toMatchObject({ topicId: 'society-chess-cards-dice', isStrongMatch: true });
   });
 });
 

@@ -63,6 +63,15 @@ function isConclusive([best, second]: RankedTopic[]): boolean {
   return coversQuestion && !isNarrower && hasLead;
 }
 
+/** After a question on fasting, "Can I smoke?" is closer to smoking while fasting than to smoking. */
+function isChangedByContext(ranking: RankedTopic[], contextRanking: RankedTopic[]): boolean {
+  const fittingIds = ranking
+    .filter(({ queryCoverage }, index) => index === 0 || queryCoverage === 1)
+    .map(({ topicId }) => topicId);
+  const contextChoice = contextRanking.find(({ topicId }) => fittingIds.includes(topicId));
+  return contextChoice !== undefined && contextChoice.topicId !== fittingIds[0];
+}
+
 function createMatches(ranking: RankedTopic[], isFirstStrong: boolean): TopicMatch[] {
   return ranking
     .filter(
@@ -106,7 +115,7 @@ export function createTopicMatcher(index: TopicIndex): TopicMatcher {
     if (contextRanking && isFollowUp(question)) return createMatches(contextRanking, false);
 
     const ranking = rankTopics({ terms, isPartial });
-    const dependsOnHistory = contextRanking && contextRanking[0]?.topicId !== ranking[0]?.topicId;
+    const dependsOnHistory = contextRanking && isChangedByContext(ranking, contextRanking);
     const isEligible = !hasPhoto && !isPartial && !dependsOnHistory;
     return createMatches(ranking, isEligible && isConclusive(ranking) && !detectSelfHarm(question));
   };

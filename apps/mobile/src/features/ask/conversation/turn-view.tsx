@@ -77,7 +77,7 @@ export function TurnView({ turn, isLast }: { turn: Turn; isLast: boolean }): Rea
       {isLast && replies.at(-1)?.sections?.isFromLibrary && (
         <AskCompanionButton question={question} />
       )}
-      {(isLast || (isUnanswered && !isAnsweredByCard)) && <RelatedTopics turn={turn} />}
+      {(isLast || isUnanswered) && !isAnsweredByCard && <RelatedTopics turn={turn} />}
     </Column>
   );
 }

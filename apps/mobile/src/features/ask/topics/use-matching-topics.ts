@@ -10,16 +10,17 @@ import { getIndexPath, getMatcher } from './matcher-cache';
 import { getCatalogPath, selectTopics } from './use-catalog';
 
 /** A topic below this score shares little more than one common word with the question. */
-const MIN_LISTED_SCORE = 0.45;
+const MIN_LISTED_SCORE = 0.48;
+const MIN_SHARE_OF_BEST_SCORE = 0.65;
 /** The closest topics to "I want to die" are about funerals. */
 const CRISIS_TOPIC_IDS = ['character-suicidal-thoughts', 'character-anxiety-despair'];
 
 function listTopicIds(index: TopicIndex, query: TopicQuery): string[] {
   if (query.question.trim() === '') return [];
   if (detectSelfHarm(query.question)) return CRISIS_TOPIC_IDS;
-  return getMatcher(index)(query)
-    .filter(({ score }) => score >= MIN_LISTED_SCORE)
-    .map(({ topicId }) => topicId);
+  const matches = getMatcher(index)(query);
+  const minScore = Math.max(MIN_LISTED_SCORE, MIN_SHARE_OF_BEST_SCORE * (matches[0]?.score ?? 0));
+  return matches.filter(({ score }) => score >= minScore).map(({ topicId }) => topicId);
 }
 
 /** The topics closest to `text`, best first. */
