@@ -1,3 +1,5 @@
+import type { VerseRange } from './source-ref';
+
 // The formats of the generated footnote and tafsir assets, which hold one surah each.
 
 export interface VerseFootnotes {
@@ -8,8 +10,6 @@ export interface VerseFootnotes {
 
 export type FootnotesByVerseNumber = Record<number, VerseFootnotes>;
 
-export interface TafsirEntry {
-  firstVerse: number;
-  lastVerse: number;
+export interface TafsirComment extends VerseRange {
   text: string;
 }

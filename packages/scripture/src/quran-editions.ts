@@ -2,7 +2,7 @@ import type { QuranEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
 import editions from '../generated/quran/editions.json';
 import type { VerseRange } from './source-ref';
-import type { VerseKey } from './verse-ids';
+import { containsVerse, type VerseKey } from './verse-ids';
 
 const END_OF_VERSE_MARK = '\u06dd';
 
@@ -19,12 +19,7 @@ export function hasPublishedTranslations(): boolean {
 /** False when the edition's text of any verse in `range` is wrong or missing. */
 export function isTranslationAvailable(range: VerseRange, language: Language): boolean {
   const unavailableVerses: VerseKey[] = editions[language].unavailableVerses;
-  return !unavailableVerses.some(
-    ({ surahNumber, verseNumber }) =>
-      surahNumber === range.surahNumber &&
-      verseNumber >= range.firstVerse &&
-      verseNumber <= range.lastVerse,
-  );
+  return !unavailableVerses.some((verseKey) => containsVerse(range, verseKey));
 }
 
 interface VerseTexts {

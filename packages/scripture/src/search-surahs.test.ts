@@ -65,7 +65,10 @@ describe('searchSurahs', () => {
     expect(searchSurahs(query).surahs).toHaveLength(114);
   });
 
-  it.each(['115', '0', 'vvv', 'Kahf 111', '.*'])('finds nothing for "%s"', (query) => {
-    expect(searchSurahs(query).surahs).toEqual([]);
-  });
+  it.each(['115', '0', 'vvv', 'mercy', 'water', 'Kahf 111', '.*'])(
+    'finds nothing for "%s"',
+    (query) => {
+      expect(searchSurahs(query).surahs).toEqual([]);
+    },
+  );
 });

@@ -5,8 +5,8 @@ import { tokenizeText } from './references/tokenize';
 import { isListedPhrase } from './references/vocabulary';
 import { SURAHS, type Surah } from './surahs';
 
-/** A single consonant starts too many names. */
-const MIN_SKELETON_PREFIX_LENGTH = 2;
+/** With fewer consonants ordinary words match names, as "mercy" would match Maryam. */
+const MIN_SKELETON_LENGTH = 3;
 
 export interface SurahSearchResult {
   /** Best match first. */
@@ -20,9 +20,8 @@ function filterSurahs(isMatch: (spellingKeys: [string, string]) => boolean): Sur
 }
 
 function searchSkeletons(key: string): Surah[] {
-  if (key === '') return [];
+  if (key.length < MIN_SKELETON_LENGTH) return [];
   const exactMatches = filterSurahs(([, bareKey]) => createSkeletonKey(bareKey) === key);
-  if (key.length < MIN_SKELETON_PREFIX_LENGTH) return exactMatches;
   return [
     ...exactMatches,
     ...filterSurahs(([, bareKey]) => createSkeletonKey(bareKey).startsWith(key)),

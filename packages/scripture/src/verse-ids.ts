@@ -1,4 +1,5 @@
 import { getSpanAt } from '@companion/text/spans';
+import type { VerseRange } from './source-ref';
 import { SURAHS } from './surahs';
 
 /** A verse ID counts through the whole Qur'an, from 1 to VERSE_COUNT. */
@@ -36,4 +37,17 @@ export function formatVerseKey(verseId: number): string {
 /** Returns "quran:2:255". */
 export function formatVerseRef(verseId: number): string {
   return `quran:${formatVerseKey(verseId)}`;
+}
+
+/** `endVerseId` is exclusive. */
+export function listVerseIds(firstVerseId: number, endVerseId: number): number[] {
+  return Array.from({ length: endVerseId - firstVerseId }, (_, index) => firstVerseId + index);
+}
+
+export function containsVerse(range: VerseRange, { surahNumber, verseNumber }: VerseKey): boolean {
+  return (
+    surahNumber === range.surahNumber &&
+    verseNumber >= range.firstVerse &&
+    verseNumber <= range.lastVerse
+  );
 }

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { LANGUAGES } from '@companion/contracts/language';
-import type { FootnotesByVerseNumber, TafsirEntry } from '@companion/scripture/quran-commentary';
+import type { FootnotesByVerseNumber, TafsirComment } from '@companion/scripture/quran-commentary';
 import { SURAHS } from '@companion/scripture/surahs';
 import {
   getTafsirFile,
@@ -15,7 +15,7 @@ import { readFootnotes } from '../quran/translations';
 
 function createFiles(): GeneratedFiles {
   const corpusDirectory = getCorpusDirectory();
-  const assets: Record<string, FootnotesByVerseNumber | TafsirEntry[]> = {};
+  const assets: Record<string, FootnotesByVerseNumber | TafsirComment[]> = {};
   for (const language of LANGUAGES) {
     readFootnotes(language, corpusDirectory).forEach((footnotes, surahIndex) => {
       if (Object.keys(footnotes).length > 0)

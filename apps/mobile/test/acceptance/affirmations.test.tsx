@@ -45,7 +45,7 @@ describe('affirmations', () => {
 
     await pressControl('link', /2:153/);
 
-    expect(await screen.findByLabelText('Copy verse 153')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Verse 2:153')).toBeOnTheScreen();
   });
 
   it('shows another for the same emotion', async () => {

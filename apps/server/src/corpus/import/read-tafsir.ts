@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { VerseRange } from '@companion/scripture/source-ref';
+import type { TafsirComment } from '@companion/scripture/quran-commentary';
 import bzip from 'seek-bzip';
 import { z } from 'zod';
 
@@ -12,10 +12,6 @@ const tafsirFileSchema = z.record(
   z.string(),
   z.union([z.string(), z.object({ text: z.string() })]),
 );
-
-export interface TafsirComment extends VerseRange {
-  text: string;
-}
 
 export function getTafsirFile(language: TafsirLanguage): string {
   return `tafsir/${language}-mukhtasar.json.bz2.b64`;

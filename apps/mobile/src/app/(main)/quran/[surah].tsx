@@ -1,1 +1,1 @@
-export { ReaderScreen as default } from '../../../features/worship/quran/reader-screen';
+export { ReaderScreen as default } from '../../../features/worship/quran/reader/reader-screen';

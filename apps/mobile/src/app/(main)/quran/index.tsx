@@ -1,1 +1,1 @@
-export { SurahListScreen as default } from '../../../features/worship/quran/surah-list-screen';
+export { QuranScreen as default } from '../../../features/worship/quran/browse/quran-screen';

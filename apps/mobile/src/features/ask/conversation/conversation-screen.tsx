@@ -16,11 +16,14 @@ import { useQuestionActions } from './use-question-actions';
 
 export function ConversationScreen(): ReactNode {
   const { t } = useTranslation(['ask/conversation', 'common']);
-  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
+  const { conversationId, draft: initialText = '' } = useLocalSearchParams<{
+    conversationId: string;
+    draft?: string;
+  }>();
   const messages = useMessages(conversationId);
   const { requests, stopRequest } = useAnswerRequests();
   const { sendQuestion } = useQuestionActions();
-  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [draft, setDraft] = useState({ ...EMPTY_DRAFT, text: initialText });
   const [isDeleted, setIsDeleted] = useState(false);
   const isEmpty = messages?.length === 0;
   const isAnswering = requests[conversationId]?.status === 'pending';

@@ -1,1 +1,2 @@
+export { hijriAdjustmentSetting } from './prayer-settings';
 export { PrayerSummaryCard } from './prayer-summary-card';

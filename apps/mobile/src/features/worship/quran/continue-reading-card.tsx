@@ -1,11 +1,12 @@
 import { getSurah } from '@companion/scripture/surahs';
-import { router } from 'expo-router';
+import { getVerseId } from '@companion/scripture/verse-ids';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettingValue } from '../../../services/preferences';
 import { Card, Column, Icon, Row, StarBadge, Text } from '../../../ui';
+import { startReading } from './open-reader';
 import { readingPositionSetting } from './reader-settings';
 import { useSurahLabels } from './use-surah-labels';
 
@@ -21,7 +22,7 @@ export function ContinueReadingCard(): ReactNode {
   return (
     <Card
       aria-label={`${title}, ${getName(surah)}, ${details}`}
-      onPress={() => router.push(`/quran/${surah.number}`)}
+      onPress={() => startReading(position ? getVerseId(position) : 1)}
     >
       <Row>
         <StarBadge icon={BookOpen} size={48} />

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
+import { useDirection } from '../../../../i18n/language-context';
 import { TurningPage } from './turning-page';
-import { usePageTurn, type PageTurnOptions } from './use-page-turn';
+import { usePageTurn, type PageTurnOptions } from '../../../../ui/use-page-turn';
 
 interface BookProps extends PageTurnOptions {
   renderPage: (pageIndex: number) => ReactNode;
@@ -11,7 +12,7 @@ interface BookProps extends PageTurnOptions {
 
 export function Book({ renderPage, ...options }: BookProps): ReactNode {
   const { pageIndex, pageCount } = options;
-  const { position, gesture } = usePageTurn(options);
+  const { position, gesture } = usePageTurn(options, useDirection());
   // From bottom to top: an earlier page lies on a later one.
   const mountedIndexes = [pageIndex + 1, pageIndex, pageIndex - 1].filter(
     (index) => index >= 0 && index < pageCount,

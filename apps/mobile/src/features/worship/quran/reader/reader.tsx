@@ -1,0 +1,103 @@
+import { getSurah } from '@companion/scripture/surahs';
+import { getVerseId, getVerseKey } from '@companion/scripture/verse-ids';
+import { Stack, useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDependencies } from '../../../../ports/dependencies';
+import { useBookmarks } from '../../../../services/bookmarks';
+import { Screen } from '../../../../ui';
+import { MushafView } from '../mushaf/mushaf-view';
+import { useSurahLabels } from '../use-surah-labels';
+import { VerseSheet } from '../verse-sheet/verse-sheet';
+import { VerseView } from '../verses/verse-view';
+import { DisplaySheet } from './display-sheet';
+import { GoToVerseSheet } from './go-to-verse-sheet';
+import { ReaderToolbar } from './reader-toolbar';
+import { usePositionSaver, type SavePosition } from './use-position-saver';
+import { useReaderView } from './use-reader-view';
+import type { ReaderViewProps } from './view-props';
+
+interface ReaderProps {
+  initialVerseId: number;
+  /** A `lookup` highlights its verse and starts with the translation. A `plan` is read without jumps. */
+  purpose: 'reading' | 'lookup' | 'plan';
+  onSavePosition?: SavePosition;
+  footer?: ReactNode;
+}
+
+export function Reader({
+  initialVerseId,
+  purpose,
+  onSavePosition,
+  footer,
+}: ReaderProps): ReactNode {
+  const { keepAwake } = useDependencies();
+  const { getName } = useSurahLabels();
+  const isFocused = useIsFocused();
+  const isLookup = purpose === 'lookup';
+  const viewSelection = useReaderView(isLookup ? 'translation' : undefined);
+  const [verseId, setVerseId] = useState(initialVerseId);
+  const [soughtVerseId, setSoughtVerseId] = useState(isLookup ? initialVerseId : undefined);
+  const [selectedVerseId, setSelectedVerseId] = useState<number>();
+  const [openSheet, setOpenSheet] = useState<'goToVerse' | 'display'>();
+  const savePosition = usePositionSaver(verseId, onSavePosition);
+  const bookmarks = useBookmarks('verse');
+  const bookmarkedRefs = useMemo(
+    () => new Set(bookmarks?.map(({ targetId }) => targetId)),
+    [bookmarks],
+  );
+  const surah = getSurah(getVerseKey(verseId).surahNumber);
+
+  useEffect(() => (isFocused ? keepAwake.acquireLock() : undefined), [isFocused, keepAwake]);
+
+  function goToVerse(verseNumber: number): void {
+    const targetVerseId = getVerseId({ surahNumber: surah.number, verseNumber });
+    setOpenSheet(undefined);
+    setSoughtVerseId(targetVerseId);
+    setVerseId(targetVerseId);
+  }
+
+  const viewProps: ReaderViewProps = {
+    verseId,
+    onVerseIdChange: setVerseId,
+    highlightedVerseId: selectedVerseId ?? soughtVerseId,
+    bookmarkedRefs,
+    onVersePress: setSelectedVerseId,
+  };
+  const toolbar = (
+    <ReaderToolbar
+      {...viewSelection}
+      onGoToVerse={purpose === 'plan' ? undefined : () => setOpenSheet('goToVerse')}
+      onOpenDisplay={() => setOpenSheet('display')}
+    />
+  );
+
+  return (
+    <Screen title={getName(surah)} layout="bare" headerAction={toolbar} footer={footer}>
+      <Stack.Screen options={{ headerTitleAlign: 'left', fullScreenGestureEnabled: false }} />
+      {viewSelection.view === 'mushaf' ? (
+        <MushafView {...viewProps} />
+      ) : (
+        <VerseView
+          key={soughtVerseId}
+          {...viewProps}
+          hasTranslation={viewSelection.view === 'translation'}
+          onSurahComplete={savePosition}
+        />
+      )}
+      {openSheet === 'goToVerse' && (
+        <GoToVerseSheet
+          surah={surah}
+          onSelect={goToVerse}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+      {openSheet === 'display' && (
+        <DisplaySheet {...viewSelection} onClose={() => setOpenSheet(undefined)} />
+      )}
+      {/* A modal would stay above the screen that one of its links opens. */}
+      {selectedVerseId !== undefined && isFocused && (
+        <VerseSheet verseId={selectedVerseId} onClose={() => setSelectedVerseId(undefined)} />
+      )}
+    </Screen>
+  );
+}
