@@ -10,6 +10,7 @@ const usageTexts = englishTexts.ios;
 /** Libraries declare these in their own manifests. The app uses none of them. */
 const BLOCKED_PERMISSIONS = [
   'ACCESS_BACKGROUND_LOCATION',
+  'ACCESS_NOTIFICATION_POLICY',
   'ACTIVITY_RECOGNITION',
   'BLUETOOTH',
   'BLUETOOTH_CONNECT',
@@ -17,7 +18,6 @@ const BLOCKED_PERMISSIONS = [
   'FOREGROUND_SERVICE_LOCATION',
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'FOREGROUND_SERVICE_MICROPHONE',
-  'POST_NOTIFICATIONS',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_AUDIO',
   'READ_MEDIA_IMAGES',
@@ -54,6 +54,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { ...usageTexts, CFBundleAllowMixedLocalizations: true },
   },
   android: {
@@ -95,6 +96,18 @@ const config: ExpoConfig = {
     ],
     ['expo-media-library', { granularPermissions: [] }],
     'expo-iap',
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          icons: [
+            { name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' },
+          ],
+        },
+      },
+    ],
+    './config/with-adhan-sounds.js',
+    'expo-background-task',
   ],
 };
 

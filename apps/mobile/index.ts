@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { createDependencies } from './src/adapters/create-dependencies';
 import { App } from './src/shell/app';
+import { handleTasksInBackground } from './src/shell/notification-tasks';
 
 // app.config.ts refuses a store build that would use the default.
 const serverUrl = process.env.EXPO_PUBLIC_API_URL || 'http://localhost:8787';
@@ -13,4 +14,5 @@ void preventAutoHideAsync();
 
 const dependencies = createDependencies(serverUrl);
 
+handleTasksInBackground(dependencies);
 registerRootComponent(() => createElement(App, { dependencies }));

@@ -13,6 +13,7 @@ export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
   () => import('./steps/topic-assets'),
   () => import('./steps/topic-hadith'),
   () => import('./steps/cities'),
+  () => import('./steps/adhan-sounds'),
   () => import('./steps/sample-photos'),
   () => import('./steps/software-licences'),
   () => import('./steps/translation-types'),

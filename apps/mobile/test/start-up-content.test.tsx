@@ -19,7 +19,7 @@ async function listModulesEvaluatedByHome() {
     countryCode: 'EG',
   };
   await renderApp({ settings: { location } });
-  await screen.findByText(/° from north/);
+  await screen.findByText(/^I prayed/);
   return Object.keys(require.cache);
 }
 

@@ -4,9 +4,10 @@ import { getDefaultMethod } from './calculation-methods';
 describe('getDefaultMethod', () => {
   it.each([
     ['SA', 'UmmAlQura'],
-    ['BD', 'Karachi'],
-    ['MY', 'Singapore'],
-    ['GB', 'MuslimWorldLeague'],
+    ['BD', 'Bangladesh'],
+    ['MY', 'Malaysia'],
+    ['GB', 'MoonsightingCommittee'],
+    ['SO', 'MuslimWorldLeague'],
   ])('for country %s returns %s', (countryCode, expectedMethod) => {
     expect(getDefaultMethod(countryCode)).toBe(expectedMethod);
   });

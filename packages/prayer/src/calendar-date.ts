@@ -1,3 +1,4 @@
+import { getDateTimeFormat } from './date-time-format';
 import { DAY_MS } from './durations';
 
 /** A day without a time zone. `month` is 1-12. */
@@ -7,21 +8,18 @@ export interface CalendarDate {
   day: number;
 }
 
-/** By time zone. Creating a format costs far more than using it. */
-const dateFormats: Record<string, Intl.DateTimeFormat> = {};
-
 /** The date at `instant` in `timeZone`, or in the device's time zone when that is undefined. */
 export function getCalendarDate(instant: Date, timeZone?: string): CalendarDate {
   if (!timeZone) {
     return { year: instant.getFullYear(), month: instant.getMonth() + 1, day: instant.getDate() };
   }
-  dateFormats[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+  const dateFormat = getDateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',
   });
-  const [month, day, year] = dateFormats[timeZone].format(instant).split('/');
+  const [month, day, year] = dateFormat.format(instant).split('/');
   return { year: Number(year), month: Number(month), day: Number(day) };
 }
 
@@ -71,4 +69,17 @@ export function formatIsoDate(date: CalendarDate): string {
 export function parseIsoDate(isoDate: string): CalendarDate {
   const [year, month, day] = isoDate.split('-');
   return { year: Number(year), month: Number(month), day: Number(day) };
+}
+
+/** From the Monday on or before `date`. */
+export function listWeekDates(date: CalendarDate): CalendarDate[] {
+  const daysSinceMonday = (getWeekday(date) + 7 - WEEKDAYS.monday) % 7;
+  return listDates(addDays(date, -daysSinceMonday), 7);
+}
+
+/** The whole weeks that include the consecutive `dates`. */
+export function listWeeks(dates: CalendarDate[]): CalendarDate[][] {
+  return dates
+    .filter((date, index) => index === 0 || getWeekday(date) === WEEKDAYS.monday)
+    .map(listWeekDates);
 }

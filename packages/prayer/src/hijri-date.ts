@@ -24,6 +24,10 @@ export function computeHijriDate(
   return gregorianToHijri(adjustedDate) as HijriDate;
 }
 
+export function isRamadan(date: CalendarDate, adjustmentDays: number): boolean {
+  return computeHijriDate(date, adjustmentDays)?.month === RAMADAN;
+}
+
 /** The Gregorian dates of the Hijri month that includes `date`. Empty outside the supported years. */
 export function listHijriMonthDates(date: CalendarDate, adjustmentDays: number): CalendarDate[] {
   const hijriDate = computeHijriDate(date, adjustmentDays);

@@ -1,132 +1,167 @@
+import * as adhan from 'adhan';
 import { describe, expect, it } from 'vitest';
-import { getCalendarDate } from './calendar-date';
+import { APIA, createOptions, LONDON, TROMSO } from '../test/schedule-options';
 import { CALCULATION_METHODS } from './calculation-methods';
-import { computeSchedule, findNextPrayer, type ScheduleOptions } from './prayer-schedule';
-import type { TimeName } from './solar-times';
+import { addDays, listDates, parseIsoDate } from './calendar-date';
+import { DAY_MS, MINUTE_MS } from './durations';
+import { TIME_NAMES } from './prayer-names';
+import { computeSchedule } from './prayer-schedule';
 
-function createOptions(
-  latitude: number,
-  longitude: number,
-  overrides: Partial<ScheduleOptions> = {},
-): ScheduleOptions {
-  return {
-    coordinates: { latitude, longitude },
-    method: 'MuslimWorldLeague',
-    school: 'all',
-    hijriAdjustmentDays: 0,
-    ...overrides,
-  };
+const YEAR_DATES = listDates({ year: 2027, month: 1, day: 1 }, 365);
+const SEASON_DATES = YEAR_DATES.filter(({ month, day }) => day === 21 && month % 3 === 0);
+
+function getSchedule(isoDate, options) {
+  return computeSchedule(parseIsoDate(isoDate), options);
 }
 
-const LONDON = createOptions(51.5074, -0.1278, { timeZone: 'Europe/London' });
-const TROMSO = createOptions(69.6492, 18.9553, { timeZone: 'Europe/Oslo' });
-
-function getSchedule(isoDate: string, options: ScheduleOptions) {
-  return computeSchedule(getCalendarDate(new Date(isoDate), 'UTC'), options);
+function countMinutes(start, end) {
+  return (end - start) / MINUTE_MS;
 }
 
-function getEntry(name: TimeName, isoDate: string, options: ScheduleOptions) {
-  return getSchedule(isoDate, options).find((entry) => entry.name === name);
-}
-
-function listEstimatedNames(isoDate: string, options: ScheduleOptions) {
-  return getSchedule(isoDate, options).flatMap(({ name, isEstimated }) =>
-    isEstimated ? name : [],
-  );
-}
-
-function isOrdered(isoDate: string, options: ScheduleOptions) {
-  const timestamps = getSchedule(isoDate, options).flatMap(({ time }) => time?.getTime() ?? []);
-  return timestamps.every((timestamp, index) => timestamp > (timestamps[index - 1] ?? 0));
-}
-
-describe('computeSchedule', () => {
-  it('applies the high-latitude rule to Fajr in London at midsummer', () => {
-    expect(getEntry('fajr', '2027-06-21', LONDON)?.time).toEqual(new Date('2027-06-21T02:40Z'));
-  });
-
+describe('ordinary days', () => {
   it.each([
-    ['London at midsummer', '2027-06-21', LONDON, ['fajr', 'isha']],
-    ['London in winter', '2027-01-07', LONDON, []],
-    ['Punta Arenas at midsummer', '2026-12-21', createOptions(-53.16, -70.91), ['fajr', 'isha']],
-    ['Cairo at midsummer', '2027-06-21', createOptions(30.06, 31.25), []],
-  ])('marks the adjusted times of %s', (_description, isoDate, options, expectedNames) => {
-    expect(listEstimatedNames(isoDate, options)).toEqual(expectedNames);
-  });
-
-  it('marks Maghrib as estimated under the midnight sun', () => {
-    expect(listEstimatedNames('2027-06-21', TROMSO)).toContain('maghrib');
-  });
-
-  it('keeps the times in order on the Arctic Circle at midsummer', () => {
-    expect(isOrdered('2027-06-21', createOptions(66.72, 17.72))).toBe(true);
-  });
-
-  it('has no Asr in Tromsø on a day when adhan places it two days late', () => {
-    expect(getEntry('asr', '2026-01-19', TROMSO)).toEqual({
-      name: 'asr',
-      time: undefined,
-      isEstimated: false,
-    });
-  });
-
-  it.each(CALCULATION_METHODS)('keeps the times of %s in order from pole to pole', (method) => {
-    const latitudes = Array.from({ length: 61 }, (_, index) => index * 3 - 90);
-    const isoDates = ['2026-01-19', '2027-03-20', '2027-06-21', '2027-12-21'];
-
-    const unorderedLatitudes = latitudes.filter((latitude) =>
-      isoDates.some((isoDate) => !isOrdered(isoDate, createOptions(latitude, 18, { method }))),
+    'MuslimWorldLeague',
+    'Egyptian',
+    'Karachi',
+    'NorthAmerica',
+    'Singapore',
+    'Turkey',
+    'Dubai',
+    'Kuwait',
+    'Qatar',
+    'MoonsightingCommittee',
+  ])('agrees with adhan on %s within two minutes over a grid', (method) => {
+    const points = [-40, -20, 0, 20, 40].flatMap((latitude) =>
+      [-150, -60, 30, 120].map((longitude) => [latitude, longitude]),
     );
 
-    expect(unorderedLatitudes).toEqual([]);
-  });
+    const errors = points.flatMap((point) =>
+      SEASON_DATES.flatMap((date) => {
+        const schedule = computeSchedule(date, createOptions(...point, { method }));
+        const expectedTimes = new adhan.PrayerTimes(
+          new adhan.Coordinates(...point),
+          new Date(date.year, date.month - 1, date.day),
+          adhan.CalculationMethod[method](),
+        );
+        return TIME_NAMES.map((name) =>
+          Math.round(Math.abs(countMinutes(expectedTimes[name], schedule[name].time))),
+        );
+      }),
+    );
 
-  it.each([
-    ['all', ['asr', 'asrHanafi']],
-    ['hanafi', ['asrHanafi']],
-    ['maliki', ['asr']],
-  ] as const)('lists the Asr times for school "%s"', (school, expectedNames) => {
-    const names = getSchedule('2027-01-07', { ...LONDON, school }).map(({ name }) => name);
-
-    expect(names.filter((name) => name.startsWith('asr'))).toEqual(expectedNames);
+    expect(Math.max(...errors)).toBeLessThanOrEqual(2);
   });
 
   it.each([
     ['2027-01-07', 90],
     ['2027-02-20', 120],
   ])('on %s puts the Umm al-Qura Isha %i minutes after Maghrib', (isoDate, expectedMinutes) => {
-    const mecca = createOptions(21.42, 39.83, { method: 'UmmAlQura', timeZone: 'Asia/Riyadh' });
+    const { maghrib, isha } = getSchedule(
+      isoDate,
+      createOptions(21.42, 39.83, { method: 'UmmAlQura' }),
+    );
 
-    const intervalMs =
-      Number(getEntry('isha', isoDate, mecca)?.time) -
-      Number(getEntry('maghrib', isoDate, mecca)?.time);
-
-    expect(intervalMs / 60_000).toBe(expectedMinutes);
+    expect(countMinutes(maghrib.time, isha.time)).toBe(expectedMinutes);
   });
 
   it('returns the requested civil day in a zone across the date line', () => {
-    const apia = createOptions(-13.83, -171.77, { timeZone: 'Pacific/Apia' });
+    expect(getSchedule('2027-01-07', APIA).dhuhr.time.toISOString()).toMatch(/^2027-01-06T23/);
+  });
 
-    expect(getEntry('dhuhr', '2027-01-07', apia)?.time?.toISOString()).toMatch(/^2027-01-06T23/);
+  it('adds a minute offset', () => {
+    const { maghrib } = getSchedule('2027-01-07', { ...LONDON, offsetMinutes: { maghrib: 4 } });
+
+    expect(maghrib.time).toEqual(new Date('2027-01-07T16:13Z'));
+  });
+
+  it.each(['MoonsightingCommittee', 'UmmAlQura'])(
+    'lets custom angles replace the rules of %s',
+    (method) => {
+      const { fajr, isha } = getSchedule('2027-06-21', { ...LONDON, method: 'France12' });
+
+      const schedule = getSchedule('2027-06-21', {
+        ...LONDON,
+        method,
+        customAngles: { dawn: 12, dusk: 12 },
+      });
+
+      expect(schedule).toMatchObject({ fajr, isha });
+    },
+  );
+});
+
+describe('short summer nights', () => {
+  it('gives the true Fajr of 02:31 in London on 10 May', () => {
+    expect(getSchedule('2027-05-10', LONDON).fajr).toEqual({
+      time: new Date('2027-05-10T02:31+01:00'),
+    });
+  });
+
+  it('estimates only on the nights on which the sun stays above 18°', () => {
+    const dates = YEAR_DATES.filter((date) => computeSchedule(date, LONDON).fajr.estimationRule);
+
+    expect([dates[0], dates.at(-1)]).toMatchObject([
+      { month: 5, day: 24 },
+      { month: 7, day: 21 },
+    ]);
+  });
+
+  it.each([49, 51.5, 55.75, 59.3, 61.75, -53.2])(
+    'moves an estimate by under 10 minutes a day at latitude %d',
+    (latitude) => {
+      const options = createOptions(latitude, 10);
+
+      const steps = YEAR_DATES.flatMap((date) => {
+        const [today, tomorrow] = [date, addDays(date, 1)].map((day) =>
+          computeSchedule(day, options),
+        );
+        return ['fajr', 'isha']
+          .filter((name) => today[name].estimationRule || tomorrow[name].estimationRule)
+          .map((name) => Math.abs(countMinutes(today[name].time, tomorrow[name].time - DAY_MS)));
+      });
+
+      expect(steps).not.toEqual([]);
+      expect(Math.max(...steps)).toBeLessThan(10);
+    },
+  );
+
+  it('applies and names the rule that the user chose', () => {
+    const { fajr } = getSchedule('2027-06-21', { ...LONDON, twilightRule: 'seventhOfNight' });
+
+    expect(fajr).toEqual({ time: new Date('2027-06-21T02:40Z'), estimationRule: 'seventhOfNight' });
+  });
+
+  it("gives Diyanet's published Fajr of 04:04 in Zwolle on 31 July", () => {
+    const { fajr } = getSchedule('2026-07-31', createOptions(52.51, 6.09, { method: 'Turkey' }));
+
+    expect(fajr).toEqual({ time: new Date('2026-07-31T04:04+02:00'), estimationRule: 'diyanet' });
   });
 });
 
-describe('findNextPrayer', () => {
-  it('skips sunrise', () => {
-    expect(findNextPrayer(new Date('2027-01-07T07:00Z'), LONDON)?.name).toBe('dhuhr');
+describe('polar days', () => {
+  it('takes Maghrib from the nearest latitude under the midnight sun', () => {
+    expect(getSchedule('2027-06-21', TROMSO).maghrib.estimationRule).toBe('nearestLatitude');
   });
 
-  it('returns the next Fajr after Isha', () => {
-    const prayer = findNextPrayer(new Date('2027-01-07T22:00Z'), LONDON);
+  it('has every time on every day in Tromsø', () => {
+    const incompleteDates = YEAR_DATES.filter((date) =>
+      Object.values(computeSchedule(date, TROMSO)).some(({ time }) => !time),
+    );
 
-    expect(prayer).toEqual(getEntry('fajr', '2027-01-08', LONDON));
+    expect(incompleteDates).toEqual([]);
   });
 
-  it('returns an Isha that falls after midnight', () => {
-    const reykjavik = createOptions(64.14, -21.9, { timeZone: 'Atlantic/Reykjavik' });
+  it.each(CALCULATION_METHODS)('keeps the times of %s in order from pole to pole', (method) => {
+    const latitudes = Array.from({ length: 61 }, (_, index) => index * 3 - 90);
 
-    const prayer = findNextPrayer(new Date('2027-06-22T00:15Z'), reykjavik);
+    const unorderedLatitudes = latitudes.filter((latitude) =>
+      SEASON_DATES.some((date) => {
+        const schedule = computeSchedule(date, createOptions(latitude, 18, { method }));
+        const times = TIME_NAMES.flatMap((name) => schedule[name].time ?? []);
+        return times.some((time, index) => time <= times[index - 1]);
+      }),
+    );
 
-    expect(prayer).toEqual(getEntry('isha', '2027-06-21', reykjavik));
+    expect(unorderedLatitudes).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from './durations';
+import { addMinutes, DAY_MS } from './durations';
 
 export interface ReminderTiming {
   time: Date;
@@ -14,6 +14,8 @@ export interface ReminderSelection<Reminder> {
   reminders: Reminder[];
   /** When to ask the user to open the app. Undefined when no recurring reminder was left out. */
   renewalTime: Date | undefined;
+  /** Of the earliest reminder that only `maxCount` excluded. */
+  firstExcessTime: Date | undefined;
 }
 
 const SCHEDULED_DAY_COUNT = 14;
@@ -21,7 +23,7 @@ const SCHEDULED_DAY_COUNT = 14;
 export const CANDIDATE_DAY_COUNT = SCHEDULED_DAY_COUNT + 8;
 /** Within this period an optional reminder ranks with the essential ones. */
 const OPTIONAL_PRIORITY_MS = 2 * DAY_MS;
-const RENEWAL_DELAY_MS = 10 * MINUTE_MS;
+const RENEWAL_DELAY_MINUTES = 10;
 
 function compareTimes(left: ReminderTiming, right: ReminderTiming): number {
   return left.time.getTime() - right.time.getTime();
@@ -42,17 +44,19 @@ export function selectReminders<Reminder extends ReminderTiming>(
   }
 
   const futureReminders = candidates.filter((reminder) => getLeadMs(reminder) > 0);
-  const reminders = futureReminders
+  const rankedReminders = futureReminders
     .filter(
       (reminder) => !isRecurring(reminder) || getLeadMs(reminder) <= SCHEDULED_DAY_COUNT * DAY_MS,
     )
-    .sort((left, right) => getRank(left) - getRank(right) || compareTimes(left, right))
-    .slice(0, maxCount - 1)
-    .sort(compareTimes);
+    .sort((left, right) => getRank(left) - getRank(right) || compareTimes(left, right));
+  const reminders = rankedReminders.slice(0, maxCount - 1).sort(compareTimes);
+  const [firstExcess] = rankedReminders.slice(maxCount - 1).sort(compareTimes);
 
   const lastRecurring = reminders.filter(isRecurring).at(-1);
-  if (!lastRecurring || reminders.length === futureReminders.length) {
-    return { reminders, renewalTime: undefined };
-  }
-  return { reminders, renewalTime: new Date(lastRecurring.time.getTime() + RENEWAL_DELAY_MS) };
+  const needsRenewal = lastRecurring && reminders.length < futureReminders.length;
+  return {
+    reminders,
+    renewalTime: needsRenewal ? addMinutes(lastRecurring.time, RENEWAL_DELAY_MINUTES) : undefined,
+    firstExcessTime: firstExcess?.time,
+  };
 }

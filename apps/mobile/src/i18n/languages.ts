@@ -1,4 +1,4 @@
-import type { Language } from '@companion/contracts/language';
+import { languageSchema, type Language } from '@companion/contracts/language';
 
 /** The interface languages, and Arabic for source texts. */
 export type TextLanguage = Language | 'ar';
@@ -13,6 +13,15 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   so: 'Soomaali',
   fr: 'Français',
 };
+
+function isLanguage(code: string): code is Language {
+  return languageSchema.safeParse(code).success;
+}
+
+/** The first supported language among the system's `languageCodes`, or English. */
+export function selectLanguage(languageCodes: string[]): Language {
+  return languageCodes.find(isLanguage) ?? 'en';
+}
 
 export function getDirection(language: TextLanguage): Direction {
   return language === 'ur' || language === 'ar' ? 'rtl' : 'ltr';

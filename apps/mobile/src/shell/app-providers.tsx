@@ -11,6 +11,7 @@ import { FONT_ASSETS } from '../ui/theme/font-assets';
 import { AppearanceProvider } from './appearance-provider';
 import { FailureView } from './failure-view';
 import { useDatabaseSession } from './use-database-session';
+import { useReminderLifecycle } from './use-reminder-lifecycle';
 
 interface AppProvidersProps {
   dependencies: Dependencies;
@@ -21,6 +22,8 @@ function DatabaseProviders({ dependencies, children }: AppProvidersProps): React
   const { state, retry, resetApp } = useDatabaseSession(dependencies);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = state.status !== 'opening' && (areFontsLoaded || fontError !== null);
+
+  useReminderLifecycle(dependencies, state.status === 'open' ? state.database : undefined);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -1,24 +1,18 @@
-import { languageSchema, type Language } from '@companion/contracts/language';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet, UnistylesRuntime } from 'react-native-unistyles';
 import { LanguageProvider } from '../i18n/language-context';
-import { getDirection, type Direction } from '../i18n/languages';
+import { getDirection, selectLanguage, type Direction } from '../i18n/languages';
 import { useDependencies } from '../ports/dependencies';
 import { languageSetting, useSettingValue, useThemeName } from '../services/preferences';
 import { themes } from '../ui/theme/themes';
 import { ToastProvider } from '../ui/toast';
 
-function isLanguage(code: string): code is Language {
-  return languageSchema.safeParse(code).success;
-}
-
 /** Applies the theme, language and direction: the user's when chosen, otherwise the system's. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const { system } = useDependencies();
-  const language =
-    useSettingValue(languageSetting) ?? system.getLanguageCodes().find(isLanguage) ?? 'en';
+  const language = useSettingValue(languageSetting) ?? selectLanguage(system.getLanguageCodes());
   const themeName = useThemeName();
 
   useLayoutEffect(() => {

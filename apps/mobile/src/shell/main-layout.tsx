@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 import { AnswerRequestsProvider } from '../features/ask/conversation/answer-requests';
 import { Text } from '../ui';
+import { useNotificationTaps } from './use-notification-taps';
 
 function renderHeaderTitle({ children }: { children: string }): ReactNode {
   return (
@@ -14,6 +15,7 @@ function renderHeaderTitle({ children }: { children: string }): ReactNode {
 
 export function MainLayout(): ReactNode {
   const { theme } = useUnistyles();
+  useNotificationTaps();
   return (
     <AnswerRequestsProvider>
       <Stack

@@ -1,3 +1,4 @@
+import { prayerReminderSource } from '../features/worship/reminders';
 import type { ReminderSource } from '../services/reminders';
 
-export const REMINDER_SOURCES: ReminderSource[] = [];
+export const REMINDER_SOURCES: ReminderSource[] = [prayerReminderSource];

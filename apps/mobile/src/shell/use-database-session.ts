@@ -25,6 +25,7 @@ async function startSession(
 ): Promise<RxDatabase> {
   if (resetRequest) {
     await resetRequest.openDatabase.close();
+    await dependencies.notifications.cancelAll();
     await dependencies.fileStore.deleteAll();
     await dependencies.photos.deleteTemporaryFiles();
     await dependencies.databaseStorage.eraseAll();

@@ -20,6 +20,8 @@ export { Sheet } from './sheet';
 export { Column, Row } from './stack';
 export { StarBadge } from './star-badge';
 export { createStarPath } from './star-path';
+export { StepperRow } from './stepper-row';
+export { SwitchRow } from './switch-row';
 export { Text } from './text';
 export { TextField } from './text-field';
 export type { ColorName } from './theme/themes';

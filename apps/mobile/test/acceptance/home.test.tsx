@@ -30,12 +30,22 @@ describe('home', () => {
     expect(await screen.findByText('1 Ramadan 1448 AH')).toBeOnTheScreen();
   });
 
-  it('counts down to the next prayer when location is already allowed', async () => {
-    jest.useFakeTimers({ now: new Date('2027-01-07T11:00Z') });
+  it('says when the current prayer ends', async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-07T07:48Z') });
 
     await renderApp(OFFLINE);
 
-    expect(await screen.findByText('in 1 h 8 min')).toBeOnTheScreen();
+    expect(await screen.findByText('Ends in 17 min')).toBeOnTheScreen();
+  });
+
+  it('shows tomorrow, its Hijri date and the end of suhoor on the first night of Ramadan', async () => {
+    jest.useFakeTimers({ now: new Date('2027-02-07T21:00Z') });
+
+    await renderApp(OFFLINE);
+
+    expect(await screen.findByText(/^Suhoor ends in 8 h/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Tomorrow/)).toBeOnTheScreen();
+    expect(screen.getByText('1 Ramadan 1448 AH')).toBeOnTheScreen();
   });
 
   it('changes the affirmation at local midnight', async () => {

@@ -93,6 +93,18 @@ describe('bearing', () => {
     expect(await screen.findByText('119°')).toBeOnTheScreen();
   });
 
+  it('keeps the chosen city when "Use my location" finds no position', async () => {
+    await openQibla({ position: null });
+    await chooseCity('Cairo', 'Cairo, Egypt');
+    await pressButton('Cairo');
+
+    await pressButton('Use my location');
+    await screen.findByText(/Try again near a window/);
+    await act(async () => router.back());
+
+    expect(await screen.findByText('136°')).toBeOnTheScreen();
+  });
+
   it('recovers on retry after there was no position fix', async () => {
     const { device } = await openQibla({ position: null });
     await screen.findByText('We couldn’t find your location');
@@ -164,10 +176,18 @@ describe('compass', () => {
     expect(screen.getByText('Turn left')).toBeOnTheScreen();
   });
 
+  it('says that its accuracy is unknown while location is denied', async () => {
+    await openQibla({ isLocationAllowed: false, compassCondition: 'inaccurate' });
+
+    await chooseCity('Cairo', 'Cairo, Egypt');
+
+    expect(await screen.findByText(/accuracy can’t be checked/)).toBeOnTheScreen();
+  });
+
   it.each([
     ['inaccurate', /figure 8 a few times/],
     ['interference', /Magnetic interference/],
-    ['absent', /turn 119° to your right/],
+    ['absent', 'The Qibla is to the south-east'],
   ] as const)('explains the condition "%s"', async (compassCondition, expectedText) => {
     await openQibla({ compassCondition });
 

@@ -51,6 +51,14 @@ describe('settings', () => {
     expect(await screen.findByRole('radio', { name: 'Emerald' })).toBeChecked();
   });
 
+  it("returns to the system's theme", async () => {
+    await renderApp({ route: '/me', settings: { theme: 'emerald' } });
+
+    await pressControl('switch', /^Match my phone/);
+
+    expect(await screen.findByRole('radio', { name: 'Light', checked: true })).toBeOnTheScreen();
+  });
+
   it('changes the interface language', async () => {
     await renderApp({ route: '/me' });
 

@@ -54,7 +54,6 @@ export function listenToNotificationEvents(): NotificationEvents {
   }
 
   notifee.onBackgroundEvent(handleEvent);
-  notifee.onForegroundEvent((event) => void handleEvent(event));
 
   // iOS reports no delivery to a closed app, so a periodic task extends its schedule.
   if (Platform.OS === 'ios') {
@@ -69,12 +68,15 @@ export function listenToNotificationEvents(): NotificationEvents {
 
   return {
     subscribeToTaps(listener) {
+      // This call needs the native module, which may not be ready while the entry point runs.
+      const unsubscribe = notifee.onForegroundEvent((event) => void handleEvent(event));
       tapListener = listener;
       deliverRoute();
       notifee.getInitialNotification().then((initial) => {
-        if (initial?.pressAction.id !== PRAYED_ACTION_ID) handleTap(initial?.notification);
+        if (initial?.pressAction?.id !== PRAYED_ACTION_ID) handleTap(initial?.notification);
       }, console.warn);
       return () => {
+        unsubscribe();
         tapListener = undefined;
       };
     },

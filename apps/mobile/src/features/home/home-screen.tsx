@@ -1,67 +1,48 @@
-import { computeQibla, roundBearing } from '@companion/prayer/qibla-bearing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../i18n/language-context';
 import { useUserLocation } from '../../services/location';
 import { GemBalance } from '../../services/wallet';
-import { Column, Row, TabScreen } from '../../ui';
+import { Column, TabScreen } from '../../ui';
 import { DailyAffirmationCard } from '../worship/affirmations';
-import { PrayerSummaryCard } from '../worship/prayer-times';
-import { ContinueReadingCard, formatProgress, useSurahProgress } from '../worship/quran';
-import { ShortcutTile } from './shortcut-tile';
-import { ImageStudioArtwork, LanternArtwork, QiblaArtwork, QuranArtwork } from './tile-artwork';
+import {
+  FastingCard,
+  PrayerSummaryCard,
+  usePrayerDay,
+  type PrayerDay,
+} from '../worship/prayer-times';
+import { ContinueReadingCard } from '../worship/quran';
+import { ReminderPrompt } from '../worship/reminders';
+import { PrayedButton, usePrayerMarks } from '../worship/tracker';
+import { Shortcuts } from './shortcuts';
+
+function PrayerCards({ prayerDay }: { prayerDay: PrayerDay }): ReactNode {
+  const { latestPrayer, nextPrayer } = prayerDay;
+  const { listPrayedNames } = usePrayerMarks([nextPrayer.date]);
+  return (
+    <>
+      <PrayerSummaryCard
+        prayedNames={listPrayedNames(nextPrayer.date)}
+        action={<PrayedButton prayer={latestPrayer} />}
+      />
+      <FastingCard prayerDay={prayerDay} />
+      <ReminderPrompt />
+    </>
+  );
+}
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
-  const language = useLanguage();
-  const { location } = useUserLocation({ mayPrompt: false });
-  const { completedNumbers } = useSurahProgress();
-  const qibla = location && computeQibla(location);
+  // Keeps the saved position current, which the prayer times read.
+  useUserLocation({ mayPrompt: false });
+  const prayerDay = usePrayerDay();
 
   return (
     <TabScreen title={t('greeting')} headerAction={<GemBalance />}>
       <Column>
-        <PrayerSummaryCard location={location} />
+        {prayerDay ? <PrayerCards prayerDay={prayerDay} /> : <PrayerSummaryCard />}
         <DailyAffirmationCard />
         <ContinueReadingCard />
-        <Row align="stretch">
-          <ShortcutTile
-            title={t('qibla.title')}
-            subtitle={
-              qibla?.status === 'available'
-                ? t('qibla.bearing', { degrees: roundBearing(qibla.bearing) })
-                : t('qibla.subtitle')
-            }
-            route="/qibla"
-            artwork={<QiblaArtwork />}
-            background="primarySoft"
-          />
-          <ShortcutTile
-            title={t('quran.title')}
-            subtitle={t('quran.subtitle', {
-              percentage: formatProgress(completedNumbers.size, language),
-            })}
-            route="/quran"
-            artwork={<QuranArtwork />}
-            background="accentSoft"
-          />
-        </Row>
-        <Row align="stretch">
-          <ShortcutTile
-            title={t('affirmations.title')}
-            subtitle={t('affirmations.subtitle')}
-            route="/affirmations"
-            artwork={<LanternArtwork />}
-            background="accentSoft"
-          />
-          <ShortcutTile
-            title={t('imageStudio.title')}
-            subtitle={t('imageStudio.subtitle')}
-            route="/image-studio"
-            artwork={<ImageStudioArtwork />}
-            background="primarySoft"
-          />
-        </Row>
+        <Shortcuts />
       </Column>
     </TabScreen>
   );

@@ -72,7 +72,7 @@ export function LanternArtwork(): ReactNode {
   );
 }
 
-export function ImageStudioArtwork(): ReactNode {
+export function TilesArtwork(): ReactNode {
   const { colors } = useUnistyles().theme;
   return (
     <G>

@@ -22,31 +22,45 @@ function getCoordinates(table: CityTable, rowIndex: number): Coordinates {
   };
 }
 
+function getArea(table: CityTable, rowIndex: number): CityArea {
+  return getCell(table.areas, getCell(table.areaIndexes, rowIndex));
+}
+
 export function getCity(rowIndex: number): City {
   const table = cityData.loadTable();
   return {
     name: getCell(table.names, rowIndex),
     populationInThousands: getCell(table.populationsInThousands, rowIndex),
     ...getCoordinates(table, rowIndex),
-    ...getCell(table.areas, getCell(table.areaIndexes, rowIndex)),
+    ...getArea(table, rowIndex),
   };
 }
 
-export function findNearestCity(coordinates: Coordinates): City {
+/** Skips the cities of other countries than `countryCode`, unless that is null. */
+export function findNearestCity(coordinates: Coordinates, countryCode: string | null): City {
   const table = cityData.loadTable();
   let nearest = { rowIndex: 0, distanceKm: Infinity };
   for (const rowIndex of table.names.keys()) {
+    const cityCountryCode = getArea(table, rowIndex).countryCode;
+    if (countryCode && cityCountryCode && cityCountryCode !== countryCode) continue;
     const distanceKm = computeDistanceKm(coordinates, getCoordinates(table, rowIndex));
     if (distanceKm < nearest.distanceKm) nearest = { rowIndex, distanceKm };
   }
   return getCity(nearest.rowIndex);
 }
 
+export function listCountryTimeZones(countryCode: string | null): string[] {
+  return cityData
+    .loadTable()
+    .areas.filter((area) => area.countryCode === countryCode)
+    .map(({ timeZone }) => timeZone);
+}
+
 export function getCountryName(countryCode: string, language: Language): string {
   return cityData.loadCountryNames()[language]?.[countryCode] ?? countryCode;
 }
 
-/** Returns "Ontario, Canada" or "Egypt". */
+/** Returns "Ontario, Canada" or "Egypt", or an empty string for a city without a country. */
 export function formatCityArea({ region, countryCode }: CityArea, language: Language): string {
   const countryName = getCountryName(countryCode, language);
   return region ? `${region}, ${countryName}` : countryName;

@@ -6,6 +6,7 @@ export interface CityArea {
   region: string;
   /** The postal abbreviation of a US state; otherwise empty. */
   regionCode: string;
+  /** Empty for Jerusalem. */
   countryCode: string;
   timeZone: string;
 }

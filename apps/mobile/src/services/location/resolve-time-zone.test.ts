@@ -17,3 +17,7 @@ it('uses the former name when the device rejects the current one', () => {
 it('returns undefined for a time zone that the device lacks', () => {
   expect(resolveTimeZone('Asia/Unknown')).toBeUndefined();
 });
+
+it('puts Morocco on UTC whatever the age of the time zone data', () => {
+  expect(resolveTimeZone('Africa/Casablanca')).toBe('UTC');
+});

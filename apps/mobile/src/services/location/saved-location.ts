@@ -1,13 +1,12 @@
 import { computeDistanceKm, type Position } from '@companion/prayer/geodesy';
 import { z } from 'zod';
-import { findNearestCity, type City } from './cities';
-import { resolveTimeZone } from './resolve-time-zone';
+import type { City } from './cities';
+import { describePosition } from './describe-position';
 
 /** The typical distance between someone in a city and its centre. */
 const CITY_ACCURACY_KM = 5;
 /** A move shorter than this keeps the previous name, so that the city list need not load. */
 const SAME_AREA_RADIUS_KM = 3;
-const MAX_NEAREST_CITY_DISTANCE_KM = 50;
 
 export const savedLocationSchema = z.object({
   source: z.enum(['device', 'city']),
@@ -17,9 +16,9 @@ export const savedLocationSchema = z.object({
   /** Absent for a device position that is far from every listed city. */
   cityName: z.string().optional(),
   countryCode: z.string(),
-  /** Absent for a device position and for a zone that the device lacks; the device's zone applies. */
+  /** An IANA name. A location that version 1.0 saved can lack it; the device's zone then applies. */
   timeZone: z.string().optional(),
-  /** The device position for which `cityName` and `countryCode` were looked up. */
+  /** The device position for which the name, country and time zone were looked up. */
   lookupCoordinates: z.object({ latitude: z.number(), longitude: z.number() }).optional(),
 });
 export type SavedLocation = z.infer<typeof savedLocationSchema>;
@@ -33,7 +32,7 @@ export function createLocationFromCity(city: City): SavedLocation {
     accuracyKm: CITY_ACCURACY_KM,
     cityName: name,
     countryCode,
-    timeZone: resolveTimeZone(timeZone),
+    timeZone,
   };
 }
 
@@ -43,17 +42,15 @@ export function createLocationFromPosition(
 ): SavedLocation {
   if (
     previous?.lookupCoordinates &&
+    previous.timeZone &&
     computeDistanceKm(previous.lookupCoordinates, position) < SAME_AREA_RADIUS_KM
   ) {
     return { ...previous, ...position };
   }
-  const city = findNearestCity(position);
-  const isNearCity = computeDistanceKm(city, position) <= MAX_NEAREST_CITY_DISTANCE_KM;
   return {
     source: 'device',
     ...position,
-    cityName: isNearCity ? city.name : undefined,
-    countryCode: city.countryCode,
+    ...describePosition(position),
     lookupCoordinates: { latitude: position.latitude, longitude: position.longitude },
   };
 }

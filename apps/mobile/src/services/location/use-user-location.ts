@@ -1,30 +1,17 @@
 import type { Position } from '@companion/prayer/geodesy';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDependencies } from '../../ports/dependencies';
-import type { DeviceLocation } from '../../ports/location';
 import { useIsScreenActive } from '../../ui/use-is-screen-active';
 import { useSetting } from '../preferences';
 import { locationSetting } from './location-setting';
+import { readPosition, type LocationFailure } from './read-position';
 import { createLocationFromPosition, type SavedLocation } from './saved-location';
-
-type LocationFailure = 'denied' | 'noFix';
 
 interface UserLocation {
   location: SavedLocation | null;
   /** Why the device position could not be updated. `location` may still hold an earlier one. */
   failure: LocationFailure | undefined;
   retry: () => void;
-}
-
-async function readPosition(
-  deviceLocation: DeviceLocation,
-  shouldPrompt: boolean,
-): Promise<Position | LocationFailure> {
-  const isAllowed = await (shouldPrompt
-    ? deviceLocation.requestPermission()
-    : deviceLocation.hasPermission());
-  if (!isAllowed) return 'denied';
-  return (await deviceLocation.getPosition()) ?? 'noFix';
 }
 
 /** Unless the user chose a city, reads the device position each time the screen becomes active. */
@@ -50,11 +37,9 @@ export function useUserLocation({ mayPrompt }: { mayPrompt: boolean }): UserLoca
   useEffect(() => {
     if (!isActive || hasChosenCity) return;
     let isCancelled = false;
-    void readPosition(deviceLocation, shouldPromptRef.current)
-      .catch((): LocationFailure => 'noFix')
-      .then((result) => {
-        if (!isCancelled) handleResult(result);
-      });
+    void readPosition(deviceLocation, { shouldPrompt: shouldPromptRef.current }).then((result) => {
+      if (!isCancelled) handleResult(result);
+    });
     shouldPromptRef.current = false;
     return () => {
       isCancelled = true;

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -18,7 +17,6 @@ import {
 import { searchCities } from '../../../services/location/search-cities';
 import { saveSetting } from '../../../services/preferences';
 import {
-  Button,
   Divider,
   EmptyState,
   ListRow,
@@ -27,6 +25,7 @@ import {
   TextField,
   useFailureToast,
 } from '../../../ui';
+import { DeviceLocationButton } from './device-location-button';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -35,11 +34,11 @@ function CityRow({ city, onPress }: { city: City; onPress: () => void }): ReactN
   const area = formatCityArea(city, useLanguage());
   return (
     <ListRow
-      aria-label={`${city.name}, ${area}`}
+      aria-label={area ? `${city.name}, ${area}` : city.name}
       icon={MapPin}
       title={city.name}
       titleLanguage="en"
-      subtitle={area}
+      subtitle={area || undefined}
       onPress={onPress}
       trailing={
         <Text variant="micro" weight="regular" color="textMuted" language="en">
@@ -58,8 +57,7 @@ export function CitySearchScreen(): ReactNode {
 
   useEffect(preloadCities, []);
 
-  /** Null makes the previous screen read the device position. */
-  function selectLocation(location: SavedLocation | null): void {
+  function selectLocation(location: SavedLocation): void {
     saveSetting(database, locationSetting, location).then(() => router.back(), showFailure);
   }
 
@@ -78,14 +76,7 @@ export function CitySearchScreen(): ReactNode {
     <Screen
       title={t('title')}
       layout="bare"
-      footer={
-        <Button
-          variant="secondary"
-          icon={LocateFixed}
-          label={t('useDevice')}
-          onPress={() => selectLocation(null)}
-        />
-      }
+      footer={<DeviceLocationButton onLocate={selectLocation} />}
     >
       <View style={styles.searchField}>
         <TextField

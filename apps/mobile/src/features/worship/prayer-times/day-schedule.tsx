@@ -1,66 +1,80 @@
-import { addDays } from '@companion/prayer/calendar-date';
-import { computeSchedule, isSamePrayer } from '@companion/prayer/prayer-schedule';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { getOtherAsrRule } from '@companion/prayer/asr-rule';
+import { addDays, isSameDate, type CalendarDate } from '@companion/prayer/calendar-date';
+import { TIME_NAMES } from '@companion/prayer/prayer-names';
+import { computeSchedule } from '@companion/prayer/prayer-schedule';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/language-context';
-import { Button, Column, IconButton, ListGroup, Notice, Row, spacing, Text } from '../../../ui';
+import { schoolSetting, useSettingValue } from '../../../services/preferences';
+import { Button, ListGroup, Notice } from '../../../ui';
 import { formatCalendarDate } from './format-time';
+import { PeriodHeader } from './period-header';
 import { ScheduleRow } from './schedule-row';
-import { useHijriLabel } from './use-hijri-label';
+import { TwilightRuleSheet } from './twilight-rule-sheet';
+import { useEstimationNote } from './use-estimation-note';
+import { useHijriLabels } from './use-hijri-labels';
 import type { PrayerDay } from './use-prayer-day';
+import { useTimeLabels } from './use-time-labels';
+
+/** A user who follows no single school also sees Asr by the other rule. */
+function useOtherAsrNote(date: CalendarDate, prayerDay: PrayerDay): string | undefined {
+  const { t } = useTranslation('worship/prayer-times');
+  const { formatClockTime } = useTimeLabels(prayerDay);
+  if (useSettingValue(schoolSetting) !== 'all') return undefined;
+
+  const asrRule = getOtherAsrRule(prayerDay.options.asrRule);
+  const { time } = computeSchedule(date, { ...prayerDay.options, asrRule }).asr;
+  return time && t(`otherAsr.${asrRule}`, { time: formatClockTime(time) });
+}
 
 /** The times of one day, with controls that step through the days. */
 export function DaySchedule({ prayerDay }: { prayerDay: PrayerDay }): ReactNode {
   const { t } = useTranslation('worship/prayer-times');
   const language = useLanguage();
+  const { formatHijriDate } = useHijriLabels();
   const [dayOffset, setDayOffset] = useState(0);
-  const { today, options, nextPrayer } = prayerDay;
+  const [isChoosingRule, setIsChoosingRule] = useState(false);
+  const { today, options, periodStart } = prayerDay;
   const date = addDays(today, dayOffset);
-  const hijriLabel = useHijriLabel(date);
   const schedule = computeSchedule(date, options);
+  const otherAsrNote = useOtherAsrNote(date, prayerDay);
+  const estimationNote = useEstimationNote([schedule]);
   return (
     <>
       <ListGroup>
-        <Row gap="none" style={{ paddingVertical: spacing.sm }}>
-          <IconButton
-            icon={ChevronLeft}
-            isDirectional
-            label={t('previousDay')}
-            onPress={() => setDayOffset(dayOffset - 1)}
-          />
-          <Column gap="none" fills>
-            <Text variant="label" isCentered>
-              {formatCalendarDate(date, language)}
-            </Text>
-            <Text variant="caption" color="textMuted" isCentered>
-              {hijriLabel}
-            </Text>
-          </Column>
-          <IconButton
-            icon={ChevronRight}
-            isDirectional
-            label={t('nextDay')}
-            onPress={() => setDayOffset(dayOffset + 1)}
-          />
-        </Row>
-        {schedule.map((entry) => (
+        <PeriodHeader
+          unit="day"
+          title={formatCalendarDate(date, language, 'full')}
+          subtitle={formatHijriDate(date)}
+          onStep={(step) => setDayOffset(dayOffset + step)}
+        />
+        {TIME_NAMES.map((name) => (
           <ScheduleRow
-            key={entry.name}
-            entry={entry}
+            key={name}
+            name={name}
+            entry={schedule[name]}
+            note={name === 'asr' ? otherAsrNote : undefined}
             timeZone={options.timeZone}
-            isNext={isSamePrayer(entry, nextPrayer)}
+            isCurrent={
+              name !== 'sunrise' && name === periodStart.name && isSameDate(date, periodStart.date)
+            }
           />
         ))}
         {dayOffset !== 0 && (
           <Button variant="plain" label={t('backToToday')} onPress={() => setDayOffset(0)} />
         )}
       </ListGroup>
-      {schedule.some(({ time }) => time === undefined) && (
+      {TIME_NAMES.some((name) => !schedule[name].time) && (
         <Notice tone="warning" message={t('unavailableNote')} />
       )}
-      {schedule.some(({ isEstimated }) => isEstimated) && <Notice message={t('estimatedNote')} />}
+      {estimationNote !== undefined && (
+        <Notice message={estimationNote}>
+          <Button variant="plain" label={t('chooseRule')} onPress={() => setIsChoosingRule(true)} />
+        </Notice>
+      )}
+      {isChoosingRule && (
+        <TwilightRuleSheet options={options} onClose={() => setIsChoosingRule(false)} />
+      )}
     </>
   );
 }

@@ -1,25 +1,46 @@
 import type { Language } from '@companion/contracts/language';
 import { toUtcMidnight, type CalendarDate } from '@companion/prayer/calendar-date';
+import { getDateTimeFormat } from '@companion/prayer/date-time-format';
+import type { ScheduleEntry } from '@companion/prayer/prayer-schedule';
 
 /** An undefined `timeZone` selects the device's. */
-export function formatTime(time: Date, language: Language, timeZone: string | undefined): string {
-  return time.toLocaleTimeString(language, { hour: 'numeric', minute: '2-digit', timeZone });
+export function formatTime(time: Date, language: string, timeZone: string | undefined): string {
+  return getDateTimeFormat(language, { hour: 'numeric', minute: '2-digit', timeZone }).format(time);
 }
 
-/** Omits "AM" and "PM", for places where the prayer's name implies them. */
-export function formatShortTime(
-  time: Date,
+/** Omits "AM" and "PM", which the prayer's name implies, and marks an estimate with an asterisk. */
+export function formatTableTime(
+  { time, estimationRule }: ScheduleEntry,
   language: Language,
   timeZone: string | undefined,
 ): string {
-  return formatTime(time, language, timeZone).replace(/^\P{Nd}+|\P{Nd}+$/gu, '');
+  if (!time) return '–';
+  const digits = formatTime(time, language, timeZone).replace(/^\P{Nd}+|\P{Nd}+$/gu, '');
+  return estimationRule ? `${digits}*` : digits;
 }
 
-export function formatCalendarDate(date: CalendarDate, language: Language): string {
-  return toUtcMidnight(date).toLocaleDateString(language, {
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-    timeZone: 'UTC',
-  });
+const DATE_STYLES = {
+  full: { weekday: 'long', day: 'numeric', month: 'long' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'short' },
+} as const;
+
+export function formatCalendarDate(
+  date: CalendarDate,
+  language: Language,
+  style: keyof typeof DATE_STYLES,
+): string {
+  return getDateTimeFormat(language, { ...DATE_STYLES[style], timeZone: 'UTC' }).format(
+    toUtcMidnight(date),
+  );
+}
+
+/** Joins the labels of the first and last date, as in "Rajab – Sha’ban", or gives one when they agree. */
+export function formatDateRange(
+  dates: CalendarDate[],
+  formatDate: (date: CalendarDate) => string,
+): string {
+  const boundaryDates = [...dates.slice(0, 1), ...dates.slice(-1)];
+  return [...new Set(boundaryDates.map(formatDate))].join(' – ');
 }

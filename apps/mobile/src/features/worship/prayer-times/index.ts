@@ -1,2 +1,11 @@
+export { FastingCard } from './fasting-card';
+export { formatCalendarDate, formatDateRange, formatTime } from './format-time';
+export { HijriAdjustment } from './hijri-adjustment';
+export { PeriodHeader } from './period-header';
 export { hijriAdjustmentSetting } from './prayer-settings';
 export { PrayerSummaryCard } from './prayer-summary-card';
+export { readScheduleOptions } from './schedule-options';
+export { TIME_ICONS, translateTimeName } from './time-names';
+export { useHijriLabels } from './use-hijri-labels';
+export { useIslamicDay, usePrayerDay, useToday, type PrayerDay } from './use-prayer-day';
+export { PrayerDayGate } from './prayer-day-gate';

@@ -1,94 +1,84 @@
-import { CALCULATION_METHODS, type CalculationMethod } from '@companion/prayer/calculation-methods';
-import { getCalendarDate } from '@companion/prayer/calendar-date';
-import { MAX_HIJRI_ADJUSTMENT_DAYS } from '@companion/prayer/hijri-date';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { ASR_RULES, getDefaultAsrRule } from '@companion/prayer/asr-rule';
+import { getTwilightRule } from '@companion/prayer/prayer-schedule';
+import Calculator from 'lucide-react-native/icons/calculator';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../i18n/language-context';
-import { locationSetting } from '../../../services/location';
-import { useSetting, useSettingValue } from '../../../services/preferences';
-import {
-  Card,
-  Column,
-  IconButton,
-  Notice,
-  OptionList,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '../../../ui';
-import { useCurrentMinute } from '../../../ui/use-current-minute';
-import { hijriAdjustmentSetting, methodSetting } from './prayer-settings';
-import { useHijriLabel } from './use-hijri-label';
+import { schoolSetting, useSetting, useSettingValue } from '../../../services/preferences';
+import { ListGroup, ListRow, OptionList, Screen, Section } from '../../../ui';
+import { HijriAdjustment } from './hijri-adjustment';
+import { MethodSheet } from './method-sheet';
+import { MosqueAdjustments } from './mosque-adjustments';
+import { PrayerDayGate } from './prayer-day-gate';
+import { adjustmentsSetting } from './prayer-settings';
+import type { LocatedScheduleOptions } from './schedule-options';
+import { TwilightRuleSheet } from './twilight-rule-sheet';
 
-/** Keeps a sign to the left of its number in right-to-left text. */
-const LEFT_TO_RIGHT_MARK = '\u200e';
-
-function HijriAdjustment(): ReactNode {
+function CalculationRows({ options }: { options: LocatedScheduleOptions }): ReactNode {
   const { t } = useTranslation('worship/prayer-times');
-  const language = useLanguage();
-  const [adjustmentDays, setAdjustmentDays] = useSetting(hijriAdjustmentSetting);
-  const timeZone = useSettingValue(locationSetting)?.timeZone;
-  const hijriLabel = useHijriLabel(getCalendarDate(useCurrentMinute(), timeZone));
-  const days = `${LEFT_TO_RIGHT_MARK}${adjustmentDays > 0 ? '+' : ''}${adjustmentDays.toLocaleString(language)}`;
+  const [openSheet, setOpenSheet] = useState<'method' | 'rule'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
   return (
-    <Card>
-      <Row>
-        <IconButton
-          variant="secondary"
-          icon={Minus}
-          label={t('settings.hijriEarlier')}
-          isDisabled={adjustmentDays <= -MAX_HIJRI_ADJUSTMENT_DAYS}
-          onPress={() => setAdjustmentDays(adjustmentDays - 1)}
+    <>
+      <ListGroup>
+        <ListRow
+          icon={Calculator}
+          title={t('settings.method')}
+          subtitle={t(`methods.${options.method}`)}
+          onPress={() => setOpenSheet('method')}
         />
-        <Column gap="none" fills>
-          <Text variant="label" isCentered>
-            {hijriLabel}
-          </Text>
-          <Text variant="caption" color="textMuted" isCentered>
-            {t('settings.hijriAdjustment', { days })}
-          </Text>
-        </Column>
-        <IconButton
-          variant="secondary"
-          icon={Plus}
-          label={t('settings.hijriLater')}
-          isDisabled={adjustmentDays >= MAX_HIJRI_ADJUSTMENT_DAYS}
-          onPress={() => setAdjustmentDays(adjustmentDays + 1)}
+        <ListRow
+          icon={SunMoon}
+          title={t('settings.twilightRule')}
+          subtitle={t(`rules.${getTwilightRule(options, 'dawn')}`)}
+          onPress={() => setOpenSheet('rule')}
         />
-      </Row>
-      <Text variant="caption" color="textMuted">
-        {t('settings.hijriHint')}
-      </Text>
-    </Card>
+      </ListGroup>
+      {openSheet === 'method' && <MethodSheet location={options.location} onClose={closeSheet} />}
+      {openSheet === 'rule' && <TwilightRuleSheet options={options} onClose={closeSheet} />}
+    </>
+  );
+}
+
+function AsrPicker({ options }: { options: LocatedScheduleOptions }): ReactNode {
+  const { t } = useTranslation('worship/prayer-times');
+  const [adjustments, setAdjustments] = useSetting(adjustmentsSetting);
+  const defaultRule = getDefaultAsrRule(
+    useSettingValue(schoolSetting),
+    options.location.countryCode,
+  );
+  return (
+    <Section title={t('names.asr')}>
+      <OptionList
+        options={ASR_RULES.map((value) => ({
+          value,
+          label: t(`asrRules.${value}.label`),
+          description: t(`asrRules.${value}.description`),
+        }))}
+        selectedValue={options.asrRule}
+        // The default is not stored, so that Asr follows a later change of school.
+        onSelect={(rule) =>
+          setAdjustments({ ...adjustments, asrRule: rule === defaultRule ? undefined : rule })
+        }
+      />
+    </Section>
   );
 }
 
 export function PrayerSettingsScreen(): ReactNode {
   const { t } = useTranslation('worship/prayer-times');
-  const [method, setMethod] = useSetting(methodSetting);
   return (
     <Screen title={t('settings.title')}>
-      <Section title={t('settings.hijri')}>
-        <HijriAdjustment />
-      </Section>
-      <Section title={t('settings.method')}>
-        <OptionList<CalculationMethod | 'automatic'>
-          options={[
-            {
-              value: 'automatic',
-              label: t('settings.automatic'),
-              description: t('settings.automaticDescription'),
-            },
-            ...CALCULATION_METHODS.map((value) => ({ value, label: t(`methods.${value}`) })),
-          ]}
-          selectedValue={method ?? 'automatic'}
-          onSelect={(value) => setMethod(value === 'automatic' ? null : value)}
-        />
-      </Section>
-      <Notice message={t('settings.asrHint')} />
+      <PrayerDayGate>
+        {(prayerDay) => (
+          <>
+            <CalculationRows options={prayerDay.options} />
+            <AsrPicker options={prayerDay.options} />
+            <MosqueAdjustments prayerDay={prayerDay} />
+            <HijriAdjustment />
+          </>
+        )}
+      </PrayerDayGate>
     </Screen>
   );
 }

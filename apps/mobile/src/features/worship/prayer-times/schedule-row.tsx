@@ -1,52 +1,54 @@
+import type { TimeName } from '@companion/prayer/prayer-names';
 import type { ScheduleEntry } from '@companion/prayer/prayer-schedule';
-import type { TimeName } from '@companion/prayer/solar-times';
-import CloudSun from 'lucide-react-native/icons/cloud-sun';
-import Haze from 'lucide-react-native/icons/haze';
-import MoonStar from 'lucide-react-native/icons/moon-star';
-import Sun from 'lucide-react-native/icons/sun';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLanguage } from '../../../i18n/language-context';
-import { Badge, Icon, Row, Text, type IconGlyph } from '../../../ui';
+import { Badge, Column, Icon, Row, Text } from '../../../ui';
 import { formatTime } from './format-time';
-
-const ICONS: Record<TimeName, IconGlyph> = {
-  fajr: Haze,
-  sunrise: Sunrise,
-  dhuhr: Sun,
-  asr: CloudSun,
-  asrHanafi: CloudSun,
-  maghrib: Sunset,
-  isha: MoonStar,
-};
+import { TIME_ICONS } from './time-names';
 
 interface ScheduleRowProps {
+  name: TimeName;
   entry: ScheduleEntry;
+  note: string | undefined;
   timeZone: string | undefined;
-  isNext: boolean;
+  isCurrent: boolean;
 }
 
-export function ScheduleRow({ entry, timeZone, isNext }: ScheduleRowProps): ReactNode {
+export function ScheduleRow({
+  name,
+  entry,
+  note,
+  timeZone,
+  isCurrent,
+}: ScheduleRowProps): ReactNode {
   const { t } = useTranslation('worship/prayer-times');
   const language = useLanguage();
-  const name = t(`names.${entry.name}`);
+  const title = t(`names.${name}`);
   const time = entry.time ? formatTime(entry.time, language, timeZone) : t('unavailable');
-  const label = [name, time, ...(entry.isEstimated ? [t('estimated')] : [])].join(', ');
-  const color = isNext ? 'primary' : 'text';
-  const weight = isNext ? 'bold' : 'medium';
+  const label = [title, time, entry.estimationRule && t('estimated'), note]
+    .filter(Boolean)
+    .join(', ');
+  const color = isCurrent ? 'primary' : 'text';
+  const weight = isCurrent ? 'bold' : 'medium';
   return (
-    <View accessible aria-label={label} style={styles.row(isNext)}>
-      <Icon icon={ICONS[entry.name]} color={isNext ? 'primary' : 'textMuted'} />
-      <Row gap="sm" fills wraps>
-        <Text weight={weight} color={color}>
-          {name}
-        </Text>
-        {entry.isEstimated && <Badge tone="warning" label={t('estimated')} />}
-      </Row>
+    <View accessible aria-label={label} style={styles.row(isCurrent)}>
+      <Icon icon={TIME_ICONS[name]} color={isCurrent ? 'primary' : 'textMuted'} />
+      <Column gap="none" align="flex-start" fills>
+        <Row gap="sm" wraps>
+          <Text weight={weight} color={color}>
+            {title}
+          </Text>
+          {entry.estimationRule && <Badge tone="warning" label={t('estimated')} />}
+        </Row>
+        {note !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {note}
+          </Text>
+        )}
+      </Column>
       <Text weight={weight} color={entry.time ? color : 'textMuted'}>
         {time}
       </Text>
@@ -55,13 +57,13 @@ export function ScheduleRow({ entry, timeZone, isNext }: ScheduleRowProps): Reac
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: (isNext: boolean) => ({
+  row: (isCurrent: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 50,
     gap: theme.spacing.md,
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.xs,
-    backgroundColor: isNext ? theme.colors.primarySoft : theme.colors.surface,
+    backgroundColor: isCurrent ? theme.colors.primarySoft : theme.colors.surface,
   }),
 }));

@@ -1,3 +1,4 @@
+import type { TimeName } from '@companion/prayer/prayer-names';
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, {
@@ -13,19 +14,21 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useDirection } from '../../../i18n/language-context';
 import { createStarPath } from '../../../ui';
 import { Crescent } from '../../../ui/artwork/sky';
-import type { SkyPhase } from './sky-phase';
 import { Skyline } from './skyline';
+
+const DAY_SKY = { top: '#0A4A5C', horizon: '#13767F', ground: '#06323B', glow: '#C8F5E6' };
 
 /** `top` and `horizon` keep a contrast of 4.5 with `onHero`. Without `sunY` the moon is drawn. */
 const SKIES: Record<
-  SkyPhase,
+  TimeName,
   { top: string; horizon: string; ground: string; glow: string; sunY?: number }
 > = {
-  dawn: { top: '#1F2C5C', horizon: '#7C4F7E', ground: '#161B3C', glow: '#FFB199' },
-  day: { top: '#0A4A5C', horizon: '#13767F', ground: '#06323B', glow: '#C8F5E6', sunY: 44 },
-  afternoon: { top: '#6B2F2A', horizon: '#A8562A', ground: '#381814', glow: '#FFD27A', sunY: 96 },
-  dusk: { top: '#2B2152', horizon: '#964555', ground: '#1B1230', glow: '#FF9E5E' },
-  night: { top: '#0B1D36', horizon: '#17455E', ground: '#071524', glow: '#4FA3B5' },
+  fajr: { top: '#1F2C5C', horizon: '#7C4F7E', ground: '#161B3C', glow: '#FFB199' },
+  sunrise: { ...DAY_SKY, sunY: 84 },
+  dhuhr: { ...DAY_SKY, sunY: 36 },
+  asr: { top: '#6B2F2A', horizon: '#A8562A', ground: '#381814', glow: '#FFD27A', sunY: 96 },
+  maghrib: { top: '#2B2152', horizon: '#964555', ground: '#1B1230', glow: '#FF9E5E' },
+  isha: { top: '#0B1D36', horizon: '#17455E', ground: '#071524', glow: '#4FA3B5' },
 };
 
 const LIGHT_COLOR = '#F9DE9B';
@@ -39,19 +42,20 @@ const STARS_PATH = [
 ].join('');
 
 interface SkyPanelProps {
-  phase: SkyPhase;
+  /** The time that began the current part of the day. */
+  period: TimeName;
   children: ReactNode;
   /** Drawn on the ground, below the skyline. */
   footer?: ReactNode;
 }
 
 /** A mosque under the sky of the time of day. Its text takes the colour `onHero`. */
-export function SkyPanel({ phase, children, footer }: SkyPanelProps): ReactNode {
+export function SkyPanel({ period, children, footer }: SkyPanelProps): ReactNode {
   const { colors } = useUnistyles().theme;
   const isMirrored = useDirection() === 'rtl';
   const skyId = useId();
   const glowId = useId();
-  const { top, horizon, ground, glow, sunY } = SKIES[phase];
+  const { top, horizon, ground, glow, sunY } = SKIES[period];
   return (
     <View style={styles.panel(ground)}>
       <View style={styles.sky}>
@@ -109,7 +113,7 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'space-between',
     gap: theme.spacing.md,
     padding: theme.spacing.lg,
-    paddingBottom: theme.spacing.xxl,
+    paddingBottom: theme.spacing.xl,
   },
   gradient: { position: 'absolute', inset: 0 },
   scene: (isMirrored: boolean) => ({

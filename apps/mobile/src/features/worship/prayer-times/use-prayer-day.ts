@@ -1,48 +1,38 @@
-import { getDefaultMethod } from '@companion/prayer/calculation-methods';
 import { getCalendarDate, type CalendarDate } from '@companion/prayer/calendar-date';
-import {
-  computeSchedule,
-  findNextPrayer,
-  type ScheduleEntry,
-  type ScheduleOptions,
-  type UpcomingPrayer,
-} from '@companion/prayer/prayer-schedule';
+import { computePrayerStatus, type PrayerStatus } from '@companion/prayer/prayer-status';
 import { useMemo } from 'react';
-import type { SavedLocation } from '../../../services/location';
-import { schoolSetting, useSettingValue } from '../../../services/preferences';
 import { useCurrentMinute } from '../../../ui/use-current-minute';
-import { hijriAdjustmentSetting, methodSetting } from './prayer-settings';
+import { useScheduleOptions, type LocatedScheduleOptions } from './schedule-options';
 
-export interface PrayerDay {
+export interface PrayerDay extends PrayerStatus {
   now: Date;
   today: CalendarDate;
-  options: ScheduleOptions;
-  schedule: ScheduleEntry[];
-  nextPrayer: UpcomingPrayer | undefined;
+  options: LocatedScheduleOptions;
 }
 
-/** Today's times at `location` under the user's settings, updated each minute. */
-export function usePrayerDay(location: SavedLocation): PrayerDay {
+/** The current and next prayer, updated each minute. Undefined until a location is known. */
+export function usePrayerDay(): PrayerDay | undefined {
   const now = useCurrentMinute();
-  const school = useSettingValue(schoolSetting);
-  const method = useSettingValue(methodSetting) ?? getDefaultMethod(location.countryCode);
-  const hijriAdjustmentDays = useSettingValue(hijriAdjustmentSetting);
+  const options = useScheduleOptions();
+  return useMemo(
+    () =>
+      options && {
+        ...computePrayerStatus(now, options),
+        now,
+        today: getCalendarDate(now, options.timeZone),
+        options,
+      },
+    [now, options],
+  );
+}
 
-  return useMemo(() => {
-    const options = {
-      coordinates: location,
-      timeZone: location.timeZone,
-      method,
-      school,
-      hijriAdjustmentDays,
-    };
-    const today = getCalendarDate(now, location.timeZone);
-    return {
-      now,
-      today,
-      options,
-      schedule: computeSchedule(today, options),
-      nextPrayer: findNextPrayer(now, options),
-    };
-  }, [now, location, method, school, hijriAdjustmentDays]);
+/** The date at the user's location, or on the device when no location is known. */
+export function useToday(): CalendarDate {
+  return getCalendarDate(useCurrentMinute(), useScheduleOptions()?.timeZone);
+}
+
+/** The day whose Hijri date applies now. Without a location it changes at midnight, not at Maghrib. */
+export function useIslamicDay(): CalendarDate {
+  const today = useToday();
+  return usePrayerDay()?.islamicDay ?? today;
 }

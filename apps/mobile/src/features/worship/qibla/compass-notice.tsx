@@ -1,4 +1,3 @@
-import { roundBearing } from '@companion/prayer/qibla-bearing';
 import FigureEight from 'lucide-react-native/icons/infinity';
 import Magnet from 'lucide-react-native/icons/magnet';
 import type { ReactNode } from 'react';
@@ -6,22 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui';
 import type { Compass } from './use-compass';
 
-interface CompassNoticeProps {
-  compass: Compass;
-  bearing: number;
-}
-
 /** The compass's most serious problem, if it has one. */
-export function CompassNotice({ compass, bearing }: CompassNoticeProps): ReactNode {
+export function CompassNotice({ compass }: { compass: Compass }): ReactNode {
   const { t } = useTranslation('worship/qibla');
-  if (!compass.hasSensor) {
-    return (
-      <Notice
-        title={t('noSensor.title')}
-        message={t('noSensor.message', { degrees: roundBearing(bearing) })}
-      />
-    );
-  }
   if (compass.hasInterference) {
     return (
       <Notice
@@ -32,7 +18,7 @@ export function CompassNotice({ compass, bearing }: CompassNoticeProps): ReactNo
       />
     );
   }
-  if (!compass.isAccurate) {
+  if (compass.isAccurate === false) {
     return (
       <Notice
         tone="warning"

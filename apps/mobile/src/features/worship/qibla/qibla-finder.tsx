@@ -11,6 +11,7 @@ import { CameraView } from './camera-view';
 import { CompassDial } from './compass-dial';
 import { CompassNotice } from './compass-notice';
 import { GuidanceLabel } from './guidance-label';
+import { NoCompassNotice } from './no-compass-notice';
 import { useCompass } from './use-compass';
 
 type CameraStatus = 'off' | 'on' | 'denied' | 'failed';
@@ -83,7 +84,11 @@ export function QiblaFinder({ coordinates, bearing, distanceKm }: QiblaFinderPro
           />
         </Notice>
       )}
-      <CompassNotice compass={compass} bearing={bearing} />
+      {compass.hasSensor ? (
+        <CompassNotice compass={compass} />
+      ) : (
+        <NoCompassNotice coordinates={coordinates} bearing={bearing} />
+      )}
       {mode === 'camera' ? (
         <CameraView compass={compass} onError={() => setCameraStatus('failed')} />
       ) : (
@@ -96,6 +101,11 @@ export function QiblaFinder({ coordinates, bearing, distanceKm }: QiblaFinderPro
       {compass.hasSensor && (
         <Column gap="xs">
           <GuidanceLabel instruction={compass.arrowDirection ?? compass.guidance ?? 'waiting'} />
+          {compass.guidance && compass.isAccurate === undefined && (
+            <Text variant="caption" weight="medium" color="warning" isCentered>
+              {t('unknownAccuracy')}
+            </Text>
+          )}
           <Text variant="caption" color="textMuted" isCentered>
             {t(`hints.${mode}`)}
           </Text>

@@ -32,7 +32,8 @@ export interface Compass {
   /** Undefined in dial mode and while the marker is in view. */
   arrowDirection: ArrowDirection | undefined;
   hasInterference: boolean;
-  isAccurate: boolean;
+  /** Undefined when the system reports no accuracy, as when location access is denied. */
+  isAccurate: boolean | undefined;
 }
 
 function useSensorAvailability(): boolean | undefined {
@@ -55,7 +56,7 @@ export function useCompass({ latitude, longitude }: Coordinates, mode: CompassMo
   const [guidance, setGuidance] = useState<Guidance>();
   const [arrowDirection, setArrowDirection] = useState<ArrowDirection>();
   const [hasInterference, setHasInterference] = useState(false);
-  const [isAccurate, setIsAccurate] = useState(true);
+  const [isAccurate, setIsAccurate] = useState<boolean>();
   const [isCalibrated, setIsCalibrated] = useState(true);
 
   useEffect(() => {
@@ -101,6 +102,6 @@ export function useCompass({ latitude, longitude }: Coordinates, mode: CompassMo
     guidance,
     arrowDirection: mode === 'camera' ? arrowDirection : undefined,
     hasInterference,
-    isAccurate: isAccurate && isCalibrated,
+    isAccurate: isCalibrated && isAccurate,
   };
 }

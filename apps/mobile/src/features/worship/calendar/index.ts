@@ -1,0 +1,1 @@
+export { GRID_TEXT_PROPS, MonthGrid } from './month-grid';

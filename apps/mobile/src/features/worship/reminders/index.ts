@@ -1,0 +1,3 @@
+export { prayerReminderSource } from './prayer-reminder-source';
+export { ReminderPrompt } from './reminder-prompt';
+export { remindersEnabledSetting } from './reminder-settings';

@@ -1,0 +1,50 @@
+import { listUpcomingReminders, type PrayerReminder } from '@companion/prayer/prayer-reminders';
+import { readSetting } from '../../../services/preferences';
+import type { Reminder, ReminderSource } from '../../../services/reminders';
+import { formatTime, readScheduleOptions, translateTimeName } from '../prayer-times';
+import {
+  reminderPreferencesSetting,
+  remindersEnabledSetting,
+  resolveAlert,
+} from './reminder-settings';
+
+const ROUTES: Record<PrayerReminder['type'], Reminder['route']> = {
+  prayer: '/',
+  early: '/',
+  suhoor: '/',
+  friday: '/',
+  morningAdhkar: '/',
+  eveningAdhkar: '/',
+};
+
+/** The reminders whose times follow from the prayer times. */
+export const prayerReminderSource: ReminderSource = {
+  async listReminders({ database, i18n, now }) {
+    if (!(await readSetting(database, remindersEnabledSetting))) return [];
+    const options = await readScheduleOptions(database);
+    if (!options) return [];
+
+    const t = i18n.getFixedT(null, 'worship/reminders');
+    const { cityName, latitude, longitude } = options.location;
+    const city = cityName ?? `${latitude.toFixed(1)}°, ${longitude.toFixed(1)}°`;
+    const preferences = await readSetting(database, reminderPreferencesSetting);
+    return listUpcomingReminders(now, options, preferences).map((reminder) => {
+      const { id, type, time, kind } = reminder;
+      const prayer = translateTimeName(reminder.prayerName, i18n);
+      return {
+        id,
+        time,
+        kind,
+        title: t(`notifications.${type}`, { prayer, minutes: Math.abs(reminder.offsetMinutes) }),
+        body: t('notifications.body', {
+          prayer,
+          city,
+          time: formatTime(reminder.prayerTime, i18n.language, options.timeZone),
+        }),
+        sound: resolveAlert(reminder.sound),
+        route: ROUTES[type],
+        hasPrayedAction: type === 'prayer',
+      };
+    });
+  },
+};

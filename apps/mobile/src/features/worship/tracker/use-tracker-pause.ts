@@ -1,0 +1,37 @@
+import { formatIsoDate, type CalendarDate } from '@companion/prayer/calendar-date';
+import { useRecords, useRecordStore } from '../../../database/records';
+import { useFailureToast } from '../../../ui';
+import { useToday } from '../prayer-times';
+import { trackerPauseKind } from './record-kinds';
+
+interface TrackerPause {
+  isPaused: boolean;
+  isPausedOnDate: (date: CalendarDate) => boolean;
+  togglePause: () => void;
+}
+
+export function useTrackerPause(): TrackerPause {
+  const store = useRecordStore(trackerPauseKind);
+  const showFailure = useFailureToast();
+  const today = formatIsoDate(useToday());
+  const pauses = useRecords(trackerPauseKind) ?? [];
+  const currentPause = pauses.find(({ value }) => value.lastDate === null);
+
+  function isPausedOnDate(date: CalendarDate): boolean {
+    const isoDate = formatIsoDate(date);
+    return pauses.some(({ ref, value }) => ref <= isoDate && isoDate <= (value.lastDate ?? today));
+  }
+
+  function saveToggle(): Promise<void> {
+    if (!currentPause) return store.saveRecord(today, { lastDate: null });
+    // A pause that ends on its first day was started by mistake.
+    if (currentPause.ref >= today) return store.deleteRecord(currentPause.ref);
+    return store.saveRecord(currentPause.ref, { lastDate: today });
+  }
+
+  return {
+    isPaused: currentPause !== undefined,
+    isPausedOnDate,
+    togglePause: () => void saveToggle().catch(showFailure),
+  };
+}
