@@ -1,4 +1,5 @@
+import { readingPlanReminderSource } from '../features/worship/quran';
 import { prayerReminderSource } from '../features/worship/reminders';
 import type { ReminderSource } from '../services/reminders';
 
-export const REMINDER_SOURCES: ReminderSource[] = [prayerReminderSource];
+export const REMINDER_SOURCES: ReminderSource[] = [prayerReminderSource, readingPlanReminderSource];

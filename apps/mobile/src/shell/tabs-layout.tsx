@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +16,7 @@ const TABS = [
   { routeName: 'ask', labelKey: 'tabs.ask', icon: MessageCircle },
   { routeName: 'scan', labelKey: 'tabs.scan', icon: ScanLine },
   { routeName: 'play', labelKey: 'tabs.play', icon: Puzzle },
-  { routeName: 'me', labelKey: 'tabs.me', icon: SlidersHorizontal },
+  { routeName: 'me', labelKey: 'tabs.me', icon: UserRound },
 ] as const;
 
 /** Grows with its labels; the stock bar has a fixed height that clips Nastaliq. */

@@ -10,7 +10,7 @@ import {
   usePrayerDay,
   type PrayerDay,
 } from '../worship/prayer-times';
-import { ContinueReadingCard } from '../worship/quran';
+import { ContinueReadingCard, TodayPagesCard } from '../worship/quran';
 import { ReminderPrompt } from '../worship/reminders';
 import { PrayedButton, usePrayerMarks } from '../worship/tracker';
 import { Shortcuts } from './shortcuts';
@@ -40,6 +40,7 @@ export function HomeScreen(): ReactNode {
     <TabScreen title={t('greeting')} headerAction={<GemBalance />}>
       <Column>
         {prayerDay ? <PrayerCards prayerDay={prayerDay} /> : <PrayerSummaryCard />}
+        <TodayPagesCard />
         <DailyAffirmationCard />
         <ContinueReadingCard />
         <Shortcuts />

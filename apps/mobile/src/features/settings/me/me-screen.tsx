@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Section, TabScreen } from '../../../ui';
+import { ListGroup, Section, TabScreen } from '../../../ui';
+import { QuranProgressRow } from '../../worship/quran';
 import { TrackerSummaryCard } from '../../worship/tracker';
 import { SavedItemList } from './saved-item-list';
 import { SettingsList } from './settings-list';
@@ -11,6 +12,9 @@ export function MeScreen(): ReactNode {
     <TabScreen title={t('common:tabs.me')}>
       <Section title={t('progress')}>
         <TrackerSummaryCard />
+        <ListGroup>
+          <QuranProgressRow />
+        </ListGroup>
       </Section>
       <Section title={t('saved.title')}>
         <SavedItemList />

@@ -1,14 +1,22 @@
 import { router } from 'expo-router';
+import Library from 'lucide-react-native/icons/library';
 import Heart from 'lucide-react-native/icons/heart';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../../../ui';
+import { VerseBookmarksRow } from '../../worship/quran';
 
 export function SavedItemList(): ReactNode {
   const { t } = useTranslation('settings/me');
   return (
     <ListGroup>
+      <VerseBookmarksRow />
+      <ListRow
+        icon={Library}
+        title={t('saved.topics')}
+        onPress={() => router.push('/topics/bookmarks')}
+      />
       <ListRow
         icon={Heart}
         title={t('saved.affirmations')}

@@ -1,11 +1,23 @@
 import { addDays, isSameDate, type CalendarDate } from '@companion/prayer/calendar-date';
 import { listHijriMonthDates } from '@companion/prayer/hijri-date';
+import { router } from 'expo-router';
+import Library from 'lucide-react-native/icons/library';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/language-context';
 import { useSettingValue } from '../../../services/preferences';
-import { Button, ListGroup, Notice, Row, Screen, spacing, StarBadge, Text } from '../../../ui';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Notice,
+  Row,
+  Screen,
+  spacing,
+  StarBadge,
+  Text,
+} from '../../../ui';
 import {
   formatCalendarDate,
   formatDateRange,
@@ -75,6 +87,13 @@ export function CalendarScreen(): ReactNode {
       </ListGroup>
       <Notice icon={Moon} message={t('sightingNote')} />
       <ObservanceList dates={dates} />
+      <ListGroup>
+        <ListRow
+          icon={Library}
+          title={t('fastingEvidence')}
+          onPress={() => router.push('/topics/fasting-recommended-days')}
+        />
+      </ListGroup>
       <HijriAdjustment />
     </Screen>
   );

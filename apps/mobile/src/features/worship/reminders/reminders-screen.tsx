@@ -1,4 +1,5 @@
 import { EXTRA_REMINDER_RULES, EXTRA_REMINDER_TYPES } from '@companion/prayer/prayer-reminders';
+import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { DeliveryNotices, scheduleTestNotification } from '../../../services/rem
 import {
   Button,
   ListGroup,
+  ListRow,
   Screen,
   Section,
   SwitchRow,
@@ -42,6 +44,11 @@ function ExtraReminders(): ReactNode {
             }
           />
         ))}
+        <ListRow
+          title={t('readingPlan.title')}
+          subtitle={t('readingPlan.subtitle')}
+          onPress={() => router.push('/quran/plan')}
+        />
       </ListGroup>
     </Section>
   );

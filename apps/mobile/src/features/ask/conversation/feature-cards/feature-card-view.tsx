@@ -9,8 +9,8 @@ import type { FeatureCard } from './find-feature-card';
 import { QiblaCard } from './qibla-card';
 
 function PrayerTimesCard(): ReactNode {
-  const { location } = useUserLocation({ mayPrompt: false });
-  return <PrayerSummaryCard location={location} />;
+  useUserLocation({ mayPrompt: false });
+  return <PrayerSummaryCard />;
 }
 
 export function FeatureCardView({ card }: { card: FeatureCard }): ReactNode {
