@@ -1,13 +1,6 @@
 import { expect, test } from '@playwright/test';
+import { askQuestion } from './ask-question';
 import { openApp } from './open-app';
-
-async function askQuestion(page, question) {
-  await page.getByRole('button', { name: 'New question' }).click();
-  await page.getByLabel('Your question').fill(question);
-  await page.getByRole('button', { name: 'Send' }).click();
-  await page.getByRole('button', { name: 'Agree and continue' }).click();
-  await page.getByRole('heading', { name: 'The four schools' }).waitFor();
-}
 
 test('a new user reads an answer with real evidence and four sourced positions', async ({
   page,
@@ -31,6 +24,7 @@ test('a new user reads an answer with real evidence and four sourced positions',
 test('a conversation survives a reload', async ({ page }) => {
   await openApp(page, '/ask');
   await askQuestion(page, 'Is zakat due on jewellery?');
+  await page.getByRole('heading', { name: 'The four schools' }).waitFor();
 
   await openApp(page, '/ask');
 

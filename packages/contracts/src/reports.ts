@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { languageSchema } from './language';
+import { schoolSchema } from './school';
 
 export const REPORT_REASONS = [
   'incorrect',
@@ -22,5 +23,9 @@ export const reportRequestSchema = z.strictObject({
   feature: z.enum(['chat', 'call', 'translate', 'halal', 'image']),
   language: languageSchema,
   refs: z.array(reportedRefSchema).max(MAX_REPORT_REF_COUNT),
+  /** The library topic that the answer showed. */
+  topicId: z.string().max(100).optional(),
+  /** The school whose position is reported, which need not be the user's own. */
+  school: schoolSchema.optional(),
 });
 export type ReportRequest = z.infer<typeof reportRequestSchema>;

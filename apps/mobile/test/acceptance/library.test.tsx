@@ -133,6 +133,18 @@ it('shares a topic with its citations and caveat', async () => {
   expect(shareText.mock.calls[0][0]).toMatch(/Stated in .+, p\. \d+[^]+not a fatwa/);
 });
 
+it('names the topic and school in a report', async () => {
+  const sendReport = jest.fn();
+  await renderApp({ route: '/topics/wudu-sleep', aiService: { sendReport } });
+  await pressButton('Report');
+  await pressControl('radio', 'It is incorrect');
+  await pressControl('radio', 'Maliki');
+
+  await pressButton('Send report');
+
+  expect(sendReport.mock.calls[0][0]).toMatchObject({ topicId: 'wudu-sleep', school: 'maliki' });
+});
+
 it('labels a topic that has no translation as English', async () => {
   const bundledContent = createNodeBundledContent({ 'topics/fr/translations': {} });
 

@@ -5,9 +5,12 @@ import type { CoreTables } from './migrations/001-core';
 import type { CorpusTables } from './migrations/002-corpus';
 import type { PurchaseTables } from './migrations/003-purchases';
 import type { NarrationTables } from './migrations/004-narration';
+import type { ReportTopicTables } from './migrations/006-report-topics';
 import { TimeLimitedClient } from './query-timeout';
 
-export type Database = Kysely<CoreTables & CorpusTables & PurchaseTables & NarrationTables>;
+export type Database = Kysely<
+  CoreTables & CorpusTables & PurchaseTables & NarrationTables & ReportTopicTables
+>;
 
 export interface DatabaseConnection {
   database: Database;

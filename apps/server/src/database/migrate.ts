@@ -4,12 +4,14 @@ import { coreMigration } from './migrations/001-core';
 import { corpusMigration } from './migrations/002-corpus';
 import { purchasesMigration } from './migrations/003-purchases';
 import { narrationMigration } from './migrations/004-narration';
+import { reportTopicsMigration } from './migrations/006-report-topics';
 
 const MIGRATIONS = {
   '001-core': coreMigration,
   '002-corpus': corpusMigration,
   '003-purchases': purchasesMigration,
   '004-narration': narrationMigration,
+  '006-report-topics': reportTopicsMigration,
 };
 
 /** Safe when replicas start together: the migrator holds an advisory lock. */

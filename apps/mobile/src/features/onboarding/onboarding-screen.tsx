@@ -7,7 +7,17 @@ import {
   schoolSetting,
   useSetting,
 } from '../../services/preferences';
-import { Button, Column, HeroPanel, OptionList, Rosette, Screen, Section, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  HeroPanel,
+  Notice,
+  OptionList,
+  Rosette,
+  Screen,
+  Section,
+  Text,
+} from '../../ui';
 
 function WelcomePanel(): ReactNode {
   const { t } = useTranslation('onboarding');
@@ -73,13 +83,12 @@ export function OnboardingScreen(): ReactNode {
         <Text role="heading" variant="title" color="onHero">
           {t('schoolTitle')}
         </Text>
-        <Text variant="caption" color="onHeroMuted">
-          {t('schoolExplanation')}
-        </Text>
+        <Text color="onHeroMuted">{t('schoolMessage')}</Text>
       </HeroPanel>
       <SchoolOptions />
+      <Notice message={t('schoolExplanation')} />
       <Text variant="caption" color="textMuted" isCentered>
-        {t('schoolMessage')} {t('privacy')}
+        {t('privacy')}
       </Text>
     </Screen>
   );

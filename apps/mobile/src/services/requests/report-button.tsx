@@ -1,3 +1,4 @@
+import type { AnswerTopic } from '@companion/contracts/chat';
 import {
   MAX_REPORT_REF_COUNT,
   REPORT_REASONS,
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/language-context';
 import { useDependencies } from '../../ports/dependencies';
 import { Button, IconButton, OptionList, Sheet, Text, useToast } from '../../ui';
+import { ReportTargetPicker, type ReportTarget } from './report-target-picker';
 import { RequestErrorNotice } from './request-error-notice';
 import { useRequest } from './use-request';
 
@@ -17,11 +19,13 @@ type ReportReason = ReportRequest['reason'];
 interface ReportSubject {
   feature: ReportRequest['feature'];
   sourceRefs?: string[];
+  topics?: AnswerTopic[];
 }
 
 function ReportSheet({
   feature,
   sourceRefs = [],
+  topics = [],
   onClose,
 }: ReportSubject & { onClose: () => void }): ReactNode {
   const { t } = useTranslation('requests');
@@ -29,9 +33,10 @@ function ReportSheet({
   const language = useLanguage();
   const showToast = useToast();
   const [selectedReason, setSelectedReason] = useState<ReportReason>();
+  const [target, setTarget] = useState<ReportTarget>(topics[0] ? { topicId: topics[0].id } : {});
   const { state, start } = useRequest(async (reason: ReportReason, signal) => {
     await aiService.sendReport(
-      { reason, feature, language, refs: sourceRefs.slice(0, MAX_REPORT_REF_COUNT) },
+      { reason, feature, language, refs: sourceRefs.slice(0, MAX_REPORT_REF_COUNT), ...target },
       signal,
     );
     showToast(t('report.sent'));
@@ -49,6 +54,7 @@ function ReportSheet({
         selectedValue={selectedReason}
         onSelect={setSelectedReason}
       />
+      <ReportTargetPicker topics={topics} target={target} onChange={setTarget} />
       <Text variant="caption" color="textMuted">
         {t('report.privacy')}
       </Text>

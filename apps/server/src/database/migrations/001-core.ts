@@ -6,7 +6,10 @@ export interface CoreTables {
   /** The layout that rate-limiter-flexible expects. `expire` is in epoch milliseconds. */
   rate_limits: { key: string; points: number; expire: number | null };
   /** Holds a date, not a time, so that a report cannot be matched to a request in a proxy's log. */
-  reports: ReportRequest & { id: Generated<string>; reported_on: Generated<Date> };
+  reports: Omit<ReportRequest, 'topicId' | 'school'> & {
+    id: Generated<string>;
+    reported_on: Generated<Date>;
+  };
 }
 
 export const coreMigration: Migration = {

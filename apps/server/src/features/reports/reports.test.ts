@@ -17,8 +17,28 @@ describe('POST /v1/reports', () => {
 
     expect(response.status).toBe(204);
     expect(await testServer.database.selectFrom('reports').selectAll().execute()).toEqual([
-      { ...REPORT, id: expect.any(String), reported_on: expect.any(Date) },
+      {
+        ...REPORT,
+        topic_id: null,
+        school: null,
+        id: expect.any(String),
+        reported_on: expect.any(Date),
+      },
     ]);
+  });
+
+  it('stores the topic and school that a report names', async () => {
+    await testServer.post('/v1/reports', { ...REPORT, topicId: 'wudu-sleep', school: 'maliki' });
+
+    expect(await listReports(testServer.database, 1)).toMatchObject([
+      { topicId: 'wudu-sleep', school: 'maliki' },
+    ]);
+  });
+
+  it('does not store a topicId that the library lacks', async () => {
+    await testServer.post('/v1/reports', { ...REPORT, topicId: 'free-text' });
+
+    expect(await listReports(testServer.database, 1)).toMatchObject([{ topicId: null }]);
   });
 
   it.each([

@@ -1,5 +1,6 @@
 import { errorBodySchema } from '@companion/contracts/errors';
 import { reportRequestSchema } from '@companion/contracts/reports';
+import { listTopics } from '@companion/knowledge-base/bundled-library';
 import { z } from 'zod';
 import type { Server } from '../../http/server-type';
 import type { ServerContext } from '../../server-context';
@@ -16,7 +17,13 @@ export async function registerReportRoutes(server: Server, context: ServerContex
       },
     },
     async (request, reply) => {
-      await context.database.insertInto('reports').values(request.body).execute();
+      const { topicId, ...report } = request.body;
+      // An ID that this library lacks may come from a newer app, or may be text, which is never stored.
+      const topic = listTopics().find(({ id }) => id === topicId);
+      await context.database
+        .insertInto('reports')
+        .values({ ...report, topic_id: topic?.id })
+        .execute();
       return reply.code(204).send(null);
     },
   );

@@ -29,6 +29,7 @@ export function AnswerActions({ message, children }: AnswerActionsProps): ReactN
       <ReportButton
         feature={viaVoice ? 'call' : 'chat'}
         sourceRefs={sections && listSourceRefs(sections)}
+        topics={sections?.topics}
       />
     </Row>
   );
