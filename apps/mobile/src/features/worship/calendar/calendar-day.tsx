@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLanguage } from '../../../i18n/language-context';
 import { useSettingValue } from '../../../services/preferences';
-import { StarBadge, Text } from '../../../ui';
+import { Row, StarBadge, Text } from '../../../ui';
 import { formatCalendarDate, hijriAdjustmentSetting, useHijriLabels } from '../prayer-times';
 import { GRID_TEXT_PROPS } from './month-grid';
 
@@ -55,14 +55,12 @@ export function CalendarDay({
           dayNumber
         )}
       </View>
-      <Text {...GRID_TEXT_PROPS} variant="micro" weight="regular" color="textMuted">
-        {date.day}
-      </Text>
-      {isFastDay && (
-        <View style={styles.markerPosition}>
-          <FastMarker />
-        </View>
-      )}
+      <Row gap="xs">
+        <Text {...GRID_TEXT_PROPS} variant="micro" weight="regular" color="textMuted">
+          {date.day}
+        </Text>
+        {isFastDay && <FastMarker />}
+      </Row>
     </View>
   );
 }
@@ -70,13 +68,14 @@ export function CalendarDay({
 const styles = StyleSheet.create((theme) => ({
   day: (isToday: boolean) => ({
     alignItems: 'center',
+    marginHorizontal: 2,
     paddingVertical: 1,
+    backgroundColor: theme.colors.background,
     borderRadius: theme.radius.md,
     borderWidth: 1.5,
     borderColor: isToday ? theme.colors.primary : 'transparent',
   }),
   number: { minHeight: NUMBER_SIZE, justifyContent: 'center' },
-  markerPosition: { position: 'absolute', top: 4, end: 4 },
   fastMarker: {
     width: 7,
     height: 7,

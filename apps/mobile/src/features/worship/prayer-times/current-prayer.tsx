@@ -18,7 +18,7 @@ export function CurrentPrayer({ prayerDay }: { prayerDay: PrayerDay }): ReactNod
       <Text variant="caption" color="onHero">
         {t(isPrayerTime ? 'currentPrayer' : 'nextPrayer')}
       </Text>
-      <Text variant="display" color="onHero">
+      <Text variant="display" color="onHero" maxFontSizeMultiplier={1}>
         {isPrayerTime ? t(`names.${periodStart.name}`) : endName}
       </Text>
       <Text variant="label" weight="bold" color="onHero">

@@ -25,7 +25,7 @@ const ARC_LENGTH = CIRCUMFERENCE / PRAYER_NAMES.length - ARC_GAP;
 /** One arc for each prayer, clockwise from the top. A paused day is a filled disc. */
 function PrayerArcs({ prayedNames, isPaused }: Omit<DayRingProps, 'date'>): ReactNode {
   const { colors } = useUnistyles().theme;
-  const unmarkedColor = isPaused ? colors.accentSoft : colors.surfaceMuted;
+  const unmarkedColor = isPaused ? colors.accentSoft : colors.border;
   return (
     <View style={{ position: 'absolute' }}>
       <Svg width={RING_SIZE} height={RING_SIZE} viewBox="-20 -20 40 40">

@@ -5,13 +5,26 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useLanguage } from '../../../i18n/language-context';
-import { Column, Row, spacing, StarBadge, Text, TOUCH_TARGET_SIZE, Touchable } from '../../../ui';
+import {
+  Column,
+  createStarPath,
+  Row,
+  spacing,
+  StarBadge,
+  Text,
+  TOUCH_TARGET_SIZE,
+  Touchable,
+} from '../../../ui';
 import { GRID_TEXT_PROPS } from '../calendar';
 import { formatCalendarDate, translateTimeName, usePrayerDay, useToday } from '../prayer-times';
 import { usePrayerMarks, type DatedPrayer } from './prayer-marks';
 import { useTrackerPause } from './use-tracker-pause';
+
+const STAR_SIZE = 34;
+const STAR_OUTLINE = createStarPath(STAR_SIZE / 2, STAR_SIZE / 2, STAR_SIZE / 2 - 2);
 
 function isAfter(prayer: DatedPrayer, otherPrayer: DatedPrayer): boolean {
   const dayCount = countDaysBetween(otherPrayer.date, prayer.date);
@@ -20,13 +33,13 @@ function isAfter(prayer: DatedPrayer, otherPrayer: DatedPrayer): boolean {
 }
 
 function PrayerStar({ isPrayed, isPaused }: { isPrayed: boolean; isPaused: boolean }): ReactNode {
-  if (isPrayed) return <StarBadge icon={Check} size={34} isSolid />;
+  const { colors } = useUnistyles().theme;
+  if (isPrayed) return <StarBadge icon={Check} size={STAR_SIZE} isSolid />;
+  if (isPaused) return <StarBadge icon={Pause} tone="accent" size={STAR_SIZE} />;
   return (
-    <StarBadge
-      icon={isPaused ? Pause : undefined}
-      tone={isPaused ? 'accent' : 'neutral'}
-      size={34}
-    />
+    <Svg width={STAR_SIZE} height={STAR_SIZE}>
+      <Path d={STAR_OUTLINE} fill="none" stroke={colors.textMuted} strokeLinejoin="round" />
+    </Svg>
   );
 }
 
