@@ -5,10 +5,10 @@ import path from 'node:path';
 import { LANGUAGES } from '@companion/contracts/language';
 import { globSync } from 'tinyglobby';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { writeFileAtomically } from '../atomic-file';
 import { resolveRepositoryPath } from '../repository-paths';
 
-// Prebuild writes into its project, so it runs on a copy. As on EAS Build, the copy has no
-// generated data.
+// Prebuild writes into its project, so it runs on a copy. Its only generated data are two sounds.
 const workspaceDirectory = mkdtempSync(path.join(tmpdir(), 'companion-prebuild-'));
 const projectDirectory = path.join(workspaceDirectory, 'apps/mobile');
 
@@ -48,6 +48,9 @@ beforeAll(() => {
     });
   }
   symlinkSync(resolveRepositoryPath('node_modules'), path.join(workspaceDirectory, 'node_modules'));
+  for (const name of ['adhan.caf', 'adhan.ogg']) {
+    writeFileAtomically(path.join(projectDirectory, 'generated/sounds', name), 'recording');
+  }
   runExpo(['prebuild', '--no-install']);
 });
 
@@ -63,8 +66,12 @@ it('requests exactly the Android permissions that the features use', () => {
     'HIGH_SAMPLING_RATE_SENSORS',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
+    'WAKE_LOCK',
     'WRITE_EXTERNAL_STORAGE',
     'com.android.vending.BILLING',
   ]);
@@ -115,9 +122,40 @@ it("strips the dev launcher's local network permission from iOS release builds",
   );
 });
 
-it('declares no iOS background mode', () => {
-  expect(readProjectFile('ios/IslamicAICompanion/Info.plist')).not.toMatch(
-    /UIBackgroundModes<\/key>\s*<array>/,
+it('declares exactly the iOS background modes that the features use', () => {
+  const [, modes] = /UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s.exec(
+    readProjectFile('ios/IslamicAICompanion/Info.plist'),
+  );
+
+  expect(modes.match(/(?<=<string>)\w+/g).sort()).toEqual(['fetch', 'processing']);
+});
+
+it('bundles the adhan as an Android resource', () => {
+  expect(readProjectFile('android/app/src/main/res/raw/adhan.ogg')).toBe('recording');
+});
+
+it('bundles the adhan as an iOS resource', () => {
+  expect(readProjectFile('ios/IslamicAICompanion/adhan.caf')).toBe('recording');
+  expect(readProjectFile('ios/IslamicAICompanion.xcodeproj/project.pbxproj')).toContain(
+    'adhan.caf in Resources',
+  );
+});
+
+it('lets reminders be time-sensitive on iOS without push notifications', () => {
+  const entitlements = readProjectFile('ios/IslamicAICompanion/IslamicAICompanion.entitlements');
+
+  expect(entitlements.match(/(?<=<key>)[^<]+/g)).toEqual([
+    'com.apple.developer.usernotifications.time-sensitive',
+  ]);
+});
+
+it('has the patch that stops Android from replaying missed reminders', () => {
+  const sourcePath = resolveRepositoryPath(
+    'node_modules/react-native-notify-kit/android/src/main/java/app/notifee/core/NotifeeAlarmManager.java',
+  );
+
+  expect(readFileSync(sourcePath, 'utf8')).toContain(
+    'STALE_TRIGGER_GRACE_PERIOD_MS = TimeUnit.MINUTES.toMillis(5)',
   );
 });
 

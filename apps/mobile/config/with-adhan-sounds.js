@@ -35,8 +35,9 @@ function addIosSound(config) {
   return config;
 }
 
-/** Bundles the adhan as a notification sound. Without the corpus the app does not offer it. */
+/** Bundles the adhan as a notification sound. A store build fails without it; others omit it. */
 module.exports = function withAdhanSounds(config) {
-  if (!existsSync(path.join(SOUND_DIRECTORY, IOS_SOUND_NAME))) return config;
+  const hasSounds = existsSync(path.join(SOUND_DIRECTORY, IOS_SOUND_NAME));
+  if (!hasSounds && process.env.STORE_BUILD !== '1') return config;
   return withXcodeProject(withDangerousMod(config, ['android', addAndroidSound]), addIosSound);
 };

@@ -22,7 +22,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
+        <View aria-hidden style={{ pointerEvents: 'none', direction: 'ltr' }}>
           <Switch
             value={isOn}
             thumbColor={colors.onHero}

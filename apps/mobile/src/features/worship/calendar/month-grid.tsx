@@ -21,7 +21,7 @@ export function MonthGrid({ dates, renderDay }: MonthGridProps): ReactNode {
       <Row aria-hidden gap="none">
         {weeks[0]?.map((date) => (
           <Column key={date.day} fills>
-            <Text {...GRID_TEXT_PROPS} variant="micro" color="textMuted">
+            <Text {...GRID_TEXT_PROPS} variant="micro" scale={0.88} color="textMuted">
               {formatCalendarDate(date, language, 'weekday')}
             </Text>
           </Column>

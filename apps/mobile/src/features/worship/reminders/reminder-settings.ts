@@ -9,7 +9,7 @@ import { z } from 'zod';
 import sounds from '../../../../generated/sounds/availability.json';
 import { defineSetting } from '../../../services/preferences';
 
-export const LEAD_MINUTE_OPTIONS = [0, 5, 10, 15, 30];
+export const LEAD_MINUTE_OPTIONS = [0, 10, 15, 30];
 
 /** Null until the user answers the offer. It belongs to one phone, as the permission does. */
 export const remindersEnabledSetting = defineSetting(

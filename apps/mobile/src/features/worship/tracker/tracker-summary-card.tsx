@@ -32,7 +32,7 @@ export function TrackerSummaryCard(): ReactNode {
               prayedNames={listPrayedNames(date)}
               isPaused={isPausedOnDate(date)}
             />
-            <Text {...GRID_TEXT_PROPS} variant="micro" color="textMuted">
+            <Text {...GRID_TEXT_PROPS} variant="micro" scale={0.88} color="textMuted">
               {formatCalendarDate(date, language, 'weekday')}
             </Text>
           </Column>

@@ -69,7 +69,7 @@ export function WeekTable({ dates }: { dates: CalendarDate[] }): ReactNode {
               variant="caption"
               weight={isSameDate(date, today) ? 'bold' : 'regular'}
               color={isSameDate(date, today) ? 'primary' : 'text'}
-              maxFontSizeMultiplier={GRID_TEXT_PROPS.maxFontSizeMultiplier}
+              maxFontSizeMultiplier={1}
             >
               {`${formatCalendarDate(date, language, 'weekday')} ${date.day}`}
             </Text>
