@@ -42,6 +42,16 @@ async function scrollVerses(page: Page, distance: number) {
   await page.waitForTimeout(150);
 }
 
+/** By touch, because a browser ends a mouse drag with a click. */
+async function swipeRight(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  for (let x = 60; x <= 330; x += 30) {
+    const type = x === 60 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: 400 }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 const START_VERSES = ['2:2', '2:156', '2:255', '2:282', '4:12', '13:28', '18:50', '26:200', '65:3'];
 
 for (const [language, readerTextSizePercent, width] of [
@@ -110,10 +120,7 @@ test('turns a mushaf page with a swipe and bookmarks one of its verses', async (
   await page.getByRole('button', { name: 'Page 41' }).click();
   await expect(page.getByRole('button', { name: 'Verse 2:249' })).toBeVisible();
 
-  await page.mouse.move(60, 400);
-  await page.mouse.down();
-  await page.mouse.move(330, 400, { steps: 8 });
-  await page.mouse.up();
+  await swipeRight(page);
   await expect(page.getByText('Page 42 · Juz 3')).toBeVisible();
   await page.getByRole('button', { name: 'Verse 2:255' }).click();
   await expect(page.getByRole('heading', { name: 'Tafsir' })).toBeVisible();
