@@ -13,6 +13,9 @@ import { MushafPage } from './mushaf-page';
 import { MushafPager } from './mushaf-pager';
 import { computePageGeometry, type PageGeometry } from './page-geometry';
 
+/** For a page that is sliding out of view. */
+function ignorePress(): void {}
+
 export function MushafView({ verseId, onVerseIdChange, ...display }: ReaderViewProps): ReactNode {
   const { t } = useTranslation('worship/quran');
   const { getPageLabel } = usePositionLabels();
@@ -48,6 +51,7 @@ export function MushafView({ verseId, onVerseIdChange, ...display }: ReaderViewP
             renderPage={(index) => (
               <MushafPage
                 {...limitHighlight(display, ...getVerseBounds(index))}
+                onVersePress={index === pageIndex ? display.onVersePress : ignorePress}
                 script={script}
                 pageNumber={index + 1}
                 geometry={geometry}

@@ -14,7 +14,9 @@ import type { Verse } from './use-surah-verses';
 import { VerseRow } from './verse-row';
 
 const VERSE_ROWS = { overscanCount: 5, estimatedRowHeight: 300 };
-const PARAGRAPH_ROWS = { overscanCount: 2, estimatedRowHeight: 1400 };
+const PARAGRAPH_ROWS = { overscanCount: 3, estimatedRowHeight: 600 };
+/** In characters; about one screen. The reading position is only as exact as a paragraph. */
+const PARAGRAPH_LENGTH = 500;
 
 type VerseGroup = [Verse, ...Verse[]];
 
@@ -22,7 +24,8 @@ function groupVerses(verses: Verse[], startsGroup: (verseId: number) => boolean)
   const groups: VerseGroup[] = [];
   for (const verse of verses) {
     const lastGroup = groups.at(-1);
-    if (!lastGroup || startsGroup(verse.id)) groups.push([verse]);
+    const length = lastGroup?.reduce((sum, { arabicText }) => sum + arabicText.length, 0) ?? 0;
+    if (!lastGroup || length > PARAGRAPH_LENGTH || startsGroup(verse.id)) groups.push([verse]);
     else lastGroup.push(verse);
   }
   return groups;
@@ -51,7 +54,7 @@ export function VerseList({
   const { getPageLabel } = usePositionLabels();
   const [initialVerseId] = useState(verseId);
   const hasTranslation = languages.length > 0;
-  // Continuous Arabic has a paragraph for each page. The first verse shown starts one too, to be at the top.
+  // In continuous Arabic each page starts a paragraph. So does the first verse shown, to be at the top.
   const rows = useMemo(
     () =>
       groupVerses(
