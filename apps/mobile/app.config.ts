@@ -82,6 +82,7 @@ const config: ExpoConfig = {
       'expo-location',
       { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false },
     ],
+    'expo-local-authentication',
     'expo-sensors',
     ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
     [

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../src/ports/dependencies';
 import { createFakeAiService } from './fakes/ai-service';
+import { createFakeArchiveFiles } from './fakes/archive-files';
 import { createFakeAudioPlayer } from './fakes/audio-player';
 import { createFakeBarcodeScanner } from './fakes/barcode-scanner';
 import { createFakeBilling } from './fakes/billing';
@@ -30,6 +31,7 @@ export function createFakeDependencies(
     ...hostPorts,
     ...createFakeSystemPorts(device),
     aiService: createFakeAiService(device),
+    archiveFiles: createFakeArchiveFiles(device),
     audioPlayer: createFakeAudioPlayer(),
     barcodeScanner: createFakeBarcodeScanner(device),
     billing: createFakeBilling(device),

@@ -1,8 +1,10 @@
+import type { RxDatabase } from 'rxdb/plugins/core';
 import { getCollection } from '../src/database/collection-definition';
-import type { DatabaseSeeder } from '../src/database/reset-context';
 import type { Dependencies } from '../src/ports/dependencies';
 import { settingCollection } from '../src/services/preferences/collections';
 import { openDatabase } from '../src/shell/open-database';
+
+export type DatabaseSeeder = (database: RxDatabase) => Promise<void>;
 
 /** Writes `settings` by key and runs `seed`, before the app opens the database. */
 export async function seedDatabase(

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, type ApiErrorCode } from '../src/ports/api-error';
+import type { AuthenticationResult } from '../src/ports/device-authentication';
 import type { HapticEffect } from '../src/ports/haptics';
 import type { DeliveryObstacle, ScheduledNotification } from '../src/ports/notifications';
 
@@ -26,6 +27,12 @@ export interface DeviceState {
   pendingNotifications: ScheduledNotification[];
   /** Setting this delivers the earliest pending notification and responds to it. */
   notificationResponse: 'tap' | 'prayed' | null;
+  screenLock: AuthenticationResult;
+  /** The last exported archive, which the file picker also returns. Null cancels the picker. */
+  archiveBytes: Uint8Array | null;
+  deletionJournalEntry: string | undefined;
+  /** Setting it makes the preview's storage report corruption once. */
+  isDatabaseCorrupt: boolean;
   languageCodes: string[];
   installId: string;
   clipboardText: string;
@@ -55,6 +62,10 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
     maxPendingNotificationCount: 64,
     pendingNotifications: [],
     notificationResponse: null,
+    screenLock: 'passed',
+    archiveBytes: null,
+    deletionJournalEntry: undefined,
+    isDatabaseCorrupt: false,
     languageCodes: ['en'],
     installId: crypto.randomUUID(),
     clipboardText: '',

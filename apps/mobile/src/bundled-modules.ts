@@ -2,3 +2,4 @@
 export const routeModules = require.context('./app', true, /\.tsx$/);
 export const localeModules = require.context('.', true, /\/locales\/\w+\.json$/);
 export const contentModules = require.context('../generated/content', true, /\.content$/);
+export const recordKindModules = require.context('.', true, /\/record-kinds\.ts$/);

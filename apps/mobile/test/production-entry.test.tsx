@@ -40,6 +40,7 @@ jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => undefi
 jest.mock('expo-task-manager', () => ({ defineTask() {} }));
 jest.mock('@siteed/audio-studio', () => ({}));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-local-authentication', () => ({}));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-sensors', () => ({}));
 jest.mock('react-native-image-crop-picker', () => ({}));

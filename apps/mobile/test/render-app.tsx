@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { createFakeDependencies } from '../dev/create-fake-dependencies';
 import { FAKE_MODEL_PROVIDER_NAME } from '../dev/fakes/ai-service';
 import { createFakeFileStore } from '../dev/fakes/file-store';
-import { seedDatabase } from '../dev/seed-database';
+import { seedDatabase, type DatabaseSeeder } from '../dev/seed-database';
 import { createSimulatedDevice, type DeviceState } from '../dev/simulated-device';
-import type { DatabaseSeeder } from '../src/database/reset-context';
-import { createSqliteStorage } from '../src/database/sqlite-storage';
+import { createFileDatabaseStorage } from '../src/database/sqlite-storage';
 import type { AiService } from '../src/ports/ai-service';
 import type { Dependencies } from '../src/ports/dependencies';
 import { App } from '../src/shell/app';
@@ -38,7 +37,12 @@ async function createTestDevice({
   const fakes = createFakeDependencies(device, {
     bundledContent: createNodeBundledContent(),
     cryptography: nodeCryptography,
-    databaseStorage: createSqliteStorage(() => createLibsqlConnection()),
+    // Closing an in-memory database discards it, so there are no files to handle.
+    databaseStorage: createFileDatabaseStorage({
+      openConnection: () => createLibsqlConnection(),
+      quarantineFiles() {},
+      deleteFiles() {},
+    }),
     fileStore: createFakeFileStore(files),
     viewCapture: { captureView: async () => btoa('captured view') },
   });

@@ -24,6 +24,7 @@ jest.mock('../src/bundled-modules', () => {
   const { createRequireContext } = require('./require-context');
   return {
     routeModules: createRequireContext('app', /\.tsx$/),
+    recordKindModules: createRequireContext('.', /\/record-kinds\.ts$/),
     localeModules: createRequireContext('.', /\/locales\/\w+\.json$/),
   };
 });

@@ -18,16 +18,20 @@ export function createFakeFileStore(
   files: Map<string, string>,
   onChange?: () => Promise<void>,
 ): FileStore {
+  async function readBase64(path: string): Promise<string> {
+    const base64 = files.get(path)?.split(',')[1];
+    if (base64 === undefined) throw new Error(`no file exists at path ${path}`);
+    return base64;
+  }
+
   return {
     async writeFile(path, content) {
       files.set(path, createDataUri(path, content));
       await onChange?.();
     },
-    async readBase64(path) {
-      const base64 = files.get(path)?.split(',')[1];
-      if (base64 === undefined) throw new Error(`no file exists at path ${path}`);
-      return base64;
-    },
+    readBase64,
+    readBytes: async (path) =>
+      Uint8Array.from(atob(await readBase64(path)), (character) => character.charCodeAt(0)),
     hasFile: (path) => files.has(path),
     getUri: (path) => files.get(path) ?? 'data:,',
     async deleteFile(path) {

@@ -3,7 +3,14 @@ import type { SimulatedDevice } from '../simulated-device';
 
 type SystemPorts = Pick<
   Dependencies,
-  'clipboard' | 'connectivity' | 'haptics' | 'installIdentity' | 'sharing' | 'system'
+  | 'clipboard'
+  | 'connectivity'
+  | 'deletionJournal'
+  | 'deviceAuthentication'
+  | 'haptics'
+  | 'installIdentity'
+  | 'sharing'
+  | 'system'
 >;
 
 export function createFakeSystemPorts(device: SimulatedDevice): SystemPorts {
@@ -23,6 +30,15 @@ export function createFakeSystemPorts(device: SimulatedDevice): SystemPorts {
         device.subscribe(({ isOnline }, previousState) => {
           if (isOnline !== previousState.isOnline) listener(isOnline);
         }),
+    },
+    deletionJournal: {
+      readEntry: () => device.getState().deletionJournalEntry,
+      writeEntry: async (deletionJournalEntry) => device.setState({ deletionJournalEntry }),
+      deleteEntry: () => device.setState({ deletionJournalEntry: undefined }),
+    },
+    deviceAuthentication: {
+      hasScreenLock: async () => device.getState().screenLock !== 'unavailable',
+      authenticateUser: async () => device.getState().screenLock,
     },
     haptics: {
       playEffect: (effect) =>

@@ -1,12 +1,11 @@
-import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { SqliteConnection } from '../../src/database/sqlite-storage';
+import type { SqliteFiles } from '../../src/database/sqlite-storage';
 import { createLibsqlConnection } from './libsql-connection';
 
-interface DatabaseFiles {
+interface DatabaseFiles extends SqliteFiles {
   path: string;
-  openConnection: () => Promise<SqliteConnection>;
   /** Searches the bytes of the main, -wal and -shm files. */
   containsText: (text: string) => boolean;
   remove: () => void;
@@ -17,11 +16,14 @@ export function createDatabaseFiles(fixturePath?: string): DatabaseFiles {
   const directory = mkdtempSync(join(tmpdir(), 'companion-database-'));
   const path = join(directory, 'companion.db');
   if (fixturePath) copyFileSync(fixturePath, path);
+  const listPaths = (): string[] => readdirSync(directory).map((name) => join(directory, name));
   return {
     path,
     openConnection: () => createLibsqlConnection(path),
-    containsText: (text) =>
-      readdirSync(directory).some((name) => readFileSync(join(directory, name)).includes(text)),
+    quarantineFiles: () =>
+      listPaths().forEach((filePath) => renameSync(filePath, `${filePath}.corrupt`)),
+    deleteFiles: () => listPaths().forEach((filePath) => rmSync(filePath)),
+    containsText: (text) => listPaths().some((filePath) => readFileSync(filePath).includes(text)),
     remove: () => rmSync(directory, { recursive: true }),
   };
 }

@@ -14,5 +14,8 @@ export async function createLibsqlConnection(path = ':memory:'): Promise<SqliteC
     async getAllAsync<Row>(sql: string, parameters: unknown[]) {
       return database.prepare(sql).all(parameters) as Row[];
     },
+    async closeAsync() {
+      database.close();
+    },
   };
 }

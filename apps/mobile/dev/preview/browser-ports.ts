@@ -8,6 +8,7 @@ import type { Cryptography } from '../../src/ports/cryptography';
 import type { DatabaseStorage } from '../../src/ports/database-storage';
 import type { FileStore } from '../../src/ports/file-store';
 import { createFakeFileStore } from '../fakes/file-store';
+import type { SimulatedDevice } from '../simulated-device';
 
 const FILES_KEY = 'files';
 
@@ -19,11 +20,26 @@ export function createBrowserBundledContent(): BundledContent {
 }
 
 export function createBrowserCryptography(): Cryptography {
-  return { createUuid: () => crypto.randomUUID(), computeSha256: defaultHashSha256 };
+  return {
+    createUuid: () => crypto.randomUUID(),
+    computeSha256: defaultHashSha256,
+    computeBytesSha256: (bytes) => crypto.subtle.digest('SHA-256', bytes as BufferSource),
+  };
 }
 
-export function createBrowserDatabaseStorage(): DatabaseStorage {
-  return { rxStorage: getRxStorageLocalstorage(), eraseAll: async () => localStorage.clear() };
+export function createBrowserDatabaseStorage(device: SimulatedDevice): DatabaseStorage {
+  const eraseAll = async (): Promise<void> => localStorage.clear();
+  return {
+    rxStorage: getRxStorageLocalstorage(),
+    subscribeToCorruption: (listener) =>
+      device.subscribe(({ isDatabaseCorrupt }) => {
+        if (!isDatabaseCorrupt) return;
+        device.setState({ isDatabaseCorrupt: false });
+        listener();
+      }),
+    quarantineFiles: eraseAll,
+    eraseAll,
+  };
 }
 
 export async function loadBrowserFileStore(): Promise<FileStore> {

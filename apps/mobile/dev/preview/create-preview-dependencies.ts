@@ -5,6 +5,7 @@ import type { Dependencies } from '../../src/ports/dependencies';
 import { createFakeDependencies } from '../create-fake-dependencies';
 import { createFakeMicrophone } from '../fakes/microphone';
 import type { SimulatedDevice } from '../simulated-device';
+import { createBrowserArchiveFiles } from './browser-archive-files';
 import {
   createBrowserBundledContent,
   createBrowserCryptography,
@@ -18,13 +19,14 @@ export async function createPreviewDependencies(
   device: SimulatedDevice,
   serverUrl: string | undefined,
 ): Promise<Dependencies> {
-  const dependencies = createFakeDependencies(device, {
+  const fakes = createFakeDependencies(device, {
     bundledContent: createBrowserBundledContent(),
     cryptography: createBrowserCryptography(),
-    databaseStorage: createBrowserDatabaseStorage(),
+    databaseStorage: createBrowserDatabaseStorage(device),
     fileStore: await loadBrowserFileStore(),
     viewCapture: createViewCapture(),
   });
+  const dependencies = { ...fakes, archiveFiles: createBrowserArchiveFiles() };
   if (!serverUrl) return dependencies;
 
   const apiClient = createApiClient(serverUrl, dependencies.installIdentity);

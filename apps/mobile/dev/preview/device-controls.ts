@@ -72,6 +72,12 @@ export const DEVICE_CONTROLS = [
     Tap: 'tap',
     'Press “I prayed”': 'prayed',
   }),
+  defineControl('Screen lock', 'screenLock', {
+    Passes: 'passed',
+    Fails: 'refused',
+    None: 'unavailable',
+  }),
+  defineControl('Database', 'isDatabaseCorrupt', { Intact: false, Corrupt: true }),
   defineControl('Location permission', 'isLocationAllowed', PERMISSION_OPTIONS),
   defineControl('Camera permission', 'isCameraAllowed', PERMISSION_OPTIONS),
   defineControl('Microphone permission', 'isMicrophoneAllowed', PERMISSION_OPTIONS),

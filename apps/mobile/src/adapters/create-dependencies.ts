@@ -1,5 +1,6 @@
 import type { Dependencies } from '../ports/dependencies';
 import { createAiService } from './ai-service';
+import { createArchiveFiles } from './archive-files';
 import { createAudioPlayer } from './audio-player';
 import { createBarcodeScanner } from './barcode-scanner';
 import { createBilling } from './billing';
@@ -9,6 +10,8 @@ import { createClipboard } from './clipboard';
 import { createConnectivity } from './connectivity';
 import { createCryptography } from './cryptography';
 import { createDatabaseStorage } from './database-storage';
+import { createDeletionJournal } from './deletion-journal';
+import { createDeviceAuthentication } from './device-authentication';
 import { createFileStore } from './file-store';
 import { createHaptics } from './haptics';
 import { createApiClient } from './http/api-client';
@@ -31,6 +34,7 @@ export function createDependencies(serverUrl: string): Dependencies {
   const apiClient = createApiClient(serverUrl, installIdentity);
   return {
     aiService: createAiService(apiClient),
+    archiveFiles: createArchiveFiles(),
     audioPlayer: createAudioPlayer(),
     barcodeScanner: createBarcodeScanner(),
     billing: createBilling(),
@@ -40,6 +44,8 @@ export function createDependencies(serverUrl: string): Dependencies {
     connectivity: createConnectivity(),
     cryptography: createCryptography(),
     databaseStorage: createDatabaseStorage(),
+    deletionJournal: createDeletionJournal(),
+    deviceAuthentication: createDeviceAuthentication(),
     fileStore: createFileStore(),
     haptics: createHaptics(),
     installIdentity,

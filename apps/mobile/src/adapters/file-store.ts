@@ -31,6 +31,7 @@ export function createFileStore(): FileStore {
       await partialFile.move(file, { overwrite: true });
     },
     readBase64: (path) => getFile(path).base64(),
+    readBytes: (path) => getFile(path).bytes(),
     hasFile: (path) => getFile(path).exists,
     getUri: (path) => getFile(path).uri,
     async deleteFile(path) {

@@ -24,7 +24,10 @@ export async function createDatabase(
   try {
     await database.addCollections(
       Object.fromEntries(
-        definitions.map(({ name, schema }) => [name, { schema, autoMigrate: false }]),
+        definitions.map((definition) => [
+          definition.name,
+          { schema: definition.schema, autoMigrate: false, options: definition },
+        ]),
       ),
     );
     await migrateCollections(database, definitions);

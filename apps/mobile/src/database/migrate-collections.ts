@@ -9,8 +9,13 @@ import {
 } from 'rxdb/plugins/core';
 import { getCollection, type AnyCollectionDefinition } from './collection-definition';
 
+interface Migration {
+  target: AnyCollectionDefinition;
+  convertDocument: (document: never) => unknown[];
+}
+
 /** Converts `document` from `version` to the collection's current version. */
-export function migrateDocument(
+function migrateDocument(
   { name, schema, migrationStrategies }: AnyCollectionDefinition,
   version: number,
   document: unknown,
@@ -24,12 +29,29 @@ export function migrateDocument(
   return migratedDocument;
 }
 
+/** Returns undefined for a collection or a version that `definitions` do not know. */
+export function findMigration(
+  definitions: readonly AnyCollectionDefinition[],
+  { name, version }: { name: string; version: number },
+): Migration | undefined {
+  for (const target of definitions) {
+    if (name === target.name && version <= target.schema.version) {
+      return {
+        target,
+        convertDocument: (document) => [migrateDocument(target, version, document)],
+      };
+    }
+    const convertDocument = target.mergedCollections?.[name];
+    if (convertDocument) return { target, convertDocument };
+  }
+  return undefined;
+}
+
 /** Copies before it deletes and keeps documents that exist, so it is safe to repeat after a failure. */
 async function moveDocuments(
   database: RxDatabase,
   source: RxDocumentData<InternalStoreCollectionDocType>,
-  target: AnyCollectionDefinition,
-  convertDocument: (document: never) => unknown[],
+  { target, convertDocument }: Migration,
 ): Promise<void> {
   const { name, schema } = source.data;
   const sourceStorage = await database.storage.createStorageInstance<object>({
@@ -64,12 +86,8 @@ export async function migrateCollections(
 ): Promise<void> {
   for (const source of await getAllCollectionDocuments(database.internalStore)) {
     const { name, version } = source.data;
-    for (const target of definitions) {
-      const isEarlierVersion = name === target.name && version < target.schema.version;
-      const convertDocument = isEarlierVersion
-        ? (document: unknown) => [migrateDocument(target, version, document)]
-        : target.mergedCollections?.[name];
-      if (convertDocument) await moveDocuments(database, source, target, convertDocument);
-    }
+    if (database.collections[name]?.schema.version === version) continue;
+    const migration = findMigration(definitions, source.data);
+    if (migration) await moveDocuments(database, source, migration);
   }
 }

@@ -1,13 +1,10 @@
 import { createContext, use } from 'react';
-import type { RxDatabase } from 'rxdb/plugins/core';
-
-export type DatabaseSeeder = (database: RxDatabase) => Promise<void>;
 
 /**
  * Unmounts the app, which aborts its requests, erases every collection, file and the install ID,
- * and starts again. `seedDatabase` runs on the empty database before anything else reads it.
+ * and starts again. Once it has resolved, an interrupted deletion resumes at the next launch.
  */
-export type ResetApp = (seedDatabase?: DatabaseSeeder) => void;
+export type ResetApp = () => Promise<void>;
 
 export const ResetContext = createContext<ResetApp | undefined>(undefined);
 

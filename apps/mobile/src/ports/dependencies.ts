@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { AiService } from './ai-service';
+import type { ArchiveFiles } from './archive-files';
 import type { AudioPlayer } from './audio-player';
 import type { BarcodeScanner } from './barcode-scanner';
 import type { Billing } from './billing';
@@ -9,6 +10,8 @@ import type { Clipboard } from './clipboard';
 import type { Connectivity } from './connectivity';
 import type { Cryptography } from './cryptography';
 import type { DatabaseStorage } from './database-storage';
+import type { DeletionJournal } from './deletion-journal';
+import type { DeviceAuthentication } from './device-authentication';
 import type { FileStore } from './file-store';
 import type { Haptics } from './haptics';
 import type { InstallIdentity } from './install-identity';
@@ -29,6 +32,7 @@ import type { ViewCapture } from './view-capture';
 /** Every device and network capability. An entry point creates them and passes them to `App`. */
 export interface Dependencies {
   aiService: AiService;
+  archiveFiles: ArchiveFiles;
   audioPlayer: AudioPlayer;
   barcodeScanner: BarcodeScanner;
   billing: Billing;
@@ -38,6 +42,8 @@ export interface Dependencies {
   connectivity: Connectivity;
   cryptography: Cryptography;
   databaseStorage: DatabaseStorage;
+  deletionJournal: DeletionJournal;
+  deviceAuthentication: DeviceAuthentication;
   fileStore: FileStore;
   haptics: Haptics;
   installIdentity: InstallIdentity;

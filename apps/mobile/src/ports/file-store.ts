@@ -6,6 +6,7 @@ export interface FileStore {
   /** Atomic: an interrupted write leaves nothing at `path`. A string is base64. */
   writeFile(path: string, content: Uint8Array | string): Promise<void>;
   readBase64(path: string): Promise<string>;
+  readBytes(path: string): Promise<Uint8Array>;
   hasFile(path: string): boolean;
   getUri(path: string): string;
   /** Does nothing when the file is absent. */

@@ -6,9 +6,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DatabaseContext } from '../database/database-context';
 import { ResetContext } from '../database/reset-context';
 import { DependenciesContext, type Dependencies } from '../ports/dependencies';
+import { ParentGateProvider } from '../services/parent-gate';
 import { SettingsProvider } from '../services/preferences';
 import { FONT_ASSETS } from '../ui/theme/font-assets';
 import { AppearanceProvider } from './appearance-provider';
+import { CorruptionView } from './corruption-view';
 import { FailureView } from './failure-view';
 import { useDatabaseSession } from './use-database-session';
 import { useReminderLifecycle } from './use-reminder-lifecycle';
@@ -19,7 +21,7 @@ interface AppProvidersProps {
 }
 
 function DatabaseProviders({ dependencies, children }: AppProvidersProps): ReactNode {
-  const { state, retry, resetApp } = useDatabaseSession(dependencies);
+  const { state, reopenDatabase, resetApp } = useDatabaseSession(dependencies);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = state.status !== 'opening' && (areFontsLoaded || fontError !== null);
 
@@ -33,7 +35,11 @@ function DatabaseProviders({ dependencies, children }: AppProvidersProps): React
   if (state.status !== 'open') {
     return (
       <AppearanceProvider>
-        <FailureView kind={state.resetRequest ? 'reset' : 'database'} onRetry={retry} />
+        {state.failure === 'corruption' ? (
+          <CorruptionView onReopen={reopenDatabase} />
+        ) : (
+          <FailureView kind={state.failure} onRetry={() => reopenDatabase()} />
+        )}
       </AppearanceProvider>
     );
   }
@@ -41,7 +47,9 @@ function DatabaseProviders({ dependencies, children }: AppProvidersProps): React
     <DatabaseContext value={state.database}>
       <ResetContext value={resetApp}>
         <SettingsProvider>
-          <AppearanceProvider>{children}</AppearanceProvider>
+          <AppearanceProvider>
+            <ParentGateProvider>{children}</ParentGateProvider>
+          </AppearanceProvider>
         </SettingsProvider>
       </ResetContext>
     </DatabaseContext>

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 import { AnswerRequestsProvider } from '../features/ask/conversation/answer-requests';
+import { ChildRouteGuard } from '../features/settings/parent-gate';
 import { Text } from '../ui';
 import { useNotificationTaps } from './use-notification-taps';
 
@@ -19,6 +20,9 @@ export function MainLayout(): ReactNode {
   return (
     <AnswerRequestsProvider>
       <Stack
+        screenLayout={({ route, children }) => (
+          <ChildRouteGuard routeName={route.name}>{children}</ChildRouteGuard>
+        )}
         screenOptions={{
           title: '',
           headerTitle: renderHeaderTitle,

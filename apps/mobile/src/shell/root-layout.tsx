@@ -1,6 +1,7 @@
 import { DefaultTheme, LocaleProvider, Stack, ThemeProvider, type Theme } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
+import { PendingRestorePrompt } from '../features/settings/backup';
 import { useDirection } from '../i18n/language-context';
 import { ConsentProvider } from '../services/consent';
 import { onboardedSetting, useSettingValue } from '../services/preferences';
@@ -37,6 +38,7 @@ export function RootLayout(): ReactNode {
                 <Stack.Screen name="onboarding" />
               </Stack.Protected>
             </Stack>
+            <PendingRestorePrompt />
           </GemLifecycle>
         </ConsentProvider>
       </ThemeProvider>

@@ -9,6 +9,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { ChildTabGuard } from '../features/settings/parent-gate';
+import { isChildRoute, useIsChildMode } from '../services/parent-gate';
 import { Icon, Text, Touchable } from '../ui';
 
 const TABS = [
@@ -19,12 +21,15 @@ const TABS = [
   { routeName: 'me', labelKey: 'tabs.me', icon: UserRound },
 ] as const;
 
+const CHILD_TABS = TABS.filter(({ routeName }) => routeName === 'index' || isChildRoute(routeName));
+
 /** Grows with its labels; the stock bar has a fixed height that clips Nastaliq. */
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const tabs = useIsChildMode() ? CHILD_TABS : TABS;
   return (
     <View role="tablist" style={styles.bar}>
-      {TABS.map(({ routeName, labelKey, icon }) => {
+      {tabs.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'primary' : 'textMuted';
         return (
@@ -61,7 +66,11 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <LazyTabContent>{children}</LazyTabContent>}
+      screenLayout={({ route, children }) => (
+        <LazyTabContent>
+          <ChildTabGuard routeName={route.name}>{children}</ChildTabGuard>
+        </LazyTabContent>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ routeName }) => (

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createSqliteStorage } from '../../src/database/sqlite-storage';
+import { createFileDatabaseStorage } from '../../src/database/sqlite-storage';
 import { createDatabaseFiles } from '../../dev/harness/database-files';
 import { createPendingRequest } from '../pending-request';
+import { copyReleasedDatabase } from '../released-database';
 import { renderApp } from '../render-app';
 import { seedWallet } from '../seed-wallet';
 import { enterText, pressButton } from '../user-actions';
@@ -85,7 +86,7 @@ it('replaces the install ID', async () => {
 
 it("leaves none of the user's text in the SQLite files", async () => {
   const databaseFiles = createDatabaseFiles();
-  await renderAppWithImage({ databaseStorage: createSqliteStorage(databaseFiles.openConnection) });
+  await renderAppWithImage({ databaseStorage: createFileDatabaseStorage(databaseFiles) });
   expect(databaseFiles.containsText(PROMPT)).toBe(true);
 
   await deleteAllData();
@@ -95,21 +96,56 @@ it("leaves none of the user's text in the SQLite files", async () => {
 });
 
 it('erases every collection', async () => {
-  const databaseFiles = createDatabaseFiles();
+  const databaseFiles = copyReleasedDatabase();
+  const storedTexts = [
+    'nap on the bus',
+    'Stored answer',
+    'Corner shop',
+    'teal star',
+    '"score":870',
+    'Masjid Amina',
+    'hope-quran-12-87',
+    'Cairo',
+    'credited-transaction',
+  ];
   await renderApp({
     route: '/delete-data',
-    databaseStorage: createSqliteStorage(databaseFiles.openConnection),
-    async seed(database) {
-      for (const collection of Object.values(database.collections)) {
-        await collection.insert({ [collection.schema.primaryPath]: 'seeded-document' });
-      }
-    },
+    databaseStorage: createFileDatabaseStorage(databaseFiles),
   });
+  expect(storedTexts.filter(databaseFiles.containsText)).toEqual(storedTexts);
 
   await deleteAllData();
 
-  expect(databaseFiles.containsText('seeded-document')).toBe(false);
+  expect(storedTexts.filter(databaseFiles.containsText)).toEqual([]);
   databaseFiles.remove();
+});
+
+it.each([
+  ['databaseStorage', 'eraseAll'],
+  ['fileStore', 'deleteAll'],
+])('resumes at launch a deletion that stopped at %s.%s', async (portName, methodName) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const { dependencies, files, restartApp } = await renderAppWithImage();
+  jest.spyOn(dependencies[portName], methodName).mockRejectedValueOnce(new Error('killed'));
+  await navigateTo('/delete-data');
+  await pressButton('Delete all data');
+  await pressButton('Delete everything');
+  await screen.findByText("Deleting didn't finish");
+
+  await restartApp();
+
+  await screen.findByText('Choose your language');
+  expect([...files.keys()]).toEqual([]);
+});
+
+it('does not delete again at the next launch', async () => {
+  const { restartApp } = await renderApp({ route: '/delete-data' });
+  await deleteAllData();
+  await completeOnboarding();
+
+  await restartApp('/store');
+
+  expect(await screen.findByText('10 gems')).toBeOnTheScreen();
 });
 
 it('aborts a generation in flight without refunding it into the fresh wallet', async () => {

@@ -30,6 +30,8 @@ export function createMigratedRecord(
 export const recordCollection: CollectionDefinition<RecordDocument> = {
   name: 'records',
   documentSchema: recordDocumentSchema,
+  // Backup adds the rules of each record kind.
+  backupRules: {},
   mergedCollections: {
     affirmationStates: ({
       id,

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { isCorruptionError } from './is-corruption-error';
 import type { SqliteConnection } from './sqlite-connection';
 
 export interface ConnectionQueue {
@@ -6,6 +7,8 @@ export interface ConnectionQueue {
   enqueueOperation<Result>(
     operation: (connection: SqliteConnection) => Promise<Result>,
   ): Promise<Result>;
+  /** Closes the connection and runs `operation`. The next operation opens a new connection. */
+  runWhileClosed: (operation: () => void) => Promise<void>;
   waitUntilIdle(): Promise<void>;
 }
 
@@ -22,6 +25,7 @@ const CONNECTION_PRAGMAS = `
 /** Opens the connection for the first operation. After a failed open, the next operation retries. */
 export function createConnectionQueue(
   openConnection: () => Promise<SqliteConnection>,
+  onCorruption: () => void,
 ): ConnectionQueue {
   let configuredConnection: SqliteConnection | undefined;
   const runExclusively = pLimit(1);
@@ -29,13 +33,33 @@ export function createConnectionQueue(
   async function getConnection(): Promise<SqliteConnection> {
     if (configuredConnection) return configuredConnection;
     const connection = await openConnection();
-    await connection.execAsync(CONNECTION_PRAGMAS);
+    try {
+      await connection.execAsync(CONNECTION_PRAGMAS);
+    } catch (error) {
+      await connection.closeAsync();
+      throw error;
+    }
     configuredConnection = connection;
     return connection;
   }
 
   return {
-    enqueueOperation: (operation) => runExclusively(async () => operation(await getConnection())),
+    enqueueOperation: (operation) =>
+      runExclusively(async () => {
+        try {
+          return await operation(await getConnection());
+        } catch (error) {
+          if (isCorruptionError(error)) onCorruption();
+          throw error;
+        }
+      }),
+    runWhileClosed: (operation) =>
+      runExclusively(async () => {
+        const connection = configuredConnection;
+        configuredConnection = undefined;
+        await connection?.closeAsync();
+        operation();
+      }),
     waitUntilIdle: () => runExclusively(() => undefined),
   };
 }

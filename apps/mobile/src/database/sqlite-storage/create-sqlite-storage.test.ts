@@ -3,7 +3,7 @@ import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
 import { createDatabaseFiles } from '../../../dev/harness/database-files';
 import { createLibsqlConnection } from '../../../dev/harness/libsql-connection';
 import type { DatabaseStorage } from '../../ports/database-storage';
-import { createSqliteStorage } from '.';
+import { createFileDatabaseStorage, createSqliteStorage } from '.';
 
 addRxPlugin(RxDBMigrationSchemaPlugin);
 
@@ -111,7 +111,7 @@ it('answers a descending range query from an index', async () => {
 
 describe('eraseAll', () => {
   async function createStorageWithNote() {
-    const storage = createSqliteStorage(files.openConnection);
+    const storage = createFileDatabaseStorage(files);
     const notes = await openNotes(storage);
     await notes.insert(note);
     await notes.database.close();

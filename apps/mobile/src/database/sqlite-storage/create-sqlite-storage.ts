@@ -1,16 +1,26 @@
 import { ensureRxStorageInstanceParamsAreCorrect, RXDB_VERSION } from 'rxdb';
+import { Subject } from 'rxjs';
 import type { DatabaseStorage } from '../../ports/database-storage';
-import { createConnectionQueue } from './connection-queue';
-import { eraseDatabase } from './erase-database';
+import { createConnectionQueue, type ConnectionQueue } from './connection-queue';
 import type { SqliteConnection } from './sqlite-connection';
 import { SqliteStorageInstance } from './sqlite-storage-instance';
 import { buildCreateTableSql } from './table-definition';
 
+type SqliteStorage = Pick<DatabaseStorage, 'rxStorage' | 'subscribeToCorruption'> &
+  Pick<ConnectionQueue, 'runWhileClosed'>;
+
+export interface SqliteFiles {
+  openConnection: () => Promise<SqliteConnection>;
+  quarantineFiles: () => void;
+  deleteFiles: () => void;
+}
+
 /** Calls `openConnection` on first use. A failed open rejects that use and changes no data. */
 export function createSqliteStorage(
   openConnection: () => Promise<SqliteConnection>,
-): DatabaseStorage {
-  const queue = createConnectionQueue(openConnection);
+): SqliteStorage {
+  const corruptions = new Subject<void>();
+  const queue = createConnectionQueue(openConnection, () => corruptions.next());
 
   return {
     rxStorage: {
@@ -26,6 +36,20 @@ export function createSqliteStorage(
         return new SqliteStorageInstance(queue, tableName, parameters);
       },
     },
-    eraseAll: () => queue.enqueueOperation(eraseDatabase),
+    subscribeToCorruption(listener) {
+      const subscription = corruptions.subscribe(listener);
+      return () => subscription.unsubscribe();
+    },
+    runWhileClosed: queue.runWhileClosed,
+  };
+}
+
+/** Erases by deleting the files, because SQL cannot empty a corrupt database. */
+export function createFileDatabaseStorage(files: SqliteFiles): DatabaseStorage {
+  const { runWhileClosed, ...storage } = createSqliteStorage(files.openConnection);
+  return {
+    ...storage,
+    quarantineFiles: () => runWhileClosed(files.quarantineFiles),
+    eraseAll: () => runWhileClosed(files.deleteFiles),
   };
 }

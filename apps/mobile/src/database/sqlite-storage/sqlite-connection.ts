@@ -5,4 +5,5 @@ export interface SqliteConnection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, parameters: SqlParameter[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, parameters: SqlParameter[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
 }

@@ -17,6 +17,7 @@ export type GeneratedImage = z.infer<typeof generatedImageSchema>;
 
 export const generatedImageCollection: CollectionDefinition<GeneratedImage> = {
   name: 'generated_images',
+  backupRules: { getFilePath: ({ filePath }) => filePath },
   documentSchema: generatedImageSchema,
   schema: {
     version: 0,

@@ -3,6 +3,7 @@ import { MAX_IMAGE_PROMPT_LENGTH, type ImageRefusalReason } from '@companion/con
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useDependencies } from '../../ports/dependencies';
+import { useRequestApproval } from '../../services/parent-gate';
 import { useAiRequest, type RequestErrorCode } from '../../services/requests';
 import { IMAGE_COST_GEMS, useWallet, useWalletRepository } from '../../services/wallet';
 import { getDefaultCalligraphyText } from './calligraphy-texts';
@@ -32,6 +33,7 @@ function findPromptProblem(prompt: string): PromptProblem | undefined {
 export function useImageStudio(): ImageStudio {
   const router = useRouter();
   const { aiService, cryptography, haptics } = useDependencies();
+  const requestApproval = useRequestApproval();
   const wallet = useWallet();
   const walletRepository = useWalletRepository();
   const galleryRepository = useGalleryRepository();
@@ -48,6 +50,7 @@ export function useImageStudio(): ImageStudio {
   }
 
   const request = useAiRequest(async (submittedDraft: ImageDraft, signal) => {
+    if (!(await requestApproval())) return;
     const dependencies = {
       aiService,
       cryptography,

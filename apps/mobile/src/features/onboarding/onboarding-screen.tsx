@@ -18,6 +18,7 @@ import {
   Section,
   Text,
 } from '../../ui';
+import { RestoreButton } from '../settings/backup';
 
 function WelcomePanel(): ReactNode {
   const { t } = useTranslation('onboarding');
@@ -62,7 +63,14 @@ export function OnboardingScreen(): ReactNode {
 
   if (step === 'language') {
     return (
-      <Screen footer={<Button label={t('common:continue')} onPress={() => setStep('school')} />}>
+      <Screen
+        footer={
+          <>
+            <Button label={t('common:continue')} onPress={() => setStep('school')} />
+            <RestoreButton />
+          </>
+        }
+      >
         <WelcomePanel />
         <Section title={t('languageTitle')}>
           <LanguagePicker />

@@ -7,6 +7,7 @@ export const WALLET_ID = 'wallet';
 
 export const walletCollection: CollectionDefinition<Wallet & { id: string }> = {
   name: 'wallet',
+  backupRules: null,
   documentSchema: walletSchema.extend({ id: z.literal(WALLET_ID) }),
   migrationStrategies: {
     // In version 0 only the image studio held gems.

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text, TOUCH_TARGET_SIZE, Touchable } from '../../ui';
+import { useIsChildMode } from '../parent-gate';
 import { GemIcon } from './gem-icon';
 import { useWallet } from './use-wallet';
 
@@ -12,7 +13,8 @@ export function GemBalance(): ReactNode {
   const { t } = useTranslation(['wallet', 'common']);
   const router = useRouter();
   const wallet = useWallet();
-  if (!wallet) return null;
+  const isChildMode = useIsChildMode();
+  if (!wallet || isChildMode) return null;
 
   return (
     <Touchable

@@ -24,6 +24,7 @@ const OUTCOME_ICONS = {
   invalid_message: PhoneOff,
   no_gems: Gem,
   gems_added: Gem,
+  approval_required: Gem,
   time_limit: Hourglass,
   idle_timeout: Hourglass,
   language_unsupported: Languages,

@@ -6,6 +6,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useLanguage } from '../../../i18n/language-context';
 import { useDependencies } from '../../../ports/dependencies';
 import { useEnsureConsent } from '../../../services/consent';
+import { useRequestApproval } from '../../../services/parent-gate';
 import { schoolSetting, useSettingValue } from '../../../services/preferences';
 import { useRequest, type RequestErrorCode } from '../../../services/requests';
 import { CALL_MINUTE_COST_GEMS, useWallet, useWalletRepository } from '../../../services/wallet';
@@ -19,7 +20,8 @@ import { useMessageWriter, type MessageWriter } from './use-message-writer';
 const SUPPORT_PERIOD_MS = 24 * 60 * 60 * 1000;
 
 /** Why a call ended or could not start. `no_gems` becomes `gems_added` when the balance rises. */
-export type CallOutcome = SessionEndReason | RequestErrorCode | 'microphone_denied' | 'gems_added';
+export type CallOutcome =
+  SessionEndReason | RequestErrorCode | 'microphone_denied' | 'gems_added' | 'approval_required';
 
 export interface Call {
   state: CallState;
@@ -44,6 +46,7 @@ export function useCall(conversationId: string): Call {
   const wallet = useWalletRepository();
   const hasGems = (useWallet()?.gems ?? 0) >= CALL_MINUTE_COST_GEMS;
   const ensureConsent = useEnsureConsent();
+  const requestApproval = useRequestApproval();
   const language = useLanguage();
   const school = useSettingValue(schoolSetting);
   const messageWriter = useMessageWriter(conversationId);
@@ -58,6 +61,8 @@ export function useCall(conversationId: string): Call {
     setVoiceLanguages(serverInfo.voiceLanguages);
     if (!serverInfo.voiceLanguages.includes(language)) return 'language_unsupported';
     if (!(await canAffordCall(wallet))) return 'no_gems';
+    const canSpendGems = (await wallet.getWallet()).gems >= CALL_MINUTE_COST_GEMS;
+    if (canSpendGems && !(await requestApproval())) return 'approval_required';
     await ensureConsent(signal);
     return (await dependencies.microphone.requestPermission()) ? undefined : 'microphone_denied';
   }

@@ -1,6 +1,9 @@
 import type { Answer } from '@companion/contracts/chat';
 import { z } from 'zod';
-import type { CollectionDefinition } from '../../../database/collection-definition';
+import {
+  selectLaterDocument,
+  type CollectionDefinition,
+} from '../../../database/collection-definition';
 import { storedAnswerSchema } from './stored-answer';
 
 const conversationSchema = z.object({
@@ -35,6 +38,7 @@ const TIMESTAMP_FIELD = { type: 'string', format: 'date-time', maxLength: 24 } a
 
 export const conversationCollection: CollectionDefinition<Conversation> = {
   name: 'conversations',
+  backupRules: { mergeDocuments: selectLaterDocument },
   documentSchema: conversationSchema,
   schema: {
     version: 0,
@@ -53,6 +57,7 @@ export const conversationCollection: CollectionDefinition<Conversation> = {
 
 export const messageCollection: CollectionDefinition<StoredMessage> = {
   name: 'messages',
+  backupRules: { getFilePath: ({ photo }) => photo?.path },
   documentSchema: storedMessageSchema,
   schema: {
     version: 0,

@@ -16,6 +16,7 @@ export type GameScore = z.infer<typeof gameScoreSchema>;
 
 export const gameScoreCollection: CollectionDefinition<GameScore> = {
   name: 'gameScores',
+  backupRules: {},
   documentSchema: gameScoreSchema,
   schema: {
     version: 0,

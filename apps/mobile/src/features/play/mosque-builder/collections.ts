@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import type { CollectionDefinition } from '../../../database/collection-definition';
+import {
+  selectLaterDocument,
+  type CollectionDefinition,
+} from '../../../database/collection-definition';
+import { assignImportedPlots } from './assign-imported-plots';
 import { cellSchema } from './cell-schema';
 import { EMPTY_GRID, type MosqueGrid } from './mosque-grid';
 
@@ -20,6 +24,11 @@ export interface Mosque extends MosqueDesign {
 
 export const mosqueCollection: CollectionDefinition<Mosque> = {
   name: 'mosques',
+  backupRules: {
+    mergeDocuments: selectLaterDocument,
+    resolveConflicts: async (mosques, collection) =>
+      assignImportedPlots(mosques, await collection.find().exec()),
+  },
   documentSchema: z.object({
     id: z.string(),
     name: z.string(),

@@ -35,6 +35,7 @@ export type Scan = z.infer<typeof scanSchema>;
 
 export const scanCollection: CollectionDefinition<Scan> = {
   name: 'scans',
+  backupRules: { getFilePath: ({ imagePath }) => imagePath },
   documentSchema: scanSchema,
   schema: {
     version: 0,

@@ -20,6 +20,8 @@ import {
 } from '../../../services/preferences';
 import { Column, ListGroup, ListRow, Sheet } from '../../../ui';
 import { ThemePicker } from '../appearance';
+import { BackupRow } from '../backup';
+import { ParentGateRow } from '../parent-gate';
 import { ConsentRow } from './consent-row';
 
 export function SettingsList(): ReactNode {
@@ -63,6 +65,10 @@ export function SettingsList(): ReactNode {
           title={t('restore')}
           onPress={() => router.push('/store?restore=1')}
         />
+      </ListGroup>
+      <ListGroup>
+        <ParentGateRow />
+        <BackupRow />
       </ListGroup>
       <ListGroup>
         <ConsentRow />

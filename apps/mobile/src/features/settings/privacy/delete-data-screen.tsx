@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRequestApproval } from '../../../services/parent-gate';
 import { useWallet } from '../../../services/wallet';
 import {
   Button,
@@ -30,6 +31,7 @@ const DELETED_ITEMS = [
 
 export function DeleteDataScreen(): ReactNode {
   const { t } = useTranslation('settings/privacy');
+  const requestApproval = useRequestApproval();
   const wallet = useWallet();
   const { isDeleting, deleteAllData } = useDeleteAllData();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -45,7 +47,7 @@ export function DeleteDataScreen(): ReactNode {
           icon={Trash}
           label={t('deletion.title')}
           isLoading={isDeleting}
-          onPress={() => setIsConfirming(true)}
+          onPress={() => void requestApproval().then(setIsConfirming)}
         />
       }
     >

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useDependencies } from '../../../ports/dependencies';
+import { useRequestApproval } from '../../../services/parent-gate';
 import { useHasUnverifiedPurchase, usePurchaseProcessor } from './purchase-provider';
 import { countCreditedGems, type PurchaseResult } from './purchase-result';
 
@@ -26,6 +27,7 @@ function getCurrentResults(state: CheckoutState, purchaseCount: number): Purchas
 
 export function useCheckout(purchaseCount: number): Checkout {
   const { haptics } = useDependencies();
+  const requestApproval = useRequestApproval();
   const processor = usePurchaseProcessor();
   const unverifiedResults: PurchaseResult[] = useHasUnverifiedPurchase()
     ? [{ status: 'unverified' }]
@@ -51,7 +53,9 @@ export function useCheckout(purchaseCount: number): Checkout {
     state,
     results: [...getCurrentResults(state, purchaseCount), ...unverifiedResults],
     buyProduct: (productId) =>
-      void runOperation({ status: 'buying', productId }, () => processor.buyProduct(productId)),
+      void runOperation({ status: 'buying', productId }, async () =>
+        (await requestApproval()) ? processor.buyProduct(productId) : [],
+      ),
     restorePurchases: () =>
       void runOperation({ status: 'restoring' }, () => processor.recoverPurchases()),
   };

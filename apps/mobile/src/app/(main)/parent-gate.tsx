@@ -1,0 +1,1 @@
+export { ParentGateScreen as default } from '../../features/settings/parent-gate/parent-gate-screen';

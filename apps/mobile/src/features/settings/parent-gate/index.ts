@@ -1,0 +1,2 @@
+export { ChildRouteGuard, ChildTabGuard } from './child-route-guard';
+export { ParentGateRow } from './parent-gate-row';
