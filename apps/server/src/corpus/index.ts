@@ -10,6 +10,7 @@ import type { HadithText } from './quotations/hadith-search';
 import { findHadith } from './search/hadith-search';
 import { createRetriever, type Retriever } from './search/retrieve-candidates';
 import { createVerseMatcher, type VerseMatcher } from './verse-matching';
+import { createVerseNotesReader, type VerseNotesReader } from './verse-notes';
 
 export type { Candidates } from './search/retrieve-candidates';
 
@@ -17,6 +18,7 @@ export interface Corpus extends QuotationVerifier, Pick<VerseMatcher, 'findVerse
   /** The result of `listMissingCorpusFiles` at import. */
   missingFiles: string[];
   retrieveCandidates: Retriever;
+  readVerseNotes: VerseNotesReader;
   /** Resolves to undefined when `ref` is malformed, missing or not admitted. */
   getHadithEvidence: (ref: string) => Promise<HadithEvidence | undefined>;
 }
@@ -54,6 +56,7 @@ export async function prepareCorpus(database: Database, corpusDirectory: string)
     missingFiles: listMissingCorpusFiles(corpusDirectory),
     retrieveCandidates: await createRetriever(database),
     getHadithEvidence: async (ref) => (await findHadith(database, [ref]))[0],
+    readVerseNotes: createVerseNotesReader(corpusDirectory),
     findVerseMatches: verseMatcher.findVerseMatches,
     ...createQuotationVerifier(await listHadithTexts(database), verseMatcher),
   };

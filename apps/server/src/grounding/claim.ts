@@ -22,6 +22,7 @@ export interface SourceText {
   translation?: string;
   /** What qualifies the text: its speaker, its grading, its abrogation, its tafsir. */
   notes: string[];
+  isRecitation?: boolean;
 }
 
 export interface TopicText {

@@ -22,12 +22,17 @@ function hasOnlyKnownArabic(
 
 /** Returns why `claim` fails, in words for the model that redrafts it, or undefined. */
 export function findExactFault(
-  claim: Pick<Claim, 'text' | 'sourceIds'>,
+  claim: Claim,
   context: GroundingContext,
   corpus: QuotationVerifier,
 ): string | undefined {
   if (!citesOnlyCandidates(claim, context))
     return 'It cites an id, a verse number or a hadith number that is not a candidate.';
+  if (
+    claim.type === 'recitation' &&
+    !context.sources.some(({ id, isRecitation }) => isRecitation && claim.sourceIds.includes(id))
+  )
+    return 'Its id is not in "recitations".';
   if (!hasOnlyKnownArabic(claim.text, context, corpus))
     return 'It contains Arabic that matches no verse, hadith or recitation.';
   if (isInOtherLanguage(claim.text, context.request.language))

@@ -35,10 +35,10 @@ export function listVerseRows(): CorpusTables['verses'][] {
 }
 
 /** The English translator's footnotes name subjects that a verse only implies. They are never shown. */
-function readFootnotes(corpusDirectory: string): string[] {
+export function readFootnotes(corpusDirectory: string): string[][] {
   if (listMissingFiles(corpusDirectory, [TRANSLATION_FILES.en]).length > 0) return [];
-  const verses = readCorpusFile(corpusDirectory, TRANSLATION_FILES.en, verseFileSchema).flat();
-  return verses.map(({ footnotes }) => footnotes ?? '');
+  const surahs = readCorpusFile(corpusDirectory, TRANSLATION_FILES.en, verseFileSchema);
+  return surahs.map((verses) => verses.map(({ footnotes }) => footnotes ?? ''));
 }
 
 async function indexEnglishTexts(
@@ -69,7 +69,7 @@ export async function importQuran(database: Database, corpusDirectory: string): 
         texts.map((text) => extractNativeTerms(text, language)),
       );
   }
-  await indexEnglishTexts(database, 'quran-footnotes', readFootnotes(corpusDirectory));
+  await indexEnglishTexts(database, 'quran-footnotes', readFootnotes(corpusDirectory).flat());
 
   const imlaiTexts = SURAHS.flatMap(({ number }) => getImlaiVerses(number));
   await replaceIndex(

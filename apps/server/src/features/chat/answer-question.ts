@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ChatEvent, ChatRequest, Sources } from '@companion/contracts/chat';
 import type { AnswerDependencies, AnswerOptions } from './answer-job';
 import { describeCandidates } from './describe-candidates';
-import { requestPlan, retrieveCandidates } from './find-candidates';
+import { readVerseNotes, requestPlan, retrieveCandidates } from './find-candidates';
 import { generateAnswer } from './generate-answer';
 import { answerFromLibrary, findAnsweringTopic } from './library-answer';
 import { DEFAULT_PLAN } from './prompts/plan-request';
@@ -47,6 +47,7 @@ export async function* answerQuestion(
   const sourcesEvent = createSourcesEvent(candidates);
   if (!isDeepStrictEqual(sourcesEvent, firstSourcesEvent)) yield sourcesEvent;
 
-  const context = describeCandidates(request, candidates);
+  const verseNotes = await readVerseNotes(corpus, request, plan, candidates);
+  const context = describeCandidates(request, candidates, verseNotes);
   yield* generateAnswer({ ...dependencies, ...options, request, plan, candidates, context });
 }

@@ -84,11 +84,17 @@ describe('a rejected sentence', () => {
     });
   });
 
-  it('can fail an exact check although the verifier would pass it', async () => {
-    const answer = await requestAnswer({ blocks: [createParagraph('See Bukhari 9999.')] });
+  it.each([
+    ['a reference', createParagraph('See Bukhari 9999.')],
+    ['a recitation', { type: 'recitation', id: WUDU_HADITH_REF }],
+  ])(
+    'can be %s that the verifier would pass and an exact check does not',
+    async (_title, block) => {
+      const answer = await requestAnswer({ blocks: [block] });
 
-    expect(answer.summary).toBe(getNotice('unverifiedAnswer', 'en'));
-  });
+      expect(answer.summary).toBe(getNotice('unverifiedAnswer', 'en'));
+    },
+  );
 });
 
 describe('other claims', () => {

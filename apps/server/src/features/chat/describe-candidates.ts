@@ -10,15 +10,12 @@ export function needsExplanation(evidence: HadithEvidence, language: Language): 
   return language !== 'en';
 }
 
-function describeVerses({ ref, arabicText, text, language }: QuranEvidence): SourceText {
-  if (language === 'en') return { id: ref, text, arabicText, notes: [] };
-  return {
-    id: ref,
-    text: getQuranEvidence(ref, 'en').text,
-    translation: text,
-    arabicText,
-    notes: [],
-  };
+function describeVerses(
+  { ref, arabicText, text, language }: QuranEvidence,
+  notes: string[] = [],
+): SourceText {
+  if (language === 'en') return { id: ref, text, arabicText, notes };
+  return { id: ref, text: getQuranEvidence(ref, 'en').text, translation: text, arabicText, notes };
 }
 
 function describeHadith(evidence: HadithEvidence): SourceText {
@@ -40,10 +37,15 @@ function describeTopic(topic: Topic): TopicText {
 export function describeCandidates(
   request: GroundingContext['request'],
   { quran, hadith, topics }: Candidates,
+  verseNotesByRef = new Map<string, string[]>(),
 ): GroundingContext {
   return {
     request,
-    sources: [...quran.map(describeVerses), ...hadith.map(describeHadith), ...RECITATION_SOURCES],
+    sources: [
+      ...quran.map((evidence) => describeVerses(evidence, verseNotesByRef.get(evidence.ref))),
+      ...hadith.map(describeHadith),
+      ...RECITATION_SOURCES,
+    ],
     topics: topics.map(({ topic }) => describeTopic(topic)),
   };
 }

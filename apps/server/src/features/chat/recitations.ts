@@ -2,7 +2,9 @@ import type { RecitationBlock } from '@companion/contracts/chat';
 import type { Language, LocalizedText } from '@companion/contracts/language';
 import type { SourceText } from '../../grounding/claim';
 
+/** A supplication or a phrase of the prayer, which the model can show by its ID. */
 interface Recitation extends Omit<RecitationBlock, 'type' | 'translation'> {
+  /** English, with the occasion. The model chooses by it. */
   title: string;
   translation: LocalizedText;
 }
@@ -14,21 +16,25 @@ export const RECITATION_TITLES = Object.fromEntries(
 );
 
 export const RECITATION_SOURCES: SourceText[] = RECITATIONS.map(
-  ({ id, title, arabicText, translation }) => ({
+  ({ id, title, arabicText, translation, ref }) => ({
     id,
     text: translation.en,
     arabicText,
-    notes: [title],
+    notes: [title, `From ${ref}.`],
+    isRecitation: true,
   }),
 );
 
 export function findRecitationBlock(id: string, language: Language): RecitationBlock | undefined {
   const recitation = RECITATIONS.find((item) => item.id === id);
-  return (
-    recitation && {
-      ...recitation,
-      type: 'recitation',
-      translation: recitation.translation[language],
-    }
-  );
+  if (!recitation) return undefined;
+  const { arabicText, transliteration, translation, ref } = recitation;
+  return {
+    type: 'recitation',
+    id,
+    arabicText,
+    transliteration,
+    translation: translation[language],
+    ref,
+  };
 }
