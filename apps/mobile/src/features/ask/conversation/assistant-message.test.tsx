@@ -81,7 +81,7 @@ it('copies an answer with its references and labels', async () => {
   await pressButton('Copy');
 
   expect(device.getState().clipboardText).toMatch(
-    /Qur'an 5:6.*Sunan Abi Dawud 9999 · Grading disputed.*Not checked against a manual.*not a fatwa/s,
+    /Qur'an 5:6.*Sunan Abi Dawud 9999 · Grading disputed.*Grader B: Daif.*Not checked against a manual.*not a fatwa/s,
   );
 });
 
