@@ -1,7 +1,7 @@
-import type { ImageRefusalReason, ImageRequest } from '@companion/contracts/images';
+import type { ImageRefusal, ImageRequest } from '@companion/contracts/images';
 
 export type ImageOutcome =
-  { status: 'generated'; imageBase64: string } | { status: 'refused'; reason: ImageRefusalReason };
+  { status: 'generated'; imageBase64: string } | ({ status: 'refused' } & ImageRefusal);
 
 export interface ImageService {
   /** Rejects with an ApiError when the request fails. */

@@ -1,6 +1,7 @@
 import { getQuranEvidence } from '@companion/scripture/quran-text';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_IMAGE_BASE64 } from '../../dev/fakes/image-service';
+import { ApiError } from '../../src/ports/api-error';
 import { createPendingRequest } from '../pending-request';
 import { renderApp } from '../render-app';
 import { seedWallet } from '../seed-wallet';
@@ -155,6 +156,25 @@ it.each([
   expect(generateImage).not.toHaveBeenCalled();
 });
 
+it('shows a model’s own refusal verbatim', async () => {
+  const refusal = { status: 'refused', reason: 'inappropriate', text: 'I cannot help with that.' };
+  await renderStudio({ aiService: { generateImage: jest.fn().mockResolvedValue(refusal) } });
+
+  await submitPrompt();
+
+  expect(await screen.findByText(refusal.text)).toBeOnTheScreen();
+});
+
+it('says when a rate limit ends', async () => {
+  const generateImage = () => Promise.reject(new ApiError('rate_limited', '', 59 * 60));
+  await renderStudio({ aiService: { generateImage } });
+
+  await submitPrompt();
+
+  await screen.findByText('Busy, try again shortly');
+  expect(screen.getByText('You can go on in 59 minutes.')).toBeOnTheScreen();
+});
+
 describe('calligraphy', () => {
   async function generateBackground() {
     const app = await renderStudio();
@@ -164,6 +184,19 @@ describe('calligraphy', () => {
     await submitPrompt('Green and gold');
     return { ...app, background: await screen.findByTestId('calligraphy-background') };
   }
+
+  it('captions a searched verse, generated without colours, with that verse', async () => {
+    await renderStudio();
+    await pressControl('radio', 'Calligraphy');
+    await pressButton('Choose the words');
+    await enterText('Find any verse', 'Rahman 13');
+    await pressControl('radio', /Rahm.+ 13/);
+    await pressButton('Generate image');
+
+    fireEvent(await screen.findByTestId('calligraphy-background'), 'load');
+
+    expect(await screen.findByRole('img', { name: /Rahm.+, Qur’an 55:13/ })).toBeOnTheScreen();
+  });
 
   it('sets the exact verse over the background', async () => {
     await generateBackground();

@@ -11,9 +11,20 @@ import type { TypesettingJob } from './use-typesetting';
 /** The canvas side at which the font scales below apply. */
 const REFERENCE_SIZE = 360;
 const MAX_SIZE = 512;
-const VERSE_SCALE = 1.5;
 const CITATION_SCALE = 0.62;
-const TEXT_WIDTH_RATIO = 0.56;
+
+/** A square with concave corners, `inset` from each edge of a canvas of 100 units. */
+function createPanelPath(inset: number): string {
+  const radius = 6;
+  const side = 100 - 2 * (inset + radius);
+  const arc = `a${radius} ${radius} 0 0 0`;
+  return `M${inset + radius} ${inset} h${side} ${arc} ${radius} ${radius} v${side} ${arc} ${-radius} ${radius} h${-side} ${arc} ${-radius} ${-radius} v${-side} ${arc} ${radius} ${-radius}Z`;
+}
+
+const FRAME_PATHS = {
+  star: { outer: createStarPath(50, 50, 41), inner: createStarPath(50, 50, 38.8) },
+  panel: { outer: createPanelPath(7), inner: createPanelPath(8.5) },
+};
 
 function toArabicDigits(value: number): string {
   return String(value).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit)));
@@ -24,7 +35,7 @@ export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
   const { viewCapture } = useDependencies();
   const viewRef = useRef<View>(null);
   const size = Math.min(useWindowDimensions().width - 2 * spacing.lg, MAX_SIZE);
-  const { lines, surahNumber, verseNumber } = job.text;
+  const { frame, lines, scale: verseScale, surahNumber, verseNumber } = job.text;
 
   function captureCanvas(): void {
     // The background is drawn in the frame after its load event.
@@ -40,7 +51,7 @@ export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
         isCentered
         allowFontScaling={false}
         scale={(scale * size) / REFERENCE_SIZE}
-        style={{ color, width: size * TEXT_WIDTH_RATIO }}
+        style={{ color, width: size }}
       >
         {text}
       </Text>
@@ -57,25 +68,25 @@ export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
         onError={() => job.reject(new Error('The background image failed to load'))}
         style={{ position: 'absolute', width: size, height: size }}
       />
-      <View style={styles.medallion}>
+      <View style={styles.frame}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Rect width={100} height={100} fill={ILLUSTRATION_COLORS.night} fillOpacity={0.15} />
           <Path
-            d={createStarPath(50, 50, 41)}
+            d={FRAME_PATHS[frame].outer}
             fill={ILLUSTRATION_COLORS.night}
             fillOpacity={0.94}
             stroke={ILLUSTRATION_COLORS.gold}
             strokeWidth={0.8}
           />
           <Path
-            d={createStarPath(50, 50, 38.8)}
+            d={FRAME_PATHS[frame].inner}
             fill="none"
             stroke={ILLUSTRATION_COLORS.gold}
             strokeWidth={0.25}
           />
         </Svg>
       </View>
-      {renderText(lines.join('\n'), VERSE_SCALE, ILLUSTRATION_COLORS.ivory)}
+      {renderText(lines.join('\n'), verseScale, ILLUSTRATION_COLORS.ivory)}
       {renderText(
         `${getSurah(surahNumber).arabicName} ${toArabicDigits(verseNumber)}`,
         CITATION_SCALE,
@@ -93,5 +104,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   }),
-  medallion: { position: 'absolute' },
+  frame: { position: 'absolute' },
 });

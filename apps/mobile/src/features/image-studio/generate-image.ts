@@ -1,18 +1,18 @@
-import type { ImageRefusalReason, ImageRequest } from '@companion/contracts/images';
+import type { ImageRefusal, ImageRequest } from '@companion/contracts/images';
 import type { Dependencies } from '../../ports/dependencies';
 import { IMAGE_COST_GEMS } from '../../services/wallet';
 import type { CalligraphyText } from './calligraphy-texts';
 import { HOLD_OWNER, resolveHold, type StudioRepositories } from './resolve-holds';
 import type { TypesetCalligraphy } from './use-typesetting';
 
-export interface ImageDraft extends ImageRequest {
-  /** Used only by the calligraphy style. */
-  calligraphyText: CalligraphyText;
+export interface GenerationInput extends ImageRequest {
+  /** Set over the generated image. Undefined unless the style is calligraphy. */
+  text: CalligraphyText | undefined;
 }
 
 type GenerationResult =
   | { status: 'saved'; imageId: string }
-  | { status: 'refused'; reason: ImageRefusalReason }
+  | ({ status: 'refused' } & ImageRefusal)
   | { status: 'insufficient_gems' }
   | { status: 'cancelled' };
 
@@ -24,7 +24,7 @@ interface GenerationDependencies
 /** Holds the gems, then spends them if the image reaches the gallery and refunds them otherwise. */
 export async function generateImage(
   dependencies: GenerationDependencies,
-  { prompt, style, calligraphyText }: ImageDraft,
+  { prompt, style, text }: GenerationInput,
   signal: AbortSignal,
 ): Promise<GenerationResult> {
   const { aiService, cryptography, galleryRepository, walletRepository, typesetCalligraphy } =
@@ -40,7 +40,6 @@ export async function generateImage(
     const outcome = await aiService.generateImage({ prompt, style }, signal);
     if (outcome.status === 'refused') return outcome;
 
-    const text = style === 'calligraphy' ? calligraphyText : undefined;
     const base64 = text
       ? await typesetCalligraphy(outcome.imageBase64, text, signal)
       : outcome.imageBase64;

@@ -24,19 +24,22 @@ import {
 import type { GeneratedImage } from './collections';
 import { ImageActions } from './image-actions';
 import { useGalleryRepository } from './use-gallery-repository';
+import { useImageTitle } from './use-image-title';
 import { ZoomableImage } from './zoomable-image';
+
+function ImageView({ image }: { image: GeneratedImage }): ReactNode {
+  const { fileStore } = useDependencies();
+  return <ZoomableImage uri={fileStore.getUri(image.filePath)} label={useImageTitle(image)} />;
+}
 
 function ImageCaption({ image }: { image: GeneratedImage }): ReactNode {
   const language = useLanguage();
+  const title = useImageTitle(image);
   return (
     <Row>
       <Column gap="none" align="flex-start" fills>
-        <Text
-          variant="label"
-          language={detectScriptLanguage(image.prompt, language)}
-          numberOfLines={2}
-        >
-          {image.prompt}
+        <Text variant="label" language={detectScriptLanguage(title, language)} numberOfLines={2}>
+          {title}
         </Text>
         <Text variant="caption" color="textMuted">
           {formatDate(image.createdAt, language)}
@@ -51,7 +54,6 @@ export function ImageScreen(): ReactNode {
   const { t } = useTranslation(['image-studio', 'common']);
   const { imageId } = useLocalSearchParams<{ imageId: string }>();
   const router = useRouter();
-  const { fileStore } = useDependencies();
   const galleryRepository = useGalleryRepository();
   const walletRepository = useWalletRepository();
   const showFailure = useFailureToast();
@@ -94,7 +96,7 @@ export function ImageScreen(): ReactNode {
         </>
       }
     >
-      <ZoomableImage uri={fileStore.getUri(image.filePath)} label={image.prompt} />
+      <ImageView image={image} />
       {isConfirmingDeletion && (
         <ConfirmSheet
           title={t('viewer.deleteTitle')}

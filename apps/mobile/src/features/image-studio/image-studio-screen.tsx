@@ -2,6 +2,7 @@ import { MAX_IMAGE_PROMPT_LENGTH } from '@companion/contracts/images';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContentPlaceholder } from '../../services/content';
 import { RequestErrorNotice } from '../../services/requests';
 import { GemBalance, GemIcon, IMAGE_COST_GEMS } from '../../services/wallet';
 import { Button, Notice, Row, Screen, spacing, Text } from '../../ui';
@@ -15,7 +16,7 @@ import { useImageStudio } from './use-image-studio';
 export function ImageStudioScreen(): ReactNode {
   const { t } = useTranslation('image-studio');
   const studio = useImageStudio();
-  const { draft, errorCode, promptProblem, updateDraft, submitDraft } = studio;
+  const { draft, rejection, requestError, textState, updateDraft, submitDraft } = studio;
 
   // Links are hidden during generation, because an unfocused screen cannot be captured.
   if (studio.isGenerating) {
@@ -32,21 +33,28 @@ export function ImageStudioScreen(): ReactNode {
   // On a small phone the prompt field is below the fold, so its problem is shown in the footer.
   const footer = (
     <>
-      {promptProblem && (
+      {rejection && (
         <Notice
           tone="warning"
-          message={t(`problems.${promptProblem}`, { maxLength: MAX_IMAGE_PROMPT_LENGTH })}
+          message={
+            rejection.text ??
+            t(`problems.${rejection.reason}`, { maxLength: MAX_IMAGE_PROMPT_LENGTH })
+          }
         />
       )}
-      {errorCode ? (
-        <RequestErrorNotice code={errorCode} onRetry={submitDraft} />
+      {requestError ? (
+        <RequestErrorNotice
+          code={requestError.code}
+          retryTime={requestError.retryTime}
+          onRetry={submitDraft}
+        />
       ) : (
         <Button icon={Sparkles} label={t('generate')} onPress={submitDraft} />
       )}
       <Row gap="xs" justify="center">
         <GemIcon size={16} />
         <Text variant="caption" color="textMuted">
-          {errorCode ? t('refunded') : t('cost', { gems: IMAGE_COST_GEMS })}
+          {requestError ? t('refunded') : t('cost', { gems: IMAGE_COST_GEMS })}
         </Text>
       </Row>
     </>
@@ -63,12 +71,15 @@ export function ImageStudioScreen(): ReactNode {
       footer={footer}
     >
       <StylePicker selectedStyle={draft.style} onSelect={(style) => updateDraft({ style })} />
-      {draft.style === 'calligraphy' && (
-        <CalligraphyPicker
-          selectedText={draft.calligraphyText}
-          onSelect={(calligraphyText) => updateDraft({ calligraphyText })}
-        />
-      )}
+      {draft.style === 'calligraphy' &&
+        (textState.status === 'failed' ? (
+          <ContentPlaceholder state={textState} />
+        ) : (
+          <CalligraphyPicker
+            selectedChoice={draft.choice}
+            onSelect={(choice) => updateDraft({ choice })}
+          />
+        ))}
       <PromptField draft={draft} onChange={(prompt) => updateDraft({ prompt })} />
       <RecentImages />
     </Screen>

@@ -5,13 +5,15 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useDependencies } from '../../ports/dependencies';
 import { Touchable } from '../../ui';
 import type { GeneratedImage } from './collections';
+import { useImageTitle } from './use-image-title';
 
 export function ImageThumbnail({ image }: { image: GeneratedImage }): ReactNode {
   const router = useRouter();
   const { fileStore } = useDependencies();
+  const title = useImageTitle(image);
   return (
     <Touchable
-      aria-label={image.prompt}
+      aria-label={title}
       onPress={() => router.navigate(`/image-studio/${image.id}`)}
       style={styles.thumbnail}
     >

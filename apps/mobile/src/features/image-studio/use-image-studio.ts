@@ -1,33 +1,38 @@
-import { findPromptViolation } from '@companion/moderation/image-prompt-rules';
-import { MAX_IMAGE_PROMPT_LENGTH, type ImageRefusalReason } from '@companion/contracts/images';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useDependencies } from '../../ports/dependencies';
+import type { ContentState } from '../../services/content';
 import { useRequestApproval } from '../../services/parent-gate';
 import { useAiRequest, type RequestErrorCode } from '../../services/requests';
 import { IMAGE_COST_GEMS, useWallet, useWalletRepository } from '../../services/wallet';
-import { getDefaultCalligraphyText } from './calligraphy-texts';
-import { generateImage, type ImageDraft } from './generate-image';
+import { getDefaultChoice } from './calligraphy-texts';
+import { generateImage, type GenerationInput } from './generate-image';
+import {
+  applyDraftChanges,
+  findDraftProblem,
+  type DraftProblem,
+  type ImageDraft,
+} from './image-draft';
+import { useCalligraphyText } from './use-calligraphy-text';
 import { useGalleryRepository } from './use-gallery-repository';
 import { useTypesetting, type TypesettingJob } from './use-typesetting';
 
-export type PromptProblem = ImageRefusalReason | 'empty' | 'too_long';
+interface Rejection {
+  reason: DraftProblem;
+  /** A model's own refusal. */
+  text?: string;
+}
 
 interface ImageStudio {
   draft: ImageDraft;
-  promptProblem: PromptProblem | undefined;
-  errorCode: RequestErrorCode | undefined;
+  textState: ContentState<unknown>;
+  rejection: Rejection | undefined;
+  requestError: { code: RequestErrorCode; retryTime?: number } | undefined;
   isGenerating: boolean;
   typesettingJob: TypesettingJob | undefined;
   updateDraft: (changes: Partial<ImageDraft>) => void;
   submitDraft: () => void;
   cancelGeneration: () => void;
-}
-
-function findPromptProblem(prompt: string): PromptProblem | undefined {
-  if (prompt === '') return 'empty';
-  if (prompt.length > MAX_IMAGE_PROMPT_LENGTH) return 'too_long';
-  return findPromptViolation(prompt);
 }
 
 export function useImageStudio(): ImageStudio {
@@ -38,18 +43,19 @@ export function useImageStudio(): ImageStudio {
   const walletRepository = useWalletRepository();
   const galleryRepository = useGalleryRepository();
   const { job, typesetCalligraphy } = useTypesetting();
-  const [promptProblem, setPromptProblem] = useState<PromptProblem>();
+  const [rejection, setRejection] = useState<Rejection>();
   const [draft, setDraft] = useState<ImageDraft>(() => ({
     prompt: '',
     style: 'geometric',
-    calligraphyText: getDefaultCalligraphyText(),
+    choice: getDefaultChoice(),
   }));
+  const textState = useCalligraphyText(draft.choice);
 
   function openStore(): void {
     router.navigate(`/store?required=${IMAGE_COST_GEMS}`);
   }
 
-  const request = useAiRequest(async (submittedDraft: ImageDraft, signal) => {
+  const request = useAiRequest(async (input: GenerationInput, signal) => {
     if (!(await requestApproval())) return;
     const dependencies = {
       aiService,
@@ -58,9 +64,9 @@ export function useImageStudio(): ImageStudio {
       galleryRepository,
       typesetCalligraphy,
     };
-    const result = await generateImage(dependencies, submittedDraft, signal);
+    const result = await generateImage(dependencies, input, signal);
     if (signal.aborted) return;
-    if (result.status === 'refused') setPromptProblem(result.reason);
+    if (result.status === 'refused') setRejection(result);
     if (result.status === 'insufficient_gems') openStore();
     if (result.status === 'saved') {
       haptics.playEffect('success');
@@ -69,28 +75,36 @@ export function useImageStudio(): ImageStudio {
   });
 
   function submitDraft(): void {
+    const isCalligraphy = draft.style === 'calligraphy';
+    if (isCalligraphy && textState.status !== 'ready') return;
     const prompt = draft.prompt.trim();
-    const problem = findPromptProblem(prompt);
+    const problem = findDraftProblem({ ...draft, prompt }, textState.value === undefined);
     // The prompt is validated before the balance, so a refused prompt never opens the store.
     const isRejected = problem !== undefined && problem !== 'empty';
     if (!isRejected && wallet && wallet.gems < IMAGE_COST_GEMS) {
       openStore();
       return;
     }
-    setPromptProblem(problem);
-    if (!problem) request.start({ ...draft, prompt });
+    setRejection(problem && { reason: problem });
+    if (problem) return;
+    request.start({
+      prompt,
+      style: draft.style,
+      text: isCalligraphy ? textState.value : undefined,
+    });
   }
 
   function updateDraft(changes: Partial<ImageDraft>): void {
-    setDraft((current) => ({ ...current, ...changes }));
-    setPromptProblem(undefined);
+    setDraft((current) => applyDraftChanges(current, changes));
+    setRejection(undefined);
     request.reset();
   }
 
   return {
     draft,
-    promptProblem,
-    errorCode: request.state.status === 'error' ? request.state.code : undefined,
+    textState,
+    rejection,
+    requestError: request.state.status === 'error' ? request.state : undefined,
     isGenerating: request.state.status === 'pending',
     typesettingJob: job,
     updateDraft,
