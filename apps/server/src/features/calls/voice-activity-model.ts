@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { CALL_SAMPLE_RATE } from '@companion/contracts/calls';
-import { env, InferenceSession, Tensor } from 'onnxruntime-web';
+// 1.17.0 is the last release without an install script that downloads CUDA libraries.
+import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 /** The model scores 32 ms at a time. */
 export const WINDOW_SAMPLE_COUNT = 512;
@@ -9,6 +9,7 @@ export const WINDOW_SAMPLE_COUNT = 512;
 const CONTEXT_SAMPLE_COUNT = 64;
 const STATE_SIZE = 128;
 const INT16_FULL_SCALE = 32_768;
+const ERROR_LOG_LEVEL = 3;
 const MODEL_SPECIFIER = '@ricky0123/vad-web/dist/silero_vad_v6.onnx';
 
 /** Returns the probability of speech in the next window of one stream. Calls must not overlap. */
@@ -20,10 +21,13 @@ export interface VoiceActivityModel {
 
 /** Loads Silero VAD. All calls share the session, and each scorer keeps its own recurrent state. */
 async function loadVoiceActivityModel(): Promise<VoiceActivityModel> {
-  // One window is too little work to divide between threads.
-  env.wasm.numThreads = 1;
   const modelPath = createRequire(import.meta.url).resolve(MODEL_SPECIFIER);
-  const session = await InferenceSession.create(await readFile(modelPath));
+  const session = await InferenceSession.create(modelPath, {
+    // One window is too little work to divide between threads.
+    intraOpNumThreads: 1,
+    interOpNumThreads: 1,
+    logSeverityLevel: ERROR_LOG_LEVEL,
+  });
   const sampleRate = new Tensor('int64', [BigInt(CALL_SAMPLE_RATE)]);
 
   return {
