@@ -6,6 +6,7 @@ import { generatedImageCollection } from '../src/features/image-studio/collectio
 import { createGalleryRepository } from '../src/features/image-studio/gallery-repository';
 import { resolveHold, resolveInterruptedHolds } from '../src/features/image-studio/resolve-holds';
 import { walletCollection } from '../src/services/wallet/collections';
+import { getPaidCallSeconds } from '../src/services/wallet/paid-call-minute';
 import { createWalletRepository } from '../src/services/wallet/wallet-repository';
 import type { DatabaseStorage } from '../src/ports/database-storage';
 import { createLibsqlConnection } from '../dev/harness/libsql-connection';
@@ -63,7 +64,7 @@ const ACTIONS: Record<string, Action> = {
   async grant({ walletRepository }, model, index) {
     jest.setSystemTime(new Date(2027, 0, 1 + index, 12));
     await runTwiceConcurrently(() => walletRepository.grantDailyGems());
-    model.grantedDays.add(index);
+    if (index > Math.max(...model.grantedDays)) model.grantedDays.add(index);
   },
   async purchase({ walletRepository }, model, index) {
     const purchase = { transactionId: String(index), productId: 'test', gems: 7, createdAt: '' };
@@ -71,8 +72,10 @@ const ACTIONS: Record<string, Action> = {
     model.transactionIds.add(purchase.transactionId);
   },
   async charge({ walletRepository }, model) {
-    await runTwiceConcurrently(() => walletRepository.chargeGems(1));
-    model.chargeCount += Math.min(2, model.getBalance());
+    const hasPaidTime = getPaidCallSeconds(await walletRepository.getWallet()) > 0;
+    await runTwiceConcurrently(() => walletRepository.spendPaidCallSeconds(60));
+    // Two minutes pass, and a third begins.
+    model.chargeCount += Math.min(hasPaidTime ? 2 : 3, model.getBalance());
   },
   async hold({ walletRepository }, model) {
     const id = String(model.images.size);

@@ -6,12 +6,12 @@ import { createServer } from './create-server';
 import { connectDatabase } from './database/database';
 import { migrateDatabase } from './database/migrate';
 import { limitQueryDuration } from './database/query-timeout';
-import { getVoiceActivityModel } from './features/calls/voice-activity-model';
 import { createMetricsServer } from './metrics/metrics-server';
 import type { RateLimits } from './rate-limits/rate-limit-config';
 import type { Server } from './http/server-type';
 import type { ServerContext } from './server-context';
 import { StartupError } from './startup-error';
+import { warmUpCaches } from './warm-up';
 
 interface PrepareServerOptions extends Pick<
   ServerContext,
@@ -33,8 +33,7 @@ export async function prepareServer(options: PrepareServerOptions): Promise<Serv
   const corpus = await prepareCorpus(database, corpusDirectory);
   // Only now, because a migration or an import may take minutes.
   limitQueryDuration(pool);
-  // Loading blocks the event loop, so it must not wait for the first call.
-  if (options.config.maxConcurrentCalls > 0) await getVoiceActivityModel();
+  await warmUpCaches(corpus);
 
   const server = await createServer({ ...options, database, pool, corpus });
   server.addHook('onClose', () => pool.end());

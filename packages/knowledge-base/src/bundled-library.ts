@@ -32,8 +32,12 @@ export function getTopic(topicId: string, language: Language): LocalizedTopic | 
   return topic && localizeTopic(topic, language, getTranslations(language));
 }
 
-export function matchTopics(query: TopicQuery): TopicMatch[] {
-  const language = detectQuestionLanguage(query);
+/** Builds the matcher on first use. */
+export function getTopicMatcher(language: Language): TopicMatcher {
   matchers[language] ??= createTopicMatcher(getTopicIndex(language));
-  return matchers[language](query);
+  return matchers[language];
+}
+
+export function matchTopics(query: TopicQuery): TopicMatch[] {
+  return getTopicMatcher(detectQuestionLanguage(query))(query);
 }

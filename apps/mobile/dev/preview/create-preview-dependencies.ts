@@ -1,5 +1,6 @@
 import { createAiService } from '../../src/adapters/ai-service';
 import { createApiClient } from '../../src/adapters/http/api-client';
+import { createPurchaseVerifier } from '../../src/adapters/purchase-verifier';
 import { createViewCapture } from '../../src/adapters/view-capture';
 import type { Dependencies } from '../../src/ports/dependencies';
 import { createFakeDependencies } from '../create-fake-dependencies';
@@ -34,6 +35,7 @@ export async function createPreviewDependencies(
   return {
     ...dependencies,
     aiService: createAiService(apiClient),
+    purchaseVerifier: createPurchaseVerifier(apiClient),
     microphone: createFakeMicrophone(device, loadSampleSpeech),
   };
 }

@@ -25,6 +25,7 @@ export const walletCollection: CollectionDefinition<Wallet & { id: string }> = {
       gems: { type: 'integer', minimum: 0 },
       grantedDates: { type: 'array', items: { type: 'string' } },
       freeCallSecondsByDate: { type: 'object' },
+      paidCallMinute: { type: 'object' },
       holds: { type: 'array', items: { type: 'object' } },
       purchases: { type: 'array', items: { type: 'object' } },
       purchaseClaims: { type: 'array', items: { type: 'object' } },

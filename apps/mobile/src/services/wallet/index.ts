@@ -1,5 +1,6 @@
 export { GemBalance } from './gem-balance';
 export { GemIcon } from './gem-icon';
+export { getPaidCallSeconds } from './paid-call-minute';
 export { useDailyGemGrant } from './use-daily-gem-grant';
 export { useWallet, useWalletRepository } from './use-wallet';
 export {

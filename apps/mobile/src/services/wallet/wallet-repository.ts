@@ -2,6 +2,7 @@ import { RxError, type RxDatabase } from 'rxdb';
 import { getCollection } from '../../database/collection-definition';
 import { WALLET_ID, walletCollection } from './collections';
 import { getLocalDate } from './local-date';
+import * as paidCallMinute from './paid-call-minute';
 import { EMPTY_WALLET, type Hold, type Purchase, type PurchaseClaim, type Wallet } from './wallet';
 import * as transitions from './wallet-transitions';
 
@@ -12,8 +13,6 @@ type WalletTransition = (wallet: Wallet) => Wallet | undefined;
 export interface WalletRepository {
   getWallet(): Promise<Wallet>;
   grantDailyGems(): Promise<void>;
-  /** Resolves to false, and charges nothing, when the balance is too low. */
-  chargeGems(gems: number): Promise<boolean>;
   /** Resolves to false, and holds nothing, when the balance is too low. */
   holdGems(hold: Hold): Promise<boolean>;
   settleHold(holdId: string): Promise<void>;
@@ -23,6 +22,9 @@ export interface WalletRepository {
   creditPurchase(purchase: Purchase): Promise<void>;
   getFreeCallSecondsRemaining(): Promise<number>;
   recordFreeCallSeconds(seconds: number): Promise<void>;
+  spendPaidCallSeconds(seconds: number): Promise<void>;
+  recordFailedCallTurn(earlierMinuteCount: number): Promise<void>;
+  recordAnsweredCallTurn(): Promise<void>;
 }
 
 export function createWalletRepository(database: RxDatabase): WalletRepository {
@@ -59,7 +61,6 @@ export function createWalletRepository(database: RxDatabase): WalletRepository {
     getWallet,
     grantDailyGems: () =>
       applyTransition((wallet) => transitions.grantDailyGems(wallet, getLocalDate())),
-    chargeGems: (gems) => tryTransition((wallet) => transitions.chargeGems(wallet, gems)),
     holdGems: (hold) => tryTransition((wallet) => transitions.holdGems(wallet, hold)),
     settleHold: (holdId) => applyTransition((wallet) => transitions.settleHold(wallet, holdId)),
     refundHold: (holdId) => applyTransition((wallet) => transitions.refundHold(wallet, holdId)),
@@ -75,5 +76,10 @@ export function createWalletRepository(database: RxDatabase): WalletRepository {
       applyTransition((wallet) =>
         transitions.recordFreeCallSeconds(wallet, getLocalDate(), seconds),
       ),
+    spendPaidCallSeconds: (seconds) =>
+      applyTransition((wallet) => paidCallMinute.spendPaidCallSeconds(wallet, seconds)),
+    recordFailedCallTurn: (earlierMinuteCount) =>
+      applyTransition((wallet) => paidCallMinute.recordFailedCallTurn(wallet, earlierMinuteCount)),
+    recordAnsweredCallTurn: () => applyTransition(paidCallMinute.recordAnsweredCallTurn),
   };
 }

@@ -18,9 +18,12 @@ describe('grantDailyGems', () => {
       ['2027-01-07', '2027-01-08', '2027-01-07', '2027-01-08'],
       20,
     ],
-    ['a day after a jump forward', ['2027-01-07', '2037-01-07', '2027-01-08'], 30],
+    ['earlier days', ['2027-01-07', '2027-01-05', '2027-01-06'], 10],
+    ['much earlier days', ['2027-01-07', '2026-12-01', '2026-11-30', '2027-01-07'], 10],
+    ['two days after a wrong clock', ['2027-01-07', '2037-01-07', '2027-01-08', '2027-01-09'], 30],
+    ['a wrong clock at first launch', ['2037-01-07', '2027-01-07', '2027-01-08'], 20],
     ['a return after a week', ['2027-01-07', '2027-01-14'], 20],
-  ])('grants once per date for %s', (_scenario, dates, expectedBalance) => {
+  ])('grants only for later dates, given %s', (_scenario, dates, expectedBalance) => {
     expect(dates.reduce(grantDailyGems, EMPTY_WALLET).gems).toBe(expectedBalance);
   });
 });

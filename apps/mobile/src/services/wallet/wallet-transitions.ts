@@ -7,13 +7,22 @@ import {
   type Wallet,
 } from './wallet';
 
+/** A last grant that lies further ahead than this is taken for a wrong clock. */
+const MAX_GRANT_WAIT_MS = 7 * 86_400_000;
+
+/**
+ * Grants only for a date after the last grant. After a wrong clock, `localDate` becomes the last
+ * grant without adding gems, so that grants resume on the next day.
+ */
 export function grantDailyGems(wallet: Wallet, localDate: string): Wallet {
+  const lastDate = wallet.grantedDates.at(-1);
+  const grantedDates = [...wallet.grantedDates, localDate];
+  if (lastDate !== undefined && localDate <= lastDate) {
+    const wasClockWrong = Date.parse(lastDate) - Date.parse(localDate) > MAX_GRANT_WAIT_MS;
+    return wasClockWrong ? { ...wallet, grantedDates } : wallet;
+  }
   if (wallet.grantedDates.includes(localDate)) return wallet;
-  return {
-    ...wallet,
-    gems: wallet.gems + DAILY_GRANT_GEMS,
-    grantedDates: [...wallet.grantedDates, localDate],
-  };
+  return { ...wallet, gems: wallet.gems + DAILY_GRANT_GEMS, grantedDates };
 }
 
 /** Returns undefined when the balance is lower than `gems`. */

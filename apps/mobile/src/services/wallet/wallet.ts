@@ -28,13 +28,21 @@ export type Purchase = z.infer<typeof purchaseSchema>;
 const purchaseClaimSchema = z.object({ transactionId: z.string(), installId: z.string() });
 export type PurchaseClaim = z.infer<typeof purchaseClaimSchema>;
 
+/** The latest paid minute of a call. A later call uses what remains of it. */
+const paidCallMinuteSchema = z.object({
+  secondsRemaining: z.number().min(0),
+  /** `refunded` while every turn of the minute has failed, and `answered` once one has not. */
+  status: z.enum(['charged', 'refunded', 'answered']),
+});
+
 /** One document, because RxDB has no transaction across documents. Dates are local YYYY-MM-DD. */
 export const walletSchema = z.object({
   /** The spendable balance, which excludes open holds. */
   gems: gemCountSchema,
-  /** Every granted date: with only the latest, one wrong future date would block later grants. */
+  /** The dates that grant no more gems, in the order in which they occurred. */
   grantedDates: z.array(z.string()),
   freeCallSecondsByDate: z.record(z.string(), z.number().min(0)),
+  paidCallMinute: paidCallMinuteSchema.optional(),
   holds: z.array(holdSchema),
   purchases: z.array(purchaseSchema),
   purchaseClaims: z.array(purchaseClaimSchema),

@@ -1,7 +1,10 @@
 import { createRequire } from 'node:module';
 import { CALL_SAMPLE_RATE } from '@companion/contracts/calls';
-// 1.17.0 is the last release without an install script that downloads CUDA libraries.
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+import type * as Onnx from 'onnxruntime-common';
+
+const require = createRequire(import.meta.url);
+// Later releases download CUDA libraries in an install script. This one ships without types.
+const { InferenceSession, Tensor } = require('onnxruntime-node') as typeof Onnx;
 
 /** The model scores 32 ms at a time. */
 export const WINDOW_SAMPLE_COUNT = 512;
@@ -21,7 +24,7 @@ export interface VoiceActivityModel {
 
 /** Loads Silero VAD. All calls share the session, and each scorer keeps its own recurrent state. */
 async function loadVoiceActivityModel(): Promise<VoiceActivityModel> {
-  const modelPath = createRequire(import.meta.url).resolve(MODEL_SPECIFIER);
+  const modelPath = require.resolve(MODEL_SPECIFIER);
   const session = await InferenceSession.create(modelPath, {
     // One window is too little work to divide between threads.
     intraOpNumThreads: 1,
@@ -33,7 +36,7 @@ async function loadVoiceActivityModel(): Promise<VoiceActivityModel> {
   return {
     createScorer() {
       const samples = new Float32Array(CONTEXT_SAMPLE_COUNT + WINDOW_SAMPLE_COUNT);
-      let state: Tensor = new Tensor(new Float32Array(2 * STATE_SIZE), [2, 1, STATE_SIZE]);
+      let state: Onnx.Tensor = new Tensor(new Float32Array(2 * STATE_SIZE), [2, 1, STATE_SIZE]);
 
       return async (window) => {
         samples.copyWithin(0, WINDOW_SAMPLE_COUNT);

@@ -9,7 +9,8 @@ import { ApiError } from '../../http/api-error';
 /** JPEG, PNG and WebP in hexadecimal. No other decoder, such as SVG's, ever sees an upload. */
 const FILE_SIGNATURE_PATTERN = /^(?:ffd8ff|89504e47|52494646.{8}57454250)/;
 const FILE_SIGNATURE_LENGTH = 12;
-const JPEG_QUALITY = 88;
+/** Optimized coding buffers the whole image, which raised the measured peak by 60 MB. */
+const JPEG_OPTIONS = { quality: 88, optimizeCoding: false };
 
 // The operation cache would keep users' images in memory after their request.
 sharp.cache(false);
@@ -35,7 +36,7 @@ export async function prepareImage(file: Buffer): Promise<Buffer> {
     .autoOrient()
     .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer()
     .catch(throwCorruptImageError);
 }

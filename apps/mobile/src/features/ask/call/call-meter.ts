@@ -1,5 +1,9 @@
 import { MAX_CALL_SECONDS } from '@companion/contracts/calls';
-import { CALL_MINUTE_COST_GEMS, type WalletRepository } from '../../../services/wallet';
+import {
+  CALL_MINUTE_COST_GEMS,
+  getPaidCallSeconds,
+  type WalletRepository,
+} from '../../../services/wallet';
 
 const MINUTE_SECONDS = 60;
 const WARNING_SECONDS = 60;
@@ -12,43 +16,66 @@ export interface CallTime {
   affordableSeconds: number;
 }
 
+export type TurnStatus = 'started' | 'answered' | 'failed';
+
+/** Calls of its methods must not overlap. */
 interface CallMeter {
-  /** Resolves to undefined when the next minute cannot be paid for. Calls must not overlap. */
+  /** Resolves to undefined when the next minute cannot be paid for. */
   billElapsedTime(elapsedSeconds: number): Promise<CallTime | undefined>;
+  recordTurnStatus(status: TurnStatus): Promise<void>;
 }
 
 export type CallWarning = 'no_gems' | 'time_limit';
 
-export async function canAffordCall(wallet: WalletRepository): Promise<boolean> {
-  const { gems } = await wallet.getWallet();
-  return gems >= CALL_MINUTE_COST_GEMS || (await wallet.getFreeCallSecondsRemaining()) > 0;
+async function readCallTime(
+  walletRepository: WalletRepository,
+  elapsedSeconds: number,
+): Promise<CallTime> {
+  const freeSecondsRemaining = await walletRepository.getFreeCallSecondsRemaining();
+  const wallet = await walletRepository.getWallet();
+  const purchasableSeconds = Math.floor(wallet.gems / CALL_MINUTE_COST_GEMS) * MINUTE_SECONDS;
+  const affordableSeconds = freeSecondsRemaining + getPaidCallSeconds(wallet) + purchasableSeconds;
+  return { elapsedSeconds, freeSecondsRemaining, gems: wallet.gems, affordableSeconds };
 }
 
-/** Records free seconds as they pass, and charges for each further minute at its start. */
+export async function canAffordCall(wallet: WalletRepository): Promise<boolean> {
+  return (await readCallTime(wallet, 0)).affordableSeconds > 0;
+}
+
+/** Spends free seconds, then paid ones, and refunds a paid minute in which every turn failed. */
 export function createCallMeter(wallet: WalletRepository): CallMeter {
   let billedSeconds = 0;
+  let isInPaidTime = false;
+  /** The paid minutes that ended without an answer since the current turn started. */
+  let unansweredMinuteCount = 0;
+
+  async function spendPaidSeconds(seconds: number): Promise<void> {
+    const { paidCallMinute } = await wallet.getWallet();
+    const endsUnanswered =
+      paidCallMinute?.status === 'charged' && paidCallMinute.secondsRemaining <= seconds;
+    if (isInPaidTime && endsUnanswered) unansweredMinuteCount += 1;
+    await wallet.spendPaidCallSeconds(seconds);
+  }
 
   return {
     async billElapsedTime(elapsedSeconds) {
-      let freeSecondsRemaining = await wallet.getFreeCallSecondsRemaining();
-      const usedFreeSeconds = Math.min(elapsedSeconds - billedSeconds, freeSecondsRemaining);
-      if (usedFreeSeconds > 0) {
-        await wallet.recordFreeCallSeconds(usedFreeSeconds);
-        billedSeconds += usedFreeSeconds;
-        freeSecondsRemaining -= usedFreeSeconds;
-      }
+      const newSeconds = Math.min(elapsedSeconds, MAX_CALL_SECONDS - 1) - billedSeconds;
+      billedSeconds += newSeconds;
+      const freeSeconds = await wallet.getFreeCallSecondsRemaining();
+      const usedFreeSeconds = Math.min(newSeconds, freeSeconds);
+      if (usedFreeSeconds > 0) await wallet.recordFreeCallSeconds(usedFreeSeconds);
+      const isFreeTimeOver = usedFreeSeconds === freeSeconds;
+      if (isFreeTimeOver) await spendPaidSeconds(newSeconds - usedFreeSeconds);
+      isInPaidTime = isFreeTimeOver;
 
-      const lastBillableSecond = Math.min(elapsedSeconds, MAX_CALL_SECONDS - 1);
-      while (freeSecondsRemaining === 0 && billedSeconds <= lastBillableSecond) {
-        if (!(await wallet.chargeGems(CALL_MINUTE_COST_GEMS))) return undefined;
-        billedSeconds += MINUTE_SECONDS;
-      }
-
-      const { gems } = await wallet.getWallet();
-      const prepaidSeconds = billedSeconds - elapsedSeconds;
-      const purchasableSeconds = Math.floor(gems / CALL_MINUTE_COST_GEMS) * MINUTE_SECONDS;
-      const affordableSeconds = freeSecondsRemaining + prepaidSeconds + purchasableSeconds;
-      return { elapsedSeconds, freeSecondsRemaining, gems, affordableSeconds };
+      const time = await readCallTime(wallet, elapsedSeconds);
+      return time.affordableSeconds > 0 ? time : undefined;
+    },
+    async recordTurnStatus(status) {
+      if (status === 'started') unansweredMinuteCount = 0;
+      if (!isInPaidTime) return;
+      if (status === 'answered') await wallet.recordAnsweredCallTurn();
+      if (status === 'failed') await wallet.recordFailedCallTurn(unansweredMinuteCount);
     },
   };
 }

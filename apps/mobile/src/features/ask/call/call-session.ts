@@ -10,7 +10,7 @@ import type {
 import type { Dependencies } from '../../../ports/dependencies';
 import type { WalletRepository } from '../../../services/wallet';
 import { computeAudioLevel } from './audio-level';
-import { createCallMeter } from './call-meter';
+import { createCallMeter, type TurnStatus } from './call-meter';
 import type { CallAction, Reply } from './call-state';
 import { createReplyPlayer, type ReplyPlayer } from './reply-player';
 import type { SpokenMessage } from './use-message-writer';
@@ -69,6 +69,7 @@ export function createCallSession(options: CallSessionOptions): CallSession {
 
   function handleDisconnect(reason: DisconnectReason, limitSeconds?: number): void {
     retryAfterSeconds = limitSeconds;
+    if (reason === 'server_error' || reason === 'rate_limited') recordTurnStatus('failed');
     endSession(reason);
   }
 
@@ -76,6 +77,10 @@ export function createCallSession(options: CallSessionOptions): CallSession {
     enqueueBilling(() => meter.billElapsedTime(elapsedSeconds))
       .then((time) => (time ? dispatch({ type: 'time_billed', time }) : endSession('no_gems')))
       .catch(() => endSession('device_error'));
+  }
+
+  function recordTurnStatus(status: TurnStatus): void {
+    enqueueBilling(() => meter.recordTurnStatus(status)).catch(() => endSession('device_error'));
   }
 
   function resumeListening(): void {
@@ -112,6 +117,7 @@ export function createCallSession(options: CallSessionOptions): CallSession {
       case 'clock':
         return billElapsedTime(event.elapsedSeconds);
       case 'turn_started':
+        recordTurnStatus('started');
         return startTurn();
       case 'transcript':
         saveMessage({ role: 'user', text: event.text });
@@ -121,8 +127,10 @@ export function createCallSession(options: CallSessionOptions): CallSession {
       case 'refusal':
         return handleReply({ text: event.text });
       case 'sentence':
+        recordTurnStatus('answered');
         return replyPlayer?.addSentence(event);
       case 'turn_ended':
+        if (event.error) recordTurnStatus('failed');
         if (replyPlayer) dispatch(event);
         return replyPlayer?.markComplete();
     }
