@@ -52,17 +52,25 @@ export function readStopWords(language: Language): Set<string> {
   );
 }
 
-function readLexicon(language: Language): Lexicon {
-  const englishStopWords = readStopWords('en');
-  const glossaryEntries = [
-    ...parseEntries(GLOSSARY_FILES[language].terms),
-    ...parseEntries(language === 'en' ? GLOSSARY_FILES.romanized.terms : {}, true),
-  ].map(({ wordPatterns, englishWords }) => ({
-    wordPatterns,
-    englishWords: englishWords.filter((word) => !englishStopWords.has(word)),
+function listServerEntries(language: Language): GlossaryEntry[] {
+  const entries = parseEntries(GLOSSARY_FILES[language].terms);
+  if (language !== 'en') return entries;
+  // No later lexicon removes the stop words that the English one produces.
+  const stopWords = readStopWords('en');
+  return [...entries, ...parseEntries(GLOSSARY_FILES.romanized.terms, true)].map((entry) => ({
+    ...entry,
+    englishWords: entry.englishWords.filter((word) => !stopWords.has(word)),
   }));
+}
+
+function readLexicon(language: Language): Lexicon {
+  const { terms, stopWords } = readSearchTerms(language);
   // Of two entries with the same variant, the earlier one applies.
-  const entries = [...parseEntries(readSearchTerms(language).terms), ...glossaryEntries];
+  const entries = [
+    ...parseEntries(terms),
+    ...parseEntries({ '': stopWords.split(' ') }),
+    ...listServerEntries(language),
+  ];
   return {
     entries: [...entries, ...readSynonymEntries(language, entries)],
     stopWords: [...readStopWords(language)],

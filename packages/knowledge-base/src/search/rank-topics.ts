@@ -42,8 +42,8 @@ interface TermLookup {
 
 // To measure a change to these, run `npm run evaluate -- topics`.
 const SCORE_WEIGHTS = { bm25: 0.4, coverage: 0.3, similarity: 0.3 };
-const BM25_PARAMETERS = { k: 1.2, b: 0.5, d: 0.3 };
-const QUESTION_FIELD_BOOST = 3;
+const BM25_PARAMETERS = { k: 2.5, b: 0.5, d: 0 };
+const QUESTION_FIELD_BOOST = 2;
 const BODY_TERM_CREDIT = 0.5;
 const CONTEXT_TERM_FACTOR = 0.5;
 const MIN_FUZZY_TERM_LENGTH = 5;

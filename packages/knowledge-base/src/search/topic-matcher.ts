@@ -38,7 +38,7 @@ const STRONG_MATCH_LIMITS = {
   minQueryWeight: 3,
   minQueryCoverage: 0.7,
   minVariantCoverage: 0.6,
-  maxOmittedTermShare: 0.5,
+  maxOmittedTermShare: 0.6,
   minScoreMargin: 0.12,
 };
 
