@@ -1,5 +1,4 @@
 // Runs in the reviewer's browser. It keeps the form's values in localStorage and downloads them.
-/* global document */
 
 const STORAGE_KEY = 'library-review';
 const form = document.querySelector('form');

@@ -21,7 +21,7 @@ const GUIDED_ACTS = [
 export type GuidedAct = (typeof GUIDED_ACTS)[number];
 
 export type QuestionIntent =
-  | { kind: 'prayerTimes' | 'qibla' | 'zakat' | 'inheritance' | 'quoteCheck' }
+  | { kind: 'prayerTimes' | 'prayerStart' | 'qibla' | 'zakat' | 'inheritance' | 'quoteCheck' }
   | { kind: 'verse'; ref: string }
   | { kind: 'guide'; act: GuidedAct }
   /** `subject` is the rest of the question, which may or may not name an ingredient or occasion. */
@@ -80,9 +80,9 @@ export function detectQuestionIntent(question: string): QuestionIntent | undefin
   if (
     hasAny('time') &&
     hasAny('dailyprayer', 'prayer') &&
-    hasOnly('time', 'today', 'dailyprayer', 'prayer')
+    hasOnly('time', 'today', 'start', 'dailyprayer', 'prayer')
   ) {
-    return { kind: 'prayerTimes' };
+    return { kind: hasAny('start') ? 'prayerStart' : 'prayerTimes' };
   }
   if (hasAny('qibla') && hasOnly('qibla', 'direction', 'method')) return { kind: 'qibla' };
 

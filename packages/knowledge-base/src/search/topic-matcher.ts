@@ -58,8 +58,8 @@ function isConclusive([best, second]: RankedTopic[]): boolean {
     best.variantCoverage < limits.minVariantCoverage ||
     best.omittedTermShare >= limits.maxOmittedTermShare;
   const hasLead =
-    best.score - (second?.score ?? 0) >= limits.minScoreMargin ||
-    (isSameQuestion(best) && !isSameQuestion(second));
+    !isSameQuestion(second) &&
+    (isSameQuestion(best) || best.score - (second?.score ?? 0) >= limits.minScoreMargin);
   return coversQuestion && !isNarrower && hasLead;
 }
 

@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../i18n/language-context';
 import { ListGroup, Section, Text } from '../../../ui';
 import { TopicGroup, useMatchingTopics } from '../topics';
 import { ConversationRow } from './conversation-row';
@@ -15,8 +14,7 @@ const MAX_CONVERSATION_COUNT = 3;
 /** What the phone already has for a question that the user is typing. */
 export function DraftMatches({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('ask/conversation');
-  const language = useLanguage();
-  const card = useMemo(() => findFeatureCard({ text }, language), [text, language]);
+  const card = useMemo(() => findFeatureCard({ text }), [text]);
   const topics = useMatchingTopics(text, { isPartial: true }).value;
   const conversations = useConversations();
   const searchTitles = useMemo(

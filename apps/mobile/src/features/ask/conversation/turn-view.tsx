@@ -1,7 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../i18n/language-context';
 import { RequestErrorNotice } from '../../../services/requests';
 import { Button, Column, Notice, useFailureToast } from '../../../ui';
 import { AnswerProgress } from './answer-progress';
@@ -60,9 +59,8 @@ function AskCompanionButton({ question }: { question: Message }): ReactNode {
 }
 
 export function TurnView({ turn, isLast }: { turn: Turn; isLast: boolean }): ReactNode {
-  const language = useLanguage();
   const { question, replies } = turn;
-  const card = useMemo(() => question && findFeatureCard(question, language), [question, language]);
+  const card = useMemo(() => question && findFeatureCard(question), [question]);
   const replyViews = replies.map((reply) => <AssistantMessage key={reply.id} message={reply} />);
   if (!question) return <Column gap="lg">{replyViews}</Column>;
 

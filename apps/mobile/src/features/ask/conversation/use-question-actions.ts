@@ -43,7 +43,7 @@ export function useQuestionActions(): QuestionActions {
       );
     }
 
-    const cardRole = findFeatureCard(question, language)?.role;
+    const cardRole = findFeatureCard(question)?.role;
     const skipTopicAnswer = cardRole === 'answer';
     if (!skipTopicAnswer) {
       const answer = await findLibraryAnswer(bundledContent, {

@@ -1,5 +1,4 @@
-import type { Language } from '@companion/contracts/language';
-import { assessLabel } from '@companion/halal/assess-label';
+import { findNamedIngredient } from '@companion/halal/find-named-ingredient';
 import type { IngredientAssessment } from '@companion/halal/ingredient-assessment';
 import { detectQuestionIntent } from '@companion/knowledge-base/search/question-intent';
 import { detectSelfHarm } from '@companion/moderation/self-harm';
@@ -19,8 +18,8 @@ export type FeatureCard = { role: CardRole } & (
 
 /** A permitted word gets no card unless it is an additive: "Are dates haram?" may not be about food. */
 function findIngredientCard(text: string): FeatureCard | undefined {
-  const [ingredient, otherIngredient] = assessLabel({ text }).ingredients;
-  if (!ingredient || otherIngredient || ingredient.ruleId === 'unrecognized') return undefined;
+  const ingredient = findNamedIngredient(text);
+  if (!ingredient) return undefined;
   const isCode = /\p{Nd}/u.test(text);
   if (ingredient.status !== 'halal' || (isCode && ingredient.additive)) {
     return { kind: 'ingredient', role: 'fallback', ingredient };
@@ -29,13 +28,16 @@ function findIngredientCard(text: string): FeatureCard | undefined {
 }
 
 /** A card is derived from its question whenever it is shown, so that its times stay current. */
-export function findFeatureCard(
-  { text, photo }: Pick<Message, 'text' | 'photo'>,
-  _language: Language,
-): FeatureCard | undefined {
+export function findFeatureCard({
+  text,
+  photo,
+}: Pick<Message, 'text' | 'photo'>): FeatureCard | undefined {
   if (photo || detectSelfHarm(text)) return undefined;
   const intent = detectQuestionIntent(text);
   switch (intent?.kind) {
+    case 'prayerStart':
+      // This may ask for the rule, which a topic gives, as much as for today's time.
+      return { kind: 'prayerTimes', role: 'fallback' };
     case 'prayerTimes':
     case 'qibla':
       return { kind: intent.kind, role: 'answer' };
