@@ -69,7 +69,9 @@ function BackupActions(): ReactNode {
       {state.status === 'done' && state.result.skippedCount > 0 && (
         <Notice tone="warning" icon={TriangleAlert} message={t('export.skipped')} />
       )}
-      {state.status === 'done' && <Notice message={t('export.done')} />}
+      {state.status === 'done' && state.result.skippedCount === 0 && (
+        <Notice message={t('export.done')} />
+      )}
       <Button icon={Share} label={t('export.create')} onPress={startTask} />
       <RestoreButton />
     </>
