@@ -174,11 +174,13 @@ describe('reading plan', () => {
     return openRoute(route, { seed });
   }
 
-  it('shows today’s pages once it is started', async () => {
-    await openRoute('/quran/plan');
+  it('shows today’s pages on Home once it is started', async () => {
+    const { restartApp } = await openRoute('/quran/plan');
 
     await pressControl('radio', 'In 30 days');
     await pressButton('Start plan');
+    await screen.findByText('0 of 604 pages');
+    await restartApp();
 
     expect(await screen.findByText('Pages 1–21')).toBeOnTheScreen();
   });

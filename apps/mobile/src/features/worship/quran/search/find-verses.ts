@@ -32,11 +32,12 @@ function searchIndex(text: string, name: IndexName, index: SearchIndex): VerseRe
   const edition = name === 'arabic' || name === 'skeletons' ? 'uthmani' : name;
   const terms = name === 'skeletons' ? listSkeletonTerms(text) : listSearchTerms(text);
   const query = { terms, matchesInsideWords: edition === 'uthmani' };
-  return searchVerses(index, query).map((match) => ({
-    ...match,
+  return searchVerses(index, query).map(({ verseId, rank }) => ({
+    verseId,
+    rank,
     edition,
     query,
-    indexedVerse: index[match.verseId - 1] ?? '',
+    indexedVerse: index[verseId - 1] ?? '',
   }));
 }
 
