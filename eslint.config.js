@@ -113,6 +113,11 @@ function createImportZones() {
     { target: 'packages', from: ['apps', 'tools'] },
     {
       target: APP,
+      from: ['quran-text', 'quran-imlai-text'].map((name) => `packages/scripture/src/${name}.ts`),
+      message: 'This puts whole editions into the bytecode. Use services/content.',
+    },
+    {
+      target: APP,
       from: [
         'apps/mobile/dev',
         'apps/mobile/test',

@@ -1,4 +1,5 @@
 import { getSurah } from '@companion/scripture/surahs';
+import { formatArabicDigits } from '@companion/text/local-digits';
 import { useRef, type ReactNode } from 'react';
 import { Image, useWindowDimensions, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -25,10 +26,6 @@ const FRAME_PATHS = {
   star: { outer: createStarPath(50, 50, 41), inner: createStarPath(50, 50, 38.8) },
   panel: { outer: createPanelPath(7), inner: createPanelPath(8.5) },
 };
-
-function toArabicDigits(value: number): string {
-  return String(value).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit)));
-}
 
 /** Sets the verse over the generated background and captures the result once that has loaded. */
 export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
@@ -88,7 +85,7 @@ export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
       </View>
       {renderText(lines.join('\n'), verseScale, ILLUSTRATION_COLORS.ivory)}
       {renderText(
-        `${getSurah(surahNumber).arabicName} ${toArabicDigits(verseNumber)}`,
+        `${getSurah(surahNumber).arabicName} ${formatArabicDigits(verseNumber)}`,
         CITATION_SCALE,
         ILLUSTRATION_COLORS.gold,
       )}
