@@ -45,7 +45,7 @@ interface OutcomeProps {
   outcome: CallOutcome;
 }
 
-function OutcomeMessage({ call, outcome }: OutcomeProps): ReactNode {
+export function OutcomeMessage({ call, outcome }: OutcomeProps): ReactNode {
   const { t } = useTranslation(['ask/call', 'common']);
   if (!hasCallMessage(outcome)) {
     return (

@@ -22,7 +22,6 @@ import {
   StarBadge,
   SwitchRow,
   Text,
-  useFailureToast,
 } from '../../../ui';
 
 function ScreenLockNotice(): ReactNode {
