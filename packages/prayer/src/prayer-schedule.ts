@@ -4,17 +4,12 @@ import {
   type CalculationMethod,
   type MethodDefinition,
 } from './calculation-methods';
-import {
-  addDays,
-  countDaysBetween,
-  getCalendarDate,
-  toUtcMidnight,
-  type CalendarDate,
-} from './calendar-date';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+import { addDays, countDaysBetween, getCalendarDate, type CalendarDate } from './calendar-date';
+import { HOUR_MS, MINUTE_MS } from './durations';
 import type { Coordinates } from './geodesy';
 import { isRamadan } from './hijri-date';
 import { TIME_NAMES, type TimeName } from './prayer-names';
+import { computeNoon } from './solar-position';
 import {
   computeSunEvents,
   getEffectiveLatitude,
@@ -81,10 +76,8 @@ function getSolarDate(
   date: CalendarDate,
   { coordinates, timeZone }: ScheduleOptions,
 ): CalendarDate {
-  const meanNoon = new Date(
-    toUtcMidnight(date).getTime() + (0.5 - coordinates.longitude / 360) * DAY_MS,
-  );
-  return addDays(date, countDaysBetween(getCalendarDate(meanNoon, timeZone), date));
+  const noon = new Date(computeNoon(date, coordinates.longitude));
+  return addDays(date, countDaysBetween(getCalendarDate(noon, timeZone), date));
 }
 
 function computeTwilightEntry(

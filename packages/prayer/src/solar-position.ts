@@ -1,3 +1,5 @@
+import { computeTurnAngle } from './angles';
+import { toUtcMidnight, type CalendarDate } from './calendar-date';
 import { DAY_MS } from './durations';
 import { toDegrees, toRadians } from './geodesy';
 
@@ -6,14 +8,37 @@ const J2000_TIMESTAMP = Date.UTC(2000, 0, 1, 12);
 const sin = (degrees: number): number => Math.sin(toRadians(degrees));
 const cos = (degrees: number): number => Math.cos(toRadians(degrees));
 
-/** In degrees, to 0.01°: the Astronomical Almanac's low-precision formulas for the sun. */
-export function computeDeclination(timestamp: number): number {
+/** In degrees. */
+interface EclipticPosition {
+  meanLongitude: number;
+  longitude: number;
+  obliquity: number;
+}
+
+/** The Astronomical Almanac's low-precision formulas for the sun, which are good to 0.01°. */
+function computeEclipticPosition(timestamp: number): EclipticPosition {
   const days = (timestamp - J2000_TIMESTAMP) / DAY_MS;
   const meanAnomaly = 357.528 + 0.9856003 * days;
   const meanLongitude = 280.46 + 0.9856474 * days;
-  const eclipticLongitude = meanLongitude + 1.915 * sin(meanAnomaly) + 0.02 * sin(2 * meanAnomaly);
-  const obliquity = 23.439 - 0.0000004 * days;
-  return toDegrees(Math.asin(sin(obliquity) * sin(eclipticLongitude)));
+  return {
+    meanLongitude,
+    longitude: meanLongitude + 1.915 * sin(meanAnomaly) + 0.02 * sin(2 * meanAnomaly),
+    obliquity: 23.439 - 0.0000004 * days,
+  };
+}
+
+/** In degrees. */
+export function computeDeclination(timestamp: number): number {
+  const { longitude, obliquity } = computeEclipticPosition(timestamp);
+  return toDegrees(Math.asin(sin(obliquity) * sin(longitude)));
+}
+
+/** The timestamp at which the sun crosses the meridian at `meridianLongitude` on the solar `date`. */
+export function computeNoon(date: CalendarDate, meridianLongitude: number): number {
+  const meanNoon = toUtcMidnight(date).getTime() + (0.5 - meridianLongitude / 360) * DAY_MS;
+  const { meanLongitude, longitude, obliquity } = computeEclipticPosition(meanNoon);
+  const rightAscension = toDegrees(Math.atan2(cos(obliquity) * sin(longitude), cos(longitude)));
+  return meanNoon + (computeTurnAngle(meanLongitude, rightAscension) / 360) * DAY_MS;
 }
 
 /** Outside [-1, 1] when the sun does not pass through `altitude`. */

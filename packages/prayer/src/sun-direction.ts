@@ -2,8 +2,8 @@ import { computeTurnAngle } from './angles';
 import { getCalendarDate } from './calendar-date';
 import type { Coordinates } from './geodesy';
 import { computeQiblaBearing } from './qibla-bearing';
-import { computeSunPosition, findAltitudeCrossing } from './solar-position';
-import { computeNoon, HORIZON_ALTITUDE } from './sun-events';
+import { computeNoon, computeSunPosition, findAltitudeCrossing } from './solar-position';
+import { HORIZON_ALTITUDE } from './sun-events';
 
 export interface SunDirection {
   /** What the user faces first: the sun itself, or the point at which it sets today. */
@@ -17,8 +17,8 @@ const MAX_SUN_ALTITUDE = 70;
 
 /** Returns undefined in the polar night. */
 export function computeQiblaFromSun(coordinates: Coordinates, now: Date): SunDirection | undefined {
-  const { latitude } = coordinates;
-  const noon = computeNoon({ coordinates, date: getCalendarDate(now, 'UTC') });
+  const { latitude, longitude } = coordinates;
+  const noon = computeNoon(getCalendarDate(now, 'UTC'), longitude);
   const { altitude } = computeSunPosition(noon, latitude, now.getTime());
   const isSunUsable = altitude > 0 && altitude <= MAX_SUN_ALTITUDE;
   const timestamp = isSunUsable

@@ -3,7 +3,7 @@ import type { AsrRule } from './asr-rule';
 import type { CalendarDate } from './calendar-date';
 import { DAY_MS } from './durations';
 import { toDegrees, toRadians, type Coordinates } from './geodesy';
-import { computeDeclination, findAltitudeCrossing } from './solar-position';
+import { computeDeclination, computeNoon, findAltitudeCrossing } from './solar-position';
 
 export type Twilight = 'dawn' | 'dusk';
 
@@ -24,23 +24,6 @@ export const HORIZON_ALTITUDE = -50 / 60;
 const POLAR_MARGIN = 0.9;
 const SHADOW_LENGTHS: Record<AsrRule, number> = { standard: 1, hanafi: 2 };
 
-function computeAdhanTimes(
-  { coordinates, date }: Pick<SolarDay, 'coordinates' | 'date'>,
-  parameters: adhan.CalculationParameters,
-): adhan.PrayerTimes {
-  parameters.rounding = adhan.Rounding.None;
-  return new adhan.PrayerTimes(
-    new adhan.Coordinates(coordinates.latitude, coordinates.longitude),
-    // adhan reads the year, month and day of this value in the device's time zone.
-    new Date(date.year, date.month - 1, date.day, 12),
-    parameters,
-  );
-}
-
-export function computeNoon(day: Pick<SolarDay, 'coordinates' | 'date'>): number {
-  return computeAdhanTimes(day, adhan.CalculationMethod.Other()).dhuhr.getTime();
-}
-
 /** The latitude nearest to `latitude` at which the sun both rises and sets on the day of `noon`. */
 export function getEffectiveLatitude(latitude: number, noon: number): number {
   const declinations = [noon - DAY_MS / 2, noon + DAY_MS / 2].map(computeDeclination);
@@ -49,7 +32,7 @@ export function getEffectiveLatitude(latitude: number, noon: number): number {
 }
 
 export function computeSunEvents(day: SolarDay): SunEvents {
-  const noon = computeNoon(day);
+  const noon = computeNoon(day.date, day.coordinates.longitude);
   const latitude = getEffectiveLatitude(day.coordinates.latitude, noon);
   const noonShadowLength = Math.tan(toRadians(Math.abs(latitude - computeDeclination(noon))));
   const asrAltitude = toDegrees(Math.atan(1 / (noonShadowLength + SHADOW_LENGTHS[day.asrRule])));
@@ -64,10 +47,19 @@ export function computeSunEvents(day: SolarDay): SunEvents {
 }
 
 /** The twilight's duration by the Moonsighting Committee's function of latitude and season. */
-export function computeSeasonalTwilightMs(day: SolarDay, twilight: Twilight): number {
+export function computeSeasonalTwilightMs(
+  { coordinates, date }: SolarDay,
+  twilight: Twilight,
+): number {
   const parameters = adhan.CalculationMethod.MoonsightingCommittee();
   parameters.polarCircleResolution = adhan.PolarCircleResolution.AqrabBalad;
-  const { fajr, sunrise, sunset, isha } = computeAdhanTimes(day, parameters);
+  parameters.rounding = adhan.Rounding.None;
+  const { fajr, sunrise, sunset, isha } = new adhan.PrayerTimes(
+    new adhan.Coordinates(coordinates.latitude, coordinates.longitude),
+    // adhan reads the year, month and day of this value in the device's time zone.
+    new Date(date.year, date.month - 1, date.day, 12),
+    parameters,
+  );
   return twilight === 'dawn'
     ? sunrise.getTime() - fajr.getTime()
     : isha.getTime() - sunset.getTime();

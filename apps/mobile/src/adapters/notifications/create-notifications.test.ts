@@ -76,7 +76,7 @@ it("lists the platform's own obstacles", async () => {
     ios: { sound: IOSNotificationSetting.DISABLED },
     android: { alarm: AndroidNotificationSetting.DISABLED },
   });
-  notifee.isBatteryOptimizationEnabled.mockResolvedValue(false);
+  notifee.getPowerManagerInfo.mockResolvedValue({ manufacturer: 'Google', activity: null });
 
   expect(await createNotifications().listObstacles()).toEqual(
     Platform.select({ ios: ['sound'], android: ['exactAlarms'] }),

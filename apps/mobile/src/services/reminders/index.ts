@@ -1,5 +1,5 @@
 export { DeliveryNotices } from './delivery-notices';
-export type { Reminder, ReminderContext, ReminderSource } from './reminder-source';
+export type { Reminder, ReminderSource } from './reminder-source';
 export { useNotificationPermission } from './use-notification-permission';
 export {
   createReminderScheduler,
