@@ -64,7 +64,7 @@ export function applyDiyanetRule(day: SolarDay, events: SunEvents, twilight: Twi
 
   const innerTimeOfDay = estimateByShare(innerDay, twilight, ishaShare) - getDayStart(innerDay);
   const direction = twilight === 'dawn' ? 1 : -1;
-  const outerDay = findDayNearestSolstice(day, season, (candidate) => {
+  const outerDay = findDayNearestSolstice(day, season, `${twilight}Transition`, (candidate) => {
     const timeOfDay = computeSunEvents(candidate)[twilight] - getDayStart(candidate);
     return direction * (timeOfDay - innerTimeOfDay) >= TRANSITION_MS;
   });

@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from './calendar-date';
+import type { Coordinates } from './geodesy';
 import { computeSunEvents, type SolarDay, type Twilight } from './sun-events';
 
 export type Season = 'spring' | 'autumn';
@@ -11,13 +12,28 @@ export function getSummerSolstice({ coordinates, date }: SolarDay): CalendarDate
   return { year: date.month > 6 ? date.year : date.year - 1, month: 12, day: 21 };
 }
 
+function bisectHalfYear(predicate: (distance: number) => boolean): number {
+  let minDistance = 0;
+  let maxDistance = HALF_YEAR_DAYS;
+  while (minDistance < maxDistance) {
+    const distance = Math.floor((minDistance + maxDistance) / 2);
+    if (predicate(distance)) maxDistance = distance;
+    else minDistance = distance + 1;
+  }
+  return minDistance;
+}
+
+/** Every day of a timetable repeats the same searches. */
+const searchResultsByLocation = new WeakMap<Coordinates, Record<string, number>>();
+
 /**
- * Bisects the half-year before or after the summer solstice for the day nearest to it that
- * satisfies `predicate`. The predicate must hold on every day beyond that one.
+ * Searches the half-year before or after the summer solstice for the day nearest to it that
+ * satisfies `predicate`, which must hold on every day beyond that one. `predicateId` is a cache key.
  */
 export function findDayNearestSolstice(
   day: SolarDay,
   season: Season,
+  predicateId: string,
   predicate: (candidate: SolarDay) => boolean,
 ): SolarDay {
   const solstice = getSummerSolstice(day);
@@ -26,19 +42,16 @@ export function findDayNearestSolstice(
     date: addDays(solstice, season === 'spring' ? -distance : distance),
   });
 
-  let minDistance = 0;
-  let maxDistance = HALF_YEAR_DAYS;
-  while (minDistance < maxDistance) {
-    const distance = Math.floor((minDistance + maxDistance) / 2);
-    if (predicate(getCandidate(distance))) maxDistance = distance;
-    else minDistance = distance + 1;
-  }
-  return getCandidate(minDistance);
+  const distances = searchResultsByLocation.get(day.coordinates) ?? {};
+  searchResultsByLocation.set(day.coordinates, distances);
+  const key = [predicateId, season, solstice.year, day.angles.dawn, day.angles.dusk].join();
+  distances[key] ??= bisectHalfYear((distance) => predicate(getCandidate(distance)));
+  return getCandidate(distances[key]);
 }
 
 /** The last day of spring, or the first of autumn, on which the sun reaches the twilight's angle. */
 export function findBoundaryDay(day: SolarDay, season: Season, twilight: Twilight): SolarDay {
-  return findDayNearestSolstice(day, season, (candidate) =>
+  return findDayNearestSolstice(day, season, `${twilight}Reached`, (candidate) =>
     Number.isFinite(computeSunEvents(candidate)[twilight]),
   );
 }

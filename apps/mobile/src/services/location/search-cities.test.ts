@@ -32,7 +32,7 @@ describe('searchCities', () => {
     ['Mekah', 'Mecca'],
     ['ملتان', 'Multan'],
     ['রংপুর', 'Rangpur'],
-    ['karac', 'Karachi'],
+    ['mogad', 'Mogadishu'],
     ['Kajang', 'Kajang'],
     ['Mirpur', 'Mirpur'],
     ['Jabuuti', 'Djibouti'],
