@@ -43,3 +43,11 @@ it('evaluates no screen route other than Home', async () => {
   );
   expect(screenPaths).toEqual([path.join(ROUTE_DIRECTORY, '(main)/(tabs)/index.tsx')]);
 });
+
+it('does not evaluate the reference parser for Home', async () => {
+  const modulePaths = await listModulesEvaluatedByHome();
+
+  expect(modulePaths.filter((filePath) => filePath.includes('scripture/src/references/'))).toEqual(
+    [],
+  );
+});

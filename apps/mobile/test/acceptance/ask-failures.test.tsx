@@ -84,3 +84,15 @@ it('shows no support card for ordinary grief', async () => {
   await screen.findByText('The four schools');
   expect(screen.queryByText('You are not alone')).toBeNull();
 });
+
+it('asks again with one tap after an answer that could not be verified', async () => {
+  const chat = createChatMock().mockImplementationOnce(createChatMock({ isIncomplete: true }));
+  await renderApp({ route: CONVERSATION_ROUTE, aiService: { chat } });
+  await askQuestion();
+  await screen.findByText('Summary');
+
+  await pressButton('Try again');
+
+  await screen.findByText('The four schools');
+  expect(chat.mock.calls.map(([request]) => request.question)).toEqual([QUESTION, QUESTION]);
+});

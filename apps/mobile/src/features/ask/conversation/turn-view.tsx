@@ -43,16 +43,18 @@ function RequestStatus({ question, isAnsweredByCard }: RequestStatusProps): Reac
   );
 }
 
-/** Sends again a question that the library answered. */
-function AskCompanionButton({ question }: { question: Message }): ReactNode {
-  const { t } = useTranslation('ask/conversation');
+/** Sends again a question that the library answered, or whose answer could not be verified. */
+function ResendButton({ question, reply }: { question: Message; reply?: Message }): ReactNode {
+  const { t } = useTranslation(['ask/conversation', 'common']);
   const { sendQuestion } = useQuestionActions();
   const showFailure = useFailureToast();
+  const { isFromLibrary, isIncomplete } = reply?.sections ?? {};
+  if (!isFromLibrary && !isIncomplete) return null;
   return (
     <Button
       variant="secondary"
       icon={MessageCircle}
-      label={t('askCompanion')}
+      label={t(isFromLibrary ? 'askCompanion' : 'common:retry')}
       onPress={() => void sendQuestion(question.conversationId, question.text).catch(showFailure)}
     />
   );
@@ -64,6 +66,7 @@ export function TurnView({ turn, isLast }: { turn: Turn; isLast: boolean }): Rea
   const replyViews = replies.map((reply) => <AssistantMessage key={reply.id} message={reply} />);
   if (!question) return <Column gap="lg">{replyViews}</Column>;
 
+  const showsSearchResults = replies.at(-1)?.sections?.isIncomplete === true;
   const isUnanswered = replies.length === 0;
   const isAnsweredByCard = card !== undefined && card.role !== 'offer';
   return (
@@ -72,10 +75,10 @@ export function TurnView({ turn, isLast }: { turn: Turn; isLast: boolean }): Rea
       {card && <FeatureCardView card={card} />}
       {replyViews}
       {isUnanswered && <RequestStatus question={question} isAnsweredByCard={isAnsweredByCard} />}
-      {isLast && replies.at(-1)?.sections?.isFromLibrary && (
-        <AskCompanionButton question={question} />
+      {isLast && <ResendButton question={question} reply={replies.at(-1)} />}
+      {(isLast || isUnanswered) && !isAnsweredByCard && !showsSearchResults && (
+        <RelatedTopics turn={turn} />
       )}
-      {(isLast || isUnanswered) && !isAnsweredByCard && <RelatedTopics turn={turn} />}
     </Column>
   );
 }

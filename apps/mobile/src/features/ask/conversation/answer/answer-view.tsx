@@ -24,24 +24,25 @@ export function AnswerView({ answer }: { answer: Answer }): ReactNode {
   if (answer.isPlainReply) return <PlainReply answer={answer} />;
 
   const { quran, hadith } = answer;
-  // An incomplete answer does not show that no verse, hadith or position exists.
-  const showsEmptySections = !answer.isIncomplete;
+  // "None was found" would be untrue of an incomplete answer, and beside a recitation's source.
+  const showsEmptyEvidence =
+    !answer.isIncomplete && !answer.blocks?.some(({ type }) => type === 'recitation');
   return (
     <Column gap="xl">
       <SummarySection answer={answer} />
-      {(quran.length > 0 || showsEmptySections) && (
+      {(quran.length > 0 || showsEmptyEvidence) && (
         <Section title={t('answer.quran')}>
           {quran.length === 0 && <Text color="textMuted">{t('answer.noQuran')}</Text>}
           <SourceCards quran={quran} />
         </Section>
       )}
-      {(hadith.length > 0 || showsEmptySections) && (
+      {(hadith.length > 0 || showsEmptyEvidence) && (
         <Section title={t('answer.hadith')}>
           {hadith.length === 0 && <Text color="textMuted">{t('answer.noHadith')}</Text>}
           <SourceCards hadith={hadith} />
         </Section>
       )}
-      {showsEmptySections && <SchoolsSection answer={answer} />}
+      {!answer.isIncomplete && <SchoolsSection answer={answer} />}
       <SearchResultsSection answer={answer} />
       <Notice
         message={t(answer.isFromLibrary ? 'answer.libraryDisclaimer' : 'answer.disclaimer')}
