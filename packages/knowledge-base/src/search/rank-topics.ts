@@ -98,6 +98,7 @@ export function createTopicRanker(index: TopicIndex): TopicRanker {
       bm25: BM25_PARAMETERS,
       prefix: isUnknown && isPrefix,
       fuzzy: isUnknown && term.length >= MIN_FUZZY_TERM_LENGTH && 1,
+      // A typo rarely changes the first letter, whereas another word often differs only there.
       filter: ({ terms }) => terms.some((match) => match[0] === term[0]),
     });
     return {
@@ -109,12 +110,15 @@ export function createTopicRanker(index: TopicIndex): TopicRanker {
   function compareVariants(lookups: TermLookup[], topicId: string): VariantComparison {
     const variants = (index.variantsByTopic[topicId] ?? []).map((variant) => variant.split(' '));
     const queryWeight = sumWeights(lookups);
-    const matchedTerms = lookups.map(({ hitsByTopic }) => hitsByTopic.get(topicId)?.terms ?? []);
+    const hits = lookups.flatMap(({ weight, hitsByTopic }) => {
+      const hit = hitsByTopic.get(topicId);
+      return hit ? { weight, matchedTerms: hit.terms } : [];
+    });
     let closest = { similarity: 0, variantCoverage: 0, terms: [] as string[] };
     for (const terms of variants) {
       const sharedWeight = sumValues(
-        lookups.map(({ weight }, lookupIndex) => {
-          const sharedTerm = matchedTerms[lookupIndex]?.find((term) => terms.includes(term));
+        hits.map(({ weight, matchedTerms }) => {
+          const sharedTerm = matchedTerms.find((term) => terms.includes(term));
           return sharedTerm ? Math.min(weight, getWeight(sharedTerm)) : 0;
         }),
       );
@@ -125,7 +129,7 @@ export function createTopicRanker(index: TopicIndex): TopicRanker {
 
     const { terms, ...comparison } = closest;
     const omittedTermCounts = terms
-      .filter((term) => !matchedTerms.some((matches) => matches.includes(term)))
+      .filter((term) => !hits.some(({ matchedTerms }) => matchedTerms.includes(term)))
       .map((term) => variants.filter((variant) => variant.includes(term)).length);
     return { ...comparison, omittedTermShare: Math.max(0, ...omittedTermCounts) / variants.length };
   }
