@@ -12,7 +12,7 @@ interface ItemWithPositions {
   positions?: Partial<Record<School, { basis?: string; citation?: UncheckedCitation }>>;
 }
 
-/** Terms that occur together on more pages do not identify a ruling. */
+/** Terms that occur together on more pages do not identify a ruling. A policy, not a measurement. */
 const MAX_MATCHING_PAGE_COUNT = 3;
 /** These pages of the edition appear to be a modern supplement. */
 const NUR_AL_IDAH_SUPPLEMENT = { firstPage: 117, lastPage: 158 };

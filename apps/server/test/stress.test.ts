@@ -141,6 +141,15 @@ describe('one process', () => {
     expect(await isAnswered(server)).toBe(true);
   });
 
+  it('finds the voice activity model and its runtime from the server bundle', async () => {
+    const call = await startCall(server.url);
+
+    const events = await call.runTurn();
+
+    expect(events).toContainEqual({ type: 'audio', wav: expect.any(Buffer) });
+    await call.close();
+  });
+
   it('keeps a call open while PostgreSQL is down', async () => {
     const call = await startCall(server.url);
     await proxy.stopListening();
@@ -178,38 +187,33 @@ describe('one process', () => {
   });
 });
 
+// Last, because each test ends one of the shared processes.
 describe('a process that receives SIGTERM', () => {
-  let drainingServer: ServerProcess;
-
-  beforeEach(async () => {
-    drainingServer = await startProcess();
-  }, STARTUP_TIMEOUT_MS);
-
   /** Resolves once the process refuses new connections. */
-  async function sendSigterm() {
+  async function sendSigterm(drainingServer: ServerProcess) {
     drainingServer.childProcess.kill('SIGTERM');
     await vi.waitFor(() => expect(fetch(`${drainingServer.url}/health`)).rejects.toThrow(), 20_000);
   }
 
   it('finishes an open request and exits with 0', async () => {
     const resumeModel = pauseModel();
-    const events = await openStream(drainingServer);
+    const events = await openStream(limitedServer);
 
-    await sendSigterm();
+    await sendSigterm(limitedServer);
     resumeModel();
 
     expect(await waitForEvent(events, 'answer')).toMatchObject({ data: { language: 'en' } });
-    expect(await drainingServer.exitCode).toBe(0);
+    expect(await limitedServer.exitCode).toBe(0);
   });
 
   it('continues an open call and exits with 0 when it ends', async () => {
-    const call = await startCall(drainingServer.url);
+    const call = await startCall(proxiedServer.url);
 
-    await sendSigterm();
+    await sendSigterm(proxiedServer);
     const events = await call.runTurn();
     await call.close();
 
     expect(events.map(({ type }) => type)).toContain('answer');
-    expect(await drainingServer.exitCode).toBe(0);
+    expect(await proxiedServer.exitCode).toBe(0);
   });
 });

@@ -33,11 +33,15 @@ export interface TestServer {
   close: () => Promise<void>;
 }
 
+/** Building its indexes takes seconds, so it stays open for every server of this worker. */
+let sharedCorpusPromise: ReturnType<typeof openSharedCorpus> | undefined;
+
 /** The real routes on a loopback port, with a database of their own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  sharedCorpusPromise ??= openSharedCorpus();
   const [testDatabase, sharedCorpus] = await Promise.all([
     createTestDatabase(),
-    openSharedCorpus(),
+    sharedCorpusPromise,
   ]);
   const { database, pool } = testDatabase;
   const environment = {
@@ -76,7 +80,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       server.server.closeAllConnections();
       for (const client of server.websocketServer.clients) client.terminate();
       await closing;
-      await Promise.all([testDatabase.close(), sharedCorpus.close()]);
+      await testDatabase.close();
     },
   };
 }

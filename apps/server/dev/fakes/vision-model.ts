@@ -12,7 +12,7 @@ import { ModelRefusalError } from '../../src/models/chat-model';
 import type { VisionModel } from '../../src/models/vision-model';
 
 const THUMBNAIL_SIDE = 32;
-/** In grey levels. The route re-encodes an upload, so its bytes differ from the sample's. */
+/** In grey levels; an estimate. The route re-encodes an upload, which changes its pixels. */
 const MAX_PIXEL_DIFFERENCE = 4;
 
 const EMPTY_LABEL: LabelReading = {

@@ -22,7 +22,10 @@ export interface ModelConfig {
   extraBody: Record<string, unknown>;
 }
 
-/** Heartbeats keep the app's own timeout from firing, so the server must detect a silent model. */
+/**
+ * Heartbeats keep the app's own timeout from firing, so the server must detect a silent model.
+ * 25 s is just below that timeout. The other values equal their routes' default deadlines.
+ */
 const DEFAULT_TIMEOUT_SECONDS: Record<ModelPrefix, number> = {
   CHAT: 25,
   CHAT_FALLBACK: 25,

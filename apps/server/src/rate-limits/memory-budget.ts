@@ -14,7 +14,7 @@ interface Reservation {
   networkKey: string | undefined;
 }
 
-/** One network's slow uploads must leave memory for other networks. */
+/** A policy: one network's slow uploads must leave memory for other networks. */
 const NETWORK_SHARE = 0.5;
 const RETRY_AFTER_SECONDS = 5;
 

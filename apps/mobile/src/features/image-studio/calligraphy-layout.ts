@@ -12,17 +12,34 @@ export const STAR_LAYOUT = { frame: 'star', scale: 1.5 } as const;
 
 /**
  * Largest text first. `maxLineLength` is in letters and spaces, and was set by measuring every
- * verse's lines in Amiri Quran against the panel's width.
+ * verse's lines in Amiri Quran against the frame's width.
  */
-const PANEL_SIZES = [
-  { lineCount: 1, maxLineLength: 13, scale: 2.1 },
-  { lineCount: 2, maxLineLength: 15, scale: 1.9 },
-  { lineCount: 3, maxLineLength: 19, scale: 1.55 },
-  { lineCount: 4, maxLineLength: 25, scale: 1.25 },
-  { lineCount: 5, maxLineLength: 31, scale: 1.03 },
-  { lineCount: 6, maxLineLength: 37, scale: 0.88 },
-  { lineCount: 7, maxLineLength: 42, scale: 0.8 },
-];
+const SIZES = [
+  { frame: 'star', lineCount: 1, maxLineLength: 13, scale: 1.6 },
+  { frame: 'star', lineCount: 2, maxLineLength: 15, scale: 1.4 },
+  { frame: 'star', lineCount: 3, maxLineLength: 19, scale: 1.05 },
+  { frame: 'panel', lineCount: 4, maxLineLength: 25, scale: 1.25 },
+  { frame: 'panel', lineCount: 5, maxLineLength: 31, scale: 1.03 },
+  { frame: 'panel', lineCount: 6, maxLineLength: 37, scale: 0.88 },
+  { frame: 'panel', lineCount: 7, maxLineLength: 44, scale: 0.8 },
+] as const;
+
+const PAUSE_MARK_PATTERN = /[\u06d6-\u06dc]$/;
+/** A short particle, "and not" or "except". A line that ended with one would break its clause. */
+const PARTICLE_PATTERN = /^(..|ولا|الا)$/;
+
+/** Joins each particle to the word after it. */
+function groupWords(words: string[]): string[] {
+  return words
+    .map((word) => {
+      const isParticle =
+        PARTICLE_PATTERN.test(normalizeArabic(word)) && !PAUSE_MARK_PATTERN.test(word);
+      return word + (isParticle ? ' ' : '\n');
+    })
+    .join('')
+    .trimEnd()
+    .split('\n');
+}
 
 function measureLine(line: string): number {
   return normalizeArabic(line).length;
@@ -39,13 +56,15 @@ function wrapWords(words: string[], maxLineLength: number): string[] {
   return lines;
 }
 
-/** Breaks `words` into lines of similar length. Returns undefined when they fit no panel size. */
+/** Breaks `words` into lines of similar length. Returns undefined when they fit no size. */
 export function layOutWords(words: string[]): CalligraphyLayout | undefined {
-  const size = PANEL_SIZES.find(
-    ({ lineCount, maxLineLength }) => wrapWords(words, maxLineLength).length <= lineCount,
-  );
+  const groups = groupWords(words);
+  const size = SIZES.find(({ lineCount, maxLineLength }) => {
+    const lines = wrapWords(groups, maxLineLength);
+    return lines.length <= lineCount && lines.every((line) => measureLine(line) <= maxLineLength);
+  });
   if (!size) return undefined;
   let lineLength = 1;
-  while (wrapWords(words, lineLength).length > size.lineCount) lineLength += 1;
-  return { frame: 'panel', scale: size.scale, lines: wrapWords(words, lineLength) };
+  while (wrapWords(groups, lineLength).length > size.lineCount) lineLength += 1;
+  return { frame: size.frame, scale: size.scale, lines: wrapWords(groups, lineLength) };
 }

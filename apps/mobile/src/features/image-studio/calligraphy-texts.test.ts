@@ -41,3 +41,9 @@ it.each([
 it('has no text for the longest verse', () => {
   expect(createText(createVerseChoice(2, 282))).toBeUndefined();
 });
+
+it('ends no line of Ayat al-Kursi with a negation', () => {
+  const { lines } = createText(createVerseChoice(2, 255));
+
+  expect(lines.map(normalizeArabic)).not.toContainEqual(expect.stringMatching(/ و?لا$/));
+});

@@ -3,7 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { ApiError, toApiError } from '../../http/api-error';
 import type { Server } from '../../http/server-type';
 import type { ServerContext } from '../../server-context';
-import { receiveCallStart, type CallStart } from './admit-call';
+import { receiveCallStart, type CallStart } from './call-start';
 import { acquireCallLease } from './call-lease';
 import { createCallSocket, type CallSocket } from './call-socket';
 import { runCall } from './run-call';

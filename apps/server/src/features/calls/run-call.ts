@@ -1,6 +1,6 @@
 import { MAX_CALL_SECONDS } from '@companion/contracts/calls';
 import pLimit from 'p-limit';
-import type { AdmittedCall } from './admit-call';
+import type { AdmittedCall } from './call-start';
 import type { CallInput } from './call-socket';
 import { createTurnRunner, type TurnCounts } from './turn-runner';
 import { createUtteranceDetector, type UtteranceDetector } from './utterance-detector';

@@ -3,7 +3,7 @@ import type { HistoryMessage } from '@companion/contracts/chat';
 import { buildHistory } from '@companion/contracts/chat-history';
 import { ApiError, toApiError, toErrorBody } from '../../http/api-error';
 import type { Quota } from '../../rate-limits/rate-limiter';
-import type { AdmittedCall } from './admit-call';
+import type { AdmittedCall } from './call-start';
 import { answerUtterance } from './answer-utterance';
 
 export interface TurnCounts {

@@ -6,8 +6,8 @@ function countWindows(durationMs: number): number {
 }
 
 /**
- * With this threshold, onset and end silence, the model segmented 75 of 75 synthetic utterances at
- * 30 to 0 dB SNR and triggered on none of 15 noise clips. Human speech is untested.
+ * With this threshold, onset and end silence, the model, run on onnxruntime-web, segmented 75 of 75
+ * synthetic utterances at 30 to 0 dB SNR and none of 15 noise clips. Human speech is untested.
  */
 const SPEECH_THRESHOLD = 0.5;
 /** Shorter sounds, such as a click, start no utterance. */
