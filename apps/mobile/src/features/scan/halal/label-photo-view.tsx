@@ -38,7 +38,11 @@ export function LabelPhotoView({
       <Column gap="lg" style={{ flexGrow: 1 }}>
         {state.status === 'idle' || isSaved ? introduction : <PhotoPreview photo={state.input} />}
         {state.status === 'error' && (
-          <RequestErrorNotice code={state.code} onRetry={request.retry} />
+          <RequestErrorNotice
+            code={state.code}
+            retryTime={state.retryTime}
+            onRetry={request.retry}
+          />
         )}
         {state.status === 'success' && <OutcomeNotice outcome={state.output} />}
       </Column>

@@ -36,7 +36,11 @@ export function LanguageStep({
 
   const footer =
     state.status === 'error' ? (
-      <RequestErrorNotice code={state.code} onRetry={startTranslation} />
+      <RequestErrorNotice
+        code={state.code}
+        retryTime={state.retryTime}
+        onRetry={startTranslation}
+      />
     ) : (
       <Button icon={Languages} label={t('language.submit')} onPress={startTranslation} />
     );

@@ -7,10 +7,11 @@ import { Notice } from '../../../../ui';
 
 interface NarrationNoticeProps {
   code: RequestErrorCode;
+  retryTime?: number;
   onRetry: () => void;
 }
 
-export function NarrationNotice({ code, onRetry }: NarrationNoticeProps): ReactNode {
+export function NarrationNotice({ code, retryTime, onRetry }: NarrationNoticeProps): ReactNode {
   const { t } = useTranslation('play/stories');
   if (code === 'language_unsupported')
     return <Notice icon={VolumeOff} message={t('narration.noVoice')} />;
@@ -18,5 +19,5 @@ export function NarrationNotice({ code, onRetry }: NarrationNoticeProps): ReactN
     // One line, with the retry on the narration button, leaves a small phone room for the text.
     return <Notice tone="warning" icon={WifiOff} title={t('narration.offline')} />;
   }
-  return <RequestErrorNotice code={code} onRetry={onRetry} />;
+  return <RequestErrorNotice code={code} retryTime={retryTime} onRetry={onRetry} />;
 }

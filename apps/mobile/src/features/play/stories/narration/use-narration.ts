@@ -1,6 +1,7 @@
 import type { Story } from '@companion/stories/story-schema';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLanguage } from '../../../../i18n/language-context';
+import { getRetryTime } from '../../../../ports/api-error';
 import type { Playback } from '../../../../ports/audio-player';
 import { useDependencies } from '../../../../ports/dependencies';
 import { classifyError, type RequestErrorCode } from '../../../../services/requests';
@@ -9,7 +10,7 @@ import { useNarrationLoader } from './use-narration-loader';
 
 type NarrationState =
   | { status: 'stopped' | 'loading' | 'playing' | 'paused' }
-  | { status: 'error'; code: RequestErrorCode };
+  | { status: 'error'; code: RequestErrorCode; retryTime?: number };
 
 export interface NarrationControls {
   state: NarrationState;
@@ -86,7 +87,8 @@ export function useNarration(
 
     narratePage().catch(async (error: unknown) => {
       if (!isCurrent) return;
-      setState({ status: 'error', code: await classifyError(error, connectivity) });
+      const code = await classifyError(error, connectivity);
+      setState({ status: 'error', code, retryTime: getRetryTime(error) });
     });
     return () => {
       isCurrent = false;

@@ -27,7 +27,11 @@ export function ReaderControls({ story, pageIndex, onOpenPage }: ReaderControlsP
   return (
     <>
       {narration.state.status === 'error' && (
-        <NarrationNotice code={narration.state.code} onRetry={narration.play} />
+        <NarrationNotice
+          code={narration.state.code}
+          retryTime={narration.state.retryTime}
+          onRetry={narration.play}
+        />
       )}
       <Row justify="space-between">
         <Text variant="micro" color="textMuted">
