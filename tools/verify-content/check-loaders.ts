@@ -3,6 +3,7 @@ import type { ContentCheck } from './content-check';
 /** By the name that `npm run verify:content` takes. */
 export const CHECK_LOADERS: Record<string, () => Promise<{ verifyContent: ContentCheck }>> = {
   affirmations: () => import('./checks/affirmations'),
+  guides: () => import('./checks/guides'),
   'hadith-summaries': () => import('./checks/hadith-summaries'),
   halal: () => import('./checks/halal'),
   quiz: () => import('./checks/quiz'),
@@ -11,5 +12,6 @@ export const CHECK_LOADERS: Record<string, () => Promise<{ verifyContent: Conten
   'quran-translations': () => import('./checks/quran-translations'),
   'search-subjects': () => import('./checks/search-subjects'),
   stories: () => import('./checks/stories'),
+  supplications: () => import('./checks/supplications'),
   topics: () => import('./checks/topics'),
 };

@@ -1,40 +1,61 @@
 import type { RecitationBlock } from '@companion/contracts/chat';
-import type { Language, LocalizedText } from '@companion/contracts/language';
+import type { Language } from '@companion/contracts/language';
+import {
+  localizeOccasions,
+  localizeSupplication,
+  SUPPLICATIONS,
+} from '@companion/knowledge-base/supplications/bundled-supplications';
+import {
+  listEntries,
+  type ListedEntry,
+  type LocalizedSupplication,
+} from '@companion/knowledge-base/supplications/localized-supplication';
 import type { SourceText } from '../../grounding/claim';
 
-/** A supplication or a phrase of the prayer, which the model can show by its ID. */
-interface Recitation extends Omit<RecitationBlock, 'type' | 'translation'> {
-  /** English, with the occasion. The model chooses by it. */
-  title: string;
-  translation: LocalizedText;
+const ENTRIES = listEntries(localizeOccasions('en'));
+
+/** The supplications and the phrases of the prayer, which the model can show by their ID. */
+const RECITATIONS = SUPPLICATIONS.map((supplication) => ({
+  ...localizeSupplication(supplication, 'en'),
+  entries: ENTRIES.filter((entry) => entry.supplication.id === supplication.id),
+}));
+
+/** The app shows a source that is not a ref as it is. */
+function formatSource({ ref, citation }: LocalizedSupplication): string {
+  return citation ? `${citation.work} ${citation.volume}:${citation.page}` : (ref ?? '');
 }
 
-const RECITATIONS: Recitation[] = [];
+function describeOccasion({ occasion, count, note }: ListedEntry): string {
+  return [`Occasion: ${occasion.title}.`, count > 1 && `Said ${count} times.`, note]
+    .filter(Boolean)
+    .join(' ');
+}
 
+/** The model chooses by these. */
 export const RECITATION_TITLES = Object.fromEntries(
-  RECITATIONS.map(({ id, title }) => [id, title]),
+  RECITATIONS.map(({ id, title, entries }) => [
+    id,
+    `${title} (${entries.map(({ occasion }) => occasion.id).join(', ')})`,
+  ]),
 );
 
-export const RECITATION_SOURCES: SourceText[] = RECITATIONS.map(
-  ({ id, title, arabicText, translation, ref }) => ({
-    id,
-    text: translation.en,
-    arabicText,
-    notes: [title, `From ${ref}.`],
-    isRecitation: true,
-  }),
-);
+export const RECITATION_SOURCES: SourceText[] = RECITATIONS.map((recitation) => ({
+  id: recitation.id,
+  text: recitation.translation,
+  arabicText: recitation.arabicText,
+  notes: [
+    recitation.title,
+    `From ${formatSource(recitation)}.`,
+    ...recitation.entries.map(describeOccasion),
+  ],
+  isRecitation: true,
+}));
 
 export function findRecitationBlock(id: string, language: Language): RecitationBlock | undefined {
-  const recitation = RECITATIONS.find((item) => item.id === id);
-  if (!recitation) return undefined;
-  const { arabicText, transliteration, translation, ref } = recitation;
-  return {
-    type: 'recitation',
-    id,
-    arabicText,
-    transliteration,
-    translation: translation[language],
-    ref,
-  };
+  const supplication = SUPPLICATIONS.find((item) => item.id === id);
+  if (!supplication) return undefined;
+  const recitation = localizeSupplication(supplication, language);
+  const { arabicText, transliteration, translation } = recitation;
+  const ref = formatSource(recitation);
+  return { type: 'recitation', id, arabicText, transliteration, translation, ref };
 }
