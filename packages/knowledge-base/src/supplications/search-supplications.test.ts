@@ -32,7 +32,7 @@ describe('searchEntries', () => {
   });
 });
 
-describe('findEntryForSubject', () => {
+describe('matchSubject', () => {
   it.each([
     ['before eating', 'bismillah'],
     ['after eating', 'after-eating'],
@@ -44,7 +44,7 @@ describe('findEntryForSubject', () => {
     ['exams', 'ease-in-speaking'],
     ['rain', 'rain'],
   ])('answers "%s" with %s', (subject, expectedId) => {
-    expect(englishSearch.findEntryForSubject(subject)?.supplication.id).toBe(expectedId);
+    expect(englishSearch.matchSubject(subject)?.entry.supplication.id).toBe(expectedId);
   });
 
   it.each([
@@ -55,13 +55,21 @@ describe('findEntryForSubject', () => {
     ['so', 'safarka', 'setting-out'],
     ['fr', 'avant manger', 'bismillah'],
   ] as const)('answers %s "%s" with %s', (language, subject, expectedId) => {
-    expect(createSearch(language).findEntryForSubject(subject)?.supplication.id).toBe(expectedId);
+    expect(createSearch(language).matchSubject(subject)?.entry.supplication.id).toBe(expectedId);
   });
 
   it.each(['', 'can make', 'why not accepted', 'english during prayer', 'non-Muslim parents'])(
     'leaves "%s" to the library',
     (subject) => {
-      expect(englishSearch.findEntryForSubject(subject)).toBeUndefined();
+      expect(englishSearch.matchSubject(subject)).toBeUndefined();
     },
   );
+
+  it.each([
+    ['after prayer', true],
+    ['after prayer allowed', false],
+    ['can make prayer', false],
+  ])('sets isExact of "%s" to %s', (subject, expected) => {
+    expect(englishSearch.matchSubject(subject)?.isExact).toBe(expected);
+  });
 });

@@ -98,6 +98,12 @@ describe('a rejected sentence', () => {
 });
 
 describe('other claims', () => {
+  it('fills a verified recitation from the library', async () => {
+    const answer = await requestAnswer({ blocks: [{ type: 'recitation', id: 'leaving-toilet' }] });
+
+    expect(answer.blocks?.[0]).toMatchObject({ transliteration: 'Ghufrānak.', ref: 'abudawud:30' });
+  });
+
   it('omits a rejected position and keeps the others', async () => {
     const answer = await requestAnswer({
       schools: { ...createDraft().schools, maliki: FAULTY_SENTENCE },
