@@ -60,7 +60,7 @@ function listRecitations(step: GuideStep, usage: StepUsage, language: Language):
     .filter(({ schools }) => schools.length > 0);
 }
 
-function localizeStep(usage: StepUsage, language: Language): LocalizedStep {
+function localizeStep(usage: StepUsage, language: Language): Omit<LocalizedStep, 'guideIndex'> {
   const step = GUIDE_STEPS.find(({ id }) => id === usage.stepId);
   if (!step) throw new RangeError(`stepId ${usage.stepId} does not exist`);
   const schools = usage.schools ?? SCHOOLS;
@@ -83,7 +83,9 @@ function localizeStep(usage: StepUsage, language: Language): LocalizedStep {
 
 /** The steps of all four schools, in order. */
 export function localizeGuideSteps(guide: Guide, language: Language): LocalizedStep[] {
-  return guide.sections.flatMap(({ rakahNumber, steps }) =>
-    steps.map((usage) => ({ ...localizeStep(usage, language), rakahNumber })),
-  );
+  return guide.sections
+    .flatMap(({ rakahNumber, steps }) =>
+      steps.map((usage) => ({ ...localizeStep(usage, language), rakahNumber })),
+    )
+    .map((step, guideIndex) => ({ ...step, guideIndex }));
 }

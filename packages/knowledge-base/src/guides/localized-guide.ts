@@ -20,6 +20,8 @@ export interface StepPosition {
 
 export interface LocalizedStep {
   id: string;
+  /** Among the steps of all schools, so that it survives a change of school. */
+  guideIndex: number;
   title: string;
   text: string;
   rakahNumber?: number;
