@@ -14,9 +14,7 @@ const BLOCKED_PERMISSIONS = [
   'ACTIVITY_RECOGNITION',
   'BLUETOOTH',
   'BLUETOOTH_CONNECT',
-  'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_LOCATION',
-  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'FOREGROUND_SERVICE_MICROPHONE',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_AUDIO',
@@ -84,7 +82,7 @@ const config: ExpoConfig = {
     ],
     'expo-local-authentication',
     'expo-sensors',
-    ['expo-audio', { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
+    ['expo-audio', { enableBackgroundPlayback: true, enableBackgroundRecording: false }],
     [
       '@siteed/audio-studio',
       {

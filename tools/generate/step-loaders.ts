@@ -7,6 +7,7 @@ export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
   () => import('./steps/quran-commentary'),
   () => import('./steps/quran-search'),
   () => import('./steps/mushaf'),
+  () => import('./steps/word-timings'),
   () => import('./steps/story-verses'),
   () => import('./steps/hadith-summaries'),
   () => import('./steps/topics'),

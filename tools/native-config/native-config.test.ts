@@ -63,6 +63,8 @@ it('requests exactly the Android permissions that the features use', () => {
     'ACCESS_NETWORK_STATE',
     'ACCESS_WIFI_STATE',
     'CAMERA',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'HIGH_SAMPLING_RATE_SENSORS',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
@@ -127,7 +129,13 @@ it('declares exactly the iOS background modes that the features use', () => {
     readProjectFile('ios/IslamicAICompanion/Info.plist'),
   );
 
-  expect(modes.match(/(?<=<string>)\w+/g).sort()).toEqual(['fetch', 'processing']);
+  expect(modes.match(/(?<=<string>)\w+/g).sort()).toEqual(['audio', 'fetch', 'processing']);
+});
+
+it('declares the Android service that plays recitation in the background', () => {
+  expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(
+    'android:foregroundServiceType="mediaPlayback"',
+  );
 });
 
 it('bundles the adhan as an Android resource', () => {

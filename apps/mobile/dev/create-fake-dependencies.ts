@@ -5,6 +5,7 @@ import { createFakeAudioPlayer } from './fakes/audio-player';
 import { createFakeBarcodeScanner } from './fakes/barcode-scanner';
 import { createFakeBilling } from './fakes/billing';
 import { createFakeCameraPreview } from './fakes/camera-preview';
+import { createFakeDownloadStore } from './fakes/download-store';
 import { createFakeKeepAwake } from './fakes/keep-awake';
 import { createFakeLocation } from './fakes/location';
 import { createFakeMicrophone } from './fakes/microphone';
@@ -15,6 +16,7 @@ import { createFakePhotos } from './fakes/photos';
 import { createFakeProductLookup } from './fakes/product-lookup';
 import { createFakePurchaseVerifier } from './fakes/purchase-verifier';
 import { createFakeSystemPorts } from './fakes/system-ports';
+import { createFakeTrackPlayer } from './fakes/track-player';
 import type { SimulatedDevice } from './simulated-device';
 
 /** The ports whose implementation differs between the browser preview and tests. */
@@ -36,6 +38,7 @@ export function createFakeDependencies(
     barcodeScanner: createFakeBarcodeScanner(device),
     billing: createFakeBilling(device),
     cameraPreview: createFakeCameraPreview(device),
+    downloadStore: createFakeDownloadStore(device),
     keepAwake: createFakeKeepAwake(device),
     location: createFakeLocation(device),
     microphone: createFakeMicrophone(device),
@@ -46,5 +49,6 @@ export function createFakeDependencies(
     productLookup: createFakeProductLookup(device),
     purchaseVerifier: createFakePurchaseVerifier(device),
     randomSource: Math.random,
+    trackPlayer: createFakeTrackPlayer(device),
   };
 }

@@ -3,6 +3,7 @@ import { ApiError, type ApiErrorCode } from '../src/ports/api-error';
 import type { AuthenticationResult } from '../src/ports/device-authentication';
 import type { HapticEffect } from '../src/ports/haptics';
 import type { DeliveryObstacle, ScheduledNotification } from '../src/ports/notifications';
+import type { Track } from '../src/ports/track-player';
 
 export const FAKE_REFUSAL_TEXT = 'I cannot help with that request.';
 
@@ -27,6 +28,11 @@ export interface DeviceState {
   pendingNotifications: ScheduledNotification[];
   /** Setting this delivers the earliest pending notification and responds to it. */
   notificationResponse: 'tap' | 'prayed' | null;
+  lockScreenTrack: Track | null;
+  playbackRate: number;
+  /** Setting this acts on the current track, as the lock screen or the system would. */
+  playbackEvent: 'pause' | 'resume' | 'end' | 'error' | null;
+  freeByteCount: number;
   screenLock: AuthenticationResult;
   /** The last exported archive, which the file picker also returns. Null cancels the picker. */
   archiveBytes: Uint8Array | null;
@@ -62,6 +68,10 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
     maxPendingNotificationCount: 64,
     pendingNotifications: [],
     notificationResponse: null,
+    lockScreenTrack: null,
+    playbackRate: 1,
+    playbackEvent: null,
+    freeByteCount: 20_000_000_000,
     screenLock: 'passed',
     archiveBytes: null,
     deletionJournalEntry: undefined,

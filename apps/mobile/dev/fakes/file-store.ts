@@ -33,6 +33,14 @@ export function createFakeFileStore(
     readBytes: async (path) =>
       Uint8Array.from(atob(await readBase64(path)), (character) => character.charCodeAt(0)),
     hasFile: (path) => files.has(path),
+    listFiles: (directory) =>
+      [...files]
+        .filter(([path]) => path.startsWith(`${directory}/`))
+        .map(([path, dataUri], insertionIndex) => ({
+          path,
+          byteCount: atob(dataUri.slice(dataUri.indexOf(',') + 1)).length,
+          modificationTime: insertionIndex,
+        })),
     getUri: (path) => files.get(path) ?? 'data:,',
     async deleteFile(path) {
       files.delete(path);

@@ -57,6 +57,13 @@ export const DEVICE_CONTROLS = [
     Silence: 'silence',
     'Phone call': 'phone_call',
   }),
+  defineControl('Recitation', 'playbackEvent', {
+    'Lock-screen pause': 'pause',
+    'Lock-screen play': 'resume',
+    'End the verse': 'end',
+    'Playback error': 'error',
+  }),
+  defineControl('Free storage', 'freeByteCount', { '20 GB': 20_000_000_000, '10 MB': 10_000_000 }),
   defineControl('Notifications', 'notificationObstacle', {
     Allowed: null,
     Denied: 'permission',

@@ -12,6 +12,7 @@ import { createCryptography } from './cryptography';
 import { createDatabaseStorage } from './database-storage';
 import { createDeletionJournal } from './deletion-journal';
 import { createDeviceAuthentication } from './device-authentication';
+import { createDownloadStore } from './download-store';
 import { createFileStore } from './file-store';
 import { createHaptics } from './haptics';
 import { createApiClient } from './http/api-client';
@@ -27,6 +28,7 @@ import { createProductLookup } from './product-lookup';
 import { createPurchaseVerifier } from './purchase-verifier';
 import { createSharing } from './sharing';
 import { createSystem } from './system';
+import { createTrackPlayer } from './track-player';
 import { createViewCapture } from './view-capture';
 
 export function createDependencies(serverUrl: string): Dependencies {
@@ -46,6 +48,7 @@ export function createDependencies(serverUrl: string): Dependencies {
     databaseStorage: createDatabaseStorage(),
     deletionJournal: createDeletionJournal(),
     deviceAuthentication: createDeviceAuthentication(),
+    downloadStore: createDownloadStore(),
     fileStore: createFileStore(),
     haptics: createHaptics(),
     installIdentity,
@@ -61,6 +64,7 @@ export function createDependencies(serverUrl: string): Dependencies {
     randomSource: Math.random,
     sharing: createSharing(),
     system: createSystem(),
+    trackPlayer: createTrackPlayer(),
     viewCapture: createViewCapture(),
   };
 }

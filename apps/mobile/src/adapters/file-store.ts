@@ -33,6 +33,18 @@ export function createFileStore(): FileStore {
     readBase64: (path) => getFile(path).base64(),
     readBytes: (path) => getFile(path).bytes(),
     hasFile: (path) => getFile(path).exists,
+    listFiles(path) {
+      const directory = new Directory(Paths.document, DATA_DIRECTORY_NAME, path);
+      if (!directory.exists) return [];
+      return directory
+        .list()
+        .filter((entry) => entry instanceof File)
+        .map((file) => ({
+          path: `${path}/${file.name}`,
+          byteCount: file.size,
+          modificationTime: file.lastModified ?? 0,
+        }));
+    },
     getUri: (path) => getFile(path).uri,
     async deleteFile(path) {
       const file = getFile(path);

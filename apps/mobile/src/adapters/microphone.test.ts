@@ -10,18 +10,24 @@ const emitter = new EventEmitter();
 let isFirstChunk: boolean;
 
 beforeEach(() => {
+  jest.useFakeTimers({ advanceTimers: false });
   emitter.removeAllListeners();
   isFirstChunk = true;
   Object.assign(AudioStudioModule, {
     requestPermissionsAsync: jest.fn(),
     startRecording: jest.fn().mockResolvedValue({}),
     stopRecording: jest.fn().mockResolvedValue({}),
+    pauseRecording: () =>
+      emitter.emit('onRecordingInterrupted', { reason: 'userPaused', isPaused: true }),
+    resumeRecording: jest.fn(),
     addListener(name, listener) {
       emitter.on(name, listener);
       return { remove: () => emitter.off(name, listener) };
     },
   });
 });
+
+afterEach(() => jest.useRealTimers());
 
 /** Emits base64 PCM. Android's first chunk starts with a WAV header. */
 function emitSamples(...samples: number[]) {
@@ -73,6 +79,25 @@ it.each([
   emitter.emit('onRecordingInterrupted', { reason, isPaused });
 
   expect(onInterruption).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('restarts on iOS an audio engine that a headset has stopped', async () => {
+  const { onInterruption } = await startCapture();
+
+  jest.advanceTimersByTime(2000);
+  emitSamples(1);
+  jest.advanceTimersByTime(1000);
+
+  expect(AudioStudioModule.resumeRecording).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  expect(onInterruption).not.toHaveBeenCalled();
+});
+
+it('reports an interruption after three seconds without audio', async () => {
+  const { onInterruption } = await startCapture();
+
+  jest.advanceTimersByTime(3000);
+
+  expect(onInterruption).toHaveBeenCalledTimes(1);
 });
 
 it('stops the recorder and delivers nothing after an abort', async () => {

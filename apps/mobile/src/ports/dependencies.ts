@@ -12,6 +12,7 @@ import type { Cryptography } from './cryptography';
 import type { DatabaseStorage } from './database-storage';
 import type { DeletionJournal } from './deletion-journal';
 import type { DeviceAuthentication } from './device-authentication';
+import type { DownloadStore } from './download-store';
 import type { FileStore } from './file-store';
 import type { Haptics } from './haptics';
 import type { InstallIdentity } from './install-identity';
@@ -27,6 +28,7 @@ import type { PurchaseVerifier } from './purchase-verifier';
 import type { RandomSource } from './random-source';
 import type { Sharing } from './sharing';
 import type { System } from './system';
+import type { TrackPlayer } from './track-player';
 import type { ViewCapture } from './view-capture';
 
 /** Every device and network capability. An entry point creates them and passes them to `App`. */
@@ -44,6 +46,7 @@ export interface Dependencies {
   databaseStorage: DatabaseStorage;
   deletionJournal: DeletionJournal;
   deviceAuthentication: DeviceAuthentication;
+  downloadStore: DownloadStore;
   fileStore: FileStore;
   haptics: Haptics;
   installIdentity: InstallIdentity;
@@ -59,6 +62,7 @@ export interface Dependencies {
   randomSource: RandomSource;
   sharing: Sharing;
   system: System;
+  trackPlayer: TrackPlayer;
   viewCapture: ViewCapture;
 }
 

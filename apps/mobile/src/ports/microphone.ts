@@ -1,7 +1,7 @@
 export interface MicrophoneListener {
   /** About 100 ms of mono audio at CALL_SAMPLE_RATE, without echo cancellation. */
   onSamples(samples: Int16Array): void;
-  /** The system took the microphone, as for a phone call. Capture does not resume. */
+  /** The system took the microphone, as for a phone call, or it stopped delivering. Capture does not resume. */
   onInterruption(): void;
 }
 

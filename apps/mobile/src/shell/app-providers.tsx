@@ -5,7 +5,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DatabaseContext } from '../database/database-context';
 import { ResetContext } from '../database/reset-context';
+import { RecitationProvider } from '../features/worship/recitation';
 import { DependenciesContext, type Dependencies } from '../ports/dependencies';
+import { AudioSessionProvider } from '../services/audio-session';
 import { ParentGateProvider } from '../services/parent-gate';
 import { SettingsProvider } from '../services/preferences';
 import { FONT_ASSETS } from '../ui/theme/font-assets';
@@ -48,7 +50,11 @@ function DatabaseProviders({ dependencies, children }: AppProvidersProps): React
       <ResetContext value={resetApp}>
         <SettingsProvider>
           <AppearanceProvider>
-            <ParentGateProvider>{children}</ParentGateProvider>
+            <ParentGateProvider>
+              <AudioSessionProvider>
+                <RecitationProvider>{children}</RecitationProvider>
+              </AudioSessionProvider>
+            </ParentGateProvider>
           </AppearanceProvider>
         </SettingsProvider>
       </ResetContext>

@@ -20,6 +20,7 @@ export async function completeDeletion(dependencies: Dependencies): Promise<void
 
   await dependencies.databaseStorage.eraseAll();
   await dependencies.notifications.cancelAll();
+  await dependencies.downloadStore.deleteAll();
   await dependencies.fileStore.deleteAll();
   await dependencies.photos.deleteTemporaryFiles();
   dependencies.installIdentity.resetInstallId();

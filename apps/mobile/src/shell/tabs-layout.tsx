@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ChildTabGuard } from '../features/settings/parent-gate';
+import { RecitationBar } from '../features/worship/quran';
 import { isChildRoute, useIsChildMode } from '../services/parent-gate';
 import { Icon, Text, Touchable } from '../ui';
 
@@ -71,7 +72,12 @@ export function TabsLayout(): ReactNode {
           <ChildTabGuard routeName={route.name}>{children}</ChildTabGuard>
         </LazyTabContent>
       )}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <RecitationBar />
+          <TabBar {...props} />
+        </>
+      )}
     >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />

@@ -31,3 +31,4 @@ export { useFailureToast, useToast } from './toast';
 export { Touchable } from './touchable';
 export { useAnnouncement } from './use-announcement';
 export { useCopyText } from './use-copy-text';
+export { useFormatBytes } from './use-format-bytes';

@@ -4,11 +4,12 @@ import { Platform } from 'react-native';
 import { renderApp } from '../render-app';
 import { pressButton, pressControl } from '../user-actions';
 
-it("discloses call audio, narration, the product lookup and the platform's own traffic", async () => {
+it("discloses call audio, narration, recitation, the product lookup and the platform's own traffic", async () => {
   await renderApp({ route: '/privacy' });
 
   expect(await screen.findByText(/microphone’s sound goes to our server/)).toBeOnTheScreen();
   expect(screen.getByText(/which story, page and language/)).toBeOnTheScreen();
+  expect(screen.getByText(/cdn\.islamic\.network/)).toBeOnTheScreen();
   expect(screen.getByText(/Open Food Facts/)).toBeOnTheScreen();
   expect(screen.getByText(Platform.OS === 'ios' ? /iCloud/ : /ML Kit/)).toBeOnTheScreen();
 });

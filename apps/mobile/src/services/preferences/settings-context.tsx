@@ -5,11 +5,11 @@ import {
   useEffect,
   useMemo,
   useState,
-  useSyncExternalStore,
   type ReactNode,
 } from 'react';
 import { BehaviorSubject } from 'rxjs';
 import { useCollection, useDatabase } from '../../database/database-context';
+import { useSelection } from '../../database/use-selection';
 import { useFailureToast } from '../../ui';
 import { settingCollection, type SettingDocument } from './collections';
 import { parseSetting, saveSetting, type Setting } from './setting';
@@ -22,21 +22,6 @@ function createSettingsStore(): SettingsStore {
 }
 
 const SettingsContext = createContext(createSettingsStore());
-
-/** Re-renders only when the result of `select` changes. A failed read reaches the error boundary. */
-function useSelection<Selection>(
-  store: SettingsStore,
-  select: (documents: readonly SettingDocument[] | undefined) => Selection,
-): Selection {
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const subscription = store.subscribe({ next: onChange, error: onChange });
-      return () => subscription.unsubscribe();
-    },
-    [store],
-  );
-  return useSyncExternalStore(subscribe, () => select(store.getValue()));
-}
 
 /** Renders `children` once the settings have loaded, so that reading one is synchronous. */
 export function SettingsProvider({ children }: { children: ReactNode }): ReactNode {

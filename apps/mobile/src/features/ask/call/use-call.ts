@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useLanguage } from '../../../i18n/language-context';
 import { useDependencies } from '../../../ports/dependencies';
+import { useAudioSession } from '../../../services/audio-session';
 import { useEnsureConsent } from '../../../services/consent';
 import { useRequestApproval } from '../../../services/parent-gate';
 import { schoolSetting, useSettingValue } from '../../../services/preferences';
@@ -42,6 +43,7 @@ export interface Call {
 /** Starts a call on mount and ends it on unmount. */
 export function useCall(conversationId: string): Call {
   const dependencies = useDependencies();
+  const audioSession = useAudioSession();
   const conversations = useConversationRepository();
   const wallet = useWalletRepository();
   const hasGems = (useWallet()?.gems ?? 0) >= CALL_MINUTE_COST_GEMS;
@@ -90,7 +92,8 @@ export function useCall(conversationId: string): Call {
     });
     sessionRef.current = session;
     signal.addEventListener('abort', () => session.endCall('ended_by_user'));
-    return session.runCall({ history, language, school });
+    const releaseAudioSession = audioSession.acquireSession(() => session.endCall('interrupted'));
+    return session.runCall({ history, language, school }).finally(releaseAudioSession);
   });
 
   const startFirstCall = useEffectEvent(() => request.start());

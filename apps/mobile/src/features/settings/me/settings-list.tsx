@@ -22,6 +22,7 @@ import { Column, ListGroup, ListRow, Sheet } from '../../../ui';
 import { ThemePicker } from '../appearance';
 import { BackupRow } from '../backup';
 import { ParentGateRow } from '../parent-gate';
+import { StorageRow } from '../storage';
 import { ConsentRow } from './consent-row';
 
 export function SettingsList(): ReactNode {
@@ -69,6 +70,7 @@ export function SettingsList(): ReactNode {
       <ListGroup>
         <ParentGateRow />
         <BackupRow />
+        <StorageRow />
       </ListGroup>
       <ListGroup>
         <ConsentRow />

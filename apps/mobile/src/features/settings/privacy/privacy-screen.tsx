@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Flag from 'lucide-react-native/icons/flag';
+import Headphones from 'lucide-react-native/icons/headphones';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
@@ -35,6 +36,7 @@ const SECTIONS = [
       { topic: 'sent.calls', icon: Phone },
       { topic: 'sent.photos', icon: Camera },
       { topic: 'sent.narration', icon: Volume2 },
+      { topic: 'sent.recitation', icon: Headphones },
       { topic: 'sent.barcodes', icon: Barcode },
       { topic: 'sent.purchases', icon: Receipt },
       { topic: 'sent.reports', icon: Flag },

@@ -3,6 +3,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen, spacing, TextField } from '../../../../ui';
+import { RecitationBar } from '../recitation-bar';
 import { SearchResults } from '../search/search-results';
 import { BookmarksTab } from './bookmarks-tab';
 import { ProgressTab } from './progress-tab';
@@ -44,6 +45,7 @@ export function QuranScreen(): ReactNode {
       ) : (
         <SearchResults query={deferredQuery} />
       )}
+      <RecitationBar />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import Headphones from 'lucide-react-native/icons/headphones';
 import Languages from 'lucide-react-native/icons/languages';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import type { ViewSelection } from './use-reader-view';
 interface ReaderToolbarProps extends ViewSelection {
   onGoToVerse: (() => void) | undefined;
   onOpenDisplay: () => void;
+  onOpenListen: () => void;
 }
 
 export function ReaderToolbar({
@@ -18,12 +20,14 @@ export function ReaderToolbar({
   selectView,
   onGoToVerse,
   onOpenDisplay,
+  onOpenListen,
 }: ReaderToolbarProps): ReactNode {
   const { t } = useTranslation('worship/quran');
   const arabicView = availableViews.includes('mushaf') ? 'mushaf' : 'arabic';
   const otherView = view === 'translation' ? arabicView : 'translation';
   return (
     <Row gap="none">
+      <IconButton icon={Headphones} label={t('reader.listen')} onPress={onOpenListen} />
       <IconButton
         icon={otherView === 'translation' ? Languages : BookOpenText}
         label={t(`views.${otherView}`)}

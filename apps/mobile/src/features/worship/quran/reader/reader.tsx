@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useDependencies } from '../../../../ports/dependencies';
 import { useBookmarks } from '../../../../services/bookmarks';
 import { Screen } from '../../../../ui';
+import { ListenSheet, MiniPlayer, usePlayFromVerse, useRecitedPosition } from '../../recitation';
 import { MushafView } from '../mushaf/mushaf-view';
 import { useSurahLabels } from '../use-surah-labels';
 import { VerseSheet } from '../verse-sheet/verse-sheet';
@@ -12,8 +13,10 @@ import { VerseView } from '../verses/verse-view';
 import { DisplaySheet } from './display-sheet';
 import { GoToVerseSheet } from './go-to-verse-sheet';
 import { ReaderToolbar } from './reader-toolbar';
+import { useFollowedVerseId } from './use-followed-verse-id';
 import { usePositionSaver, type SavePosition } from './use-position-saver';
 import { useReaderView } from './use-reader-view';
+import { useWordMask } from './use-word-mask';
 import type { ReaderViewProps } from './view-props';
 
 interface ReaderProps {
@@ -35,10 +38,13 @@ export function Reader({
   const isFocused = useIsFocused();
   const isLookup = purpose === 'lookup';
   const viewSelection = useReaderView(isLookup ? 'translation' : undefined);
-  const [verseId, setVerseId] = useState(initialVerseId);
+  const recitedPosition = useRecitedPosition();
+  const playFromVerse = usePlayFromVerse();
+  const [wordMask, setAreWordsHidden] = useWordMask();
+  const [verseId, setVerseId] = useFollowedVerseId(initialVerseId, recitedPosition.verseId);
   const [soughtVerseId, setSoughtVerseId] = useState(isLookup ? initialVerseId : undefined);
   const [selectedVerseId, setSelectedVerseId] = useState<number>();
-  const [openSheet, setOpenSheet] = useState<'goToVerse' | 'display'>();
+  const [openSheet, setOpenSheet] = useState<'goToVerse' | 'display' | 'listen'>();
   const savePosition = usePositionSaver(verseId, onSavePosition);
   const bookmarks = useBookmarks('verse');
   const bookmarkedRefs = useMemo(
@@ -56,10 +62,18 @@ export function Reader({
     setVerseId(targetVerseId);
   }
 
+  function playVerse(firstVerseId: number): void {
+    setSelectedVerseId(undefined);
+    setVerseId(firstVerseId);
+    playFromVerse(firstVerseId);
+  }
+
   const viewProps: ReaderViewProps = {
     verseId,
     onVerseIdChange: setVerseId,
-    highlightedVerseId: selectedVerseId ?? soughtVerseId,
+    highlightedVerseId: selectedVerseId ?? recitedPosition.verseId ?? soughtVerseId,
+    highlightedWordIndex: selectedVerseId === undefined ? recitedPosition.wordIndex : undefined,
+    wordMask,
     bookmarkedRefs,
     onVersePress: setSelectedVerseId,
   };
@@ -68,11 +82,21 @@ export function Reader({
       {...viewSelection}
       onGoToVerse={purpose === 'plan' ? undefined : () => setOpenSheet('goToVerse')}
       onOpenDisplay={() => setOpenSheet('display')}
+      onOpenListen={() => setOpenSheet('listen')}
     />
   );
+  const screenFooter =
+    recitedPosition.verseId === undefined ? (
+      footer
+    ) : (
+      <>
+        <MiniPlayer onShowVerse={setVerseId} />
+        {footer}
+      </>
+    );
 
   return (
-    <Screen title={getName(surah)} layout="bare" headerAction={toolbar} footer={footer}>
+    <Screen title={getName(surah)} layout="bare" headerAction={toolbar} footer={screenFooter}>
       <Stack.Screen options={{ headerTitleAlign: 'left', fullScreenGestureEnabled: false }} />
       {viewSelection.view === 'mushaf' ? (
         <MushafView {...viewProps} />
@@ -94,9 +118,22 @@ export function Reader({
       {openSheet === 'display' && (
         <DisplaySheet {...viewSelection} onClose={() => setOpenSheet(undefined)} />
       )}
+      {openSheet === 'listen' && (
+        <ListenSheet
+          initialVerseId={verseId}
+          areWordsHidden={wordMask !== undefined}
+          onWordsHiddenChange={setAreWordsHidden}
+          onPlay={setVerseId}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
       {/* A modal would stay above the screen that one of its links opens. */}
       {selectedVerseId !== undefined && isFocused && (
-        <VerseSheet verseId={selectedVerseId} onClose={() => setSelectedVerseId(undefined)} />
+        <VerseSheet
+          verseId={selectedVerseId}
+          onPlay={() => playVerse(selectedVerseId)}
+          onClose={() => setSelectedVerseId(undefined)}
+        />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Copy from 'lucide-react-native/icons/copy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Play from 'lucide-react-native/icons/play';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { useShareableVerse } from './use-shareable-verse';
 
 interface VerseActionsProps {
   verseId: number;
+  onPlay: () => void;
   onEditNote: () => void;
   onShare: () => void;
   onClose: () => void;
@@ -22,6 +24,7 @@ interface VerseActionsProps {
 
 export function VerseActions({
   verseId,
+  onPlay,
   onEditNote,
   onShare,
   onClose,
@@ -51,6 +54,7 @@ export function VerseActions({
   return (
     <Card isPadded={false}>
       <Row gap="none" align="stretch" wraps>
+        <ActionButton icon={Play} label={t('verse.play')} onPress={onPlay} />
         <ActionButton
           icon={Bookmark}
           label={t('verse.bookmark')}

@@ -9,9 +9,11 @@ import { VerseImage } from './verse-image';
 
 export function VerseSheet({
   verseId,
+  onPlay,
   onClose,
 }: {
   verseId: number;
+  onPlay: () => void;
   onClose: () => void;
 }): ReactNode {
   const { getVerseLabel } = usePositionLabels();
@@ -27,6 +29,7 @@ export function VerseSheet({
         <>
           <VerseActions
             verseId={verseId}
+            onPlay={onPlay}
             onEditNote={noteDraft.startEditing}
             onShare={() => setIsSharing(true)}
             onClose={onClose}

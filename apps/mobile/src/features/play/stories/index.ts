@@ -1,0 +1,5 @@
+export {
+  MAX_NARRATION_BYTE_COUNT,
+  measureNarrationFiles,
+  trimNarrationFiles,
+} from './narration/narration-storage';

@@ -1,0 +1,26 @@
+import type { FileStore } from '../../../../ports/file-store';
+
+export const NARRATION_DIRECTORY = 'narration';
+
+/** About 100 minutes of audio. */
+export const MAX_NARRATION_BYTE_COUNT = 300_000_000;
+
+export function measureNarrationFiles(fileStore: FileStore): number {
+  return fileStore
+    .listFiles(NARRATION_DIRECTORY)
+    .reduce((sum, { byteCount }) => sum + byteCount, 0);
+}
+
+/** Keeps the newest files that fit in `maxByteCount`. */
+export async function trimNarrationFiles(
+  fileStore: FileStore,
+  maxByteCount = MAX_NARRATION_BYTE_COUNT,
+): Promise<void> {
+  const files = fileStore.listFiles(NARRATION_DIRECTORY);
+  files.sort((first, second) => second.modificationTime - first.modificationTime);
+  let totalByteCount = 0;
+  for (const { path, byteCount } of files) {
+    totalByteCount += byteCount;
+    if (totalByteCount > maxByteCount) await fileStore.deleteFile(path);
+  }
+}

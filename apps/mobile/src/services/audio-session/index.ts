@@ -1,0 +1,6 @@
+export type { AudioSession } from './audio-session';
+export {
+  AudioSessionProvider,
+  useAudioSession,
+  useHeldAudioSession,
+} from './audio-session-context';
