@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { parseEnv } from 'node:util';
 import rootPackage from '../../../../package.json';
 import { buildServer } from '../../build/build-server';
 import type { Environment } from '../../src/config';
@@ -11,8 +12,12 @@ import { listMissingCorpusFiles } from '../../src/corpus';
 import { startMockModelServer, type MockModelServer } from './mock-model-server';
 import { createTestDatabase, EMPTY_CORPUS_DIRECTORY, type TestDatabase } from './test-database';
 
-/** The Node flags of `npm start`, so that a benchmark measures the production configuration. */
-const NODE_FLAGS = rootPackage.scripts.start.split(' ').filter((word) => word.startsWith('--'));
+/** A process gets the variables and flags of `npm start`, so that it runs as in production. */
+const START_COMMAND_WORDS = rootPackage.scripts.start.split(' ');
+const NODE_FLAGS = START_COMMAND_WORDS.filter((word) => word.startsWith('--'));
+const START_VARIABLES = parseEnv(
+  START_COMMAND_WORDS.slice(0, START_COMMAND_WORDS.indexOf('node')).join('\n'),
+);
 
 export interface ServerProcess {
   url: string;
@@ -78,6 +83,7 @@ export async function createDeployment(
       const childProcess = spawn(process.execPath, [...NODE_FLAGS, `${bundleDirectory}/main.js`], {
         env: {
           ...process.env,
+          ...START_VARIABLES,
           DATABASE_URL: testDatabase.url,
           CORPUS_DIRECTORY: corpusDirectory,
           HOST: '127.0.0.1',
