@@ -78,6 +78,17 @@ describe('listening', () => {
     expect(await findButton('Verse 2:6')).toBeOnTheScreen();
   });
 
+  it('keeps the reading position when the mini-player shows another surah', async () => {
+    await startRecitation('/quran/1');
+    await act(async () => router.push('/quran/2?from=6'));
+
+    await pressButton(/^Show Al-Fatiha/);
+    await act(async () => router.back());
+
+    await layOutMushaf();
+    expect(await findButton('Verse 2:6')).toBeOnTheScreen();
+  });
+
   it('marks the recited word', async () => {
     await startRecitation('/quran/1?verse=2');
 

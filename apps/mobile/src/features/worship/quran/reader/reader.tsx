@@ -7,6 +7,7 @@ import { useBookmarks } from '../../../../services/bookmarks';
 import { Screen } from '../../../../ui';
 import { ListenSheet, MiniPlayer, usePlayFromVerse, useRecitedPosition } from '../../recitation';
 import { MushafView } from '../mushaf/mushaf-view';
+import { lookUpVerse } from '../open-reader';
 import { useSurahLabels } from '../use-surah-labels';
 import { VerseSheet } from '../verse-sheet/verse-sheet';
 import { VerseView } from '../verses/verse-view';
@@ -68,6 +69,13 @@ export function Reader({
     playFromVerse(firstVerseId);
   }
 
+  /** Opens another reader where a jump would replace the saved position of a plan or a surah. */
+  function showRecitedVerse(recitedVerseId: number): void {
+    const isInSurah = getVerseKey(recitedVerseId).surahNumber === surah.number;
+    if (isInSurah && purpose !== 'plan') setVerseId(recitedVerseId);
+    else if (recitedVerseId !== verseId) lookUpVerse(recitedVerseId);
+  }
+
   const viewProps: ReaderViewProps = {
     verseId,
     onVerseIdChange: setVerseId,
@@ -90,7 +98,7 @@ export function Reader({
       footer
     ) : (
       <>
-        <MiniPlayer onShowVerse={setVerseId} />
+        <MiniPlayer onShowVerse={showRecitedVerse} />
         {footer}
       </>
     );
@@ -123,7 +131,7 @@ export function Reader({
           initialVerseId={verseId}
           areWordsHidden={wordMask !== undefined}
           onWordsHiddenChange={setAreWordsHidden}
-          onPlay={setVerseId}
+          onPlay={showRecitedVerse}
           onClose={() => setOpenSheet(undefined)}
         />
       )}
