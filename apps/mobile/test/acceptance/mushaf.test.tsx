@@ -25,8 +25,8 @@ function openRoute(route, { fixtures, ...options } = {}) {
   return renderApp({ route, bundledContent, deviceState: { isOnline: false }, ...options });
 }
 
-async function openVerseSheet(verseKey) {
-  const app = await openRoute('/quran/1');
+async function openVerseSheet(verseKey, options) {
+  const app = await openRoute('/quran/1', options);
   await layOutMushaf();
   await pressButton(`Verse ${verseKey}`);
   return app;
@@ -121,6 +121,13 @@ describe('a tapped verse', () => {
     expect(device.getState().sharedItems).toEqual([
       dependencies.fileStore.getUri('shared/verse.png'),
     ]);
+  });
+
+  it('offers no question in child mode', async () => {
+    await openVerseSheet('1:3', { settings: { 'device.childMode': true } });
+
+    await screen.findByRole('button', { name: 'Note' });
+    expect(screen.queryByRole('button', { name: 'Ask' })).toBeNull();
   });
 
   it('starts a question that the user can edit before it is sent', async () => {

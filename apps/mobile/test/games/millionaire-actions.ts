@@ -5,7 +5,7 @@ import { formatOption } from '../../src/features/play/millionaire/question-schem
 import { pressButton, pressControl } from '../user-actions';
 
 export function getVisibleQuestion(language = 'en') {
-  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+  const headings = screen.getAllByRole('heading').map(({ props }) => String(props.children));
   return listQuestions().find(({ prompt }) => headings.includes(prompt[language]));
 }
 

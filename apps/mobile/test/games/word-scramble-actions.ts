@@ -6,7 +6,7 @@ import { pressButton } from '../user-actions';
 
 /** The letters of the word whose clue is on the screen. */
 export function getAnswerLetters(language = 'en') {
-  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+  const headings = screen.getAllByRole('heading').map(({ props }) => String(props.children));
   return splitLetters(listWords(language).find(({ clue }) => headings.includes(clue)).text);
 }
 

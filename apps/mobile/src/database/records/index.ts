@@ -1,3 +1,3 @@
 export { defineRecordKind } from './record-kind';
-export { createRecordStore, type RecordStore, type SavedRecord } from './record-store';
+export { createRecordStore } from './record-store';
 export { useRecord, useRecords, useRecordStore } from './use-records';

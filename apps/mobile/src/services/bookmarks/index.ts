@@ -1,2 +1,2 @@
-export { MAX_BOOKMARK_NOTE_LENGTH, type Bookmark, type BookmarkType } from './record-kinds';
+export { MAX_BOOKMARK_NOTE_LENGTH, type Bookmark } from './record-kinds';
 export { useBookmark, useBookmarks } from './use-bookmarks';

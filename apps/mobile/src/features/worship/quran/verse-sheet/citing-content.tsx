@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../../i18n/language-context';
 import { useContent } from '../../../../services/content';
+import { useIsChildMode } from '../../../../services/parent-gate';
 import { ListGroup, ListRow, Section } from '../../../../ui';
 import { TopicGroup, useTopicsCitingVerse } from '../../../ask/topics';
 
@@ -18,7 +19,8 @@ export function CitingContent(verseKey: VerseKey): ReactNode {
   const stories = listStories().filter(({ id }) =>
     rangesByStoryId?.[id]?.some((range) => containsVerse(range, verseKey)),
   );
-  const topics = useTopicsCitingVerse(verseKey.surahNumber, verseKey.verseNumber);
+  const citingTopics = useTopicsCitingVerse(verseKey.surahNumber, verseKey.verseNumber);
+  const topics = useIsChildMode() ? [] : citingTopics;
   if (topics.length + stories.length === 0) return null;
   return (
     <Section title={t('verse.citedIn.title')}>

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../../../ports/dependencies';
 import { useBookmark } from '../../../../services/bookmarks';
+import { useIsChildMode } from '../../../../services/parent-gate';
 import { Card, Row, useCopyText } from '../../../../ui';
 import { ActionButton } from './action-button';
 import { useShareableVerse } from './use-shareable-verse';
@@ -33,6 +34,7 @@ export function VerseActions({
   const { cryptography } = useDependencies();
   const { bookmark, toggleBookmark } = useBookmark('verse', formatVerseRef(verseId));
   const verse = useShareableVerse(verseId).value;
+  const isChildMode = useIsChildMode();
   const copyText = useCopyText();
 
   function copyVerse(plainText: string): void {
@@ -72,7 +74,9 @@ export function VerseActions({
           onPress={verse && (() => copyVerse(verse.plainText))}
         />
         <ActionButton icon={Share2} label={t('common:share')} onPress={onShare} />
-        <ActionButton icon={MessageCircle} label={t('common:tabs.ask')} onPress={askAboutVerse} />
+        {!isChildMode && (
+          <ActionButton icon={MessageCircle} label={t('common:tabs.ask')} onPress={askAboutVerse} />
+        )}
       </Row>
     </Card>
   );
