@@ -18,7 +18,7 @@ test('a new user reads an answer with real evidence and four sourced positions',
   }
   await expect(page.getByRole('link', { name: /^Qur'an \d+:\d+/ }).first()).toBeVisible();
   await expect(page.getByText('Sahih (authentic)').first()).toBeVisible();
-  await expect(page.getByText(/^Stated in .+, p\. \d+/)).toHaveCount(4);
+  await expect(page.getByText(/^Main ruling: .+, p\. \d+/)).toHaveCount(4);
 });
 
 test('a conversation survives a reload', async ({ page }) => {

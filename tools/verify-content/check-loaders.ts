@@ -4,6 +4,7 @@ import type { ContentCheck } from './content-check';
 export const CHECK_LOADERS: Record<string, () => Promise<{ verifyContent: ContentCheck }>> = {
   affirmations: () => import('./checks/affirmations'),
   guides: () => import('./checks/guides'),
+  'hadith-notes': () => import('./checks/hadith-notes'),
   'hadith-summaries': () => import('./checks/hadith-summaries'),
   halal: () => import('./checks/halal'),
   quiz: () => import('./checks/quiz'),

@@ -1,12 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import { verifyRefs } from './verify-refs';
 
+function createEntry(ref, grades, text = 'Synthetic row') {
+  const [collection] = ref.split(':');
+  return [ref, { collection, text, grades: grades.map((grade) => ({ grader: 'Grader', grade })) }];
+}
+
 const context = {
   hadithByRef: new Map([
-    ['bukhari:9001', { collection: 'bukhari', grades: [] }],
-    ['tirmidhi:9002', { collection: 'tirmidhi', grades: [{ grader: 'Grader', grade: 'Daif' }] }],
-    ['tirmidhi:9003', { collection: 'tirmidhi', grades: [] }],
-    ['abudawud:2380', { collection: 'abudawud', grades: [{ grader: 'Grader', grade: 'Sahih' }] }],
+    createEntry('bukhari:9001', []),
+    createEntry('tirmidhi:9002', ['Daif']),
+    createEntry('tirmidhi:9003', []),
+    createEntry('bukhari:9004', [], 'Synthetic row as above'),
+    createEntry('abudawud:2380', ['Sahih']),
   ]),
 };
 
@@ -29,7 +35,7 @@ describe('verifyRefs', () => {
     ['tirmidhi:9002', 'is weak or ungraded', 'none'],
     ['tirmidhi:9003', 'is weak or ungraded', 'none'],
     ['bukhari:9001', 'has no summary', 'english'],
-    ['abudawud:2380', 'has no translated summary', 'translated'],
+    ['bukhari:9004', 'only points to another narration', 'none'],
   ])('reports that %s %s', (ref, expectedReason, hadithSummary) => {
     expect(listFailures(ref, hadithSummary)).toEqual([`item: ${ref} ${expectedReason}`]);
   });

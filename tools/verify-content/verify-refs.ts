@@ -2,6 +2,7 @@ import { LANGUAGES } from '@companion/contracts/language';
 import { gradeHadith } from '@companion/scripture/hadith-grading';
 import { getHadithSummary } from '@companion/scripture/hadith-summaries';
 import { parseQuranRef } from '@companion/scripture/source-ref';
+import { isCrossReference } from '../../apps/server/src/corpus/import/cross-references';
 import type { CheckContext, CheckResult } from './content-check';
 
 export interface CitingItem {
@@ -24,6 +25,7 @@ function findRefFailure(
   const hadith = context.hadithByRef.get(ref);
   if (!hadith) return 'does not exist';
   if (!gradeHadith(hadith.collection, hadith.grades)) return 'is weak or ungraded';
+  if (isCrossReference(hadith.text)) return 'only points to another narration';
   if (hadithSummary === 'none') return undefined;
 
   const summary = getHadithSummary(ref)?.summary;

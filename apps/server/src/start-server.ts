@@ -37,6 +37,7 @@ export async function prepareServer(options: PrepareServerOptions): Promise<Serv
 
   const server = await createServer({ ...options, database, pool, corpus });
   server.addHook('onClose', () => pool.end());
+  if (corpus.gradeConflicts) server.log.info(corpus.gradeConflicts, 'imported conflicting grades');
   if (metricsPort !== undefined) {
     const metricsServer = createMetricsServer(options.metrics.registry);
     await metricsServer.listen({ host: metricsHost, port: metricsPort }).catch((error: unknown) => {

@@ -1,5 +1,5 @@
 import type { Answer, ChatEvent, ChatRequest } from '@companion/contracts/chat';
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach, onTestFinished, vi } from 'vitest';
 import type { AnswerDraft } from '../src/features/chat/answer-draft';
 import {
   CHAT_REQUEST,
@@ -26,6 +26,8 @@ interface ChatHarness {
   testServer: TestServer;
   /** The input of each model request of that name, in order. */
   listTaskInputs: (taskName: string) => unknown[];
+  /** For the current test, no hadith has a summary, as is true of most in the full corpus. */
+  omitHadithSummaries: () => void;
   requestEvents: (handler: MockHandler, request?: Partial<ChatRequest>) => Promise<ChatEvent[]>;
   requestAnswer: (draft: Partial<AnswerDraft>, request?: Partial<ChatRequest>) => Promise<Answer>;
 }
@@ -48,6 +50,21 @@ export async function setUpChatHarness(): Promise<ChatHarness> {
     testServer,
     listTaskInputs: (taskName) =>
       modelServer.requests.filter((request) => getTaskName(request) === taskName).map(getTaskInput),
+    omitHadithSummaries() {
+      const { retrieveCandidates } = testServer.corpus;
+      const spy = vi
+        .spyOn(testServer.corpus, 'retrieveCandidates')
+        .mockImplementation(async (request) => {
+          const { hadith, ...candidates } = await retrieveCandidates(request);
+          return {
+            ...candidates,
+            hadith: hadith.map((evidence) => ({ ...evidence, summary: undefined })),
+          };
+        });
+      onTestFinished(() => {
+        spy.mockRestore();
+      });
+    },
     requestEvents,
     requestAnswer: async (draft, request) =>
       getAnswer(await requestEvents(respondWithDraft(createDraft(draft)), request)),

@@ -26,6 +26,7 @@ export interface TestServer {
   /** http://127.0.0.1:PORT */
   url: string;
   database: Database;
+  corpus: ServerContext['corpus'];
   logLines: string[];
   metrics: Metrics;
   /** Posts JSON with a new install ID, unless `options.headers` has one. */
@@ -49,6 +50,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     CORPUS_DIRECTORY: EMPTY_CORPUS_DIRECTORY,
     ...options.environment,
   };
+  const corpus = options.corpus ?? sharedCorpus.corpus;
   const logLines: string[] = [];
   const metrics = createMetrics();
   const server = await createServer({
@@ -57,7 +59,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     rateLimits: parseRateLimits(environment),
     database,
     pool,
-    corpus: options.corpus ?? sharedCorpus.corpus,
+    corpus,
     models: { ...createDevModels(environment, metrics), ...options.models },
     modelProviderName: 'Test provider',
     purchaseVerifiers: options.purchaseVerifiers ?? createFakePurchaseVerifiers(),
@@ -72,6 +74,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     server,
     url,
     database,
+    corpus,
     logLines,
     metrics,
     post: (path, body, postOptions) => postJson(`${url}${path}`, body, postOptions),

@@ -47,6 +47,7 @@ describe('gradeHadith', () => {
     [['Sahih', 'Sahih Mauquf'], 'companion'],
     [['Sahih Muquf'], 'companion'],
     [['Sahih Maqtu'], 'successor'],
+    [['Sahih Maqtu', 'Sahih Mauquf'], 'companionOrSuccessor'],
   ])('for %j sets the speaker to %s', (grades, expectedSpeaker) => {
     expect(applyGrades(grades)?.speaker).toBe(expectedSpeaker);
   });

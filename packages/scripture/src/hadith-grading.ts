@@ -1,7 +1,9 @@
 import type { HadithEvidence, HadithGrade } from '@companion/contracts/evidence';
 import type { HadithCollection } from './source-ref';
 
-export type HadithGrading = Pick<HadithEvidence, 'grade' | 'grades' | 'isDisputed' | 'speaker'>;
+export type HadithAttribution = Required<Pick<HadithEvidence, 'speaker' | 'isSpeakerCertain'>>;
+export type HadithGrading = Pick<HadithEvidence, 'grade' | 'grades' | 'isDisputed'> &
+  HadithAttribution;
 
 /** 'unrated' is a grade that says nothing about authenticity, such as "-" or "Maqtu". */
 type Rating = 'sahih' | 'hasan' | 'weak' | 'fabricated' | 'unrated';
@@ -15,11 +17,18 @@ function parseRating(grade: string): Rating {
   return /mursal/i.test(grade) ? 'weak' : 'unrated';
 }
 
-/** One grader's mark is enough: doubtful words must not be attributed to the Prophet. */
-function identifySpeaker(grades: HadithGrade[]): HadithGrading['speaker'] {
-  if (grades.some(({ grade }) => /maqtu/i.test(grade))) return 'successor';
-  if (grades.some(({ grade }) => /mauquf|muquf/i.test(grade))) return 'companion';
-  return 'prophet';
+/**
+ * One grader's mark is enough: doubtful words must not be attributed to the Prophet. The absence of
+ * a mark proves nothing, because most graders rate only the chain.
+ */
+function readSpeakerMarks(grades: HadithGrade[]): HadithAttribution {
+  const isSuccessor = grades.some(({ grade }) => /maqtu/i.test(grade));
+  const isCompanion = grades.some(({ grade }) => /mauquf|muquf/i.test(grade));
+  if (isSuccessor && isCompanion)
+    return { speaker: 'companionOrSuccessor', isSpeakerCertain: true };
+  if (isSuccessor) return { speaker: 'successor', isSpeakerCertain: true };
+  if (isCompanion) return { speaker: 'companion', isSpeakerCertain: true };
+  return { speaker: 'prophet', isSpeakerCertain: false };
 }
 
 /**
@@ -31,9 +40,9 @@ export function gradeHadith(
   collection: HadithCollection,
   grades: HadithGrade[],
 ): HadithGrading | undefined {
-  const speaker = identifySpeaker(grades);
+  const attribution = readSpeakerMarks(grades);
   if (collection === 'bukhari' || collection === 'muslim') {
-    return { grade: 'sahih', grades, isDisputed: false, speaker };
+    return { grade: 'sahih', grades, isDisputed: false, ...attribution };
   }
 
   const ratings = grades.map(({ grade }) => parseRating(grade));
@@ -46,6 +55,6 @@ export function gradeHadith(
     grade: sahihCount > hasanCount ? 'sahih' : 'hasan',
     grades,
     isDisputed: ratings.includes('weak'),
-    speaker,
+    ...attribution,
   };
 }

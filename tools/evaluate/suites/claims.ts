@@ -38,7 +38,7 @@ async function addCitedCandidates(
 ): Promise<Candidates> {
   const refs = sourceIds.filter((id) => ![...quran, ...hadith].some(({ ref }) => ref === id));
   const citedVerses = refs.filter(parseQuranRef).map((ref) => getQuranEvidence(ref, language));
-  const citedHadith = await Promise.all(refs.map((ref) => corpus.getHadithEvidence(ref)));
+  const citedHadith = await Promise.all(refs.map((ref) => corpus.getHadithEvidence(ref, language)));
   const topic = topicId ? getTopic(topicId, 'en') : undefined;
   return {
     quran: [...citedVerses, ...quran],

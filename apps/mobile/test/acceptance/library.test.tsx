@@ -130,7 +130,7 @@ it('shares a topic with its citations and caveat', async () => {
   await pressButton('Share');
 
   await waitFor(() => expect(shareText).toHaveBeenCalled());
-  expect(shareText.mock.calls[0][0]).toMatch(/Stated in .+, p\. \d+[^]+not a fatwa/);
+  expect(shareText.mock.calls[0][0]).toMatch(/Main ruling: .+, p\. \d+[^]+not a fatwa/);
 });
 
 it('names the topic and school in a report', async () => {

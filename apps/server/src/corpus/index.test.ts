@@ -6,8 +6,15 @@ import {
 import { listMissingCorpusFiles } from '.';
 
 describe('listMissingCorpusFiles', () => {
-  it('lists six translations and both editions of seven collections for an empty directory', () => {
-    expect(listMissingCorpusFiles(createTemporaryDirectory())).toHaveLength(6 + 2 * 7);
+  it.each([
+    ['quranenc/', 6],
+    ['hadith/', 2 * 7 + 2 * 2],
+    ['hadeethenc/', 6],
+    ['tafsir/', 2],
+  ])('lists the files of %s for an empty directory', (prefix, expectedCount) => {
+    const files = listMissingCorpusFiles(createTemporaryDirectory());
+
+    expect(files.filter((file) => file.startsWith(prefix))).toHaveLength(expectedCount);
   });
 
   it('omits the files that exist', () => {

@@ -1,10 +1,14 @@
 import type { HadithEvidence } from '@companion/contracts/evidence';
+import type { Language } from '@companion/contracts/language';
 import { hasPublishedTranslations } from '@companion/scripture/quran-editions';
 import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
 import type { Database } from '../database/database';
 import { listMissingFiles, TRANSLATION_FILES } from './import/corpus-files';
+import type { GradeConflicts } from './import/grade-conflicts';
 import { importCorpus } from './import/import-corpus';
+import { TAFSIR_FILES } from './import/import-tafsir';
 import { getHadithFiles } from './import/read-hadith';
+import { HADITH_TRANSLATION_FILES } from './import/read-hadith-translations';
 import { createQuotationVerifier, type QuotationVerifier } from './quotations';
 import type { HadithText } from './quotations/hadith-search';
 import { findHadith } from './search/hadith-search';
@@ -17,10 +21,12 @@ export type { Candidates } from './search/retrieve-candidates';
 export interface Corpus extends QuotationVerifier, Pick<VerseMatcher, 'findVerseMatches'> {
   /** The result of `listMissingCorpusFiles` at import. */
   missingFiles: string[];
+  /** Present when this process imported the hadith. */
+  gradeConflicts?: GradeConflicts;
   retrieveCandidates: Retriever;
   readVerseNotes: VerseNotesReader;
   /** Resolves to undefined when `ref` is malformed, missing or not admitted. */
-  getHadithEvidence: (ref: string) => Promise<HadithEvidence | undefined>;
+  getHadithEvidence: (ref: string, language: Language) => Promise<HadithEvidence | undefined>;
 }
 
 /**
@@ -34,6 +40,7 @@ export function listMissingCorpusFiles(corpusDirectory: string): string[] {
       ? listMissingFiles(corpusDirectory, translationFiles)
       : translationFiles),
     ...listMissingFiles(corpusDirectory, HADITH_COLLECTIONS.flatMap(getHadithFiles)),
+    ...listMissingFiles(corpusDirectory, [...HADITH_TRANSLATION_FILES, ...TAFSIR_FILES]),
   ];
 }
 
@@ -50,13 +57,14 @@ async function listHadithTexts(database: Database): Promise<HadithText[]> {
 
 /** Imports what is in `corpusDirectory`, which may not exist. Idempotent and safe across replicas. */
 export async function prepareCorpus(database: Database, corpusDirectory: string): Promise<Corpus> {
-  await importCorpus(database, corpusDirectory);
+  const gradeConflicts = await importCorpus(database, corpusDirectory);
   const verseMatcher = createVerseMatcher();
   return {
     missingFiles: listMissingCorpusFiles(corpusDirectory),
+    gradeConflicts,
     retrieveCandidates: await createRetriever(database),
-    getHadithEvidence: async (ref) => (await findHadith(database, [ref]))[0],
-    readVerseNotes: createVerseNotesReader(corpusDirectory),
+    getHadithEvidence: async (ref, language) => (await findHadith(database, [ref], language))[0],
+    readVerseNotes: createVerseNotesReader(database, corpusDirectory),
     findVerseMatches: verseMatcher.findVerseMatches,
     ...createQuotationVerifier(await listHadithTexts(database), verseMatcher),
   };

@@ -3,7 +3,12 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { insertRows } from '../database/insert-rows';
 
-export type IndexName = 'hadith' | `quran-${Language | 'ar' | 'footnotes'}`;
+/**
+ * 'hadith' holds the collections' English, and `hadith-<language>` the other translations, their
+ * explanations and our summaries.
+ */
+export type IndexName =
+  'hadith' | `hadith-${Language}` | `quran-${Language | 'ar' | 'footnotes'}` | `tafsir-${Language}`;
 
 /** The weight of each term of a query. */
 export type TermWeights = ReadonlyMap<string, number>;
@@ -45,8 +50,9 @@ export async function replaceIndex(
   indexName: IndexName,
   documents: string[][],
 ): Promise<void> {
-  const b = indexName === 'hadith' ? BM25_B_FOR_HADITH : BM25_B_FOR_VERSES;
-  const averageLength = documents.reduce((sum, terms) => sum + terms.length, 0) / documents.length;
+  const b = indexName.startsWith('hadith') ? BM25_B_FOR_HADITH : BM25_B_FOR_VERSES;
+  const termCount = documents.reduce((sum, terms) => sum + terms.length, 0);
+  const averageLength = termCount / documents.filter((terms) => terms.length > 0).length;
 
   const rows = Array.from(countFrequencies(documents), ([term, frequencies]) => {
     const idf = Math.log(

@@ -6,10 +6,16 @@ import type { CorpusTables } from './migrations/002-corpus';
 import type { PurchaseTables } from './migrations/003-purchases';
 import type { NarrationTables } from './migrations/004-narration';
 import type { ReportTopicTables } from './migrations/006-report-topics';
+import type { CommentaryTables } from './migrations/007-commentary';
 import { TimeLimitedClient } from './query-timeout';
 
 export type Database = Kysely<
-  CoreTables & CorpusTables & PurchaseTables & NarrationTables & ReportTopicTables
+  CoreTables &
+    CorpusTables &
+    PurchaseTables &
+    NarrationTables &
+    ReportTopicTables &
+    CommentaryTables
 >;
 
 export interface DatabaseConnection {

@@ -1,14 +1,17 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from './database';
 import type { CorpusTables } from './migrations/002-corpus';
+import type { CommentaryTables } from './migrations/007-commentary';
+
+type ImportedTables = CorpusTables & CommentaryTables;
 
 const BATCH_ROW_COUNT = 2000;
 
 /** Sends each batch as one JSON parameter, because a statement may have only 65,535 parameters. */
-export async function insertRows<Table extends keyof CorpusTables>(
+export async function insertRows<Table extends keyof ImportedTables>(
   database: Database,
   table: Table,
-  rows: Insertable<CorpusTables[Table]>[],
+  rows: Insertable<ImportedTables[Table]>[],
 ): Promise<void> {
   for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_ROW_COUNT) {
     const batch = JSON.stringify(rows.slice(startIndex, startIndex + BATCH_ROW_COUNT));

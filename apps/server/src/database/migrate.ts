@@ -5,6 +5,7 @@ import { corpusMigration } from './migrations/002-corpus';
 import { purchasesMigration } from './migrations/003-purchases';
 import { narrationMigration } from './migrations/004-narration';
 import { reportTopicsMigration } from './migrations/006-report-topics';
+import { commentaryMigration } from './migrations/007-commentary';
 
 const MIGRATIONS = {
   '001-core': coreMigration,
@@ -12,6 +13,7 @@ const MIGRATIONS = {
   '003-purchases': purchasesMigration,
   '004-narration': narrationMigration,
   '006-report-topics': reportTopicsMigration,
+  '007-commentary': commentaryMigration,
 };
 
 /** Safe when replicas start together: the migrator holds an advisory lock. */

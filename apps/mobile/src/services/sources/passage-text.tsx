@@ -1,53 +1,52 @@
 import type { Language } from '@companion/contracts/language';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Text } from '../../ui';
+import { Text } from '../../ui';
+import { ExpandButton } from './expand-button';
 
-/** In characters of both texts; about one phone screen. */
-const MAX_UNCOLLAPSED_LENGTH = 900;
+/** A passage starts collapsed above `maxLength` characters of both texts. */
+const REGULAR_LIMITS = { maxLength: 900, arabicLineCount: 2, lineCount: 6 };
+const COMPACT_LIMITS = { maxLength: 220, arabicLineCount: 1, lineCount: 3 };
+const ARABIC_SCALE = 1.12;
 
 interface PassageTextProps {
   arabicText: string;
-  arabicScale: number;
   text: string;
   language: Language;
+  isCompact: boolean;
 }
 
-/** Arabic above its translation. A long passage starts collapsed. */
+/** Verses above their translation. A long passage starts collapsed. */
 export function PassageText({
   arabicText,
-  arabicScale,
   text,
   language,
+  isCompact,
 }: PassageTextProps): ReactNode {
   const { t } = useTranslation('sources');
   const [isExpanded, setIsExpanded] = useState(false);
-  const isLong = arabicText.length + text.length > MAX_UNCOLLAPSED_LENGTH;
+  const { maxLength, arabicLineCount, lineCount } = isCompact ? COMPACT_LIMITS : REGULAR_LIMITS;
+  const isLong = arabicText.length + text.length > maxLength;
   const isCollapsed = isLong && !isExpanded;
   return (
     <>
       {arabicText !== '' && (
-        <Text language="ar" scale={arabicScale} numberOfLines={isCollapsed ? 2 : undefined}>
+        <Text
+          language="ar"
+          scale={ARABIC_SCALE}
+          numberOfLines={isCollapsed ? arabicLineCount : undefined}
+        >
           {arabicText}
         </Text>
       )}
       {text === '' ? (
         <Text color="textMuted">{t('translationUnavailable')}</Text>
       ) : (
-        <Text language={language} numberOfLines={isCollapsed ? 6 : undefined}>
+        <Text language={language} numberOfLines={isCollapsed ? lineCount : undefined}>
           {text}
         </Text>
       )}
-      {isLong && (
-        <Button
-          variant="plain"
-          icon={isExpanded ? ChevronUp : ChevronDown}
-          label={t(isExpanded ? 'showLess' : 'showAll')}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
+      {isLong && <ExpandButton isExpanded={isExpanded} onChange={setIsExpanded} />}
     </>
   );
 }

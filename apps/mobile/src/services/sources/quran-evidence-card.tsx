@@ -14,11 +14,17 @@ import { useSourceLabel } from './use-source-label';
 
 interface QuranEvidenceCardProps {
   evidence: QuranEvidence;
+  /** For one source among several: it starts collapsed to its first lines. */
+  isCompact?: boolean;
   /** Notes drawn below the translator's credit. */
   children?: ReactNode;
 }
 
-export function QuranEvidenceCard({ evidence, children }: QuranEvidenceCardProps): ReactNode {
+export function QuranEvidenceCard({
+  evidence,
+  isCompact = false,
+  children,
+}: QuranEvidenceCardProps): ReactNode {
   const getSourceLabel = useSourceLabel();
   const interfaceLanguage = useLanguage();
   const { ref: sourceRef, arabicText, text, language, translator } = evidence;
@@ -39,9 +45,9 @@ export function QuranEvidenceCard({ evidence, children }: QuranEvidenceCardProps
       <Column gap="sm" style={{ padding: spacing.lg }}>
         <PassageText
           arabicText={arabicText}
-          arabicScale={1.12}
           text={isAvailable ? text : ''}
           language={language}
+          isCompact={isCompact}
         />
         {isAvailable ? (
           <Text variant="micro" weight="regular" color="textMuted" language="en">

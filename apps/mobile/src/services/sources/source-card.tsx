@@ -1,4 +1,4 @@
-import { getHadithSummary } from '@companion/scripture/hadith-summaries';
+import { getHadithSummaryEvidence } from '@companion/scripture/hadith-summaries';
 import { parseQuranRef, type VerseRange } from '@companion/scripture/source-ref';
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n/language-context';
@@ -14,22 +14,10 @@ function VerseRangeCard({ range }: { range: VerseRange }): ReactNode {
 
 /** Shows a ref that bundled content cites, offline: the verses, or our summary of the hadith. */
 export function SourceCard({ sourceRef }: { sourceRef: string }): ReactNode {
-  const language = useLanguage();
   const range = parseQuranRef(sourceRef);
   if (range) return <VerseRangeCard range={range} />;
 
-  const hadithSummary = getHadithSummary(sourceRef);
-  if (!hadithSummary) throw new RangeError(`sourceRef ${sourceRef} has no bundled summary`);
-  const { summary, ...attribution } = hadithSummary;
-  return (
-    <HadithEvidenceCard
-      evidence={{
-        ...attribution,
-        arabicText: '',
-        text: summary[language] ?? summary.en,
-        isSummary: true,
-      }}
-      textLanguage={language in summary ? language : 'en'}
-    />
-  );
+  const evidence = getHadithSummaryEvidence(sourceRef);
+  if (!evidence) throw new RangeError(`sourceRef ${sourceRef} has no bundled summary`);
+  return <HadithEvidenceCard evidence={evidence} />;
 }

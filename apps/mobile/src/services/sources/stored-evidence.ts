@@ -20,5 +20,24 @@ export const storedHadithEvidenceSchema = z.object({
   grades: z.array(z.object({ grader: z.string(), grade: z.string() })),
   isDisputed: z.boolean(),
   speaker: z.enum(['prophet', 'companion', 'successor', 'companionOrSuccessor']),
+  isSpeakerCertain: z.boolean().optional(),
+  translation: z
+    .object({
+      language: languageSchema,
+      text: z.string(),
+      publisher: z.string(),
+      variantArabicText: z.string().optional(),
+      explanation: z.string().optional(),
+    })
+    .optional(),
+  summary: z.object({ language: languageSchema, text: z.string() }).optional(),
+  note: z
+    .object({
+      status: z.enum(['abrogated', 'restricted', 'contested']),
+      language: languageSchema,
+      text: z.string(),
+      sourceRefs: z.array(z.string()),
+    })
+    .optional(),
   explanation: z.string().optional(),
 });

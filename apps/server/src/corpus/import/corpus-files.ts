@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import type { Language } from '@companion/contracts/language';
 import { z } from 'zod';
 
@@ -24,7 +25,9 @@ export function readCorpusFile<Content>(
 ): Content {
   const filePath = path.join(corpusDirectory, file);
   try {
-    return schema.parse(JSON.parse(readFileSync(filePath, 'utf8')));
+    const bytes = readFileSync(filePath);
+    const json = (file.endsWith('.gz') ? gunzipSync(bytes) : bytes).toString();
+    return schema.parse(JSON.parse(json));
   } catch (error) {
     throw new Error(
       `Corpus file ${filePath} is unreadable or corrupt. Run "npm run corpus:download".`,

@@ -3,10 +3,12 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   createTemporaryDirectory,
+  writeEdition,
   writeHadithCollection,
 } from '../../../dev/harness/synthetic-corpus';
 import { createTestDatabase, EMPTY_CORPUS_DIRECTORY } from '../../../dev/harness/test-database';
 import { findHadith, searchHadith } from '../search/hadith-search';
+import { createVerseNotesReader } from '../verse-notes';
 import { importCorpus } from './import-corpus';
 
 let database;
@@ -25,7 +27,18 @@ function createCorpus(entries, collection = 'bukhari') {
 }
 
 async function findRefs(...refs) {
-  return (await findHadith(database, refs)).map(({ ref }) => ref);
+  return (await findHadith(database, refs, 'en')).map(({ ref }) => ref);
+}
+
+function createBengaliCorpus() {
+  const corpusDirectory = createCorpus([{ hadithnumber: 9001 }]);
+  writeEdition(corpusDirectory, 'ben', 'bukhari', [{ hadithnumber: 9001, text: 'একটি টমটম' }]);
+  return corpusDirectory;
+}
+
+async function searchRefs(indexName, term) {
+  const query = { indexName, termWeights: new Map([[term, 1]]), weight: 1 };
+  return [...(await searchHadith(database, [query])).keys()];
 }
 
 /** `xmin` is the ID of the transaction that wrote a row. */
@@ -90,9 +103,24 @@ describe('importCorpus', () => {
       createCorpus([{ hadithnumber: 1 }, { hadithnumber: 2, text: 'Synthetic row on keyboards' }]),
     );
 
-    const scores = await searchHadith(database, new Map([['keyboard', 1]]));
+    expect(await searchRefs('hadith', 'keyboard')).toEqual(['bukhari:2']);
+  });
 
-    expect([...scores.keys()]).toEqual(['bukhari:2']);
+  it('indexes a translation in its own language', async () => {
+    await importCorpus(database, createBengaliCorpus());
+
+    expect(await searchRefs('hadith-bn', 'টমটম')).toEqual(['bukhari:9001']);
+  });
+
+  it('reports conflicting grades', async () => {
+    const entries = [
+      { hadithnumber: 1, grades: ['Sahih'], text: 'Synthetic row. (Daif)' },
+      { hadithnumber: 2, grades: ['Sahih'], text: 'Synthetic row. (Sahih)' },
+    ];
+
+    const gradeConflicts = await importCorpus(database, createCorpus(entries, 'nasai'));
+
+    expect(gradeConflicts.inlineConflictRefs).toEqual(['nasai:1']);
   });
 });
 
@@ -113,5 +141,32 @@ describe('findHadith', () => {
     await importCorpus(database, createCorpus(entries, 'muslim'));
 
     expect(await findRefs('muslim:8', 'muslim:7c')).toEqual([]);
+  });
+
+  it.each([
+    ['bn', 'একটি টমটম'],
+    ['fr', undefined],
+  ])('in %s returns the translation %s', async (language, expectedText) => {
+    await importCorpus(database, createBengaliCorpus());
+
+    const [hadith] = await findHadith(database, ['bukhari:9001'], language);
+
+    expect(hadith.translation?.text).toBe(expectedText);
+  });
+});
+
+describe('createVerseNotesReader', () => {
+  it('returns the tafsir of the group that holds a verse', async () => {
+    await database
+      .insertInto('tafsir')
+      .values([
+        { surah_number: 2, first_verse: 1, last_verse: 3, text: 'First comment' },
+        { surah_number: 2, first_verse: 4, last_verse: 4, text: 'Second comment' },
+      ])
+      .execute();
+
+    const notes = await createVerseNotesReader(database, EMPTY_CORPUS_DIRECTORY)('quran:2:2');
+
+    expect(notes).toEqual(['Tafsir al-Mukhtasar on 2:1-3: First comment']);
   });
 });

@@ -1,28 +1,28 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import {
-  getHadithSummaryEvidence,
-  listSummarizedRefs,
-} from '@companion/scripture/hadith-summaries';
+import { getHadithSummary, listSummarizedRefs } from '@companion/scripture/hadith-summaries';
 import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { GLOSSARY_FILES } from '../text-analysis/glossary';
 import { TRANSLATION_FILES } from './corpus-files';
+import type { GradeConflicts } from './grade-conflicts';
 import { importHadith } from './import-hadith';
 import { importQuran, listVerseRows } from './import-quran';
+import { importTafsir, TAFSIR_FILES } from './import-tafsir';
 import { getHadithFiles } from './read-hadith';
+import { HADITH_TRANSLATION_FILES } from './read-hadith-translations';
 
 /** Increment when a change to the code alters the imported rows or their terms. */
-const IMPORT_VERSION = 3;
+const IMPORT_VERSION = 4;
 
 interface CorpusPart {
   name: string;
   files: string[];
   /** The part's inputs that are bundled with the server. */
   getBundledData(): unknown;
-  importRows(database: Database, corpusDirectory: string): Promise<void>;
+  importRows(database: Database, corpusDirectory: string): Promise<GradeConflicts | undefined>;
 }
 
 const CORPUS_PARTS: CorpusPart[] = [
@@ -32,10 +32,11 @@ const CORPUS_PARTS: CorpusPart[] = [
     getBundledData: listVerseRows,
     importRows: importQuran,
   },
+  { name: 'tafsir', files: TAFSIR_FILES, getBundledData: () => null, importRows: importTafsir },
   {
     name: 'hadith',
-    files: HADITH_COLLECTIONS.flatMap(getHadithFiles),
-    getBundledData: () => listSummarizedRefs().map(getHadithSummaryEvidence),
+    files: [...HADITH_COLLECTIONS.flatMap(getHadithFiles), ...HADITH_TRANSLATION_FILES],
+    getBundledData: () => listSummarizedRefs().map(getHadithSummary),
     importRows: importHadith,
   },
 ];
@@ -54,8 +55,13 @@ function computeFingerprint(part: CorpusPart, corpusDirectory: string): string {
 /**
  * Imports each part whose inputs changed. Replicas that start together wait for the first one's
  * lock, and replicas that are serving see the old rows until the transaction commits.
+ * Resolves to undefined unless this call imported the hadith.
  */
-export async function importCorpus(database: Database, corpusDirectory: string): Promise<void> {
+export async function importCorpus(
+  database: Database,
+  corpusDirectory: string,
+): Promise<GradeConflicts | undefined> {
+  let gradeConflicts: GradeConflicts | undefined;
   for (const part of CORPUS_PARTS) {
     const fingerprint = computeFingerprint(part, corpusDirectory);
     await database.transaction().execute(async (transaction) => {
@@ -67,7 +73,7 @@ export async function importCorpus(database: Database, corpusDirectory: string):
         .executeTakeFirst();
       if (previousImport?.fingerprint === fingerprint) return;
 
-      await part.importRows(transaction, corpusDirectory);
+      gradeConflicts = (await part.importRows(transaction, corpusDirectory)) ?? gradeConflicts;
       await transaction
         .insertInto('corpus_imports')
         .values({ part: part.name, fingerprint })
@@ -78,4 +84,5 @@ export async function importCorpus(database: Database, corpusDirectory: string):
       );
     });
   }
+  return gradeConflicts;
 }

@@ -3,16 +3,15 @@ import { getImlaiVerses } from '@companion/scripture/quran-imlai-text';
 import { getArabicVerses, getTranslatedVerses } from '@companion/scripture/quran-text';
 import { SURAHS } from '@companion/scripture/surahs';
 import type { Database } from '../../database/database';
+import { insertRows } from '../../database/insert-rows';
 import type { CorpusTables } from '../../database/migrations/002-corpus';
-import { replaceIndex, type IndexName } from '../postings';
-import { analyzeTexts, extractNativeTerms } from '../text-analysis/analyze-text';
 import {
   listMissingFiles,
   readCorpusFile,
   TRANSLATION_FILES,
   verseFileSchema,
 } from './corpus-files';
-import { insertRows } from '../../database/insert-rows';
+import { indexTexts } from './index-texts';
 
 function getTranslations(surahNumber: number, verseIndex: number): Record<Language, string> {
   const entries = LANGUAGES.map((language) => [
@@ -41,40 +40,17 @@ export function readFootnotes(corpusDirectory: string): string[][] {
   return surahs.map((verses) => verses.map(({ footnotes }) => footnotes ?? ''));
 }
 
-async function indexEnglishTexts(
-  database: Database,
-  indexName: IndexName,
-  texts: string[],
-): Promise<void> {
-  const getAnalysis = await analyzeTexts(database, texts);
-  await replaceIndex(
-    database,
-    indexName,
-    texts.map((text) => getAnalysis(text).terms),
-  );
-}
-
-export async function importQuran(database: Database, corpusDirectory: string): Promise<void> {
+export async function importQuran(database: Database, corpusDirectory: string): Promise<undefined> {
   const verses = listVerseRows();
   await database.deleteFrom('verses').execute();
   await insertRows(database, 'verses', verses);
 
   for (const language of LANGUAGES) {
     const texts = verses.map(({ translations }) => translations[language]);
-    if (language === 'en') await indexEnglishTexts(database, 'quran-en', texts);
-    else
-      await replaceIndex(
-        database,
-        `quran-${language}`,
-        texts.map((text) => extractNativeTerms(text, language)),
-      );
+    await indexTexts(database, `quran-${language}`, texts, language);
   }
-  await indexEnglishTexts(database, 'quran-footnotes', readFootnotes(corpusDirectory).flat());
+  await indexTexts(database, 'quran-footnotes', readFootnotes(corpusDirectory).flat(), 'en');
 
   const imlaiTexts = SURAHS.flatMap(({ number }) => getImlaiVerses(number));
-  await replaceIndex(
-    database,
-    'quran-ar',
-    imlaiTexts.map((text) => extractNativeTerms(text, 'ar')),
-  );
+  await indexTexts(database, 'quran-ar', imlaiTexts, 'ar');
 }

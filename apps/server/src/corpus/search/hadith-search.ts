@@ -1,4 +1,6 @@
-import type { HadithEvidence } from '@companion/contracts/evidence';
+import type { HadithEvidence, HadithTranslation } from '@companion/contracts/evidence';
+import type { Language } from '@companion/contracts/language';
+import { localizeHadith } from '@companion/scripture/localize-hadith';
 import {
   NARRATION_LETTERS,
   parseHadithRef,
@@ -6,7 +8,7 @@ import {
 } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { searchIndexes, type TermWeights } from '../postings';
+import { searchIndexes, type IndexQuery } from '../postings';
 import { normalizeScores, sumScores, type RefScores } from './ref-scores';
 
 // The numeric constants are heuristics with no recorded derivation. To measure a change, run
@@ -25,15 +27,8 @@ const COLLECTION_WEIGHTS: Record<HadithCollection, number> = {
   malik: 0.6,
 };
 
-export async function searchHadith(
-  database: Database,
-  termWeights: TermWeights,
-): Promise<RefScores> {
-  const scoresById = await searchIndexes(
-    database,
-    [{ indexName: 'hadith', termWeights, weight: 1 }],
-    SEARCH_DEPTH,
-  );
+export async function searchHadith(database: Database, queries: IndexQuery[]): Promise<RefScores> {
+  const scoresById = await searchIndexes(database, queries, SEARCH_DEPTH);
   const { rows } = await sql<{ id: number; ref: string }>`
     SELECT id, ref FROM hadith WHERE id = ANY(${[...scoresById.keys()]}) ORDER BY id
   `.execute(database);
@@ -55,35 +50,51 @@ function listAlternatives(ref: string): string[] {
  * Returns the admitted hadith among `refs`, in their order. A number of Muslim without a letter
  * stands for its first narration. A missing number never resolves to a neighbour.
  */
-export async function findHadith(database: Database, refs: string[]): Promise<HadithEvidence[]> {
+export async function findHadith(
+  database: Database,
+  refs: string[],
+  language: Language,
+): Promise<HadithEvidence[]> {
   const alternativesByRef = refs.filter((ref) => parseHadithRef(ref)).map(listAlternatives);
-  const { rows } = await sql<{ evidence: HadithEvidence }>`
-    SELECT evidence FROM hadith WHERE ref = ANY(${alternativesByRef.flat()}) ORDER BY id
+  const { rows } = await sql<{ evidence: HadithEvidence; translation: HadithTranslation | null }>`
+    SELECT evidence, translation
+    FROM hadith
+    LEFT JOIN hadith_translations ON hadith_translations.ref = hadith.ref AND language = ${language}
+    WHERE hadith.ref = ANY(${alternativesByRef.flat()})
+    ORDER BY id
   `.execute(database);
-  return alternativesByRef.flatMap(
-    (alternatives) =>
-      rows.find(({ evidence }) => alternatives.includes(evidence.ref))?.evidence ?? [],
-  );
+  return alternativesByRef
+    .flatMap(
+      (alternatives) => rows.find(({ evidence }) => alternatives.includes(evidence.ref)) ?? [],
+    )
+    .map(({ evidence, translation }) =>
+      localizeHadith({ ...evidence, translation: translation ?? undefined }, language),
+    );
 }
 
 export function removeNarrationLetter(ref: string): string {
   return ref.replace(/[a-z]$/, '');
 }
 
+interface HadithCandidates {
+  pinnedRefs: string[];
+  scoreMaps: RefScores[];
+}
+
 /** `pinnedRefs` come first. Of the other narrations that share a number, only the best is kept. */
 export async function selectHadith(
   database: Database,
-  pinnedRefs: string[],
-  scoreMaps: RefScores[],
+  { pinnedRefs, scoreMaps }: HadithCandidates,
   limit: number,
+  language: Language,
 ): Promise<HadithEvidence[]> {
   // Without the corpus files most curated refs are absent, so more are read than `limit`.
   const rankedRefs = sumScores(scoreMaps)
     .slice(0, 4 * limit)
     .map(([ref]) => ref);
   const [pinnedHadith, rankedHadith] = await Promise.all([
-    findHadith(database, pinnedRefs),
-    findHadith(database, rankedRefs),
+    findHadith(database, pinnedRefs, language),
+    findHadith(database, rankedRefs, language),
   ]);
 
   const selectedHadith = [...new Map(pinnedHadith.map((hadith) => [hadith.ref, hadith])).values()];

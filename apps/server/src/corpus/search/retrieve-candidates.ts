@@ -13,7 +13,7 @@ import { scoreRefList, type RefScores } from './ref-scores';
 import { selectVerseRanges } from './select-verse-ranges';
 import { createSubjectMatcher } from './subject-index';
 import { findTopicCandidates, type TopicCandidate } from './topic-candidates';
-import { listVerseQueries, weighTerms } from './weigh-query';
+import { listHadithQueries, listVerseQueries, weighTerms } from './weigh-query';
 
 // The numeric constants are heuristics with no recorded derivation. To measure a change, run
 // `npm run evaluate -- retrieval`.
@@ -109,16 +109,16 @@ export async function createRetriever(database: Database): Promise<Retriever> {
     const termWeights = weighTerms(joinTexts(queries).terms, context?.terms);
     const [verseScores, hadithScores] = await Promise.all([
       searchVerses(database, listVerseQueries(question, termWeights)),
-      searchHadith(database, termWeights),
+      searchHadith(database, listHadithQueries(question, termWeights)),
     ]);
     const verseRanges = selectVerseRanges(
       { pinnedRefs, curatedScores: scoreCuratedRefs(curatedLists, 'quran'), verseScores },
       MAX_SOURCE_COUNT,
     );
-    const hadithScoreMaps = [...scoreCuratedRefs(curatedLists, 'hadith'), hadithScores];
+    const scoreMaps = [...scoreCuratedRefs(curatedLists, 'hadith'), hadithScores];
     const [quran, hadith] = await Promise.all([
       readQuranEvidence(database, verseRanges, language),
-      selectHadith(database, pinnedRefs, hadithScoreMaps, MAX_SOURCE_COUNT),
+      selectHadith(database, { pinnedRefs, scoreMaps }, MAX_SOURCE_COUNT, language),
     ]);
     return { quran, hadith, topics };
   };

@@ -15,7 +15,8 @@ import { startTestServer } from '../../../test/test-server';
 import { getNotice } from './notices';
 import { DEFAULT_PLAN } from './prompts/plan-request';
 
-const { modelServer, listTaskInputs, requestAnswer, requestEvents } = await setUpChatHarness();
+const { modelServer, listTaskInputs, omitHadithSummaries, requestAnswer, requestEvents } =
+  await setUpChatHarness();
 
 const NO_POSITIONS = { hanafi: '', maliki: '', shafii: '', hanbali: '' };
 
@@ -79,6 +80,8 @@ describe('citations', () => {
     ['fr', 'Une explication.'],
     ['en', undefined],
   ] as const)('gives a hadith in a %s answer the explanation %s', async (language, expected) => {
+    omitHadithSummaries();
+
     const answer = await requestAnswer(
       { hadith: [{ id: WUDU_HADITH_REF, explanation: 'Une explication.' }] },
       { language },

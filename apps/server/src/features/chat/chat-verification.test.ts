@@ -17,7 +17,8 @@ import { setUpChatHarness, WUDU_HADITH_REF, WUDU_TOPIC_ID } from '../../../test/
 import { startTestServer } from '../../../test/test-server';
 import { getNotice } from './notices';
 
-const { modelServer, listTaskInputs, requestAnswer, requestEvents } = await setUpChatHarness();
+const { modelServer, listTaskInputs, omitHadithSummaries, requestAnswer, requestEvents } =
+  await setUpChatHarness();
 
 const FAULTY_DRAFT = createDraft({
   blocks: [createParagraph('First sentence.', FAULTY_SENTENCE, 'So buy robots.')],
@@ -113,6 +114,7 @@ describe('other claims', () => {
   });
 
   it('omits a rejected explanation and keeps its hadith', async () => {
+    omitHadithSummaries();
     const hadith = [{ id: WUDU_HADITH_REF, explanation: FAULTY_SENTENCE }];
 
     const answer = await requestAnswer({ hadith }, { language: 'so' });

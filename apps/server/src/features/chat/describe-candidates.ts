@@ -1,13 +1,18 @@
 import type { HadithEvidence, QuranEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
 import { getEnglishText, type Topic } from '@companion/knowledge-base/topic-schema';
+import { getHadithNote } from '@companion/scripture/hadith-notes';
 import { getQuranEvidence } from '@companion/scripture/quran-text';
 import type { Candidates } from '../../corpus';
 import type { GroundingContext, SourceText, TopicText } from '../../grounding/claim';
 import { RECITATION_SOURCES } from './recitations';
 
-export function needsExplanation(evidence: HadithEvidence, language: Language): boolean {
-  return language !== 'en';
+/** True when nothing else would tell the user in `language` what the hadith says. */
+export function needsExplanation(
+  { translation, summary }: HadithEvidence,
+  language: Language,
+): boolean {
+  return language !== 'en' && !translation && !summary;
 }
 
 function describeVerses(
@@ -18,14 +23,24 @@ function describeVerses(
   return { id: ref, text: getQuranEvidence(ref, 'en').text, translation: text, arabicText, notes };
 }
 
+function describeSpeaker({ speaker, isSpeakerCertain }: HadithEvidence): string {
+  if (!isSpeakerCertain) {
+    return 'The speaker is unconfirmed: attribute to the Prophet only what the text itself says that he said or did.';
+  }
+  return speaker === 'prophet'
+    ? "It quotes the Prophet. Its other words are the narrators'."
+    : 'These are the words of a companion or a successor, not of the Prophet.';
+}
+
 function describeHadith(evidence: HadithEvidence): SourceText {
-  const { ref, text, arabicText, grade, isDisputed, speaker } = evidence;
+  const { ref, text, arabicText, grade, isDisputed } = evidence;
   const notes = [
     isDisputed ? `Graded ${grade}, but its grading is disputed.` : `Graded ${grade}.`,
-    speaker !== 'prophet' &&
-      'These are the words of a companion or a successor, not of the Prophet.',
+    describeSpeaker(evidence),
   ];
-  return { id: ref, text, arabicText, notes: notes.filter((note) => note !== false) };
+  const note = getHadithNote(ref, 'en');
+  if (note) notes.push(`A ruling in it is ${note.status}. ${note.text}`);
+  return { id: ref, text, arabicText, notes };
 }
 
 function describeTopic(topic: Topic): TopicText {

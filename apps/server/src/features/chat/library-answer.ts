@@ -31,7 +31,9 @@ export async function* answerFromLibrary(
   topic: LocalizedTopic,
   { speech }: AnswerOptions,
 ): AsyncGenerator<ChatEvent> {
-  const hadith = await Promise.all(topic.hadithRefs.map((ref) => corpus.getHadithEvidence(ref)));
+  const hadith = await Promise.all(
+    topic.hadithRefs.map((ref) => corpus.getHadithEvidence(ref, language)),
+  );
   const sources = {
     quran: topic.quranRefs.map((ref) => getQuranEvidence(ref, language)),
     hadith: hadith.filter((evidence) => evidence !== undefined),

@@ -1,4 +1,5 @@
 import type { HadithEvidence } from '@companion/contracts/evidence';
+import type { Language } from '@companion/contracts/language';
 import type { Corpus } from '../../corpus';
 import { getOverlapLength, getSpanLength, type Span } from '@companion/text/spans';
 import type { Transcription } from './transcription';
@@ -21,6 +22,7 @@ export async function findHadithMatches(
   corpus: Corpus,
   { text, segments }: Transcription,
   verseSpans: Span[],
+  language: Language,
 ): Promise<HadithMatch[]> {
   const candidates = segments
     .flatMap((segment) => [...(segment.isHadith ? [segment] : []), ...findQuotedSpans(segment)])
@@ -30,7 +32,7 @@ export async function findHadithMatches(
   const matches: HadithMatch[] = [];
   for (const { start, end } of candidates) {
     if (getCoveredShare({ start, end }, matches) > 0) continue;
-    const evidence = await findEvidence(corpus, text.slice(start, end));
+    const evidence = await findEvidence(corpus, text.slice(start, end), language);
     if (evidence) matches.push({ start, end, evidence });
   }
   return matches;
@@ -48,10 +50,14 @@ function getCoveredShare(span: Span, otherSpans: Span[]): number {
   return coveredLength / getSpanLength(span);
 }
 
-async function findEvidence(corpus: Corpus, text: string): Promise<HadithEvidence | undefined> {
+async function findEvidence(
+  corpus: Corpus,
+  text: string,
+  language: Language,
+): Promise<HadithEvidence | undefined> {
   const wordCount = text.match(/[\p{L}\p{M}]+/gu)?.length ?? 0;
   if (wordCount < MIN_WORD_COUNT) return undefined;
   const { refs } = corpus.verifyQuotation({ text, kind: 'hadith' });
   const [ref] = refs;
-  return ref && refs.length <= MAX_REF_COUNT ? corpus.getHadithEvidence(ref) : undefined;
+  return ref && refs.length <= MAX_REF_COUNT ? corpus.getHadithEvidence(ref, language) : undefined;
 }

@@ -19,7 +19,7 @@ export async function translatePhoto(job: VisionJob): Promise<TranslatedSegment[
   const { corpus, model, jpeg, language, signal } = job;
   const transcription = createTranscription(await model.translateImage(jpeg, language, signal));
   const verseMatches = corpus.findVerseMatches(transcription.text);
-  const hadithMatches = await findHadithMatches(corpus, transcription, verseMatches);
+  const hadithMatches = await findHadithMatches(corpus, transcription, verseMatches, language);
   const textSpans = findUnmatchedSpans(transcription, [...verseMatches, ...hadithMatches]);
   const translations = await translateSpans(job, transcription, [...hadithMatches, ...textSpans]);
 

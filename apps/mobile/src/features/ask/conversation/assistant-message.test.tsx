@@ -47,7 +47,7 @@ it('puts the preferred school first and keeps all four', async () => {
 it('cites a sourced position and labels the others as unchecked', async () => {
   await renderAnswer(createHanafiSource('Sample Hanafi position.'));
 
-  expect(screen.getByText('Stated in Test Manual, vol. 1, p. 7')).toBeOnTheScreen();
+  expect(screen.getByText('Main ruling: Test Manual, vol. 1, p. 7')).toBeOnTheScreen();
   expect(screen.getByText(/No scholar has reviewed/)).toBeOnTheScreen();
   expect(screen.getAllByText('Not checked against a manual')).toHaveLength(3);
 });
@@ -62,7 +62,7 @@ it('shows the English of a translated position on request', async () => {
 });
 
 it.each([
-  ['each grade with its grader', { hadith: [syntheticHadith] }, 'Grader A: Hasan · Grader B: Daif'],
+  ['each grade with its grader', { hadith: [syntheticHadith] }, 'Grader A: Hasan · Grader B: Weak'],
   ['a split grading', { hadith: [syntheticHadith] }, 'Grading disputed'],
   ["a companion's words", { hadith: [syntheticHadith] }, "A companion's words"],
   ['a hadith summary', {}, 'Summary, not a quotation'],
@@ -81,7 +81,7 @@ it('copies an answer with its references and labels', async () => {
   await pressButton('Copy');
 
   expect(device.getState().clipboardText).toMatch(
-    /Qur'an 5:6.*Sunan Abi Dawud 9999 · Grading disputed.*Grader B: Daif.*Not checked against a manual.*not a fatwa/s,
+    /Qur'an 5:6.*Sunan Abi Dawud 9999 · Grading disputed.*Grader B: Weak.*Not checked against a manual.*not a fatwa/s,
   );
 });
 

@@ -1,5 +1,5 @@
 import type { Answer } from '@companion/contracts/chat';
-import type { HadithEvidence } from '@companion/contracts/evidence';
+import type { HadithEvidence, HadithTranslation } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
 import type { TopicIndex } from '@companion/knowledge-base/search/topic-index';
 import type { TopicQuery } from '@companion/knowledge-base/search/topic-matcher';
@@ -24,6 +24,7 @@ const TOPICS_PATH = 'topics/topics';
 type AnswerContent = [
   translations: Record<string, TopicText>,
   hadith: HadithEvidence[],
+  hadithTranslations: Record<string, HadithTranslation>,
   ...surahs: string[][],
 ];
 
@@ -35,19 +36,20 @@ function listAnswerPaths(topic: Topic, language: Language): string[] {
   return [
     `topics/${language}/translations`,
     'topic_hadith/evidence',
+    `topic_hadith/${language}`,
     ...listVerseRanges(topic).flatMap((range) => listEvidencePaths(range, language)),
   ];
 }
 
 function assembleAnswer(topic: Topic, language: Language, content: AnswerContent): Answer {
-  const [translations, hadith, ...surahs] = content;
+  const [translations, hadith, hadithTranslations, ...surahs] = content;
   return createTopicAnswer(localizeTopic(topic, language, translations), {
     quran: listVerseRanges(topic).map((range, index) =>
       selectQuranEvidence(range, language, surahs.slice(2 * index, 2 * index + 2)),
     ),
-    hadith: topic.hadithRefs.flatMap(
-      (hadithRef) => hadith.find(({ ref }) => ref === hadithRef) ?? [],
-    ),
+    hadith: topic.hadithRefs
+      .flatMap((hadithRef) => hadith.find(({ ref }) => ref === hadithRef) ?? [])
+      .map((evidence) => ({ ...evidence, translation: hadithTranslations[evidence.ref] })),
   });
 }
 

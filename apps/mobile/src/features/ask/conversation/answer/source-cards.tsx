@@ -6,7 +6,7 @@ export function SourceCards({ quran = [], hadith = [] }: Partial<Sources>): Reac
   return (
     <>
       {quran.map((evidence) => (
-        <QuranEvidenceCard key={evidence.ref} evidence={evidence} />
+        <QuranEvidenceCard key={evidence.ref} evidence={evidence} isCompact />
       ))}
       {hadith.map((evidence) => (
         <HadithEvidenceCard key={evidence.ref} evidence={evidence} />
