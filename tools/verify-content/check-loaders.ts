@@ -7,6 +7,7 @@ export const CHECK_LOADERS: Record<string, () => Promise<{ verifyContent: Conten
   'hadith-notes': () => import('./checks/hadith-notes'),
   'hadith-summaries': () => import('./checks/hadith-summaries'),
   halal: () => import('./checks/halal'),
+  letters: () => import('./checks/letters'),
   quiz: () => import('./checks/quiz'),
   mushaf: () => import('./checks/mushaf'),
   'quran-text': () => import('./checks/quran-text'),

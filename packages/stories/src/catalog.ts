@@ -3,7 +3,7 @@ import { storySchema, type Story } from './story-schema';
 
 let stories: Story[] | undefined;
 
-/** In the order in which the prophets lived. */
+/** In the traditional order of the prophets. */
 export function listStories(): readonly Story[] {
   stories ??= storySchema.array().parse(catalog);
   return stories;

@@ -7,7 +7,7 @@ it.each([
   ['bn', 'নবী ﷺ', 'নবী সাল্লাল্লাহু আলাইহি ওয়া সাল্লাম'],
   ['bn', 'নূহ (আ.) বললেন', 'নূহ আলাইহিস সালাম বললেন'],
   ['ms', 'Nabi ﷺ.', 'Nabi sallallahu alaihi wasallam.'],
-  ['so', 'Nebigu ﷺ', 'Nebigu (sallallaahu calayhi wa sallam)'],
+  ['so', 'Nabigu ﷺ', 'Nabigu (sallallaahu calayhi wa sallam)'],
   ['fr', 'Le Prophète ﷺ', 'Le Prophète (paix et bénédictions sur lui)'],
 ])('writes out the %s honorific in "%s"', (language, text, expectedText) => {
   expect(expandHonorifics(text, language)).toBe(expectedText);

@@ -27,3 +27,12 @@ export const storyPageSchema = z.strictObject({
   scene: sceneSchema,
 });
 export type StoryPage = z.infer<typeof storyPageSchema>;
+
+/** One entry of a story's list in content/questions.json. */
+export const storyQuestionSchema = z.strictObject({
+  source: sourceSchema,
+  prompt: localizedTextSchema,
+  answer: localizedTextSchema,
+  distractors: z.array(localizedTextSchema).length(2),
+});
+export type StoryQuestion = z.infer<typeof storyQuestionSchema>;

@@ -1,5 +1,6 @@
 import { listStories } from '@companion/stories/catalog';
 import { loadStoryPages } from '@companion/stories/story-pages';
+import { loadStoryQuestions } from '@companion/stories/story-questions';
 import type { ContentCheck } from '../content-check';
 import { verifyRefs } from '../verify-refs';
 import { verifySearchTerms } from '../verify-search-terms';
@@ -12,12 +13,25 @@ export const verifyContent: ContentCheck = (context) => {
       sources,
     })),
   );
-  const { counts, failures } = verifyRefs(context, pages, { hadithSummary: 'translated' });
-  const searchTermFailures = pages.flatMap(({ id, sources }) =>
+  const questions = listStories().flatMap((story) =>
+    loadStoryQuestions(story.id).map(({ source }, questionIndex) => ({
+      id: `${story.id}.questions[${questionIndex}]`,
+      refs: [source.ref],
+      sources: [source],
+    })),
+  );
+  const items = [...pages, ...questions];
+  const { counts, failures } = verifyRefs(context, items, { hadithSummary: 'translated' });
+  const searchTermFailures = items.flatMap(({ id, sources }) =>
     sources.flatMap(({ ref, searchTerms }) => verifySearchTerms(context, { id, ref }, searchTerms)),
   );
   return {
-    counts: { stories: listStories().length, ...counts },
+    counts: {
+      stories: listStories().length,
+      pages: pages.length,
+      questions: questions.length,
+      ...counts,
+    },
     failures: [...failures, ...searchTermFailures],
   };
 };

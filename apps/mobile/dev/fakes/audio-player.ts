@@ -1,41 +1,56 @@
 import type { AudioPlayer, Playback, PlaybackListener } from '../../src/ports/audio-player';
 import { getWavDurationMs } from './silent-wav';
 
+const PROGRESS_INTERVAL_MS = 500;
+
 function simulatePlayback(wav: Uint8Array, listener: PlaybackListener): Playback {
-  let remainingMs = wav.length === 0 ? 0 : getWavDurationMs(wav);
+  const durationMs = wav.length === 0 ? 0 : getWavDurationMs(wav);
+  let remainingMs = durationMs;
   let state: 'playing' | 'paused' | 'ended' = 'paused';
   let resumeTime = 0;
   let endTimer: ReturnType<typeof setTimeout> | undefined;
+  let progressTimer: ReturnType<typeof setInterval> | undefined;
+
+  function clearTimers(): void {
+    clearTimeout(endTimer);
+    clearInterval(progressTimer);
+  }
+
+  function reportProgress(): void {
+    listener.onProgress?.((durationMs - remainingMs + Date.now() - resumeTime) / durationMs);
+  }
 
   function finishPlayback(): void {
     state = 'ended';
+    clearTimers();
     if (wav.length === 0) listener.onError(new Error('audio file is empty or absent'));
     else listener.onFinish();
   }
 
-  function startTimer(): void {
+  function startTimers(): void {
     state = 'playing';
     resumeTime = Date.now();
     endTimer = setTimeout(finishPlayback, remainingMs);
+    progressTimer = setInterval(reportProgress, PROGRESS_INTERVAL_MS);
   }
 
-  startTimer();
+  startTimers();
   return {
     pause() {
       if (state !== 'playing') return;
       state = 'paused';
-      clearTimeout(endTimer);
+      clearTimers();
       remainingMs -= Date.now() - resumeTime;
       listener.onPlayingChange?.(false);
     },
     resume() {
       if (state !== 'paused') return;
-      startTimer();
+      startTimers();
       listener.onPlayingChange?.(true);
     },
     stop() {
       state = 'ended';
-      clearTimeout(endTimer);
+      clearTimers();
     },
   };
 }

@@ -48,7 +48,8 @@ function startPlayback(source: PlaybackSource, listener: PlaybackListener): Play
     listener.onError(error);
   }
 
-  function handleStatus({ error, didJustFinish, playing }: AudioStatus): void {
+  function handleStatus(status: AudioStatus): void {
+    const { error, didJustFinish, playing, currentTime, duration } = status;
     if (isStopped) return;
     if (error) {
       handleError(new Error(error));
@@ -58,6 +59,8 @@ function startPlayback(source: PlaybackSource, listener: PlaybackListener): Play
     } else if (playing !== isPlaying) {
       isPlaying = playing;
       listener.onPlayingChange?.(playing);
+    } else if (playing && duration > 0) {
+      listener.onProgress?.(currentTime / duration);
     }
   }
 

@@ -4,6 +4,8 @@ export interface PlaybackListener {
   onError(error: unknown): void;
   /** Also reports a pause by the system, as for a phone call or unplugged headphones. */
   onPlayingChange?(isPlaying: boolean): void;
+  /** Reports the share that has been played, from 0 to 1, about twice a second while playing. */
+  onProgress?(fraction: number): void;
 }
 
 /** Every method does nothing once playback has finished, failed or been stopped. */

@@ -46,6 +46,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
+      actionName={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       {...touchableProps}
@@ -83,6 +84,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      actionName={label}
       disabled={isDisabled}
       {...touchableProps}
       style={[styles.control(background, isDisabled), style]}

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useDirection } from '../i18n/language-context';
 import { IconButton } from './button';
 import { Text } from './text';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 interface SheetProps {
   title: string;
@@ -19,6 +20,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   // A modal is a separate native root and does not inherit the app's direction.
   const direction = useDirection();
+  const isBackdropGuarded = useDoubleTapGuard();
   return (
     <Modal
       transparent
@@ -29,7 +31,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     >
       <View style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, direction }}>
-          <Pressable aria-hidden accessible={false} onPress={onClose} style={styles.backdrop} />
+          <Pressable
+            aria-hidden
+            accessible={false}
+            disabled={isBackdropGuarded}
+            onPress={onClose}
+            style={styles.backdrop}
+          />
           <View aria-modal style={styles.sheet}>
             <View style={styles.header}>
               <Text role="heading" variant="heading">

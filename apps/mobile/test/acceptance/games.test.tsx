@@ -159,6 +159,24 @@ describe('Memory match', () => {
     expect(screen.getAllByLabelText(/face down$/)).toHaveLength(16);
   });
 
+  it('pairs a name of Allah with its meaning', async () => {
+    await renderOffline('/memory-match/6', { randomSource: () => 0 });
+
+    act(() => [2, 10].forEach((cardNumber) => fireEvent.press(getCard(cardNumber))));
+
+    expect(screen.getByText('A pair! Al-Malik: The King')).toBeOnTheScreen();
+  });
+
+  it('asks before Back discards a round', async () => {
+    await renderOffline('/memory-match');
+    await pressButton('Arabic letters');
+    act(() => [1, 2].forEach((cardNumber) => fireEvent.press(getCard(cardNumber))));
+
+    await act(async () => router.back());
+
+    expect(screen.getByText('Leave this round?')).toBeOnTheScreen();
+  });
+
   it('opens the card sets when a link names an unknown set', async () => {
     await renderOffline('/memory-match/99');
 
@@ -194,6 +212,16 @@ describe('Spot the difference', () => {
     fireEvent.press(screen.getAllByLabelText(/^Hint: /)[0]);
 
     expect(screen.getByLabelText('1 of 5 found')).toBeOnTheScreen();
+  });
+
+  it('asks before Back discards a round', async () => {
+    await renderOffline('/spot-the-difference');
+    await pressButton('Desert oasis');
+    fireEvent.press(listObjects('Top picture')[compareObjects().indexOf(true)]);
+
+    await act(async () => router.back());
+
+    expect(screen.getByText('Leave this round?')).toBeOnTheScreen();
   });
 
   it('continues with the next scene', async () => {

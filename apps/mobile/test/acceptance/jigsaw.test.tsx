@@ -62,6 +62,17 @@ it('keeps the star and the best score after a restart', async () => {
   expect(await screen.findByText(/^Best: \d{3}$/)).toBeOnTheScreen();
 });
 
+it('does not show the best score of another landmark', async () => {
+  const { restartApp } = await renderApp({ route: '/jigsaw' });
+  await completeJigsaw();
+  await restartApp('/jigsaw/badshahi');
+  await screen.findByText(/^Best: /);
+
+  await act(async () => router.replace('/jigsaw/djenne'));
+
+  await waitFor(() => expect(screen.queryByText(/^Best: /)).toBeNull());
+});
+
 it('starts with an empty board on Play again', async () => {
   await renderApp({ route: '/jigsaw' });
   await completeJigsaw();

@@ -31,6 +31,31 @@ it('saves the best score of a round won offline', async () => {
   expect(await screen.findByText('Best: 1,000,000')).toBeOnTheScreen();
 });
 
+it('keeps the points when the app closes before the result screen', async () => {
+  const { restartApp } = await startRound();
+  await passLevels(1);
+  await submitOption(getVisibleQuestion().answer);
+
+  await restartApp('/millionaire');
+
+  expect(await screen.findByText('Best: 1,000')).toBeOnTheScreen();
+});
+
+it('continues a practice round after a mistake, and explains it again at the end', async () => {
+  await renderMillionaire();
+  await pressButton('Practice');
+  const missedQuestion = getVisibleQuestion();
+
+  await submitOption(missedQuestion.distractors[0]);
+  await pressButton('Next question');
+  await passLevels(10);
+  await submitOption(getVisibleQuestion().answer);
+  await pressButton('See result');
+
+  expect(screen.getByText('Correct: 11 of 12')).toBeOnTheScreen();
+  expect(screen.getByText(missedQuestion.explanation.en)).toBeOnTheScreen();
+});
+
 it('shows the explanation and its source after a wrong answer', async () => {
   await startRound();
   const { distractors, explanation } = getVisibleQuestion();

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSqliteStorage } from '../../src/database/sqlite-storage';
 import { createLibsqlConnection } from '../../dev/harness/libsql-connection';
 import { listBuiltCells, openMosqueRoute, pressCell, selectTool } from '../mosque-actions';
-import { pressButton } from '../user-actions';
+import { enterText, pressButton } from '../user-actions';
 
 const NEW_MOSQUE_ROUTE = '/mosques/new-mosque';
 
@@ -18,7 +19,7 @@ describe('editing', () => {
     expect(await listBuiltCells()).toEqual(['Row 6, column 1: Spiral minaret, Green']);
   });
 
-  it('builds on each cell that a drag crosses', async () => {
+  it('builds on each cell that a fast drag crosses', async () => {
     await openMosqueRoute(NEW_MOSQUE_ROUTE);
     await screen.findByText('Finish');
 
@@ -26,11 +27,11 @@ describe('editing', () => {
     await act(async () =>
       fireGestureHandler(getByGestureTestId('mosque-stroke'), [
         { state: State.BEGAN, x: 50, y: 50 },
-        ...[60, 150, 160, 250].map((x) => ({ state: State.ACTIVE, x, y: 50 })),
+        ...[60, 70, 450].map((x) => ({ state: State.ACTIVE, x, y: 50 })),
       ]),
     );
 
-    await waitFor(async () => expect(await listBuiltCells()).toHaveLength(3));
+    await waitFor(async () => expect(await listBuiltCells()).toHaveLength(5));
   });
 
   it.each([
@@ -48,6 +49,17 @@ describe('editing', () => {
     expect(await listBuiltCells()).toHaveLength(expectedCount);
   });
 
+  it('keeps the name when Rename is closed', async () => {
+    await openMosqueRoute('/mosques/mosque-0', { mosqueCount: 1 });
+    await pressButton('Rename');
+    await enterText('Name', 'Another name');
+
+    await pressButton('Close');
+    await pressButton('Rename');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mosque 0');
+  });
+
   it('works in Urdu', async () => {
     await openMosqueRoute(NEW_MOSQUE_ROUTE, { settings: { language: 'ur' } });
 
@@ -55,6 +67,37 @@ describe('editing', () => {
     await pressButton('قطار 6، کالم 1: خالی');
 
     expect(screen.getByLabelText('قطار 6، کالم 1: پیاز نما گنبد، سبز')).toBeOnTheScreen();
+  });
+});
+
+describe('erasing every dome and minaret of a placed mosque', () => {
+  async function eraseSkyline() {
+    const app = await openMosqueRoute('/mosques', { mosqueCount: 1 });
+    await pressButton(/^Mosque 0/);
+    await pressButton('Edit');
+    const initialCells = await listBuiltCells();
+    await selectTool('Erase');
+    for (const row of [4, 5, 6]) {
+      for (const column of [1, 7]) await pressCell(row, column);
+    }
+    await pressCell(4, 4);
+    return { ...app, initialCells };
+  }
+
+  it('asks before Back', async () => {
+    await eraseSkyline();
+
+    await act(async () => router.back());
+
+    expect(screen.getByText('Leave this mosque unfinished?')).toBeOnTheScreen();
+  });
+
+  it('leaves the saved mosque whole', async () => {
+    const { restartApp, initialCells } = await eraseSkyline();
+
+    await restartApp('/mosques/mosque-0');
+
+    expect(await listBuiltCells()).toEqual(initialCells);
   });
 });
 

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { ApiError } from '../../src/ports/api-error';
 import {
   advanceTime,
   findButton,
@@ -83,5 +84,45 @@ describe('cache', () => {
     await pressButton('Listen');
 
     expect(await screen.findByText(/free storage/)).toBeOnTheScreen();
+  });
+});
+
+describe('whole-story download', () => {
+  async function downloadStory() {
+    await pressButton('Listen offline');
+    await pressButton('Download the story');
+  }
+
+  it('plays every page offline after a restart', async () => {
+    const { device, restartApp } = await renderStory();
+    await downloadStory();
+    await findButton('Remove download');
+    device.setState({ isOnline: false });
+    await restartApp(STORY_ROUTE);
+
+    await startNarration();
+    for (let pageIndex = 0; pageIndex < 6; pageIndex++) await advanceTime();
+
+    expect(screen.getByText('The end')).toBeOnTheScreen();
+  });
+
+  it('resumes at the page that failed', async () => {
+    const { narrate, createNarration, listRequestedPages } = await renderStory();
+    narrate.mockImplementationOnce(createNarration).mockRejectedValueOnce(new ApiError('timeout'));
+    await downloadStory();
+
+    await pressButton('Try again');
+    await findButton('Remove download');
+
+    expect(listRequestedPages()).toEqual([0, 1, 1, 2, 3, 4, 5]);
+  });
+
+  it('deletes the files of a removed download', async () => {
+    const { files } = await renderStory();
+    await downloadStory();
+
+    await pressButton('Remove download');
+
+    expect(files.size).toBe(0);
   });
 });

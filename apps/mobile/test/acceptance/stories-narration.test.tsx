@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { FAKE_NARRATION_DURATION_MS } from '../../dev/fakes/narration-service';
+import { createSilentWav } from '../../dev/fakes/silent-wav';
+import { NARRATION_TIMEOUT_MS } from '../../src/features/play/stories/narration/fetch-narration';
 import { createPendingRequest } from '../pending-request';
 import {
   advanceTime,
@@ -101,6 +103,16 @@ describe('playback', () => {
     expect(playFile).toHaveBeenCalledTimes(1);
   });
 
+  it('pauses while a cited hadith is open', async () => {
+    const { playFile } = await renderStory({ route: '/stories/ismail' });
+    await startNarration();
+
+    await pressControl('link', /3364/);
+    await advanceTime();
+
+    expect(playFile).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps the screen on only while it plays', async () => {
     const { device } = await renderStory();
     await startNarration();
@@ -155,11 +167,42 @@ describe('downloads', () => {
     },
   );
 
-  it('explains that the language has no voice', async () => {
+  it('offers a retry when the voice hangs for 30 seconds', async () => {
+    await renderStory({ aiService: { narrate: createPendingRequest() } });
+    await pressButton('Listen');
+
+    await advanceTime(NARRATION_TIMEOUT_MS);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
+  it('reports an empty clip instead of turning the page', async () => {
+    const { narrate, createNarration } = await renderStory();
+    narrate.mockImplementation(async (...parameters) => ({
+      ...(await createNarration(...parameters)),
+      wavBase64: Buffer.from(createSilentWav(0)).toString('base64'),
+    }));
+
+    await pressButton('Listen');
+    await findButton('Try again');
+
+    expect(screen.getByText('Page 1 of 6')).toBeOnTheScreen();
+  });
+});
+
+describe('voice languages', () => {
+  it('does not offer to listen in a language that has no voice', async () => {
     await renderStory({ settings: { language: 'so' } });
+    await findPageText(0, 'so');
 
-    await pressButton('Dhegayso');
+    expect(screen.queryByRole('button', { name: /^Dhegayso/ })).toBeNull();
+  });
 
-    expect(await screen.findByText(/weli cod akhriya looma hayo/)).toBeOnTheScreen();
+  it('offers to listen in a language that the server has added', async () => {
+    const getServerInfo = async () => ({ voiceLanguages: ['so'] });
+
+    await renderStory({ settings: { language: 'so' }, aiService: { getServerInfo } });
+
+    expect(await findButton('Dhegayso')).toBeOnTheScreen();
   });
 });

@@ -38,7 +38,7 @@ describe('library', () => {
   it('replaces a link to an unknown story', async () => {
     await renderApp({ route: '/stories/unknown' });
 
-    expect(await screen.findByRole('button', { name: /^Muhammad ﷺ/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Adam/ })).toBeOnTheScreen();
   });
 
   it('continues the story in progress at its saved page', async () => {
@@ -155,13 +155,13 @@ describe('progress', () => {
     await findPageText(0);
     await restartApp('/stories');
 
-    expect(await screen.findByText('1 of 12 finished')).toBeOnTheScreen();
+    expect(await screen.findByText('1 of 25 finished')).toBeOnTheScreen();
   });
 
   it('offers the next story on the closing page', async () => {
     await renderApp({
-      route: '/stories/adam',
-      seed: createProgressSeeder({ storyId: 'adam', page: 5 }),
+      route: '/stories/idris',
+      seed: createProgressSeeder({ storyId: 'idris', page: 1 }),
     });
     await pressButton('Next page');
 
@@ -169,4 +169,16 @@ describe('progress', () => {
 
     expect(await findPageText(0)).toBeOnTheScreen();
   });
+});
+
+it('ends with three questions and counts the right answers', async () => {
+  await renderApp({ route: '/stories/nuh', seed: createProgressSeeder({ page: 5 }) });
+  await pressButton('Next page');
+
+  for (const option of ['950', 'They helped', 'Judi']) {
+    await pressControl('radio', option);
+    await pressButton('Continue');
+  }
+
+  expect(screen.getByText('2 of 3 right')).toBeOnTheScreen();
 });

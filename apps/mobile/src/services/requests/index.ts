@@ -1,5 +1,5 @@
 export { ReportButton } from './report-button';
-export { RequestErrorNotice } from './request-error-notice';
+export { RequestErrorLine, RequestErrorNotice } from './request-error-notice';
 export {
   classifyError,
   useAiRequest,

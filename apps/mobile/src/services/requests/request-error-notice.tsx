@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Row, StarBadge, Text, useAnnouncement } from '../../ui';
+import { Button, Card, Column, Icon, Row, StarBadge, Text, useAnnouncement } from '../../ui';
 import type { RequestErrorCode } from './use-request';
 import { useRetryMessage } from './use-retry-message';
 
@@ -26,10 +26,36 @@ function hasOwnMessage(code: RequestErrorCode): code is keyof typeof ERROR_ICONS
   return code in ERROR_ICONS;
 }
 
-interface RequestErrorNoticeProps {
+function getMessageKey(code: RequestErrorCode): keyof typeof ERROR_ICONS {
+  return hasOwnMessage(code) ? code : 'server_error';
+}
+
+interface RequestError {
   code: RequestErrorCode;
   /** When a limit ends, in epoch milliseconds. */
   retryTime?: number;
+}
+
+/** The failure in a few words, for a screen that has no room for the card and has its own retry. */
+export function RequestErrorLine({ code, retryTime }: RequestError): ReactNode {
+  const { t } = useTranslation('requests');
+  const messageKey = getMessageKey(code);
+  // The title of a device error does not say what to do.
+  const summary =
+    code === 'device_error' ? t('errors.device_error.message') : t(`errors.${messageKey}.title`);
+  const message = useRetryMessage(retryTime) ?? summary;
+  useAnnouncement(message);
+  return (
+    <Row role="alert" gap="sm">
+      <Icon icon={ERROR_ICONS[messageKey]} size={18} color="warning" />
+      <Text variant="caption" weight="medium" color="warning">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+interface RequestErrorNoticeProps extends RequestError {
   onRetry: () => void;
 }
 
@@ -39,7 +65,7 @@ export function RequestErrorNotice({
   onRetry,
 }: RequestErrorNoticeProps): ReactNode {
   const { t } = useTranslation(['requests', 'common']);
-  const messageKey = hasOwnMessage(code) ? code : 'server_error';
+  const messageKey = getMessageKey(code);
   const title = t(`errors.${messageKey}.title`);
   const retryMessage = useRetryMessage(retryTime);
   useAnnouncement(title);

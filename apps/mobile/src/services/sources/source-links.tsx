@@ -8,8 +8,14 @@ import { openVerse } from './open-verse';
 import { SourceCard } from './source-card';
 import { useSourceLabel } from './use-source-label';
 
+interface SourceLinksProps {
+  sourceRefs: readonly string[];
+  /** Called when a source is about to cover the screen. */
+  onOpen?: () => void;
+}
+
 /** Compact references. A verse opens in the reader, and a hadith opens its bundled summary. */
-export function SourceLinks({ sourceRefs }: { sourceRefs: readonly string[] }): ReactNode {
+export function SourceLinks({ sourceRefs, onOpen }: SourceLinksProps): ReactNode {
   const { t } = useTranslation('sources');
   const getSourceLabel = useSourceLabel();
   const [openHadith, setOpenHadith] = useState<string>();
@@ -23,7 +29,11 @@ export function SourceLinks({ sourceRefs }: { sourceRefs: readonly string[] }): 
             key={sourceRef}
             role="link"
             aria-label={label}
-            onPress={() => (range ? openVerse(range) : setOpenHadith(sourceRef))}
+            onPress={() => {
+              onOpen?.();
+              if (range) openVerse(range);
+              else setOpenHadith(sourceRef);
+            }}
             style={{ minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' }}
           >
             <Badge

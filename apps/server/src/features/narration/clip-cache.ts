@@ -1,6 +1,9 @@
 import { hash } from 'node:crypto';
 import pLimit, { type LimitFunction } from 'p-limit';
+import { ApiError } from '../../http/api-error';
 import type { ServerContext } from '../../server-context';
+
+const WAV_HEADER_BYTES = 44;
 
 interface ClipRequest {
   pageKey: string;
@@ -34,6 +37,8 @@ export function createClipCache({ config, database, models }: ServerContext): Cl
     if (storedClip) return { wav: storedClip.wav, isCached: true };
 
     const wav = await models.speech.synthesizeSpeech({ text, voiceName }, signal);
+    if (wav.length <= WAV_HEADER_BYTES)
+      throw new ApiError('model_error', `clip of ${pageKey} has no samples`);
     await database
       .insertInto('narration_clips')
       .values({ page_key: pageKey, fingerprint, wav })

@@ -40,6 +40,15 @@ describe('POST /v1/narration', () => {
     ]);
   });
 
+  it('does not cache a clip without samples', async () => {
+    synthesizeSpeech.mockResolvedValueOnce(encodeWav(new Int16Array(), 24_000));
+    await readEvents(await postNarration());
+
+    const [event] = await readEvents(await postNarration());
+
+    expect(event).toMatchObject({ data: { wavBase64: WAV.toString('base64') } });
+  });
+
   it('sends the model the page with its honorifics written out', async () => {
     await readEvents(await postNarration());
 

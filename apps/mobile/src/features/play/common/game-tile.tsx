@@ -36,7 +36,7 @@ export function GameTile({
       aria-valuetext={statusLabel}
       accessibilityHint={subtitle}
       onPress={() => router.navigate(route)}
-      style={styles.tile}
+      style={styles.tile(width > TILE_ARTWORK_SIZE.width)}
     >
       <View aria-hidden style={{ aspectRatio: width / height }}>
         <Svg
@@ -61,7 +61,7 @@ export function GameTile({
   );
 }
 
-/** Lays out `GameTile`s two to a row. A tile that is alone in its row takes the full width. */
+/** Lays out `GameTile`s two to a row. A wide tile, or one alone in its row, takes the full width. */
 export function TileGrid({ children }: { children: ReactNode }): ReactNode {
   return (
     <Row align="stretch" wraps>
@@ -71,7 +71,7 @@ export function TileGrid({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  tile: { flexGrow: 1, flexBasis: '40%' },
+  tile: (isWide: boolean) => ({ flexGrow: 1, flexBasis: isWide ? '100%' : '40%' }),
   labels: {
     flexGrow: 1,
     justifyContent: 'space-between',

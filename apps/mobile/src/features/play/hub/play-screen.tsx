@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { GemBalance } from '../../../services/wallet';
 import { TabScreen } from '../../../ui';
 import { ILLUSTRATION_COLORS } from '../../../ui/artwork';
-import { GameTile, TileGrid } from '../common';
+import { GameTile, Motif, TileGrid } from '../common';
 import { CardFan } from '../memory-match';
 import { ScoredGameTile } from './scored-game-tile';
 import {
   BuilderArtwork,
   JigsawArtwork,
+  LettersArtwork,
   MillionaireArtwork,
   ScrambleArtwork,
   SpotArtwork,
@@ -39,7 +40,8 @@ export function PlayScreen(): ReactNode {
           route="/memory-match"
           artwork={
             <CardFan
-              motifs={['lantern', 'lantern']}
+              leftFace={<Motif name="lantern" x={0} y={0} />}
+              rightFace={<Motif name="lantern" x={0} y={0} />}
               faceColor={ILLUSTRATION_COLORS.ivory}
               backColor={ILLUSTRATION_COLORS.teal}
             />
@@ -68,6 +70,13 @@ export function PlayScreen(): ReactNode {
           subtitle={t('stories.subtitle')}
           route="/stories"
           artwork={<StoriesArtwork />}
+          artworkSize={WIDE_ARTWORK_SIZE}
+        />
+        <GameTile
+          title={t('letters.title')}
+          subtitle={t('letters.subtitle')}
+          route="/letters"
+          artwork={<LettersArtwork />}
           artworkSize={WIDE_ARTWORK_SIZE}
         />
       </TileGrid>

@@ -9,7 +9,7 @@ import {
   Star,
   Stroke,
 } from '../../../ui/artwork';
-import { Motif, TILE_ARTWORK_SIZE, TileBackground } from '../common';
+import { LetterOutline, Motif, TILE_ARTWORK_SIZE, TileBackground } from '../common';
 
 export const WIDE_ARTWORK_SIZE = { width: 360, height: 120 };
 
@@ -183,6 +183,29 @@ export function StoriesArtwork(): ReactNode {
         </G>
       ))}
       <Motif name="dhow" x={180} y={46} scale={0.78} />
+    </>
+  );
+}
+
+const ALPHABET_TILES = [
+  { name: 'alif', transform: 'translate(312 56) rotate(6)', color: ILLUSTRATION_COLORS.teal },
+  { name: 'ba', transform: 'translate(246 66) rotate(-5)', color: ILLUSTRATION_COLORS.terracotta },
+  { name: 'ta', transform: 'translate(180 54) rotate(3)', color: ILLUSTRATION_COLORS.lapis },
+  { name: 'tha', transform: 'translate(114 66) rotate(-6)', color: ILLUSTRATION_COLORS.green },
+  { name: 'jim', transform: 'translate(48 56) rotate(5)', color: ILLUSTRATION_COLORS.dusk },
+] as const;
+
+export function LettersArtwork(): ReactNode {
+  return (
+    <>
+      <Rect {...WIDE_ARTWORK_SIZE} fill={ILLUSTRATION_COLORS.gold} />
+      <Path d={createStarPath(180, 60, 130)} fill={ILLUSTRATION_COLORS.white} fillOpacity={0.2} />
+      {ALPHABET_TILES.map(({ name, transform, color }) => (
+        <G key={name} transform={`${transform} scale(0.48)`}>
+          <Rect x={-58} y={-66} width={116} height={132} rx={16} fill={color} />
+          <LetterOutline name={name} color={ILLUSTRATION_COLORS.ivory} />
+        </G>
+      ))}
     </>
   );
 }

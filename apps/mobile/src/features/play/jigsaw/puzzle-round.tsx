@@ -15,6 +15,7 @@ import {
 import type { GridSize } from './grid';
 import type { Landmark } from './landmarks';
 import { PlayArea } from './play-area';
+import { getPuzzleLevel } from './puzzle-level';
 import { computeScore, isPuzzleComplete } from './puzzle-reducer';
 import { PuzzleResult } from './puzzle-result';
 import { usePuzzle } from './use-puzzle';
@@ -35,7 +36,8 @@ export function PuzzleRound({ landmark, gridSize, onPlayAgain }: PuzzleRoundProp
   const isComplete = isPuzzleComplete(puzzle);
   const elapsedSeconds = useElapsedSeconds(!isComplete);
   const score = computeScore(puzzle, elapsedSeconds);
-  const savedScore = useSavedScore({ game: 'puzzle', level: gridSize, score, isComplete });
+  const level = getPuzzleLevel(landmark.id, gridSize);
+  const savedScore = useSavedScore({ game: 'puzzle', level, score, isComplete });
   const isResultVisible = useIsResultVisible(isComplete);
   const [isPreviewShown, setIsPreviewShown] = useState(false);
 

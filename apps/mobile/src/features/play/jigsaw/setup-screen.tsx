@@ -7,18 +7,18 @@ import { Badge, Button, Chip, Row, Screen, Text } from '../../../ui';
 import { useBestScore, useGameLabels } from '../common';
 import { GRID_SIZES, type GridSize } from './grid';
 import { LandmarkCard } from './landmark-card';
+import type { Landmark } from './landmarks';
+import { getPuzzleLevel } from './puzzle-level';
 import { useRouteLandmark } from './use-route-landmark';
 import { useSolvedPuzzles } from './use-solved-puzzles';
 
-export function SetupScreen(): ReactNode {
+function PuzzleSetup({ landmark }: { landmark: Landmark }): ReactNode {
   const { t } = useTranslation('play/jigsaw');
   const gameLabels = useGameLabels();
   const router = useRouter();
-  const landmark = useRouteLandmark();
   const { getSolvedSizes } = useSolvedPuzzles();
   const [gridSize, setGridSize] = useState<GridSize>(3);
-  const bestScore = useBestScore('puzzle', gridSize);
-  if (!landmark) return <Redirect href="/jigsaw" />;
+  const bestScore = useBestScore('puzzle', getPuzzleLevel(landmark.id, gridSize));
 
   const footer = (
     <>
@@ -53,4 +53,9 @@ export function SetupScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+export function SetupScreen(): ReactNode {
+  const landmark = useRouteLandmark();
+  return landmark ? <PuzzleSetup landmark={landmark} /> : <Redirect href="/jigsaw" />;
 }

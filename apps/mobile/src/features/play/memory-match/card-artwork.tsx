@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import { createStarPath } from '../../../ui';
 import { ILLUSTRATION_COLORS, Star } from '../../../ui/artwork';
-import { Motif, TileBackground, type MotifName } from '../common';
+import { TileBackground } from '../common';
 
 /** SVG content that fits a 100-unit square centred on the origin. */
 export function CardBackOrnament(): ReactNode {
@@ -57,25 +57,27 @@ function FannedCard({ angle, color, children }: FannedCardProps): ReactNode {
 }
 
 interface CardFanProps {
-  /** The first two are drawn, on either side of a face-down card. */
-  motifs: readonly MotifName[];
+  /** SVG content of the cards on either side of a face-down card. */
+  leftFace: ReactNode;
+  rightFace: ReactNode;
   faceColor: string;
   backColor: string;
 }
 
 /** Tile artwork of three cards. */
-export function CardFan({ motifs, faceColor, backColor }: CardFanProps): ReactNode {
+export function CardFan({ leftFace, rightFace, faceColor, backColor }: CardFanProps): ReactNode {
   return (
     <>
       <TileBackground color={backColor} />
       <FannedCard angle={0} color={backColor}>
         <CardBackOrnament />
       </FannedCard>
-      {motifs.slice(0, 2).map((motif, index) => (
-        <FannedCard key={index} angle={index === 0 ? -13 : 13} color={faceColor}>
-          <Motif name={motif} x={0} y={0} />
-        </FannedCard>
-      ))}
+      <FannedCard angle={-13} color={faceColor}>
+        {leftFace}
+      </FannedCard>
+      <FannedCard angle={13} color={faceColor}>
+        {rightFace}
+      </FannedCard>
     </>
   );
 }

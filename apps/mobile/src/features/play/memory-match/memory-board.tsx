@@ -21,11 +21,12 @@ export function MemoryBoard({ state, cardSet, onFlip }: MemoryBoardProps): React
   const { width, height, onLayout } = useBoardArea();
   const cardWidth = computeCardLength(width);
   const cardHeight = Math.min(computeCardLength(height), cardWidth * MAX_CARD_HEIGHT_RATIO);
-  const cards = state.cards.map((motif, cardIndex) => (
+  const cards = state.cards.map((pair, cardIndex) => (
     <MemoryCard
       key={cardIndex}
       cardIndex={cardIndex}
-      motif={motif}
+      pair={pair}
+      isFirstOfPair={state.cards.indexOf(pair) === cardIndex}
       status={getCardStatus(state, cardIndex)}
       cardSet={cardSet}
       width={cardWidth}

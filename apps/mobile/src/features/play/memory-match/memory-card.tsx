@@ -4,25 +4,28 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 import { Touchable, useAnnouncement } from '../../../ui';
-import { CheckMark, Motif, type MotifName, useGameLabels } from '../common';
+import { CheckMark, Motif } from '../common';
 import { CardBackOrnament } from './card-artwork';
+import type { CardPair } from './card-pair';
 import type { CardSet } from './card-sets';
 import { FlipView } from './flip-view';
 import type { CardStatus } from './memory-reducer';
+import { TextFace } from './text-face';
+import { usePairName } from './use-pair-name';
 
-function CardSurface({ color, children }: { color: string; children: ReactNode }): ReactNode {
+function CardDrawing({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View style={styles.surface(color)}>
-      <Svg width="100%" height="100%" viewBox="-58 -58 116 116">
-        {children}
-      </Svg>
-    </View>
+    <Svg width="100%" height="100%" viewBox="-58 -58 116 116">
+      {children}
+    </Svg>
   );
 }
 
 interface MemoryCardProps {
   cardIndex: number;
-  motif: MotifName;
+  pair: CardPair;
+  /** The first card of a text pair shows the Arabic. */
+  isFirstOfPair: boolean;
   status: CardStatus;
   cardSet: CardSet;
   width: number;
@@ -32,7 +35,8 @@ interface MemoryCardProps {
 
 export const MemoryCard = memo(function MemoryCard({
   cardIndex,
-  motif,
+  pair,
+  isFirstOfPair,
   status,
   cardSet,
   width,
@@ -40,10 +44,10 @@ export const MemoryCard = memo(function MemoryCard({
   onFlip,
 }: MemoryCardProps): ReactNode {
   const { t } = useTranslation('play/memory-match');
-  const gameLabels = useGameLabels();
+  const getPairName = usePairName();
   const label = t(`card.${status}`, {
     number: cardIndex + 1,
-    name: gameLabels.getMotifName(motif),
+    name: getPairName(pair),
   });
   const isFaceUp = status !== 'hidden';
   useAnnouncement(isFaceUp ? label : undefined);
@@ -53,14 +57,22 @@ export const MemoryCard = memo(function MemoryCard({
       <FlipView
         isFaceUp={isFaceUp}
         back={
-          <CardSurface color={cardSet.backColor}>
-            <CardBackOrnament />
-          </CardSurface>
+          <View style={styles.surface(cardSet.backColor)}>
+            <CardDrawing>
+              <CardBackOrnament />
+            </CardDrawing>
+          </View>
         }
         face={
-          <CardSurface color={cardSet.faceColor}>
-            <Motif name={motif} x={0} y={0} />
-          </CardSurface>
+          <View style={styles.surface(cardSet.faceColor)}>
+            {typeof pair === 'string' ? (
+              <CardDrawing>
+                <Motif name={pair} x={0} y={0} />
+              </CardDrawing>
+            ) : (
+              <TextFace pair={pair} isArabic={isFirstOfPair} />
+            )}
+          </View>
         }
       />
       {status === 'matched' && <CheckMark />}
@@ -71,6 +83,7 @@ export const MemoryCard = memo(function MemoryCard({
 const styles = StyleSheet.create((theme) => ({
   surface: (backgroundColor: string) => ({
     flex: 1,
+    justifyContent: 'center',
     borderRadius: theme.radius.md,
     borderWidth: 1,
     borderColor: theme.colors.border,

@@ -10,7 +10,7 @@ import {
   string,
 } from 'fast-check';
 import seedrandom from 'seedrandom';
-import { CARD_SETS } from './card-sets';
+import { CARD_SETS, listPairs } from './card-sets';
 import {
   computeScore,
   countMoves,
@@ -24,12 +24,12 @@ const PROPERTY_OPTIONS = { seed: 9, numRuns: 300 };
 const ORDERED_STATE = {
   cards: ['bee', 'bee', 'cat', 'cat'],
   revealedIndexes: [],
-  matchedMotifs: [],
+  matchedPairs: [],
   flipCount: 0,
 };
 
 const stateArbitrary = record({ cardSet: constantFrom(...CARD_SETS), seed: string() }).map(
-  ({ cardSet, seed }) => createMemoryState(cardSet.motifs, seedrandom(seed)),
+  ({ cardSet, seed }) => createMemoryState(listPairs(cardSet), seedrandom(seed)),
 );
 const actionsArbitrary = array(
   oneof(
@@ -52,19 +52,19 @@ function listStatuses(state) {
 /** Starts with the pair of a card that is already face up. */
 function matchAllPairs(state) {
   const { cards, revealedIndexes } = state;
-  const motifs = new Set([...revealedIndexes.map((cardIndex) => cards[cardIndex]), ...cards]);
+  const pairs = new Set([...revealedIndexes.map((cardIndex) => cards[cardIndex]), ...cards]);
   return flipCards(
     state,
-    [...motifs].flatMap((motif) => [cards.indexOf(motif), cards.lastIndexOf(motif)]),
+    [...pairs].flatMap((pair) => [cards.indexOf(pair), cards.lastIndexOf(pair)]),
   );
 }
 
 describe('every generated round', () => {
-  it('has eight motifs, each on two cards', () => {
+  it('has eight pairs, each on two cards', () => {
     assert(
       property(stateArbitrary, ({ cards }) => {
         const cardCounts = [...new Set(cards)].map(
-          (motif) => cards.filter((card) => card === motif).length,
+          (pair) => cards.filter((card) => card === pair).length,
         );
 
         expect(cardCounts).toEqual(Array(8).fill(2));

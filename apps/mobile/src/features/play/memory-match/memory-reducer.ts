@@ -1,5 +1,6 @@
 import type { RandomSource } from '../../../ports/random-source';
-import { deductPenalty, shuffleItems, type MotifName } from '../common';
+import { deductPenalty, shuffleItems } from '../common';
+import type { CardPair } from './card-pair';
 
 export const GRID_SIZE = 4;
 export const PAIR_COUNT = GRID_SIZE ** 2 / 2;
@@ -8,11 +9,11 @@ const PENALTY_PER_MISMATCH = 15;
 const PENALTY_PER_SECOND = 1;
 
 export interface MemoryState {
-  cards: MotifName[];
+  cards: CardPair[];
   /** The unmatched cards that are face up: none, one, or the two of a mismatch. */
   revealedIndexes: number[];
   /** In the order in which they were matched. */
-  matchedMotifs: MotifName[];
+  matchedPairs: CardPair[];
   flipCount: number;
 }
 
@@ -21,20 +22,20 @@ type MemoryAction = { type: 'flip'; cardIndex: number } | { type: 'hideMismatch'
 export type CardStatus = 'hidden' | 'revealed' | 'matched';
 
 export function createMemoryState(
-  motifs: readonly MotifName[],
+  pairs: readonly CardPair[],
   randomSource: RandomSource,
 ): MemoryState {
-  const selectedMotifs = shuffleItems(motifs, randomSource).slice(0, PAIR_COUNT);
+  const selectedPairs = shuffleItems(pairs, randomSource).slice(0, PAIR_COUNT);
   return {
-    cards: shuffleItems([...selectedMotifs, ...selectedMotifs], randomSource),
+    cards: shuffleItems([...selectedPairs, ...selectedPairs], randomSource),
     revealedIndexes: [],
-    matchedMotifs: [],
+    matchedPairs: [],
     flipCount: 0,
   };
 }
 
 export function getCardStatus(state: MemoryState, cardIndex: number): CardStatus {
-  if (state.matchedMotifs.some((motif) => motif === state.cards[cardIndex])) return 'matched';
+  if (state.matchedPairs.some((pair) => pair === state.cards[cardIndex])) return 'matched';
   return state.revealedIndexes.includes(cardIndex) ? 'revealed' : 'hidden';
 }
 
@@ -43,7 +44,7 @@ export function hasMismatch(state: MemoryState): boolean {
 }
 
 export function isRoundComplete(state: MemoryState): boolean {
-  return state.matchedMotifs.length === PAIR_COUNT;
+  return state.matchedPairs.length === PAIR_COUNT;
 }
 
 export function countMoves(state: MemoryState): number {
@@ -51,19 +52,19 @@ export function countMoves(state: MemoryState): number {
 }
 
 export function computeScore(state: MemoryState, elapsedSeconds: number): number {
-  const mismatchCount = countMoves(state) - state.matchedMotifs.length;
+  const mismatchCount = countMoves(state) - state.matchedPairs.length;
   return deductPenalty(mismatchCount * PENALTY_PER_MISMATCH + elapsedSeconds * PENALTY_PER_SECOND);
 }
 
 function flipCard(state: MemoryState, cardIndex: number): MemoryState {
-  const motif = state.cards[cardIndex];
-  if (!motif || hasMismatch(state) || getCardStatus(state, cardIndex) !== 'hidden') return state;
+  const pair = state.cards[cardIndex];
+  if (!pair || hasMismatch(state) || getCardStatus(state, cardIndex) !== 'hidden') return state;
 
-  const isMatch = state.revealedIndexes.some((index) => state.cards[index] === motif);
+  const isMatch = state.revealedIndexes.some((index) => state.cards[index] === pair);
   return {
     ...state,
     revealedIndexes: isMatch ? [] : [...state.revealedIndexes, cardIndex],
-    matchedMotifs: isMatch ? [...state.matchedMotifs, motif] : state.matchedMotifs,
+    matchedPairs: isMatch ? [...state.matchedPairs, pair] : state.matchedPairs,
     flipCount: state.flipCount + 1,
   };
 }

@@ -9,13 +9,16 @@ import {
   GameResult,
   LevelRoute,
   PopIn,
+  RoundGuard,
   StatisticsRow,
   useGameLabels,
 } from '../common';
 import { CARD_SETS, type CardSet } from './card-sets';
+import { MatchedNames } from './matched-names';
 import { MemoryBoard } from './memory-board';
-import { countMoves, PAIR_COUNT } from './memory-reducer';
+import { countMoves, isRoundComplete, PAIR_COUNT } from './memory-reducer';
 import { useMemoryRound } from './use-memory-round';
+import { usePairName } from './use-pair-name';
 
 const PICKER_ROUTE = '/memory-match';
 
@@ -27,12 +30,14 @@ interface MemoryRoundProps {
 function MemoryRound({ cardSet, onPlayAgain }: MemoryRoundProps): ReactNode {
   const { t } = useTranslation('play/memory-match');
   const gameLabels = useGameLabels();
+  const getPairName = usePairName();
   const title = cardSet.title[useLanguage()];
   const { state, elapsedSeconds, savedScore, isResultVisible, flipCard } = useMemoryRound(cardSet);
   const moves = { label: t('moves'), value: String(countMoves(state)) };
-  const pairs = { label: t('pairs'), value: `${state.matchedMotifs.length}/${PAIR_COUNT}` };
+  const pairs = { label: t('pairs'), value: `${state.matchedPairs.length}/${PAIR_COUNT}` };
   const time = { label: gameLabels.time, value: formatDuration(elapsedSeconds) };
-  const lastMatch = state.matchedMotifs.at(-1);
+  const lastMatch = state.matchedPairs.at(-1);
+  const prompt = typeof cardSet.deck === 'string' ? t(`deckPrompts.${cardSet.deck}`) : t('prompt');
 
   if (isResultVisible) {
     return (
@@ -45,18 +50,21 @@ function MemoryRound({ cardSet, onPlayAgain }: MemoryRoundProps): ReactNode {
         statistics={[moves, time]}
         onPlayAgain={onPlayAgain}
         secondaryAction={{ label: t('otherCards'), onPress: () => router.dismissTo(PICKER_ROUTE) }}
-      />
+      >
+        {cardSet.deck === 'namesOfAllah' && <MatchedNames pairs={state.matchedPairs} />}
+      </GameResult>
     );
   }
   return (
     <Screen title={title} layout="fixed">
       <StatisticsRow statistics={[moves, pairs, time]} />
       <MemoryBoard state={state} cardSet={cardSet} onFlip={flipCard} />
-      <PopIn key={lastMatch}>
+      <PopIn key={state.matchedPairs.length}>
         <Text variant="label" color={lastMatch ? 'success' : 'textMuted'} isCentered>
-          {lastMatch ? t('match', { name: gameLabels.getMotifName(lastMatch) }) : t('prompt')}
+          {lastMatch ? t('match', { name: getPairName(lastMatch) }) : prompt}
         </Text>
       </PopIn>
+      <RoundGuard isInProgress={countMoves(state) > 0 && !isRoundComplete(state)} />
     </Screen>
   );
 }

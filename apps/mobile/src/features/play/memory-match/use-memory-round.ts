@@ -7,7 +7,7 @@ import {
   useSavedScore,
   type SavedScore,
 } from '../common';
-import type { CardSet } from './card-sets';
+import { listPairs, type CardSet } from './card-sets';
 import {
   computeScore,
   createMemoryState,
@@ -29,8 +29,8 @@ interface MemoryRound {
 
 export function useMemoryRound(cardSet: CardSet): MemoryRound {
   const { randomSource } = useDependencies();
-  const [state, dispatch] = useReducer(reduceMemoryState, cardSet.motifs, (motifs) =>
-    createMemoryState(motifs, randomSource),
+  const [state, dispatch] = useReducer(reduceMemoryState, listPairs(cardSet), (pairs) =>
+    createMemoryState(pairs, randomSource),
   );
   const isComplete = isRoundComplete(state);
   const elapsedSeconds = useElapsedSeconds(state.flipCount > 0 && !isComplete);
@@ -39,7 +39,7 @@ export function useMemoryRound(cardSet: CardSet): MemoryRound {
   const isMismatchVisible = hasMismatch(state);
 
   useHapticCounter(state.flipCount, 'selection');
-  useHapticCounter(state.matchedMotifs.length, 'success');
+  useHapticCounter(state.matchedPairs.length, 'success');
   useEffect(() => {
     if (!isMismatchVisible) return;
     const timer = setTimeout(() => dispatch({ type: 'hideMismatch' }), MISMATCH_DURATION_MS);

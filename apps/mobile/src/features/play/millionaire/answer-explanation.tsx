@@ -4,8 +4,8 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useLanguage } from '../../../i18n/language-context';
 import { SourceLinks } from '../../../services/sources';
 import { Card, Row, spacing, Text, useAnnouncement } from '../../../ui';
+import { useIsCompact } from '../common';
 import type { Question } from './question-schema';
-import { useIsCompact } from './use-is-compact';
 
 const CARD_STYLE = { gap: spacing.none, padding: spacing.md, paddingTop: spacing.none };
 

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useLanguage } from '../../../i18n/language-context';
 import { Row } from '../../../ui';
-import { OptionButton } from './option-button';
+import { OptionButton, useIsCompact } from '../common';
 import { formatOption } from './question-schema';
 import { getCurrentQuestion, getOptionStatus, type QuizRound } from './quiz-round';
-import { useIsCompact } from './use-is-compact';
 
 const STAGGER_MS = 70;
 

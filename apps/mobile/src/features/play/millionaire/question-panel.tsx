@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useLanguage } from '../../../i18n/language-context';
 import { HeroPanel, Icon, Row, spacing, Text, useAnnouncement } from '../../../ui';
-import { useGameLabels } from '../common';
+import { useGameLabels, useIsCompact } from '../common';
 import { getLevelPoints, LEVEL_COUNT } from './ladder';
 import { LadderArches } from './ladder-arches';
 import { getCurrentQuestion, isLifelineActive, type QuizRound } from './quiz-round';
-import { useIsCompact } from './use-is-compact';
 
 const REGULAR_PANEL_STYLE = { flexGrow: 1, gap: spacing.sm, padding: spacing.lg };
 const COMPACT_PANEL_STYLE = { flexGrow: 1, gap: spacing.none, padding: spacing.md };
@@ -30,7 +29,9 @@ export function QuestionPanel({ round }: { round: QuizRound }): ReactNode {
           {t('progress', { level: round.level, total: LEVEL_COUNT })}
         </Text>
         <Text variant="caption" weight="bold" color="onHero">
-          {gameLabels.formatPoints(getLevelPoints(round.level))}
+          {round.mode === 'practice'
+            ? t('practice.title')
+            : gameLabels.formatPoints(getLevelPoints(round.level))}
         </Text>
       </Row>
       <Animated.View

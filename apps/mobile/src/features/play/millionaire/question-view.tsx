@@ -37,8 +37,8 @@ function PrimaryAction({ round, dispatch }: QuestionViewProps): ReactNode {
 export function QuestionView({ round, dispatch }: QuestionViewProps): ReactNode {
   const { t } = useTranslation('play/millionaire');
   const [openSheet, setOpenSheet] = useState<'ladder' | 'stop'>();
-  // Only the result screen saves the score, so going back with points offers to finish the round.
-  usePreventRemove(round.score > 0, () => setOpenSheet('stop'));
+  const isPractice = round.mode === 'practice';
+  usePreventRemove(isPractice ? round.level > 1 : round.score > 0, () => setOpenSheet('stop'));
 
   const { phase } = round;
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -79,7 +79,7 @@ export function QuestionView({ round, dispatch }: QuestionViewProps): ReactNode 
       {openSheet === 'stop' && (
         <ConfirmSheet
           title={t('stop.title')}
-          message={t('stop.message', { score: round.score })}
+          message={isPractice ? t('practice.stop') : t('stop.message', { score: round.score })}
           confirmLabel={t('stop.confirm')}
           onConfirm={finishRound}
           onClose={closeSheet}

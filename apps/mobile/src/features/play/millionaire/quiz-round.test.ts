@@ -14,8 +14,8 @@ import { selectQuestions } from './select-questions';
 const PROPERTY_OPTIONS = { seed: 9, numRuns: 200 };
 const levelArbitrary = fc.constantFrom(...LEVELS);
 
-function createRound(seed = 0) {
-  return createQuizRound(selectQuestions(listQuestions(), [], seedrandom(String(seed))));
+function createRound(seed = 0, mode = 'scored') {
+  return createQuizRound(selectQuestions(listQuestions(), [], seedrandom(String(seed))), mode);
 }
 
 function submitAnswer(round, { isCorrect }) {
@@ -135,4 +135,16 @@ it('does not apply 50:50 to the replacement of a skipped question', () => {
   const round = ['fiftyFifty', 'skip'].reduce(applyLifeline, createRound());
 
   expect(listRemainingOptions(round)).toHaveLength(4);
+});
+
+describe('practice', () => {
+  it('continues after a wrong answer', () => {
+    const round = submitAnswer(createRound(0, 'practice'), { isCorrect: false });
+
+    expect(reduceQuizRound(round, { type: 'advanceLevel' }).level).toBe(2);
+  });
+
+  it('awards no points', () => {
+    expect(submitAnswer(createRound(0, 'practice'), { isCorrect: true }).score).toBe(0);
+  });
 });

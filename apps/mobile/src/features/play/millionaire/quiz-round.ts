@@ -1,8 +1,12 @@
+import type { OptionStatus } from '../common';
 import { getLevelPoints, getSafePoints, LEVEL_COUNT } from './ladder';
 import type { LevelQuestions, ShuffledQuestion } from './select-questions';
 
 export const LIFELINES = ['fiftyFifty', 'hint', 'skip'] as const;
 export type Lifeline = (typeof LIFELINES)[number];
+
+/** A practice round has no points, and continues after a wrong answer. */
+export type QuizMode = 'scored' | 'practice';
 
 export type QuizOutcome = 'won' | 'lost' | 'stopped';
 
@@ -12,9 +16,11 @@ type QuizPhase =
   | { status: 'finished'; outcome: QuizOutcome };
 
 export interface QuizRound {
+  mode: QuizMode;
   levelQuestions: LevelQuestions[];
   level: number;
   correctCount: number;
+  missedQuestions: ShuffledQuestion[];
   /** The points that the player keeps if the round ends now. */
   score: number;
   /** The ID of the question on which each used lifeline was used. */
@@ -29,13 +35,13 @@ export type QuizAction =
   | { type: 'advanceLevel' }
   | { type: 'finishRound' };
 
-export type OptionStatus = 'idle' | 'selected' | 'removed' | 'correct' | 'wrong';
-
-export function createQuizRound(levelQuestions: LevelQuestions[]): QuizRound {
+export function createQuizRound(levelQuestions: LevelQuestions[], mode: QuizMode): QuizRound {
   return {
+    mode,
     levelQuestions,
     level: 1,
     correctCount: 0,
+    missedQuestions: [],
     score: 0,
     lifelineQuestionIds: {},
     phase: { status: 'asking' },
@@ -58,8 +64,10 @@ export function isLifelineActive(round: QuizRound, lifeline: Lifeline): boolean 
   return round.lifelineQuestionIds[lifeline] === getCurrentQuestion(round).id;
 }
 
-export function hasNextLevel({ phase, level }: QuizRound): boolean {
-  return phase.status === 'answered' && phase.isCorrect && level < LEVEL_COUNT;
+export function hasNextLevel({ mode, phase, level }: QuizRound): boolean {
+  return (
+    phase.status === 'answered' && (phase.isCorrect || mode === 'practice') && level < LEVEL_COUNT
+  );
 }
 
 export function getOptionStatus(round: QuizRound, optionIndex: number): OptionStatus {
@@ -79,14 +87,21 @@ function selectOption(round: QuizRound, optionIndex: number): QuizRound {
   return { ...round, phase: { status: 'asking', selectedIndex: optionIndex } };
 }
 
+function computeScore({ mode, level, correctCount }: QuizRound, isCorrect: boolean): number {
+  if (mode === 'practice') return 0;
+  return isCorrect ? getLevelPoints(level) : getSafePoints(correctCount);
+}
+
 function confirmAnswer(round: QuizRound): QuizRound {
   if (round.phase.status !== 'asking' || round.phase.selectedIndex === undefined) return round;
   const { selectedIndex } = round.phase;
-  const isCorrect = selectedIndex === getCurrentQuestion(round).answerIndex;
+  const question = getCurrentQuestion(round);
+  const isCorrect = selectedIndex === question.answerIndex;
   return {
     ...round,
-    correctCount: isCorrect ? round.level : round.correctCount,
-    score: isCorrect ? getLevelPoints(round.level) : getSafePoints(round.correctCount),
+    correctCount: isCorrect ? round.correctCount + 1 : round.correctCount,
+    missedQuestions: isCorrect ? round.missedQuestions : [...round.missedQuestions, question],
+    score: computeScore(round, isCorrect),
     phase: { status: 'answered', selectedIndex, isCorrect },
   };
 }

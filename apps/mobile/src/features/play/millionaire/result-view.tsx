@@ -1,23 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GameResult, useSavedScore } from '../common';
+import { GameResult, type SavedScore } from '../common';
 import { LEVEL_COUNT, listPassedSafeLevels } from './ladder';
-import { isLifelineUsed, LIFELINES, type QuizOutcome, type QuizRound } from './quiz-round';
+import {
+  isLifelineUsed,
+  LIFELINES,
+  type QuizMode,
+  type QuizOutcome,
+  type QuizRound,
+} from './quiz-round';
 
 interface ResultViewProps {
   round: QuizRound;
   outcome: QuizOutcome;
-  onPlayAgain: () => void;
+  savedScore: SavedScore;
+  onStart: (mode: QuizMode) => void;
 }
 
-export function ResultView({ round, outcome, onPlayAgain }: ResultViewProps): ReactNode {
+export function ResultView({ round, outcome, savedScore, onStart }: ResultViewProps): ReactNode {
   const { t } = useTranslation('play/millionaire');
-  const savedScore = useSavedScore({
-    game: 'millionaire',
-    level: round.correctCount,
-    score: round.score,
-    isComplete: true,
-  });
   const usedLifelines = LIFELINES.filter((lifeline) => isLifelineUsed(round, lifeline));
   return (
     <GameResult
@@ -35,7 +36,8 @@ export function ResultView({ round, outcome, onPlayAgain }: ResultViewProps): Re
         },
       ]}
       starCount={listPassedSafeLevels(round.correctCount).length}
-      onPlayAgain={onPlayAgain}
+      onPlayAgain={() => onStart('scored')}
+      secondaryAction={{ label: t('practice.title'), onPress: () => onStart('practice') }}
     />
   );
 }

@@ -10,6 +10,7 @@ import {
   getCurrentQuestion,
   reduceQuizRound,
   type QuizAction,
+  type QuizMode,
   type QuizRound,
 } from './quiz-round';
 import { selectQuestions } from './select-questions';
@@ -19,7 +20,9 @@ const seenQuestionIdsSetting = defineSetting('seenQuestionIds', z.array(z.string
 interface MillionaireGame {
   /** Undefined before the first round. */
   round: QuizRound | undefined;
-  startRound: () => void;
+  /** Increases with each round that is started. */
+  roundCount: number;
+  startRound: (mode: QuizMode) => void;
   dispatch: (action: QuizAction) => void;
 }
 
@@ -32,6 +35,7 @@ export function useMillionaire(): MillionaireGame {
   const { haptics, randomSource } = useDependencies();
   const [seenIds, setSeenIds] = useSetting(seenQuestionIdsSetting);
   const [round, setRound] = useState<QuizRound>();
+  const [roundCount, setRoundCount] = useState(0);
 
   function updateRound(nextRound: QuizRound): void {
     if (nextRound === round) return;
@@ -41,13 +45,14 @@ export function useMillionaire(): MillionaireGame {
     if (id !== seenIds.at(-1)) setSeenIds(appendSeenId(seenIds, id));
   }
 
-  function startRound(): void {
-    updateRound(createQuizRound(selectQuestions(listQuestions(), seenIds, randomSource)));
+  function startRound(mode: QuizMode): void {
+    setRoundCount(roundCount + 1);
+    updateRound(createQuizRound(selectQuestions(listQuestions(), seenIds, randomSource), mode));
   }
 
   function dispatchAction(action: QuizAction): void {
     if (round) updateRound(reduceQuizRound(round, action));
   }
 
-  return { round, startRound, dispatch: dispatchAction };
+  return { round, roundCount, startRound, dispatch: dispatchAction };
 }

@@ -1,5 +1,4 @@
 import {
-  containsCell,
   findMergedCell,
   listColumns,
   mergeCells,
@@ -7,6 +6,7 @@ import {
   type Region,
 } from './merge-cells';
 import {
+  COLUMN_COUNT,
   getCell,
   getCellIndex,
   getCellPosition,
@@ -22,7 +22,7 @@ export type NeighborKind = 'sky' | 'ground' | 'masonry' | 'roof' | 'dome' | 'min
 
 /** Everything that determines one drawing. All fields are primitive, so `memo` can compare them. */
 export interface Piece extends Region {
-  /** A `support` is the open arch that fills an empty cell under a part, so that nothing floats. */
+  /** A `support` is the open arch that fills an empty cell under a part, in that part's colour. */
   variant: Variant | 'support';
   color: PaintColor;
   above: NeighborKind;
@@ -31,7 +31,19 @@ export interface Piece extends Region {
   right: NeighborKind;
 }
 
-const SUPPORT = { variant: 'support', color: 'ivory', columnSpan: 1, rowSpan: 1 } as const;
+const SUPPORT = { variant: 'support', columnSpan: 1, rowSpan: 1 } as const;
+
+/** The object that covers `cellIndex`, or else the one that the support in that cell carries. */
+export function findCoveringOrCarriedObject(
+  mergedCells: MergedCell[],
+  cellIndex: number,
+): MergedCell | undefined {
+  if (cellIndex < 0) return undefined;
+  return (
+    findMergedCell(mergedCells, cellIndex) ??
+    findCoveringOrCarriedObject(mergedCells, cellIndex - COLUMN_COUNT)
+  );
+}
 
 function classifyCell(
   grid: MosqueGrid,
@@ -42,18 +54,18 @@ function classifyCell(
   const part = findMergedCell(mergedCells, cellIndex)?.part;
   if (part === 'dome' || part === 'minaret') return part;
   if (part) return isMasonry(getCell(grid, column, row - 1)) ? 'masonry' : 'roof';
-  const isUnderPart = mergedCells.some(
-    (region) => region.row < row && containsCell(region, column, region.row),
-  );
-  return isUnderPart ? 'support' : 'sky';
+  return findCoveringOrCarriedObject(mergedCells, cellIndex) ? 'support' : 'sky';
 }
 
 export function layoutPieces(grid: MosqueGrid): Piece[] {
   const mergedCells = mergeCells(grid);
   const neighbors = grid.map((_, cellIndex) => classifyCell(grid, mergedCells, cellIndex));
-  const supports = neighbors.flatMap((neighbor, cellIndex) =>
-    neighbor === 'support' ? { ...SUPPORT, ...getCellPosition(cellIndex) } : [],
-  );
+  const supports = neighbors.flatMap((neighbor, cellIndex) => {
+    const color = findCoveringOrCarriedObject(mergedCells, cellIndex)?.color;
+    return neighbor === 'support' && color
+      ? { ...SUPPORT, ...getCellPosition(cellIndex), color }
+      : [];
+  });
 
   function getNeighbor(column: number, row: number): NeighborKind {
     if (row === ROW_COUNT) return 'ground';

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { formatDuration } from '../../../i18n/format-duration';
 import { useLanguage } from '../../../i18n/language-context';
 import { IconButton, Screen } from '../../../ui';
-import { computeStarCount, GameResult, LevelRoute, useGameLabels } from '../common';
+import { computeStarCount, GameResult, LevelRoute, RoundGuard, useGameLabels } from '../common';
 import { RoundProgress } from './round-progress';
 import type { Scene } from './scene-schema';
 import { SCENES } from './scenes';
 import { SpotBoard } from './spot-board';
+import { isRoundComplete } from './spot-reducer';
 import { useSpotRound } from './use-spot-round';
 
 /** The last scene leads back to the first. */
@@ -66,6 +67,7 @@ function SpotRound({ scene, onPlayAgain }: SpotRoundProps): ReactNode {
         elapsedSeconds={elapsedSeconds}
       />
       <SpotBoard scene={scene} state={state} dispatch={dispatch} />
+      <RoundGuard isInProgress={state.foundIndexes.length > 0 && !isRoundComplete(state)} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import type { ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { LeaveChildModeButton } from './leave-child-mode-button';
 const DESTINATIONS = [
   { name: 'quran', route: '/quran', icon: BookOpen, tone: 'primary' },
   { name: 'stories', route: '/stories', icon: Sailboat, tone: 'accent' },
+  { name: 'letters', route: '/letters', icon: PenLine, tone: 'accent' },
   { name: 'games', route: '/play', icon: Puzzle, tone: 'primary' },
 ] as const;
 

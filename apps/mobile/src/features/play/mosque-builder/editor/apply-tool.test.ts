@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { cellIndexArbitrary, createGrid, gridArbitrary } from '../../../../../test/mosque-grids';
+import { layoutPieces } from '../layout-pieces';
 import { EMPTY_GRID, getCellIndex } from '../mosque-grid';
 import { applyTool } from './apply-tool';
 
@@ -11,6 +12,12 @@ it('paints a wide dome from a cell that it rises into', () => {
   const grid = applyTool(WIDE_DOME, DOME_TIP_INDEX, PINK_BRUSH);
 
   expect(grid.flatMap((cell) => cell?.color ?? [])).toEqual(['pink', 'pink', 'pink']);
+});
+
+it('paints a support together with the part that it carries', () => {
+  const grid = applyTool(createGrid('D......', '.......'), getCellIndex(0, 5), PINK_BRUSH);
+
+  expect(layoutPieces(grid).map(({ color }) => color)).toEqual(['pink', 'pink']);
 });
 
 it('erases a wide dome as a whole', () => {

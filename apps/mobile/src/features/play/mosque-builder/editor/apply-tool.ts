@@ -1,16 +1,16 @@
-import { containsCell, findMergedCell, mergeCells } from '../merge-cells';
+import { findCoveringOrCarriedObject } from '../layout-pieces';
+import { containsCell, findMergedCell, mergeCells, type Region } from '../merge-cells';
 import { getCellPosition, type Cell, type MosqueGrid, type PaintColor } from '../mosque-grid';
 
 export type Tool =
   { kind: 'build'; cell: Cell } | { kind: 'paint'; color: PaintColor } | { kind: 'erase' };
 
-/** Replaces every cell of the object that is drawn over `cellIndex`, such as a wide dome. */
+/** Replaces every cell of the object in `region`, such as a wide dome. */
 function updateObject(
   grid: MosqueGrid,
-  cellIndex: number,
+  region: Region | undefined,
   updateCell: (cell: Cell) => Cell | null,
 ): MosqueGrid {
-  const region = findMergedCell(mergeCells(grid), cellIndex);
   if (!region) return grid;
   return grid.map((cell, index) => {
     const { column, row } = getCellPosition(index);
@@ -19,7 +19,8 @@ function updateObject(
 }
 
 function paintObject(grid: MosqueGrid, cellIndex: number, color: PaintColor): MosqueGrid {
-  return updateObject(grid, cellIndex, (cell) => ({ ...cell, color }));
+  const region = findCoveringOrCarriedObject(mergeCells(grid), cellIndex);
+  return updateObject(grid, region, (cell) => ({ ...cell, color }));
 }
 
 function computeGrid(grid: MosqueGrid, cellIndex: number, tool: Tool): MosqueGrid {
@@ -31,7 +32,7 @@ function computeGrid(grid: MosqueGrid, cellIndex: number, tool: Tool): MosqueGri
     case 'paint':
       return paintObject(grid, cellIndex, tool.color);
     case 'erase':
-      return updateObject(grid, cellIndex, () => null);
+      return updateObject(grid, findMergedCell(mergeCells(grid), cellIndex), () => null);
   }
 }
 

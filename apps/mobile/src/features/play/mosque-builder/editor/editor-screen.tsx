@@ -89,7 +89,10 @@ function Editor({ initialDesign, isInCity }: EditorProps): ReactNode {
         </Row>
       </View>
       <EditorSheet editor={editor} />
-      <DiscardGuard texts={t('discard', { returnObjects: true })} hasDraft={autosave.hasFailed} />
+      <DiscardGuard
+        texts={t(autosave.hasFailed ? 'discard' : 'incomplete', { returnObjects: true })}
+        hasDraft={autosave.hasFailed || editor.hasIncompleteEdits}
+      />
     </Screen>
   );
 }

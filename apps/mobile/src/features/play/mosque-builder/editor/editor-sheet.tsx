@@ -1,13 +1,12 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, Text, TextField } from '../../../../ui';
+import { Button, Sheet, Text } from '../../../../ui';
+import { NameSheet } from './name-sheet';
 import type { MosqueEditor } from './use-mosque-editor';
 
-const MAX_NAME_LENGTH = 40;
-
 export function EditorSheet({ editor }: { editor: MosqueEditor }): ReactNode {
-  const { t } = useTranslation(['play/mosque-builder', 'common']);
+  const { t } = useTranslation('play/mosque-builder');
   const router = useRouter();
 
   function closeSheet(): void {
@@ -28,22 +27,5 @@ export function EditorSheet({ editor }: { editor: MosqueEditor }): ReactNode {
       </Sheet>
     );
   }
-  const isFinishing = editor.sheetName === 'finish';
-  const submitName = isFinishing ? editor.addToCity : closeSheet;
-  return (
-    <Sheet title={t('name.title')} onClose={closeSheet}>
-      <TextField
-        label={t('name.label')}
-        placeholder={t('name.default')}
-        value={editor.nameText}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={editor.setNameText}
-        onSubmitEditing={submitName}
-      />
-      <Button label={isFinishing ? t('finish.addToCity') : t('common:done')} onPress={submitName} />
-    </Sheet>
-  );
+  return <NameSheet editor={editor} onClose={closeSheet} />;
 }

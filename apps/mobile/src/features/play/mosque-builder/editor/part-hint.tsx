@@ -3,14 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text, useAnnouncement } from '../../../../ui';
+import { layoutPieces } from '../layout-pieces';
 import type { MosqueGrid } from '../mosque-grid';
 import type { EditorMode } from './editor-reducer';
 
-/** Explains the selected part until the mosque has one. Touches pass through to the grid. */
+function needsHint(mode: EditorMode, grid: MosqueGrid): boolean {
+  if (mode === 'paint') return false;
+  if (mode === 'erase') return layoutPieces(grid).some(({ variant }) => variant === 'support');
+  return !grid.some((cell) => cell?.part === mode);
+}
+
+/**
+ * Explains the selected part until the mosque has one, and how to erase a support. Touches pass
+ * through to the grid.
+ */
 export function PartHint({ mode, grid }: { mode: EditorMode; grid: MosqueGrid }): ReactNode {
   const { t } = useTranslation('play/mosque-builder');
-  const isHidden = mode === 'paint' || mode === 'erase' || grid.some((cell) => cell?.part === mode);
-  const hint = t(`hints.${mode}`);
+  const isHidden = !needsHint(mode, grid);
+  const hint = mode === 'erase' ? t('hints.support') : t(`hints.${mode}`);
   useAnnouncement(isHidden ? undefined : hint);
 
   if (isHidden) return null;

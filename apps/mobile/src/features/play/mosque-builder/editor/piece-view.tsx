@@ -7,6 +7,8 @@ import { CELL_UNITS } from '../artwork/shape';
 import type { Piece } from '../layout-pieces';
 
 const DROP_ANIMATION = FadeInUp.duration(140);
+/** Sets an automatic support apart from the parts that the user placed. */
+const SUPPORT_STYLE = { opacity: 0.4 };
 
 function getTopRow({ row, rowSpan }: Piece): number {
   return row - rowSpan + 1;
@@ -18,7 +20,13 @@ function PieceDrawing({ piece }: { piece: Piece }): ReactNode {
     .map((cellCount) => cellCount * CELL_UNITS)
     .join(' ');
   return (
-    <Svg width="100%" height="100%" viewBox={viewBox} preserveAspectRatio="none">
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={viewBox}
+      preserveAspectRatio="none"
+      style={piece.variant === 'support' && SUPPORT_STYLE}
+    >
       <LayerPaths layers={drawPieces([piece])} />
     </Svg>
   );

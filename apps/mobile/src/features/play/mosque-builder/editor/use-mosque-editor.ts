@@ -26,6 +26,8 @@ export interface MosqueEditor {
   setNameText: (text: string) => void;
   displayName: string;
   autosave: Autosave;
+  /** True while the edits leave a mosque of the city incomplete. Such edits are not saved. */
+  hasIncompleteEdits: boolean;
   sheetName?: EditorSheetName;
   setSheetName: (sheetName?: EditorSheetName) => void;
   /** Says what the mosque lacks, or takes the next step towards the city. */
@@ -40,10 +42,17 @@ export function useMosqueEditor(initialDesign: MosqueDesign, isInCity: boolean):
   const repository = useMosqueRepository();
   const showToast = useToast();
   const showFailure = useFailureToast();
-  const [state, dispatchAction] = useReducer(reduceEditor, initialDesign.grid, createEditorState);
+  const [initialGrid] = useState(initialDesign.grid);
+  const [state, dispatchAction] = useReducer(reduceEditor, initialGrid, createEditorState);
   const [nameText, setNameText] = useState(initialDesign.name);
   const [sheetName, setSheetName] = useState<EditorSheetName>();
-  const design = { id: initialDesign.id, name: normalizeName(nameText), grid: state.grid };
+  const hasIncompleteEdits =
+    isInCity && state.grid !== initialGrid && findMissingSection(state.grid) !== undefined;
+  const design = {
+    id: initialDesign.id,
+    name: normalizeName(nameText),
+    grid: hasIncompleteEdits ? initialGrid : state.grid,
+  };
   const displayName = useDisplayName(design.name);
   const autosave = useAutosave(design);
 
@@ -91,6 +100,7 @@ export function useMosqueEditor(initialDesign: MosqueDesign, isInCity: boolean):
     setNameText,
     displayName,
     autosave,
+    hasIncompleteEdits,
     sheetName,
     setSheetName,
     finishMosque,

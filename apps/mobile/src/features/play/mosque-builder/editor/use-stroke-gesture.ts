@@ -2,33 +2,33 @@ import { useMemo, type Dispatch } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getCellIndex } from '../mosque-grid';
 import type { EditorAction } from './editor-reducer';
+import { listCrossedCells, type Point } from './list-crossed-cells';
 
-function findCellIndex({ x, y }: { x: number; y: number }, cellSize: number): number | undefined {
-  'worklet';
-  return getCellIndex(Math.floor(x / cellSize), Math.floor(y / cellSize));
-}
-
-/** A drag over the grid. It dispatches once for each cell that it enters, not once a frame. */
+/** A drag over the grid. It dispatches once for each cell that it crosses, also between frames. */
 export function useStrokeGesture(cellSize: number, dispatch: Dispatch<EditorAction>): PanGesture {
+  const lastPoint = useSharedValue<Point>({ x: 0, y: 0 });
   const lastCellIndex = useSharedValue<number | undefined>(undefined);
-  return useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('mosque-stroke')
-        .maxPointers(1)
-        .onBegin((event) => lastCellIndex.set(findCellIndex(event, cellSize)))
-        .onStart(() => {
-          const cellIndex = lastCellIndex.get();
-          if (cellIndex !== undefined) scheduleOnRN(dispatch, { type: 'startStroke', cellIndex });
-        })
-        .onUpdate((event) => {
-          const cellIndex = findCellIndex(event, cellSize);
-          if (cellIndex === undefined || cellIndex === lastCellIndex.get()) return;
-          lastCellIndex.set(cellIndex);
-          scheduleOnRN(dispatch, { type: 'extendStroke', cellIndex });
-        }),
-    [cellSize, dispatch, lastCellIndex],
-  );
+  return useMemo(() => {
+    function extendStroke({ x, y }: Point): void {
+      'worklet';
+      for (const cellIndex of listCrossedCells(lastPoint.get(), { x, y }, cellSize)) {
+        if (cellIndex === lastCellIndex.get()) continue;
+        const type = lastCellIndex.get() === undefined ? 'startStroke' : 'extendStroke';
+        lastCellIndex.set(cellIndex);
+        scheduleOnRN(dispatch, { type, cellIndex });
+      }
+      lastPoint.set({ x, y });
+    }
+
+    return Gesture.Pan()
+      .withTestId('mosque-stroke')
+      .maxPointers(1)
+      .onBegin(({ x, y }) => {
+        lastPoint.set({ x, y });
+        lastCellIndex.set(undefined);
+      })
+      .onStart(extendStroke)
+      .onUpdate(extendStroke);
+  }, [cellSize, dispatch, lastCellIndex, lastPoint]);
 }

@@ -26,7 +26,6 @@ export function NarrationButton({ narration }: { narration: NarrationControls })
   if (state.status === 'playing') {
     return <Button label={t('narration.pause')} icon={Pause} onPress={pause} style={FILL_STYLE} />;
   }
-  const isOffline = state.status === 'error' && state.code === 'offline';
-  const label = isOffline ? t('common:retry') : t('narration.play');
+  const label = state.status === 'error' ? t('common:retry') : t('narration.play');
   return <Button label={label} icon={Play} onPress={play} style={FILL_STYLE} />;
 }

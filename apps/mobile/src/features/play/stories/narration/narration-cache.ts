@@ -3,6 +3,7 @@ import type { Narration } from '@companion/contracts/narration';
 import { listStories } from '@companion/stories/catalog';
 import { loadStoryPages } from '@companion/stories/story-pages';
 import type { Dependencies } from '../../../../ports/dependencies';
+import { computeDownloadPath } from './story-downloads';
 
 interface NarrationCacheOptions extends Pick<Dependencies, 'cryptography' | 'fileStore'> {
   /** The voice of the latest download, which lets a lookup work without the server. */
@@ -12,6 +13,7 @@ interface NarrationCacheOptions extends Pick<Dependencies, 'cryptography' | 'fil
 
 /** Audio files by text, language and voice. Both methods return a path in the file store. */
 export interface NarrationCache {
+  /** Also finds a page of a downloaded story. */
   findAudio(text: string, language: Language): Promise<string | undefined>;
   /** Audio in a new voice deletes the files of the previous voice. */
   storeAudio(narration: Narration, language: Language): Promise<string>;
@@ -41,6 +43,8 @@ export function createNarrationCache({
 
   return {
     async findAudio(text, language) {
+      const downloadPath = await computeDownloadPath({ cryptography }, text, language);
+      if (fileStore.hasFile(downloadPath)) return downloadPath;
       if (currentVoiceName === null) return undefined;
       const path = await computePath(text, language, currentVoiceName);
       return fileStore.hasFile(path) ? path : undefined;

@@ -2,6 +2,7 @@ import type { NarrationRequest } from '@companion/contracts/narration';
 import { loadStoryPages } from '@companion/stories/story-pages';
 import { ApiError } from '../../../../ports/api-error';
 import type { Dependencies } from '../../../../ports/dependencies';
+import { fetchNarration } from './fetch-narration';
 import type { NarrationCache } from './narration-cache';
 
 export interface NarrationLoader {
@@ -36,7 +37,7 @@ export function createNarrationLoader(
     const cachedPath = await cache.findAudio(page.text[language], language);
     if (cachedPath !== undefined) return cachedPath;
     if (!(await connectivity.isOnline())) throw new ApiError('offline');
-    return cache.storeAudio(await aiService.narrate(request, signal), language);
+    return cache.storeAudio(await fetchNarration(aiService, request, signal), language);
   }
 
   function abortDownload(): void {

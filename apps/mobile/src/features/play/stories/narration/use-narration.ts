@@ -19,11 +19,17 @@ export interface NarrationControls {
   pause: () => void;
 }
 
+interface NarrationListener {
+  /** `fraction` is the share of the page that has been spoken. */
+  onProgress: (fraction: number) => void;
+  onPageEnd: () => void;
+}
+
 /** Narrates the page at `pageIndex`, and continues on each new page until it is paused. */
 export function useNarration(
   story: Story,
   pageIndex: number,
-  onPageEnd: () => void,
+  { onProgress, onPageEnd }: NarrationListener,
 ): NarrationControls {
   const { audioPlayer, connectivity, fileStore, keepAwake } = useDependencies();
   const language = useLanguage();
@@ -57,6 +63,7 @@ export function useNarration(
     setState({ status: 'playing' });
     playbackRef.current = audioPlayer.playFile(fileStore.getUri(path), {
       onPlayingChange: (isPlaying) => setState({ status: isPlaying ? 'playing' : 'paused' }),
+      onProgress,
       onFinish() {
         // A player can report a pause just before it reports the end.
         setState({ status: 'loading' });

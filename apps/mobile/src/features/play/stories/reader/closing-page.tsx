@@ -2,12 +2,13 @@ import { listStories } from '@companion/stories/catalog';
 import type { Story } from '@companion/stories/story-schema';
 import { router } from 'expo-router';
 import BookCheck from 'lucide-react-native/icons/book-check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useLanguage } from '../../../../i18n/language-context';
-import { Button, EmptyState } from '../../../../ui';
+import { Button, Column, EmptyState, spacing } from '../../../../ui';
 import { StoryRow } from '../story-row';
+import { StoryQuiz } from './story-quiz';
 
 interface ClosingPageProps {
   story: Story;
@@ -17,11 +18,23 @@ interface ClosingPageProps {
 export function ClosingPage({ story, onReadAgain }: ClosingPageProps): ReactNode {
   const { t } = useTranslation('play/stories');
   const language = useLanguage();
+  const [correctCount, setCorrectCount] = useState<number>();
   const stories = listStories();
   const nextStory = stories[stories.indexOf(story) + 1];
   return (
     <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
-      <EmptyState icon={BookCheck} title={story.title[language]} message={t('closing.message')}>
+      {correctCount === undefined ? (
+        <Column style={{ flexGrow: 1, padding: spacing.lg }}>
+          <StoryQuiz storyId={story.id} onFinish={setCorrectCount} />
+        </Column>
+      ) : (
+        <EmptyState
+          icon={BookCheck}
+          title={t('closing.score', { correct: correctCount })}
+          message={t('closing.message')}
+        />
+      )}
+      <Column gap="sm" style={{ padding: spacing.lg }}>
         {nextStory ? (
           <StoryRow
             story={nextStory}
@@ -32,7 +45,7 @@ export function ClosingPage({ story, onReadAgain }: ClosingPageProps): ReactNode
           <Button label={t('closing.allStories')} onPress={() => router.dismissTo('/stories')} />
         )}
         <Button variant="secondary" label={t('closing.readAgain')} onPress={onReadAgain} />
-      </EmptyState>
+      </Column>
     </ScrollView>
   );
 }

@@ -6,19 +6,24 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Text, useAnnouncement } from '../../../../ui';
 import { NarrationButton } from '../narration/narration-button';
 import { NarrationNotice } from '../narration/narration-notice';
-import { useNarration } from '../narration/use-narration';
+import type { NarrationControls } from '../narration/use-narration';
 
 interface ReaderControlsProps {
   story: Story;
   pageIndex: number;
+  /** Undefined when the language has no voice. */
+  narration: NarrationControls | undefined;
   onOpenPage: (pageIndex: number) => void;
 }
 
-export function ReaderControls({ story, pageIndex, onOpenPage }: ReaderControlsProps): ReactNode {
+export function ReaderControls({
+  story,
+  pageIndex,
+  narration,
+  onOpenPage,
+}: ReaderControlsProps): ReactNode {
   const { t } = useTranslation('play/stories');
   const isClosingPage = pageIndex === story.pageCount;
-  const openNextPage = (): void => onOpenPage(pageIndex + 1);
-  const narration = useNarration(story, pageIndex, openNextPage);
   const positionLabel = isClosingPage
     ? t('closing.title')
     : t('pagePosition', { page: pageIndex + 1, total: story.pageCount });
@@ -26,18 +31,14 @@ export function ReaderControls({ story, pageIndex, onOpenPage }: ReaderControlsP
 
   return (
     <>
-      {narration.state.status === 'error' && (
-        <NarrationNotice
-          code={narration.state.code}
-          retryTime={narration.state.retryTime}
-          onRetry={narration.play}
-        />
+      {narration?.state.status === 'error' && (
+        <NarrationNotice code={narration.state.code} retryTime={narration.state.retryTime} />
       )}
       <Row justify="space-between">
         <Text variant="micro" color="textMuted">
           {positionLabel}
         </Text>
-        {!isClosingPage && (
+        {narration && !isClosingPage && (
           <Text variant="micro" color="textMuted">
             {t('narration.disclosure')}
           </Text>
@@ -52,14 +53,14 @@ export function ReaderControls({ story, pageIndex, onOpenPage }: ReaderControlsP
           isDisabled={pageIndex === 0}
           onPress={() => onOpenPage(pageIndex - 1)}
         />
-        {!isClosingPage && <NarrationButton narration={narration} />}
+        {narration && !isClosingPage && <NarrationButton narration={narration} />}
         <IconButton
           variant="secondary"
           icon={ChevronRight}
           isDirectional
           label={t('nextPage')}
           isDisabled={isClosingPage}
-          onPress={openNextPage}
+          onPress={() => onOpenPage(pageIndex + 1)}
         />
       </Row>
     </>

@@ -6,8 +6,9 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, Text, Touchable, type ColorName, type IconGlyph } from '../../../ui';
-import type { OptionStatus } from './quiz-round';
 import { useIsCompact } from './use-is-compact';
+
+export type OptionStatus = 'idle' | 'selected' | 'removed' | 'correct' | 'wrong';
 
 interface OptionAppearance {
   icon: IconGlyph;

@@ -1,0 +1,1 @@
+export { LETTERS } from './lessons';
