@@ -23,7 +23,7 @@ export function ExerciseView({ lesson, title, onFinish }: ExerciseViewProps): Re
   function createQuestion({ arabic, item, distractors }: Exercise): ChoiceQuestion {
     return {
       prompt: t(`prompts.${lesson.kind}`),
-      figure: <ArabicPanel arabic={arabic} />,
+      figure: <ArabicPanel kind={lesson.kind} arabic={arabic} />,
       answer: item.name[language],
       distractors: distractors.map(({ name }) => name[language]),
     };

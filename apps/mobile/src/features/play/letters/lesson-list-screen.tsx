@@ -40,15 +40,11 @@ export function LessonListScreen(): ReactNode {
         <Text variant="heading" color="onHero">
           {t('introduction')}
         </Text>
-        <ProgressBar
-          label={progressLabel}
-          fraction={finishedCount / LESSONS.length}
-          color="ornament"
-        />
         <Text variant="caption" color="onHeroMuted">
           {progressLabel}
         </Text>
       </HeroPanel>
+      <ProgressBar label={progressLabel} fraction={finishedCount / LESSONS.length} />
       {LESSON_KINDS.map((kind) => (
         <Section key={kind} title={t(`kinds.${kind}`)}>
           <TileGrid>

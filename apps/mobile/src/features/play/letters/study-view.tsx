@@ -57,7 +57,7 @@ export function StudyView({ lesson, title, onFinish }: StudyViewProps): ReactNod
       {/* The key scrolls each item to its top. */}
       <ScrollView key={itemIndex} contentContainerStyle={{ gap: spacing.lg, padding: spacing.lg }}>
         <ProgressBar label={title} fraction={(itemIndex + 1) / lesson.items.length} />
-        <ArabicPanel arabic={item.arabic} caption={item.name[language]} />
+        <ArabicPanel kind={lesson.kind} arabic={item.arabic} caption={item.name[language]} />
         <Column gap="none" align="center">
           <Text variant="lead" isCentered>
             {item.description[language]}

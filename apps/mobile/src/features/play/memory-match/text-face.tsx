@@ -9,7 +9,7 @@ const CARD_TEXT_PROPS = {
   isCentered: true,
   allowFontScaling: false,
   adjustsFontSizeToFit: true,
-  style: { color: ILLUSTRATION_COLORS.night },
+  style: { color: ILLUSTRATION_COLORS.night, paddingHorizontal: 3 },
 };
 
 export function TextFace({ pair, isArabic }: { pair: TextPair; isArabic: boolean }): ReactNode {

@@ -13,7 +13,6 @@ export async function fetchNarration(
   request: NarrationRequest,
   signal: AbortSignal,
 ): Promise<Narration> {
-  // Hermes has neither AbortSignal.any nor AbortSignal.timeout.
   const abortController = new AbortController();
   const abortRequest = (): void => abortController.abort();
   const timer = setTimeout(abortRequest, NARRATION_TIMEOUT_MS);

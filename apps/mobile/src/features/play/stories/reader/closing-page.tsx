@@ -5,7 +5,6 @@ import BookCheck from 'lucide-react-native/icons/book-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useLanguage } from '../../../../i18n/language-context';
 import { Button, Column, EmptyState, spacing } from '../../../../ui';
 import { StoryRow } from '../story-row';
 import { StoryQuiz } from './story-quiz';
@@ -17,7 +16,6 @@ interface ClosingPageProps {
 
 export function ClosingPage({ story, onReadAgain }: ClosingPageProps): ReactNode {
   const { t } = useTranslation('play/stories');
-  const language = useLanguage();
   const [correctCount, setCorrectCount] = useState<number>();
   const stories = listStories();
   const nextStory = stories[stories.indexOf(story) + 1];
