@@ -5,9 +5,9 @@ import { questionPackSchema } from './question-schema';
 
 const questions = listQuestions();
 
-it.each(LEVELS)('has at least 15 questions at level %i', (level) => {
+it.each(LEVELS)('has at least 25 questions at level %i', (level) => {
   expect(questions.filter((question) => question.level === level).length).toBeGreaterThanOrEqual(
-    15,
+    25,
   );
 });
 
@@ -17,6 +17,24 @@ it('has a unique ID for each question', () => {
 
 it.each(LANGUAGES)('has a unique prompt for each question in %s', (language) => {
   expect(new Set(questions.map(({ prompt }) => prompt[language])).size).toBe(questions.length);
+});
+
+it.each([
+  ['ms', /a\.s\.|r\.a\./],
+  ['so', /\((CS|RC)\)/],
+])('has an honorific in %s wherever Urdu has one', (language, honorificPattern) => {
+  const texts = questions
+    .flatMap(({ prompt, answer, distractors, hint, explanation }) => [
+      prompt,
+      answer,
+      ...distractors,
+      hint,
+      explanation,
+    ])
+    .filter((text) => /\u0611|\u0613/.test(text.ur))
+    .map((text) => text[language]);
+
+  expect(texts.filter((text) => !honorificPattern.test(text))).toEqual([]);
 });
 
 it.each([
