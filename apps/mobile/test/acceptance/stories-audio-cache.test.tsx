@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { trimNarrationFiles } from '../../src/features/play/stories/narration/narration-storage';
 import { ApiError } from '../../src/ports/api-error';
 import {
   advanceTime,
@@ -115,6 +116,16 @@ describe('whole-story download', () => {
     await findButton('Remove download');
 
     expect(listRequestedPages()).toEqual([0, 1, 1, 2, 3, 4, 5]);
+  });
+
+  it('keeps a download when the cache is trimmed', async () => {
+    const { dependencies, files } = await renderStory();
+    await downloadStory();
+    await findButton('Remove download');
+
+    await trimNarrationFiles(dependencies.fileStore, 0);
+
+    expect(files.size).toBe(6);
   });
 
   it('deletes the files of a removed download', async () => {

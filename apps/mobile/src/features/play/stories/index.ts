@@ -1,5 +1,5 @@
 export {
+  deleteNarrationFiles,
   MAX_NARRATION_BYTE_COUNT,
   measureNarrationFiles,
-  trimNarrationFiles,
 } from './narration/narration-storage';

@@ -12,9 +12,9 @@ import {
   useFormatBytes,
 } from '../../../ui';
 import {
+  deleteNarrationFiles,
   MAX_NARRATION_BYTE_COUNT,
   measureNarrationFiles,
-  trimNarrationFiles,
 } from '../../play/stories';
 import { StoredRecitations, useRecitationByteCount } from '../../worship/recitation';
 
@@ -30,7 +30,7 @@ export function StorageScreen(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteNarration(): Promise<void> {
-    await trimNarrationFiles(fileStore, 0).catch(showFailure);
+    await deleteNarrationFiles(fileStore).catch(showFailure);
     setNarrationByteCount(measureNarrationFiles(fileStore));
   }
 

@@ -2,6 +2,7 @@ import type { Language } from '@companion/contracts/language';
 import { loadStoryPages } from '@companion/stories/story-pages';
 import type { Dependencies } from '../../../../ports/dependencies';
 import { fetchNarration } from './fetch-narration';
+import { STORY_DOWNLOAD_DIRECTORY } from './narration-storage';
 
 export interface StoryEdition {
   storyId: string;
@@ -10,13 +11,13 @@ export interface StoryEdition {
 
 type DownloadDependencies = Pick<Dependencies, 'aiService' | 'cryptography' | 'fileStore'>;
 
-/** Downloads are apart from the narration cache, so that only the user deletes them. */
 export async function computeDownloadPath(
   { cryptography }: Pick<Dependencies, 'cryptography'>,
   text: string,
   language: Language,
 ): Promise<string> {
-  return `story-downloads/${await cryptography.computeSha256(JSON.stringify([text, language]))}.wav`;
+  const hash = await cryptography.computeSha256(JSON.stringify([text, language]));
+  return `${STORY_DOWNLOAD_DIRECTORY}/${hash}.wav`;
 }
 
 function listPagePaths(
