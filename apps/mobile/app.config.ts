@@ -25,16 +25,15 @@ const BLOCKED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
 ];
 
-function assertHttpsApiUrl(): void {
-  const serverUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (!serverUrl?.startsWith('https://')) {
-    throw new Error(
-      `EXPO_PUBLIC_API_URL must be an HTTPS URL in a store build, received ${serverUrl}`,
-    );
-  }
+function assertHttpsUrl(name: string, url: string | undefined): void {
+  if (!url?.startsWith('https://'))
+    throw new Error(`${name} must be an HTTPS URL in a store build, received ${url}`);
 }
 
-if (process.env.STORE_BUILD === '1') assertHttpsApiUrl();
+if (process.env.STORE_BUILD === '1') {
+  assertHttpsUrl('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
+  assertHttpsUrl('EXPO_PUBLIC_PRIVACY_POLICY_URL', process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL);
+}
 
 const config: ExpoConfig = {
   name: 'Islamic AI Companion',
@@ -42,7 +41,6 @@ const config: ExpoConfig = {
   scheme: 'islamic-ai-companion',
   version: '1.0.0',
   platforms: ['ios', 'android'],
-  // The Qibla heading is computed in portrait device axes.
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -106,6 +104,7 @@ const config: ExpoConfig = {
       },
     ],
     './config/with-adhan-sounds.js',
+    './config/with-advance-text-width.js',
     'expo-background-task',
   ],
 };

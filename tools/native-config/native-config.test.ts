@@ -174,3 +174,20 @@ it('refuses a store build whose API URL is not HTTPS', () => {
     'EXPO_PUBLIC_API_URL must be an HTTPS URL',
   );
 });
+
+it('refuses a store build without a privacy policy', () => {
+  const environment = { STORE_BUILD: '1', EXPO_PUBLIC_API_URL: 'https://example.com' };
+
+  expect(() => runExpo(['config'], environment)).toThrow(
+    'EXPO_PUBLIC_PRIVACY_POLICY_URL must be an HTTPS URL',
+  );
+});
+
+it('wraps Android text by its advances', () => {
+  const styles = readProjectFile('android/app/src/main/res/values/styles.xml');
+
+  expect(styles).toContain('<item name="android:textViewStyle">@style/AppTextView</item>');
+  expect(styles).toMatch(
+    /<style name="AppTextView"[^>]*>\s*<item name="android:useBoundsForWidth"[^>]*>false/,
+  );
+});

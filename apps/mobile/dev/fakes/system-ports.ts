@@ -50,6 +50,7 @@ export function createFakeSystemPorts(device: SimulatedDevice): SystemPorts {
     },
     sharing: { shareText: recordSharedItem, shareFile: recordSharedItem },
     system: {
+      privacyPolicyUrl: 'https://example.com/privacy',
       getLanguageCodes: () => device.getState().languageCodes,
       openUrl: recordOpenedUrl,
       openSettings: () => recordOpenedUrl('app-settings:'),

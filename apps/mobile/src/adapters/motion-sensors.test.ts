@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Accelerometer, Magnetometer } from 'expo-sensors';
+import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { simulateMotion, type SimulatedPose } from '../../dev/fakes/simulate-motion';
 import { computeAttitude } from '../features/worship/qibla/attitude';
@@ -16,7 +16,11 @@ jest.mock('expo-sensors', () => {
     setUpdateInterval: jest.fn(),
     addListener: jest.fn(),
   });
-  return { Accelerometer: createSensor(), Magnetometer: createSensor() };
+  return {
+    Accelerometer: createSensor(),
+    DeviceMotion: { ...createSensor(), addListener: jest.fn(() => ({ remove: jest.fn() })) },
+    Magnetometer: createSensor(),
+  };
 });
 
 const accelerometer = jest.mocked(Accelerometer);
@@ -147,4 +151,16 @@ describe('subscribeToSystemHeading', () => {
 
     expect(removeSubscription).not.toHaveBeenCalled();
   });
+});
+
+it.each([90, 180, -90])('follows an Android window that is rotated by %d°', (orientation) => {
+  const listener = jest.fn();
+  createMotionSensors().subscribeToMotion(listener);
+
+  jest.mocked(DeviceMotion.addListener).mock.lastCall?.[0]({ orientation });
+  emitReading(accelerometer, { x: 0, y: 0, z: Platform.OS === 'android' ? 1 : -1 });
+  emitReading(magnetometer, { x: -20, y: 20, z: -40 });
+
+  const expectedHeading = Platform.OS === 'android' ? (405 + orientation) % 360 : 45;
+  expect(computeAttitude(listener.mock.lastCall[0]).topEdgeHeading).toBeCloseTo(expectedHeading);
 });

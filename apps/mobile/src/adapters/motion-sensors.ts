@@ -1,9 +1,12 @@
+import { normalizeDegrees } from '@companion/prayer/angles';
+import { toRadians } from '@companion/prayer/geodesy';
 import * as Location from 'expo-location';
-import { Accelerometer, Magnetometer } from 'expo-sensors';
+import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import type { MotionSensors, SystemHeading, Vector3 } from '../ports/motion-sensors';
 
 const UPDATE_INTERVAL_MS = 33;
+const ROTATION_INTERVAL_MS = 250;
 
 /** Level 2 is "medium" on Android, but on iOS it allows an error of 35°. */
 const MIN_ACCURACY_LEVEL = Platform.OS === 'android' ? 2 : 3;
@@ -11,6 +14,20 @@ const MIN_ACCURACY_LEVEL = Platform.OS === 'android' ? 2 : 3;
 /** iOS reports gravity; Android reports the opposite force, which supports the phone. */
 function toGravity({ x, y, z }: Vector3): Vector3 {
   return Platform.OS === 'android' ? { x: -x, y: -y, z: -z } : { x, y, z };
+}
+
+/** `rotation` is the device's anticlockwise turn from its natural orientation, in degrees. */
+function toWindowAxes({ x, y, z }: Vector3, rotation: number): Vector3 {
+  const sine = Math.sin(toRadians(rotation));
+  const cosine = Math.cos(toRadians(rotation));
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine, z };
+}
+
+/** Android 16 ignores the portrait lock on large screens, and its sensors ignore the window. */
+function watchWindowRotation(listener: (rotation: number) => void): { remove(): void } | undefined {
+  if (Platform.OS !== 'android') return undefined;
+  DeviceMotion.setUpdateInterval(ROTATION_INTERVAL_MS);
+  return DeviceMotion.addListener(({ orientation }) => listener(orientation));
 }
 
 async function watchSystemHeading(
@@ -28,6 +45,7 @@ async function watchSystemHeading(
 }
 
 export function createMotionSensors(): MotionSensors {
+  let windowRotation = 0;
   return {
     async isAvailable() {
       return (await Magnetometer.isAvailableAsync()) && (await Accelerometer.isAvailableAsync());
@@ -37,13 +55,17 @@ export function createMotionSensors(): MotionSensors {
       let gravity: Vector3 | undefined;
       Accelerometer.setUpdateInterval(UPDATE_INTERVAL_MS);
       Magnetometer.setUpdateInterval(UPDATE_INTERVAL_MS);
-      const accelerometerSubscription = Accelerometer.addListener((acceleration) => {
-        gravity = toGravity(acceleration);
+      const rotationSubscription = watchWindowRotation((rotation) => {
+        windowRotation = rotation;
       });
-      const magnetometerSubscription = Magnetometer.addListener(({ x, y, z }) => {
-        if (gravity) listener({ gravity, magneticField: { x, y, z } });
+      const accelerometerSubscription = Accelerometer.addListener((acceleration) => {
+        gravity = toWindowAxes(toGravity(acceleration), windowRotation);
+      });
+      const magnetometerSubscription = Magnetometer.addListener((field) => {
+        if (gravity) listener({ gravity, magneticField: toWindowAxes(field, windowRotation) });
       });
       return () => {
+        rotationSubscription?.remove();
         accelerometerSubscription.remove();
         magnetometerSubscription.remove();
       };
@@ -51,7 +73,12 @@ export function createMotionSensors(): MotionSensors {
 
     subscribeToSystemHeading(listener) {
       // The compass falls back to the motion samples when there is no system heading.
-      const pendingSubscription = watchSystemHeading(listener).catch(() => undefined);
+      const pendingSubscription = watchSystemHeading(({ magneticHeading, isAccurate }) =>
+        listener({
+          magneticHeading: normalizeDegrees(magneticHeading + windowRotation),
+          isAccurate,
+        }),
+      ).catch(() => undefined);
       return () => {
         void pendingSubscription.then((subscription) => subscription?.remove());
       };

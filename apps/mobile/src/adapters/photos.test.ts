@@ -35,7 +35,7 @@ const picker = ImagePicker as unknown as Record<
   'openCamera' | 'openPicker' | 'openCropper' | 'clean',
   jest.Mock
 >;
-const openCropper = Platform.OS === 'ios' ? picker.openCamera : picker.openCropper;
+const { openCropper } = picker;
 const ORIGINAL_IMAGE = { width: 6000, height: 3000, format: 'heic', hasExif: true };
 type SimulatedImage = typeof ORIGINAL_IMAGE;
 
@@ -103,6 +103,29 @@ it.each(['camera', 'library'] as const)(
 
 it('converts a HEIC photo to a JPEG without EXIF data', async () => {
   expect(await selectImage('library')).toMatchObject({ format: 'jpeg', hasExif: false });
+});
+
+it('reports a crop that is cancelled after taking a photo', async () => {
+  picker.openCamera.mockImplementation((options) =>
+    options.cropping ? new Promise(() => undefined) : simulatePicker(options),
+  );
+  openCropper.mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
+
+  expect(await createPhotos().selectPhoto('camera', LABELS)).toEqual({ status: 'cancelled' });
+});
+
+it('opens the crop box around the whole photo', async () => {
+  await selectImage('camera');
+
+  const [{ width, height }] = openCropper.mock.lastCall;
+  expect({ width, height }).toEqual(Platform.OS === 'ios' ? { width: 4000, height: 2000 } : {});
+});
+
+it('sets a size limit at which Android subsamples a 50-megapixel photo', async () => {
+  await selectImage('camera');
+
+  const [{ compressImageMaxWidth }] = picker.openCamera.mock.lastCall;
+  expect(compressImageMaxWidth).toBeLessThanOrEqual(8160 / 2);
 });
 
 it('lets the user crop freely', async () => {

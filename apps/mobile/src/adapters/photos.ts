@@ -9,8 +9,8 @@ type PhotoOptions = Options & { mediaType: 'photo' };
 
 /** A quality below 1 makes Android encode a new JPEG, which drops EXIF data and converts HEIC. */
 const JPEG_OPTIONS = { mediaType: 'photo', compressImageQuality: 0.9 } as const;
-/** Keeps detail for a tight crop without decoding a 100-megapixel photo in full. */
-const MAX_UNCROPPED_SIDE = 2 * MAX_IMAGE_SIDE;
+/** Android subsamples only a photo of at least twice this side; a 50-megapixel one has 8,160. */
+const MAX_UNCROPPED_SIDE = 4000;
 
 const SELECTION_BY_ERROR_CODE: Record<string, PhotoSelection> = {
   E_PICKER_CANCELLED: { status: 'cancelled' },
@@ -38,7 +38,6 @@ function createCropOptions({ title, confirm, cancel }: CropperLabels): PhotoOpti
 
 async function selectPhoto(source: PhotoSource, labels: CropperLabels): Promise<PhotoSelection> {
   try {
-    const selectImage = Platform.OS === 'ios' ? selectImageOnIos : selectImageOnAndroid;
     const { data, width, height } = await selectImage(source, createCropOptions(labels));
     if (!data) throw new Error(`image picker returned no data for source ${source}`);
     return { status: 'selected', photo: { base64: data, width, height } };
@@ -52,27 +51,19 @@ async function selectPhoto(source: PhotoSource, labels: CropperLabels): Promise<
   }
 }
 
-/** Without `width` and `height`, iOS reduces the crop to 200 x 200 pixels. */
-function selectImageOnIos(source: PhotoSource, cropOptions: PhotoOptions): Promise<Image> {
-  return openSource(source, {
-    ...cropOptions,
-    cropping: true,
-    width: MAX_IMAGE_SIDE,
-    height: MAX_IMAGE_SIDE,
-  });
-}
-
-/** Android's cropper cannot decode HEIC, and it stretches the crop to any `width` and `height`. */
-async function selectImageOnAndroid(
-  source: PhotoSource,
-  cropOptions: PhotoOptions,
-): Promise<Image> {
-  const { path } = await openSource(source, {
+/**
+ * Crops in a second call: on iOS a crop cancelled inside `openCamera` never settles, and Android's
+ * cropper cannot decode HEIC.
+ */
+async function selectImage(source: PhotoSource, cropOptions: PhotoOptions): Promise<Image> {
+  const { path, width, height } = await openSource(source, {
     ...JPEG_OPTIONS,
     compressImageMaxWidth: MAX_UNCROPPED_SIDE,
     compressImageMaxHeight: MAX_UNCROPPED_SIDE,
   });
-  return ImagePicker.openCropper({ ...cropOptions, path });
+  // iOS opens the crop box with this aspect ratio, and defaults to 200 x 200. Android stretches to it.
+  const cropSize = Platform.OS === 'ios' ? { width, height } : {};
+  return ImagePicker.openCropper({ ...cropOptions, ...cropSize, path });
 }
 
 function openSource(source: PhotoSource, options: PhotoOptions): Promise<Image> {

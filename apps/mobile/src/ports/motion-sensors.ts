@@ -1,4 +1,4 @@
-/** Device axes: x points to the right edge, y to the top edge and z out of the screen. */
+/** Window axes: x points to the right edge, y to the top edge and z out of the screen. */
 export interface Vector3 {
   x: number;
   y: number;

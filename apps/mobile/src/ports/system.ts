@@ -1,4 +1,6 @@
 export interface System {
+  /** The operator's published policy. A store build always has one. */
+  privacyPolicyUrl: string | undefined;
   /** ISO 639 codes in the user's order of preference. */
   getLanguageCodes(): string[];
   openUrl(url: string): Promise<void>;

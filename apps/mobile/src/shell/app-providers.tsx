@@ -3,6 +3,7 @@ import { SplashScreen } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DatabaseContext } from '../database/database-context';
 import { ResetContext } from '../database/reset-context';
 import { RecitationProvider } from '../features/worship/recitation';
@@ -67,9 +68,11 @@ export function AppProviders(props: AppProvidersProps): ReactNode {
   return (
     <DependenciesContext value={props.dependencies}>
       <GestureHandlerRootView>
-        <KeyboardProvider>
-          <DatabaseProviders {...props} />
-        </KeyboardProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <DatabaseProviders {...props} />
+          </KeyboardProvider>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </DependenciesContext>
   );

@@ -2,7 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, ConfirmSheet, EmptyState } from '../ui';
 import type { RecoveryChoice } from './database-recovery';
 
@@ -13,8 +13,9 @@ interface CorruptionViewProps {
 export function CorruptionView({ onReopen }: CorruptionViewProps): ReactNode {
   const { t } = useTranslation();
   const [choice, setChoice] = useState<RecoveryChoice>();
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.safeArea}>
+    <View style={{ flex: 1, paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
         <EmptyState
           icon={FileX}
@@ -47,7 +48,3 @@ export function CorruptionView({ onReopen }: CorruptionViewProps): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create((_theme, runtime) => ({
-  safeArea: { flex: 1, paddingTop: runtime.insets.top, paddingBottom: runtime.insets.bottom },
-}));

@@ -8,6 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { ChildTabGuard } from '../features/settings/parent-gate';
 import { RecitationBar } from '../features/worship/quran';
@@ -27,9 +28,10 @@ const CHILD_TABS = TABS.filter(({ routeName }) => routeName === 'index' || isChi
 /** Grows with its labels; the stock bar has a fixed height that clips Nastaliq. */
 function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const tabs = useIsChildMode() ? CHILD_TABS : TABS;
   return (
-    <View role="tablist" style={styles.bar}>
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabs.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'primary' : 'textMuted';
@@ -86,10 +88,9 @@ export function TabsLayout(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
   bar: {
     flexDirection: 'row',
-    paddingBottom: runtime.insets.bottom,
     borderTopWidth: 1,
     borderTopColor: theme.colors.border,
     backgroundColor: theme.colors.surface,

@@ -9,6 +9,7 @@ export { EmptyState } from './empty-state';
 export { HeroPanel, StarPattern } from './hero-panel';
 export { Icon, type IconGlyph } from './icon';
 export { ListGroup, ListRow } from './list-row';
+export { LiveText } from './live-text';
 export { LoadingState, Spinner } from './loading-state';
 export { Notice } from './notice';
 export { OptionList } from './option-list';

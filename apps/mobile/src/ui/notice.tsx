@@ -6,6 +6,7 @@ import { Icon, type IconGlyph } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { TONE_COLORS, type Tone } from './theme/tones';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   title?: string;
@@ -23,8 +24,9 @@ export function Notice({
   icon = Info,
   children,
 }: NoticeProps): ReactNode {
+  useAnnouncement([title, message].filter(Boolean).join('\n'));
   return (
-    <View aria-live="polite" style={styles.notice(tone)}>
+    <View style={styles.notice(tone)}>
       <Row>
         <Icon icon={icon} size={20} color={TONE_COLORS[tone].foreground} />
         <Column gap="none" fills>

@@ -3,6 +3,7 @@ import { useHeaderHeight } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from './text';
 import { spacing } from './theme/tokens';
@@ -51,9 +52,10 @@ export function Screen({ title, headerAction, footer, ...bodyProps }: ScreenProp
   const hasHeader = title !== undefined;
   // `automaticOffset` cannot measure a screen that is still being pushed, and then uses 0.
   const headerHeight = useHeaderHeight();
+  const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View style={styles.screen(!hasHeader, true)}>
+    <View style={styles.screen(hasHeader ? 0 : insets.top, insets.bottom)}>
       <Stack.Screen
         options={{
           title,
@@ -82,8 +84,9 @@ export function Screen({ title, headerAction, footer, ...bodyProps }: ScreenProp
 
 /** The root screen of a tab, with a large title. The tab bar covers the bottom inset. */
 export function TabScreen({ title, headerAction, footer, ...bodyProps }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.screen(true, false)}>
+    <View style={styles.screen(insets.top, 0)}>
       {title !== undefined && (
         <View style={styles.tabHeader}>
           <Text role="heading" variant="title">
@@ -98,11 +101,11 @@ export function TabScreen({ title, headerAction, footer, ...bodyProps }: ScreenP
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  screen: (hasTopInset: boolean, hasBottomInset: boolean) => ({
+const styles = StyleSheet.create((theme) => ({
+  screen: (paddingTop: number, paddingBottom: number) => ({
     flex: 1,
-    paddingTop: hasTopInset ? runtime.insets.top : 0,
-    paddingBottom: hasBottomInset ? runtime.insets.bottom : 0,
+    paddingTop,
+    paddingBottom,
     backgroundColor: theme.colors.background,
   }),
   tabHeader: {

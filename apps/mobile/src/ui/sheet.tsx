@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDirection } from '../i18n/language-context';
 import { IconButton } from './button';
@@ -21,6 +22,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   // A modal is a separate native root and does not inherit the app's direction.
   const direction = useDirection();
   const isBackdropGuarded = useDoubleTapGuard();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -36,9 +38,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             accessible={false}
             disabled={isBackdropGuarded}
             onPress={onClose}
-            style={styles.backdrop}
+            style={[styles.backdrop, { marginTop: insets.top }]}
           />
-          <View aria-modal style={styles.sheet}>
+          <View aria-modal style={[styles.sheet, { paddingBottom: insets.bottom }]}>
             <View style={styles.header}>
               <Text role="heading" variant="heading">
                 {title}
@@ -55,12 +57,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
   scrim: { flex: 1, backgroundColor: theme.colors.scrim },
-  backdrop: { flexGrow: 1, minHeight: runtime.insets.top + theme.spacing.xl },
+  backdrop: { flexGrow: 1, minHeight: theme.spacing.xl },
   sheet: {
     flexShrink: 1,
-    paddingBottom: runtime.insets.bottom,
     borderTopLeftRadius: theme.radius.lg,
     borderTopRightRadius: theme.radius.lg,
     backgroundColor: theme.colors.background,

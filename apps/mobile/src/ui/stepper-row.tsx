@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from './button';
 import { Column, Row } from './stack';
 import { spacing } from './theme/tokens';
+import { useChangeAnnouncement } from './use-announcement';
 
 interface StepperRowProps {
   value: number;
@@ -28,9 +29,10 @@ export function StepperRow({
   onChange,
   children,
 }: StepperRowProps): ReactNode {
+  useChangeAnnouncement(String(value));
   return (
     <Row gap="sm" style={{ padding: spacing.sm, paddingStart: spacing.lg }}>
-      <Column gap="none" align="flex-start" fills aria-live="polite">
+      <Column gap="none" align="flex-start" fills>
         {children}
       </Column>
       <IconButton

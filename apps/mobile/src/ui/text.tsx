@@ -5,20 +5,27 @@ import { useLanguage } from '../i18n/language-context';
 import { getDirection, type TextLanguage } from '../i18n/languages';
 import { localizeDigits } from '../i18n/localize-digits';
 import type { ColorName } from './theme/themes';
-import { getFontStyle, type FontOptions } from './theme/typography';
+import { getFontStyle, getOverhangStyle, type FontOptions } from './theme/typography';
+
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 interface TextProps extends NativeTextProps, Partial<FontOptions> {
   color?: ColorName;
   isCentered?: boolean;
 }
 
+/** Android ignores `writingDirection` and takes a paragraph's direction from its first letter. */
+function markRightToLeft(text: string): string {
+  return text.replace(/^(?=[^\p{L}\n]*\p{Script=Latin})/gmu, RIGHT_TO_LEFT_MARK);
+}
+
 function localizeChildren(children: ReactNode, language: TextLanguage): ReactNode {
-  if (language !== 'bn') return children;
-  return Children.map(children, (child) =>
-    typeof child === 'string' || typeof child === 'number'
-      ? localizeDigits(String(child), language)
-      : child,
-  );
+  if (language !== 'bn' && language !== 'ur') return children;
+  return Children.map(children, (child) => {
+    if (typeof child !== 'string' && typeof child !== 'number') return child;
+    const text = String(child);
+    return language === 'ur' ? markRightToLeft(text) : localizeDigits(text, language);
+  });
 }
 
 /** `language` selects the typeface, direction and digits; it defaults to the interface language. */
@@ -35,22 +42,22 @@ export function Text({
 }: TextProps): ReactNode {
   const interfaceLanguage = useLanguage();
   const font = { language: language ?? interfaceLanguage, variant, weight, scale };
-  const isTruncatedUrdu = font.language === 'ur' && textProps.numberOfLines !== undefined;
   return (
     <NativeText
       accessibilityLanguage={font.language}
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[styles.text(font, color, isCentered), isTruncatedUrdu && styles.overhang, style]}
+      style={[styles.text(font, color, isCentered), style]}
     >
       {localizeChildren(children, font.language)}
     </NativeText>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   text: (font: FontOptions, color: ColorName, isCentered: boolean) => ({
     ...getFontStyle(font),
+    ...getOverhangStyle(font, runtime.fontScale),
     color: theme.colors[color],
     direction: getDirection(font.language),
     // Native text treats 'left' as the start edge of its own direction.
@@ -58,6 +65,4 @@ const styles = StyleSheet.create((theme) => ({
     includeFontPadding: false,
     flexShrink: 1,
   }),
-  // Truncation clips to the box, and without its top stroke a leading گ reads as ل.
-  overhang: { paddingHorizontal: 5 },
 }));

@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from './text';
 
@@ -9,6 +10,7 @@ const TOAST_DURATION_MS = 3500;
 const ToastContext = createContext<(message: string) => void>(() => undefined);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
   // An object, so that repeating a message restarts the timer.
   const [toast, setToast] = useState<{ message: string }>();
   const showToast = useCallback((message: string) => setToast({ message }), []);
@@ -24,7 +26,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={styles.toast}>
+        <View style={[styles.toast, { marginTop: insets.top }]}>
           <Text variant="label" color="background" isCentered>
             {toast.message}
           </Text>
@@ -51,10 +53,10 @@ export function useFailureToast(): (error: unknown) => void {
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create((theme) => ({
   toast: {
     position: 'absolute',
-    top: runtime.insets.top + 64,
+    top: 64,
     alignSelf: 'center',
     maxWidth: '90%',
     paddingHorizontal: theme.spacing.lg,

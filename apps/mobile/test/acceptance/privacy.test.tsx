@@ -1,5 +1,5 @@
 import { getTranslatorCredit } from '@companion/scripture/quran-editions';
-import { screen } from '@testing-library/react-native';
+import { screen, fireEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp } from '../render-app';
 import { pressButton, pressControl } from '../user-actions';
@@ -35,4 +35,14 @@ it("shows a font's licence text", async () => {
   await pressButton('@expo-google-fonts/amiri-quran');
 
   expect(await screen.findByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
+});
+
+it('opens the privacy policy', async () => {
+  const { dependencies, device } = await renderApp({ route: '/privacy' });
+
+  fireEvent.press(await screen.findByRole('link', { name: 'Read the privacy policy' }));
+
+  await waitFor(() =>
+    expect(device.getState().openedUrls).toEqual([dependencies.system.privacyPolicyUrl]),
+  );
 });

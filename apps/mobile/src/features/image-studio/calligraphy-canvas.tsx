@@ -13,6 +13,8 @@ import type { TypesettingJob } from './use-typesetting';
 const REFERENCE_SIZE = 360;
 const MAX_SIZE = 512;
 const CITATION_SCALE = 0.62;
+/** Above and below each line at a scale of 1. It sets the lines 2.25 em apart, so that seven fit. */
+const LINE_OVERLAP = 9;
 
 /** A square with concave corners, `inset` from each edge of a canvas of 100 units. */
 function createPanelPath(inset: number): string {
@@ -41,18 +43,26 @@ export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
     });
   }
 
-  function renderText(text: string, scale: number, color: string): ReactNode {
-    return (
+  function renderLines(textLines: string[], scale: number, color: string): ReactNode {
+    const textScale = (scale * size) / REFERENCE_SIZE;
+    return textLines.map((line, index) => (
       <Text
+        key={index}
         language="ar"
         isCentered
         allowFontScaling={false}
-        scale={(scale * size) / REFERENCE_SIZE}
-        style={{ color, width: size }}
+        scale={textScale}
+        style={{
+          color,
+          width: size,
+          flexShrink: 0,
+          marginTop: -LINE_OVERLAP * textScale,
+          marginBottom: -LINE_OVERLAP * textScale,
+        }}
       >
-        {text}
+        {line}
       </Text>
-    );
+    ));
   }
 
   return (
@@ -83,9 +93,9 @@ export function CalligraphyCanvas({ job }: { job: TypesettingJob }): ReactNode {
           />
         </Svg>
       </View>
-      {renderText(lines.join('\n'), verseScale, ILLUSTRATION_COLORS.ivory)}
-      {renderText(
-        `${getSurah(surahNumber).arabicName} ${formatArabicDigits(verseNumber)}`,
+      {renderLines(lines, verseScale, ILLUSTRATION_COLORS.ivory)}
+      {renderLines(
+        [`${getSurah(surahNumber).arabicName} ${formatArabicDigits(verseNumber)}`],
         CITATION_SCALE,
         ILLUSTRATION_COLORS.gold,
       )}

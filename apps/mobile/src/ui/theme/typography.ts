@@ -14,11 +14,18 @@ const VARIANTS = {
 } as const;
 export type TextVariant = keyof typeof VARIANTS;
 
+interface Overhang {
+  top: number;
+  bottom: number;
+  side: number;
+}
+
 interface Typeface {
   families: Record<FontWeight, string>;
   sizeScale: number;
-  /** The smallest ratio of line height to font size that clips no mark of the script. */
   lineHeightRatio: number;
+  /** How far ink can leave the line box, in em. tools/text-bounds checks both fields. */
+  overhang?: Overhang;
 }
 
 const LATIN: Typeface = {
@@ -53,6 +60,7 @@ const TYPEFACES: Record<TextLanguage, Typeface> = {
     },
     sizeScale: 0.98,
     lineHeightRatio: 2.3,
+    overhang: { top: 0.85, bottom: 1.05, side: 0.45 },
   },
   ar: {
     families: {
@@ -61,7 +69,9 @@ const TYPEFACES: Record<TextLanguage, Typeface> = {
       bold: 'AmiriQuran_400Regular',
     },
     sizeScale: 1.25,
-    lineHeightRatio: 2.25,
+    // The line box holds every vowel sign, because Android can clip a text's bottom padding.
+    lineHeightRatio: 3.15,
+    overhang: { top: 0, bottom: 0, side: 0.55 },
   },
 };
 
@@ -88,5 +98,31 @@ export function getFontStyle({ language, variant, weight, scale = 1 }: FontOptio
     fontSize,
     lineHeight: Math.round(fontSize * typeface.lineHeightRatio),
     writingDirection: getDirection(language),
+  };
+}
+
+type OverhangStyle = Record<`${'padding' | 'margin'}${'Top' | 'Bottom' | 'Horizontal'}`, number>;
+
+/**
+ * Native text is clipped to its view. Padding extends the view around the ink, and an equal negative
+ * margin keeps the layout unchanged.
+ */
+export function getOverhangStyle(
+  font: FontOptions,
+  systemFontScale: number,
+): OverhangStyle | undefined {
+  const { overhang } = TYPEFACES[font.language];
+  if (!overhang) return undefined;
+  const fontSize = getFontStyle(font).fontSize * Math.max(systemFontScale, 1);
+  const top = Math.ceil(overhang.top * fontSize);
+  const bottom = Math.ceil(overhang.bottom * fontSize);
+  const side = Math.ceil(overhang.side * fontSize);
+  return {
+    paddingTop: top,
+    marginTop: -top,
+    paddingBottom: bottom,
+    marginBottom: -bottom,
+    paddingHorizontal: side,
+    marginHorizontal: -side,
   };
 }

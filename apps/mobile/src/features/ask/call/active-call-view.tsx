@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column } from '../../../ui';
 import { CallBackdrop } from './call-backdrop';
@@ -15,8 +16,9 @@ import type { Call } from './use-call';
 
 export function ActiveCallView({ call, onEnd }: { call: Call; onEnd: () => void }): ReactNode {
   const { state } = call;
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen(insets.top, insets.bottom)}>
       <Stack.Screen options={{ headerShown: false, gestureEnabled: false }} />
       <StatusBar style="light" />
       <CallBackdrop />
@@ -33,13 +35,13 @@ export function ActiveCallView({ call, onEnd }: { call: Call; onEnd: () => void 
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  screen: {
+const styles = StyleSheet.create((theme) => ({
+  screen: (topInset: number, bottomInset: number) => ({
     flex: 1,
     gap: theme.spacing.sm,
-    paddingTop: runtime.insets.top + theme.spacing.lg,
-    paddingBottom: runtime.insets.bottom + theme.spacing.lg,
+    paddingTop: topInset + theme.spacing.lg,
+    paddingBottom: bottomInset + theme.spacing.lg,
     backgroundColor: theme.colors.hero,
     overflow: 'hidden',
-  },
+  }),
 }));

@@ -2,6 +2,7 @@ import Barcode from 'lucide-react-native/icons/barcode';
 import Camera from 'lucide-react-native/icons/camera';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Cloud from 'lucide-react-native/icons/cloud';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Flag from 'lucide-react-native/icons/flag';
 import Headphones from 'lucide-react-native/icons/headphones';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -15,7 +16,9 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useDependencies } from '../../../ports/dependencies';
 import {
+  Button,
   Column,
   HeroPanel,
   Icon,
@@ -26,6 +29,7 @@ import {
   spacing,
   StarBadge,
   Text,
+  useFailureToast,
 } from '../../../ui';
 
 const SECTIONS = [
@@ -58,6 +62,9 @@ const SECTIONS = [
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation('settings/privacy');
+  const { system } = useDependencies();
+  const { privacyPolicyUrl } = system;
+  const showFailure = useFailureToast();
   return (
     <Screen title={t('title')}>
       <HeroPanel>
@@ -67,6 +74,15 @@ export function PrivacyScreen(): ReactNode {
         </Text>
         <Text color="onHeroMuted">{t('summary.message')}</Text>
       </HeroPanel>
+      {privacyPolicyUrl ? (
+        <Button
+          role="link"
+          variant="secondary"
+          icon={ExternalLink}
+          label={t('policy')}
+          onPress={() => void system.openUrl(privacyPolicyUrl).catch(showFailure)}
+        />
+      ) : null}
       {SECTIONS.map(({ section, topics }) => (
         <Section key={section} title={t(`${section}.title`)}>
           <ListGroup>

@@ -13,6 +13,7 @@ import {
   Screen,
   Section,
   Text,
+  LiveText,
 } from '../../../ui';
 import { GemOfferRow } from './gem-offer-row';
 import { GemUses } from './gem-uses';
@@ -52,9 +53,9 @@ function Store({ gems, purchaseCount }: { gems: number; purchaseCount: number })
         <Row gap="lg">
           <GemIcon size={56} />
           <Column gap="none" fills>
-            <Text variant="title" scale={1.15} color="onHero" aria-live="polite">
+            <LiveText variant="title" scale={1.15} color="onHero">
               {t('common:gems', { count: gems })}
-            </Text>
+            </LiveText>
             <Text variant="caption" color="onHeroMuted">
               {t('dailyGrant', { gems: DAILY_GRANT_GEMS })}
             </Text>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useLanguage } from '../../../i18n/language-context';
 import { useDependencies } from '../../../ports/dependencies';
 import { SourceCard } from '../../../services/sources';
-import { HeroPanel, Icon, IconButton, Row, Text, useFailureToast } from '../../../ui';
+import { HeroPanel, Icon, IconButton, Row, Text, useFailureToast, LiveText } from '../../../ui';
 import type { Affirmation } from './affirmation-schema';
 import { EMOTION_ICONS } from './emotion-icons';
 import { FavouriteButton } from './favourite-button';
@@ -38,16 +38,9 @@ export function AffirmationDetail({ affirmation }: { affirmation: Affirmation })
           style={{ minHeight: 240, alignItems: 'center', justifyContent: 'space-between' }}
         >
           <Icon icon={EMOTION_ICONS[emotion]} size={28} color="ornament" />
-          <Text
-            aria-live="polite"
-            variant="title"
-            weight="medium"
-            scale={0.92}
-            color="onHero"
-            isCentered
-          >
+          <LiveText variant="title" weight="medium" scale={0.92} color="onHero" isCentered>
             {text[language]}
-          </Text>
+          </LiveText>
           <Text variant="caption" color="onHeroMuted" isCentered>
             {attribution}
           </Text>

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, IconButton, Row, spacing, Text } from '../../../ui';
+import { Column, IconButton, Row, spacing, Text, LiveText } from '../../../ui';
 
 interface PeriodHeaderProps {
   unit: 'day' | 'week' | 'month';
@@ -29,10 +29,10 @@ export function PeriodHeader({
         label={t(`previous.${unit}`)}
         onPress={() => onStep(-1)}
       />
-      <Column gap="none" fills aria-live="polite">
-        <Text variant="label" isCentered>
+      <Column gap="none" fills>
+        <LiveText variant="label" isCentered>
           {title}
-        </Text>
+        </LiveText>
         {subtitle !== undefined && (
           <Text variant="caption" color="textMuted" isCentered>
             {subtitle}

@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { Badge, IconButton, Row, Text } from '../../../../ui';
+import { Badge, IconButton, Row, LiveText } from '../../../../ui';
 import { limitHighlight, type ReaderViewProps } from '../reader/view-props';
 import { useMushafScript, usePagination } from '../use-editions';
 import { usePositionLabels } from '../use-position-labels';
@@ -68,9 +68,9 @@ export function MushafView({ verseId, onVerseIdChange, ...display }: ReaderViewP
           onPress={() => openPage(pageIndex + 1)}
         />
         <Row gap="sm" justify="center" fills>
-          <Text aria-live="polite" variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <LiveText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
             {getPageLabel(verseId)}
-          </Text>
+          </LiveText>
           {listVerseIds(...getVerseBounds(pageIndex)).some(isSajdaVerse) && (
             <Badge tone="accent" label={t('reader.sajda')} />
           )}

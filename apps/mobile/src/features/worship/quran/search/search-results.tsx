@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder, useContents } from '../../../../services/content';
-import { EmptyState, spacing, Text } from '../../../../ui';
+import { EmptyState, spacing, LiveText } from '../../../../ui';
 import { BrowseList } from '../browse/browse-list';
 import { PartRow } from '../browse/part-row';
 import { SurahRow } from '../browse/surah-row';
@@ -46,14 +46,9 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
       ))}
       {indexes.status !== 'ready' && <ContentPlaceholder state={indexes} />}
       {results.length > 0 && (
-        <Text
-          aria-live="polite"
-          variant="caption"
-          color="textMuted"
-          style={{ marginBottom: spacing.sm }}
-        >
+        <LiveText variant="caption" color="textMuted" style={{ marginBottom: spacing.sm }}>
           {t('verseCount', { count: results.length })}
-        </Text>
+        </LiveText>
       )}
       {indexes.status === 'ready' && surahs.length + parts.length + results.length === 0 && (
         <EmptyState

@@ -1,0 +1,8 @@
+import { render, screen } from '@testing-library/react-native';
+import { Text } from './text';
+
+it('marks each Urdu paragraph that starts with a Latin word as right-to-left', () => {
+  render(<Text language="ur">{'London کے قریب\nآج\nE471 مشکوک ہے'}</Text>);
+
+  expect(screen.toJSON().children).toEqual(['\u200fLondon کے قریب\nآج\n\u200fE471 مشکوک ہے']);
+});
