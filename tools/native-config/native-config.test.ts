@@ -72,6 +72,8 @@ it('requests exactly the Android permissions that the features use', () => {
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'SCHEDULE_EXACT_ALARM',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
     'VIBRATE',
     'WAKE_LOCK',
     'WRITE_EXTERNAL_STORAGE',
