@@ -22,9 +22,10 @@ export const step: GenerateStep = {
           summary: summary[language],
         }),
       );
-      valuesByPath[`${language}/guide_steps`] = Object.fromEntries(
-        GUIDES.map((guide) => [guide.id, localizeGuideSteps(guide, language)]),
-      );
+      for (const guide of GUIDES) {
+        const path = `${language}/steps/${guide.id.replaceAll('-', '_')}`;
+        valuesByPath[path] = localizeGuideSteps(guide, language);
+      }
     }
     return createContentAssets(valuesByPath);
   },

@@ -21,6 +21,7 @@ export { Sheet } from './sheet';
 export { Column, Row } from './stack';
 export { StarBadge } from './star-badge';
 export { createStarPath } from './star-path';
+export { StepProgress } from './step-progress';
 export { StepperRow } from './stepper-row';
 export { SwitchRow } from './switch-row';
 export { Text } from './text';

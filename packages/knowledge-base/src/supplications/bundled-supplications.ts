@@ -94,6 +94,7 @@ export function localizeOccasions(language: Language): LocalizedOccasion[] {
     entries: items.map(({ supplicationId, count, ref, note }) => {
       const supplication = getSupplication(supplicationId);
       return {
+        id: `${id}/${supplicationId}`,
         supplication: localizeSupplication(supplication, language),
         count,
         refs: listEntryRefs(supplication, ref),

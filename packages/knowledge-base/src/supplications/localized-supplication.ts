@@ -18,6 +18,8 @@ export interface LocalizedSupplication {
 
 /** A supplication as it is said on one occasion. */
 export interface OccasionEntry {
+  /** "<occasion>/<supplication>". Favourites store it. */
+  id: string;
   supplication: LocalizedSupplication;
   count: number;
   /** The verses that are recited, if any, and the hadith that gives the occasion. */

@@ -24,9 +24,9 @@ interface SubjectMatch {
 
 export interface SupplicationSearch {
   /** For text being typed: also matches the words themselves, a prefix and a misspelling. */
-  searchEntries(query: string): ListedEntry[];
+  searchEntries: (query: string) => ListedEntry[];
   /** The best entry whose title or occasion has every word of `subject` but stop words. */
-  matchSubject(subject: string): SubjectMatch | undefined;
+  matchSubject: (subject: string) => SubjectMatch | undefined;
 }
 
 export function createSupplicationSearch(
@@ -76,4 +76,16 @@ export function createSupplicationSearch(
       return entry && { entry, isExact: result.queryTerms.length === words.length };
     },
   };
+}
+
+const searches = new WeakMap<LocalizedOccasion[], SupplicationSearch>();
+
+/** Builds the index on first use, and keeps it for as long as `occasions` is loaded. */
+export function getSupplicationSearch(
+  occasions: LocalizedOccasion[],
+  language: Language,
+): SupplicationSearch {
+  const search = searches.get(occasions) ?? createSupplicationSearch(occasions, language);
+  searches.set(occasions, search);
+  return search;
 }

@@ -1,3 +1,3 @@
-export { defineRecordKind } from './record-kind';
+export { defineRecordKind, type RecordKind } from './record-kind';
 export { createRecordStore } from './record-store';
 export { useRecord, useRecords, useRecordStore } from './use-records';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUserLocation } from '../../services/location';
 import { GemBalance } from '../../services/wallet';
 import { Column, TabScreen } from '../../ui';
+import { DueAdhkarCard } from '../worship/adhkar';
 import { DailyAffirmationCard } from '../worship/affirmations';
 import {
   FastingCard,
@@ -25,6 +26,7 @@ function PrayerCards({ prayerDay }: { prayerDay: PrayerDay }): ReactNode {
         action={<PrayedButton prayer={latestPrayer} />}
       />
       <FastingCard prayerDay={prayerDay} />
+      <DueAdhkarCard prayerDay={prayerDay} />
       <ReminderPrompt />
     </>
   );

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
 import Clock from 'lucide-react-native/icons/clock';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Palette from 'lucide-react-native/icons/palette';
@@ -14,6 +16,8 @@ const SHORTCUTS = [
   { name: 'reminders', route: '/reminders', icon: Bell },
   { name: 'tracker', route: '/tracker', icon: ListChecks },
   { name: 'calendar', route: '/calendar', icon: CalendarDays },
+  { name: 'tasbih', route: '/tasbih', icon: CircleDotDashed },
+  { name: 'guides', route: '/guides', icon: GraduationCap },
   { name: 'affirmations', route: '/affirmations', icon: Heart },
   { name: 'imageStudio', route: '/image-studio', icon: Palette },
 ] as const;

@@ -25,10 +25,10 @@ export function Shortcuts(): ReactNode {
           onPress={() => router.push('/quran')}
         />
         <ShortcutTile
-          title={t('shortcuts.affirmations')}
+          title={t('shortcuts.adhkar')}
           artwork={<LanternArtwork />}
           background="primarySoft"
-          onPress={() => router.push('/affirmations')}
+          onPress={() => router.push('/adhkar')}
         />
         <ShortcutTile
           title={t('more')}

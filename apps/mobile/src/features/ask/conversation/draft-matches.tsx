@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, Section, Text } from '../../../ui';
+import { useSubjectMatcher } from './feature-cards/subject-matcher';
 import { TopicGroup, useMatchingTopics } from '../topics';
 import { ConversationRow } from './conversation-row';
 import { createConversationSearch } from './conversation-search';
@@ -14,7 +15,8 @@ const MAX_CONVERSATION_COUNT = 3;
 /** What the phone already has for a question that the user is typing. */
 export function DraftMatches({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('ask/conversation');
-  const card = useMemo(() => findFeatureCard({ text }), [text]);
+  const matchSubject = useSubjectMatcher();
+  const card = useMemo(() => findFeatureCard({ text }, matchSubject), [text, matchSubject]);
   const topics = useMatchingTopics(text, { isPartial: true }).value;
   const conversations = useConversations();
   const searchTitles = useMemo(

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestErrorNotice } from '../../../services/requests';
 import { Button, Column, Notice, useFailureToast } from '../../../ui';
+import { useSubjectMatcher } from './feature-cards/subject-matcher';
 import { AnswerProgress } from './answer-progress';
 import { useAnswerRequests } from './answer-requests';
 import { AssistantMessage } from './assistant-message';
@@ -62,7 +63,11 @@ function ResendButton({ question, reply }: { question: Message; reply?: Message 
 
 export function TurnView({ turn, isLast }: { turn: Turn; isLast: boolean }): ReactNode {
   const { question, replies } = turn;
-  const card = useMemo(() => question && findFeatureCard(question), [question]);
+  const matchSubject = useSubjectMatcher();
+  const card = useMemo(
+    () => question && findFeatureCard(question, matchSubject),
+    [question, matchSubject],
+  );
   const replyViews = replies.map((reply) => <AssistantMessage key={reply.id} message={reply} />);
   if (!question) return <Column gap="lg">{replyViews}</Column>;
 

@@ -2,6 +2,7 @@ import { useLanguage } from '../../../i18n/language-context';
 import type { ChatReply } from '../../../ports/chat-service';
 import { useDependencies } from '../../../ports/dependencies';
 import type { Photo } from '../../../ports/photos';
+import { readSubjectMatcher } from './feature-cards/subject-matcher';
 import { findLibraryAnswer } from '../topics';
 import { useAnswerRequests, type TaskOptions } from './answer-requests';
 import type { Message } from './collections';
@@ -43,7 +44,8 @@ export function useQuestionActions(): QuestionActions {
       );
     }
 
-    const cardRole = findFeatureCard(question)?.role;
+    const matchSubject = await readSubjectMatcher(bundledContent, language);
+    const cardRole = findFeatureCard(question, matchSubject)?.role;
     const skipTopicAnswer = cardRole === 'answer';
     if (!skipTopicAnswer) {
       const answer = await findLibraryAnswer(bundledContent, {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Heart from 'lucide-react-native/icons/heart';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
@@ -12,6 +13,11 @@ export function SavedItemList(): ReactNode {
   return (
     <ListGroup>
       <VerseBookmarksRow />
+      <ListRow
+        icon={HandHeart}
+        title={t('saved.supplications')}
+        onPress={() => router.push('/adhkar/favourites')}
+      />
       <ListRow
         icon={Library}
         title={t('saved.topics')}

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import type { ReactNode } from 'react';
@@ -14,6 +16,8 @@ const DESTINATIONS = [
   { name: 'stories', route: '/stories', icon: Sailboat, tone: 'accent' },
   { name: 'letters', route: '/letters', icon: PenLine, tone: 'accent' },
   { name: 'games', route: '/play', icon: Puzzle, tone: 'primary' },
+  { name: 'adhkar', route: '/adhkar', icon: HandHeart, tone: 'accent' },
+  { name: 'guides', route: '/guides', icon: GraduationCap, tone: 'primary' },
 ] as const;
 
 export function ChildHome(): ReactNode {

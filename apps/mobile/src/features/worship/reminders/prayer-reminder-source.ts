@@ -13,8 +13,8 @@ const ROUTES: Record<PrayerReminder['type'], Reminder['route']> = {
   early: '/',
   suhoor: '/',
   friday: '/',
-  morningAdhkar: '/',
-  eveningAdhkar: '/',
+  morningAdhkar: '/adhkar/morning',
+  eveningAdhkar: '/adhkar/evening',
 };
 
 /** The reminders whose times follow from the prayer times. */

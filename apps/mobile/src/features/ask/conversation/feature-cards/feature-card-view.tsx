@@ -4,6 +4,8 @@ import { useUserLocation } from '../../../../services/location';
 import { SourceCard } from '../../../../services/sources';
 import { Section } from '../../../../ui';
 import { FindingCard } from '../../../scan/halal';
+import { SupplicationAnswerCard } from '../../../worship/adhkar';
+import { GuideGroup } from '../../../worship/guides';
 import { PrayerSummaryCard } from '../../../worship/prayer-times';
 import type { FeatureCard } from './find-feature-card';
 import { QiblaCard } from './qibla-card';
@@ -22,6 +24,10 @@ export function FeatureCardView({ card }: { card: FeatureCard }): ReactNode {
       return <QiblaCard />;
     case 'verse':
       return <SourceCard sourceRef={card.ref} />;
+    case 'supplication':
+      return <SupplicationAnswerCard entry={card.entry} />;
+    case 'guide':
+      return <GuideGroup selection={[card.selection]} />;
     case 'ingredient':
       return (
         <Section title={t('cards.ingredient')}>

@@ -1,7 +1,10 @@
 import { findNamedIngredient } from '@companion/halal/find-named-ingredient';
 import type { IngredientAssessment } from '@companion/halal/ingredient-assessment';
+import type { Guide } from '@companion/knowledge-base/guides/guide-schema';
 import { detectQuestionIntent } from '@companion/knowledge-base/search/question-intent';
+import type { ListedEntry } from '@companion/knowledge-base/supplications/localized-supplication';
 import { detectSelfHarm } from '@companion/moderation/self-harm';
+import type { SubjectMatcher } from './subject-matcher';
 import type { Message } from '../collections';
 
 /**
@@ -13,6 +16,8 @@ type CardRole = 'answer' | 'fallback' | 'offer';
 export type FeatureCard = { role: CardRole } & (
   | { kind: 'prayerTimes' | 'qibla' }
   | { kind: 'verse'; ref: string }
+  | { kind: 'supplication'; entry: ListedEntry }
+  | { kind: 'guide'; selection: Guide['id' | 'group'] }
   | { kind: 'ingredient'; ingredient: IngredientAssessment }
 );
 
@@ -28,10 +33,10 @@ function findIngredientCard(text: string): FeatureCard | undefined {
 }
 
 /** A card is derived from its question whenever it is shown, so that its times stay current. */
-export function findFeatureCard({
-  text,
-  photo,
-}: Pick<Message, 'text' | 'photo'>): FeatureCard | undefined {
+export function findFeatureCard(
+  { text, photo }: Pick<Message, 'text' | 'photo'>,
+  matchSupplication: SubjectMatcher,
+): FeatureCard | undefined {
   if (photo || detectSelfHarm(text)) return undefined;
   const intent = detectQuestionIntent(text);
   switch (intent?.kind) {
@@ -43,6 +48,23 @@ export function findFeatureCard({
       return { kind: intent.kind, role: 'answer' };
     case 'verse':
       return { ...intent, role: 'answer' };
+    case 'supplication': {
+      const match = matchSupplication(intent.subject);
+      return (
+        match && {
+          kind: 'supplication',
+          role: match.isExact ? 'answer' : 'offer',
+          entry: match.entry,
+        }
+      );
+    }
+    case 'guide':
+      if (intent.act === 'hajj') return undefined;
+      return {
+        kind: 'guide',
+        role: 'fallback',
+        selection: intent.act === 'prayer' ? 'daily' : intent.act,
+      };
     case 'ingredient':
       return findIngredientCard(intent.subject);
     default:

@@ -10,6 +10,7 @@ import { useContent } from '../../../../services/content';
 import { useIsChildMode } from '../../../../services/parent-gate';
 import { ListGroup, ListRow, Section } from '../../../../ui';
 import { TopicGroup, useTopicsCitingVerse } from '../../../ask/topics';
+import { EntryGroup, useEntriesCitingVerse } from '../../adhkar';
 
 /** Links to the bundled content that cites a verse. */
 export function CitingContent(verseKey: VerseKey): ReactNode {
@@ -21,7 +22,8 @@ export function CitingContent(verseKey: VerseKey): ReactNode {
   );
   const citingTopics = useTopicsCitingVerse(verseKey.surahNumber, verseKey.verseNumber);
   const topics = useIsChildMode() ? [] : citingTopics;
-  if (topics.length + stories.length === 0) return null;
+  const supplicationEntries = useEntriesCitingVerse(verseKey);
+  if (topics.length + stories.length + supplicationEntries.length === 0) return null;
   return (
     <Section title={t('verse.citedIn.title')}>
       {stories.length > 0 && (
@@ -38,6 +40,7 @@ export function CitingContent(verseKey: VerseKey): ReactNode {
           ))}
         </ListGroup>
       )}
+      {supplicationEntries.length > 0 && <EntryGroup entries={supplicationEntries} />}
       {topics.length > 0 && <TopicGroup topics={topics} />}
     </Section>
   );

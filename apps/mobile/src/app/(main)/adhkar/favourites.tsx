@@ -1,0 +1,1 @@
+export { FavouritesScreen as default } from '../../../features/worship/adhkar/favourites-screen';

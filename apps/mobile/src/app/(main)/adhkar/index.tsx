@@ -1,0 +1,1 @@
+export { AdhkarScreen as default } from '../../../features/worship/adhkar/adhkar-screen';

@@ -1,0 +1,1 @@
+export { SupplicationScreen as default } from '../../../../features/worship/adhkar/supplication-screen';

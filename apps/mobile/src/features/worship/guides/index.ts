@@ -1,0 +1,2 @@
+export { GuideGroup } from './guide-group';
+export { GuidesSection } from './guides-section';
