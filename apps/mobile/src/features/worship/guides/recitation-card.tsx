@@ -1,7 +1,9 @@
 import type { StepRecitation } from '@companion/knowledge-base/guides/localized-guide';
+import { parseQuranRef } from '@companion/scripture/source-ref';
 import type { ReactNode } from 'react';
 import { Badge, Card, Row, Text } from '../../../ui';
 import { RepeatBadge, SupplicationText } from '../adhkar';
+import { PassagePlayButton } from '../recitation';
 import { useSchoolNames } from './use-school-names';
 
 interface RecitationCardProps {
@@ -12,6 +14,8 @@ interface RecitationCardProps {
 export function RecitationCard({ recitation, showsSchools }: RecitationCardProps): ReactNode {
   const formatSchoolNames = useSchoolNames();
   const { supplication, count, schools } = recitation;
+  // Only whole verses have a translator. The recording of an excerpt would not match its text.
+  const range = supplication.translator ? parseQuranRef(supplication.ref ?? '') : undefined;
   return (
     <Card>
       <Row gap="sm" wraps>
@@ -21,6 +25,7 @@ export function RecitationCard({ recitation, showsSchools }: RecitationCardProps
         {count > 1 && <RepeatBadge count={count} />}
         {showsSchools && <Badge tone="accent" label={formatSchoolNames(schools)} />}
       </Row>
+      {range && <PassagePlayButton range={range} />}
       <SupplicationText supplication={supplication} />
     </Card>
   );
