@@ -14,7 +14,6 @@ export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
   () => import('./steps/topic-assets'),
   () => import('./steps/topic-hadith'),
   () => import('./steps/worship-assets'),
-  () => import('./steps/worship-hadith'),
   () => import('./steps/cities'),
   () => import('./steps/adhan-sounds'),
   () => import('./steps/sample-photos'),

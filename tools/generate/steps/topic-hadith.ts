@@ -1,6 +1,9 @@
 import path from 'node:path';
 import type { HadithEvidence, HadithTranslation } from '@companion/contracts/evidence';
 import { LANGUAGES, type Language } from '@companion/contracts/language';
+import { GUIDE_STEPS } from '@companion/knowledge-base/guides/bundled-guides';
+import { localizeOccasions } from '@companion/knowledge-base/supplications/bundled-supplications';
+import { listEntries } from '@companion/knowledge-base/supplications/localized-supplication';
 import { readAdmittedHadith } from '../../../apps/server/src/corpus/import/read-hadith';
 import { readHadithTranslations } from '../../../apps/server/src/corpus/import/read-hadith-translations';
 import { getCorpusDirectory } from '../../repository-paths';
@@ -16,7 +19,16 @@ function readTranslationsByRef(
   return Object.fromEntries(evidence.map((hadith) => [hadith.ref, findTranslation(hadith)]));
 }
 
-/** The hadith that topics cite, and their translations. Without the corpus they are our summaries. */
+function listCitedRefs(): string[] {
+  const entries = listEntries(localizeOccasions('en'));
+  return [
+    ...readTopics().flatMap(({ hadithRefs }) => hadithRefs),
+    ...entries.flatMap(({ supplication, refs }) => refs.concat(supplication.ref ?? [])),
+    ...GUIDE_STEPS.flatMap(({ refs }) => refs),
+  ];
+}
+
+/** The library's hadith and their translations. Without the corpus they are our summaries. */
 export const step: GenerateStep = {
   modulePath: import.meta.filename,
   outputDirectory: resolveContentPath('topic_hadith'),
@@ -26,7 +38,7 @@ export const step: GenerateStep = {
     path.join(getCorpusDirectory(), 'hadeethenc'),
   ],
   createFiles() {
-    const citedRefs = new Set(readTopics().flatMap(({ hadithRefs }) => hadithRefs));
+    const citedRefs = new Set(listCitedRefs());
     const evidence = readAdmittedHadith(getCorpusDirectory())
       .map((hadith) => hadith.evidence)
       .filter(({ ref }) => citedRefs.has(ref));

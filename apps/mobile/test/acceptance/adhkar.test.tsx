@@ -65,7 +65,7 @@ describe('supplications', () => {
   it('names the hadith in a clone without the corpus', async () => {
     await renderApp({
       route: '/adhkar/supplications/leaving-toilet',
-      bundledContent: createNodeBundledContent({ 'worship_hadith/evidence': [] }),
+      bundledContent: createNodeBundledContent({ 'topic_hadith/evidence': [] }),
     });
 
     expect(await screen.findByRole('link', { name: /Dawud 30$/ })).toBeDisabled();

@@ -39,7 +39,7 @@ export const supplicationSchema = z.discriminatedUnion('kind', [
 export type Supplication = z.infer<typeof supplicationSchema>;
 
 /** The occasions whose supplications are all recited, in order. */
-export const DAILY_SET_IDS = ['morning', 'evening', 'after-prayer', 'sleep'] as const;
+const DAILY_SET_IDS = ['morning', 'evening', 'after-prayer', 'sleep'] as const;
 export type DailySetId = (typeof DAILY_SET_IDS)[number];
 
 const occasionIdSchema = z.enum([
@@ -82,4 +82,3 @@ export const occasionSchema = z.strictObject({
     }),
   ),
 });
-export type Occasion = z.infer<typeof occasionSchema>;
