@@ -18,3 +18,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A phone draws no truncated line in a text's padding. */
+[style*='line-clamp'] {
+  overflow: clip !important;
+  overflow-clip-margin: content-box 4px;
+}

@@ -6,3 +6,9 @@ it('marks each Urdu paragraph that starts with a Latin word as right-to-left', (
 
   expect(screen.toJSON().children).toEqual(['\u200fLondon کے قریب\nآج\n\u200fE471 مشکوک ہے']);
 });
+
+it('allows no line break before a pause mark', () => {
+  render(<Text language="ar">{'أ \u06da ب'}</Text>);
+
+  expect(screen.toJSON().children).toEqual(['أ\u00a0\u06da ب']);
+});

@@ -19,13 +19,23 @@ function markRightToLeft(text: string): string {
   return text.replace(/^(?=[^\p{L}\n]*\p{Script=Latin})/gmu, RIGHT_TO_LEFT_MARK);
 }
 
+/** A no-break space keeps a pause mark on the line of the word that it follows. */
+function attachPauseMarks(text: string): string {
+  return text.replace(/ (?=[\u06d6-\u06dc])/g, '\u00a0');
+}
+
+const TEXT_FORMATTERS: Partial<Record<TextLanguage, (text: string) => string>> = {
+  ar: attachPauseMarks,
+  bn: (text) => localizeDigits(text, 'bn'),
+  ur: markRightToLeft,
+};
+
 function localizeChildren(children: ReactNode, language: TextLanguage): ReactNode {
-  if (language !== 'bn' && language !== 'ur') return children;
-  return Children.map(children, (child) => {
-    if (typeof child !== 'string' && typeof child !== 'number') return child;
-    const text = String(child);
-    return language === 'ur' ? markRightToLeft(text) : localizeDigits(text, language);
-  });
+  const formatText = TEXT_FORMATTERS[language];
+  if (!formatText) return children;
+  return Children.map(children, (child) =>
+    typeof child === 'string' || typeof child === 'number' ? formatText(String(child)) : child,
+  );
 }
 
 /** `language` selects the typeface, direction and digits; it defaults to the interface language. */
@@ -63,6 +73,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     // Native text treats 'left' as the start edge of its own direction.
     textAlign: isCentered ? 'center' : 'left',
     includeFontPadding: false,
+    boxSizing: 'content-box',
     flexShrink: 1,
   }),
 }));
