@@ -8,7 +8,7 @@ export function useNoteSourcesText(): (note: HadithNote) => string {
   const { t } = useTranslation('sources');
   const getSourceLabel = useSourceLabel();
   return ({ sourceRefs }) =>
-    t('noteSources', { sources: sourceRefs.map(getSourceLabel).join(' · ') });
+    t('sourceCredit', { sources: sourceRefs.map(getSourceLabel).join(' · ') });
 }
 
 export function HadithNoteView({ note }: { note: HadithNote }): ReactNode {

@@ -29,8 +29,8 @@ export function HadithPassageView({ passage, isPreview }: HadithPassageViewProps
         {isPreview ? getPreviewText(passage) : text}
       </Text>
       {credit !== undefined && (
-        <Text variant="micro" weight="regular" color="textMuted" language="en">
-          {credit}
+        <Text variant="micro" weight="regular" color="textMuted">
+          {t('sourceCredit', { sources: credit })}
         </Text>
       )}
     </Column>

@@ -14,6 +14,8 @@ interface PassageTextProps {
   text: string;
   language: Language;
   isCompact: boolean;
+  /** Drawn below the translation. */
+  children: ReactNode;
 }
 
 /** Verses above their translation. A long passage starts collapsed. */
@@ -22,6 +24,7 @@ export function PassageText({
   text,
   language,
   isCompact,
+  children,
 }: PassageTextProps): ReactNode {
   const { t } = useTranslation('sources');
   const [isExpanded, setIsExpanded] = useState(false);
@@ -46,6 +49,7 @@ export function PassageText({
           {text}
         </Text>
       )}
+      {children}
       {isLong && <ExpandButton isExpanded={isExpanded} onChange={setIsExpanded} />}
     </>
   );

@@ -48,14 +48,15 @@ export function QuranEvidenceCard({
           text={isAvailable ? text : ''}
           language={language}
           isCompact={isCompact}
-        />
-        {isAvailable ? (
-          <Text variant="micro" weight="regular" color="textMuted" language="en">
-            {translator}
-          </Text>
-        ) : (
-          <EnglishFallback range={range} />
-        )}
+        >
+          {isAvailable ? (
+            <Text variant="micro" weight="regular" color="textMuted" language="en">
+              {translator}
+            </Text>
+          ) : (
+            <EnglishFallback range={range} />
+          )}
+        </PassageText>
         {children}
       </Column>
     </Card>

@@ -8,6 +8,7 @@ import type { Database } from '../../database/database';
 import { GLOSSARY_FILES } from '../text-analysis/glossary';
 import { TRANSLATION_FILES } from './corpus-files';
 import type { GradeConflicts } from './grade-conflicts';
+import hadeethEncLinks from './hadeethenc-links.json';
 import { importHadith } from './import-hadith';
 import { importQuran, listVerseRows } from './import-quran';
 import { importTafsir, TAFSIR_FILES } from './import-tafsir';
@@ -36,7 +37,7 @@ const CORPUS_PARTS: CorpusPart[] = [
   {
     name: 'hadith',
     files: [...HADITH_COLLECTIONS.flatMap(getHadithFiles), ...HADITH_TRANSLATION_FILES],
-    getBundledData: () => listSummarizedRefs().map(getHadithSummary),
+    getBundledData: () => [listSummarizedRefs().map(getHadithSummary), hadeethEncLinks],
     importRows: importHadith,
   },
 ];
