@@ -9,6 +9,7 @@ export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
   () => import('./steps/mushaf'),
   () => import('./steps/word-timings'),
   () => import('./steps/story-verses'),
+  () => import('./steps/hadith-notes'),
   () => import('./steps/hadith-summaries'),
   () => import('./steps/topics'),
   () => import('./steps/topic-assets'),

@@ -1,6 +1,7 @@
 import { resolveRepositoryPath } from '../../repository-paths';
 import type { GenerateStep } from '../generate-step';
 import { HADITH_SUMMARY_DIRECTORY, readHadithSummaryRecords } from '../hadith-summary-files';
+import { createLazyJsonFiles } from '../lazy-json';
 
 export const step: GenerateStep = {
   modulePath: import.meta.filename,
@@ -11,11 +12,6 @@ export const step: GenerateStep = {
       ref,
       { grades, summary },
     ]);
-    return {
-      'summaries.json': JSON.stringify(Object.fromEntries(entries)),
-      'load-summaries.cjs': "module.exports = () => require('./summaries.json');\n",
-      'load-summaries.d.cts':
-        'declare function loadSummaries(): unknown;\nexport = loadSummaries;\n',
-    };
+    return createLazyJsonFiles('summaries', Object.fromEntries(entries));
   },
 };

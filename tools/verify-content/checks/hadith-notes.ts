@@ -1,16 +1,17 @@
-import { HADITH_NOTES } from '@companion/scripture/hadith-notes';
+import { readHadithNoteRecords } from '../../generate/hadith-note-file';
 import type { ContentCheck } from '../content-check';
 import { verifyRefs } from '../verify-refs';
 import { verifySearchTerms } from '../verify-search-terms';
 
 export const verifyContent: ContentCheck = (context) => {
-  const items = HADITH_NOTES.map(({ id, refs, sources }) => ({
+  const records = readHadithNoteRecords();
+  const items = records.map(({ id, refs, sources }) => ({
     id,
     refs: [...refs, ...sources.map(({ ref }) => ref)],
   }));
   const { counts, failures } = verifyRefs(context, items, { hadithSummary: 'none' });
 
-  for (const { id, refs, subjectTerms, sources } of HADITH_NOTES) {
+  for (const { id, refs, subjectTerms, sources } of records) {
     for (const { ref, searchTerms } of sources) {
       failures.push(...verifySearchTerms(context, { id, ref }, searchTerms));
     }

@@ -16,7 +16,7 @@ import { getHadithFiles } from './read-hadith';
 import { HADITH_TRANSLATION_FILES } from './read-hadith-translations';
 
 /** Increment when a change to the code alters the imported rows or their terms. */
-const IMPORT_VERSION = 4;
+const IMPORT_VERSION = 5;
 
 interface CorpusPart {
   name: string;

@@ -64,7 +64,9 @@ export function readHadithTranslations(
   const findRecord = readHadeethEnc(corpusDirectory, language);
   const editionTexts = readEditionTexts(corpusDirectory, language);
 
-  function findEditionText({ ref, arabicText }: HadithEvidence): string | undefined {
+  function findEditionText({ ref, arabicText, isSummary }: HadithEvidence): string | undefined {
+    // The Bengali repeats an error for which our summary replaces the English.
+    if (isSummary) return undefined;
     const text = editionTexts.get(ref) ?? '';
     const lengthRatio = text.length / arabicText.length;
     return lengthRatio >= MIN_LENGTH_RATIO && lengthRatio <= MAX_LENGTH_RATIO ? text : undefined;
