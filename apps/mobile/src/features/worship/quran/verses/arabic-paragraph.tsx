@@ -27,7 +27,11 @@ export const ArabicParagraph = memo(function ArabicParagraph({
   const { colors } = useUnistyles().theme;
   const { highlightedVerseId, bookmarkedRefs, onVersePress } = display;
   return (
-    <Text language="ar" scale={ARABIC_SCALE * textScale} style={{ paddingHorizontal: spacing.lg }}>
+    <Text
+      language="ar"
+      scale={ARABIC_SCALE * textScale}
+      style={{ paddingHorizontal: spacing.lg, marginHorizontal: 0 }}
+    >
       {verses.map((verse) => (
         <Fragment key={verse.id}>
           <Span
