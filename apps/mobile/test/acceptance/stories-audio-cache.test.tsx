@@ -90,7 +90,7 @@ describe('cache', () => {
 
 describe('whole-story download', () => {
   async function downloadStory() {
-    await pressButton('Listen offline');
+    await pressButton('Offline audio');
     await pressButton('Download the story');
   }
 
