@@ -198,7 +198,7 @@ describe('downloads', () => {
     await act(async () => router.push('/storage'));
     await screen.findByText('1.5 MB of audio');
 
-    await pressButton('Delete all downloads');
+    await pressButton('Delete downloaded surahs');
     await pressButton('Delete');
     await pressButton('Delete story narration');
     await pressButton('Delete');

@@ -1,5 +1,5 @@
 export {
-  deleteNarrationFiles,
   MAX_NARRATION_BYTE_COUNT,
-  measureNarrationFiles,
+  NARRATION_DIRECTORY,
+  STORY_DOWNLOAD_DIRECTORY,
 } from './narration/narration-storage';

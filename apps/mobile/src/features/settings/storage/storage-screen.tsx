@@ -1,74 +1,46 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../../ports/dependencies';
+import { HeroPanel, Screen, Text, useFormatBytes } from '../../../ui';
 import {
-  Button,
-  ConfirmSheet,
-  HeroPanel,
-  Screen,
-  Section,
-  Text,
-  useFailureToast,
-  useFormatBytes,
-} from '../../../ui';
-import {
-  deleteNarrationFiles,
   MAX_NARRATION_BYTE_COUNT,
-  measureNarrationFiles,
+  NARRATION_DIRECTORY,
+  STORY_DOWNLOAD_DIRECTORY,
 } from '../../play/stories';
 import { StoredRecitations, useRecitationByteCount } from '../../worship/recitation';
+import { StoryAudioSection } from './story-audio-section';
+import { useStoredDirectory } from './use-stored-directory';
 
 export function StorageScreen(): ReactNode {
-  const { t } = useTranslation(['settings/storage', 'common']);
-  const { downloadStore, fileStore } = useDependencies();
+  const { t } = useTranslation('settings/storage');
+  const { downloadStore } = useDependencies();
   const formatBytes = useFormatBytes();
-  const showFailure = useFailureToast();
-  const recitationByteCount = useRecitationByteCount();
-  const [narrationByteCount, setNarrationByteCount] = useState(() =>
-    measureNarrationFiles(fileStore),
-  );
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  async function deleteNarration(): Promise<void> {
-    await deleteNarrationFiles(fileStore).catch(showFailure);
-    setNarrationByteCount(measureNarrationFiles(fileStore));
-  }
-
+  const stories = useStoredDirectory(STORY_DOWNLOAD_DIRECTORY);
+  const narration = useStoredDirectory(NARRATION_DIRECTORY);
+  const totalByteCount = useRecitationByteCount() + stories.byteCount + narration.byteCount;
   return (
     <Screen title={t('title')}>
       <HeroPanel>
         <Text variant="title" color="onHero">
-          {t('used', { size: formatBytes(recitationByteCount + narrationByteCount) })}
+          {t('used', { size: formatBytes(totalByteCount) })}
         </Text>
         <Text color="onHeroMuted">
           {t('free', { size: formatBytes(downloadStore.getFreeByteCount()) })}
         </Text>
       </HeroPanel>
       <StoredRecitations />
-      <Section
+      <StoryAudioSection
+        {...stories}
+        title={t('stories.title')}
+        description={t('stories.description')}
+        deleteLabel={t('stories.delete')}
+      />
+      <StoryAudioSection
+        {...narration}
         title={t('narration.title')}
-        action={<Text color="textMuted">{formatBytes(narrationByteCount)}</Text>}
-      >
-        <Text variant="caption" color="textMuted">
-          {t('narration.description', { size: formatBytes(MAX_NARRATION_BYTE_COUNT) })}
-        </Text>
-        {narrationByteCount > 0 && (
-          <Button
-            variant="danger"
-            label={t('narration.delete')}
-            onPress={() => setIsConfirming(true)}
-          />
-        )}
-      </Section>
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('narration.delete')}
-          message={t('narration.deleteMessage')}
-          confirmLabel={t('common:delete')}
-          onConfirm={() => void deleteNarration()}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+        description={t('narration.description', { size: formatBytes(MAX_NARRATION_BYTE_COUNT) })}
+        deleteLabel={t('narration.delete')}
+      />
     </Screen>
   );
 }
