@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { themes } from '../../src/ui/theme/themes';
 import { createMushafContent, layOutMushaf } from '../mushaf-fixture';
 import { renderApp } from '../render-app';
-import { advanceTime, findButton } from '../story-actions';
+import { advanceTime, findButton, startNarration, STORY_ROUTE } from '../story-actions';
 import { pressButton, pressControl } from '../user-actions';
 
 const TIMINGS = {
@@ -126,6 +126,15 @@ describe('listening', () => {
     await pressButton('Resume recitation');
 
     expect(getTrack().title).toBe('Al-Fatiha · 5');
+  });
+
+  it('gives up the audio session to narration', async () => {
+    const { getTrack } = await startRecitation('/quran/2');
+    await act(async () => router.push(STORY_ROUTE));
+
+    await startNarration();
+
+    expect(getTrack()).toBeNull();
   });
 
   it('gives up the audio session to a call', async () => {

@@ -3,6 +3,7 @@ import type { Narration } from '@companion/contracts/narration';
 import { listStories } from '@companion/stories/catalog';
 import { loadStoryPages } from '@companion/stories/story-pages';
 import type { Dependencies } from '../../../../ports/dependencies';
+import { NARRATION_DIRECTORY, trimNarrationFiles } from './narration-storage';
 import { computeDownloadPath } from './story-downloads';
 
 interface NarrationCacheOptions extends Pick<Dependencies, 'cryptography' | 'fileStore'> {
@@ -29,7 +30,7 @@ export function createNarrationCache({
 
   async function computePath(text: string, language: Language, voiceName: string): Promise<string> {
     const hash = await cryptography.computeSha256(JSON.stringify([text, language, voiceName]));
-    return `narration/${hash}.wav`;
+    return `${NARRATION_DIRECTORY}/${hash}.wav`;
   }
 
   async function deleteVoiceFiles(voiceName: string): Promise<void> {
@@ -57,6 +58,7 @@ export function createNarrationCache({
       }
       const path = await computePath(text, language, voiceName);
       await fileStore.writeFile(path, wavBase64);
+      await trimNarrationFiles(fileStore);
       return path;
     },
   };

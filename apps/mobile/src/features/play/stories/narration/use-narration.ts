@@ -4,6 +4,7 @@ import { useLanguage } from '../../../../i18n/language-context';
 import { getRetryTime } from '../../../../ports/api-error';
 import type { Playback } from '../../../../ports/audio-player';
 import { useDependencies } from '../../../../ports/dependencies';
+import { useHeldAudioSession } from '../../../../services/audio-session';
 import { classifyError, type RequestErrorCode } from '../../../../services/requests';
 import { useIsScreenActive } from '../../../../ui/use-is-screen-active';
 import { useNarrationLoader } from './use-narration-loader';
@@ -55,6 +56,8 @@ export function useNarration(
     if (isRunning) setState({ status: state.status === 'playing' ? 'paused' : 'stopped' });
     playbackRef.current?.pause();
   }
+
+  useHeldAudioSession(isRunning, pauseNarration);
 
   const handlePageEnd = useEffectEvent(onPageEnd);
   const handleScreenExit = useEffectEvent(pauseNarration);
