@@ -11,7 +11,7 @@ export function SupplicationText({
   const { arabicText, transliteration, translation, translator, citation } = supplication;
   return (
     <Column gap="sm">
-      <Text language="ar" scale={1.25}>
+      <Text language="ar" scale={1.12}>
         {arabicText}
       </Text>
       <Text language="en" variant="label" color="primary">

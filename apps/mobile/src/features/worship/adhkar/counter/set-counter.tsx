@@ -74,15 +74,16 @@ export function SetCounter({ occasion, initialProgress }: SetCounterProps): Reac
         label={t('position', { number: entryIndex + 1, total: entryCount })}
         fraction={(entryIndex + repeatCount / entry.count) / entryCount}
       />
-      <ScrollView key={entry.id} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView key={entry.id} contentContainerStyle={{ flexGrow: 1, padding: spacing.lg }}>
+        <EntryCard entry={entry} />
+        {/* Not around the card, whose hadith sheet would pass its taps on. */}
         <Pressable
+          aria-hidden
           accessible={false}
           tabIndex={-1}
-          style={{ flexGrow: 1, padding: spacing.lg }}
+          style={{ flexGrow: 1 }}
           onPress={() => addRepeat(entry.count)}
-        >
-          <EntryCard entry={entry} />
-        </Pressable>
+        />
       </ScrollView>
     </Screen>
   );

@@ -22,7 +22,7 @@ export const ARM_POSES = {
   supplicating: { elbow: '20 -78', wrist: '7 -86', handAngle: 4 },
 } satisfies Record<string, ArmPose>;
 
-export const HEAD_Y = -122;
+const HEAD_Y = -122;
 const SHOULDER = '14 -100';
 const DRESS: Cloth = { fill: COLORS.clay, outline: COLORS.terracotta };
 const FEET_PATH = 'M-7 -8V-3H-10M7 -8V-3H10';
