@@ -3,6 +3,7 @@ import { registerChatRoutes } from './features/chat/routes';
 import { registerImageRoutes } from './features/images/routes';
 import { registerNarrationRoutes } from './features/narration/routes';
 import { registerPurchaseRoutes } from './features/purchases/routes';
+import { registerQuoteCheckRoutes } from './features/quote-check/routes';
 import { registerReportRoutes } from './features/reports/routes';
 import { registerVisionRoutes } from './features/vision/routes';
 import type { Server } from './http/server-type';
@@ -13,6 +14,7 @@ import type { ServerContext } from './server-context';
 const FEATURE_PLUGINS = [
   registerChatRoutes,
   registerVisionRoutes,
+  registerQuoteCheckRoutes,
   registerImageRoutes,
   registerCallRoutes,
   registerNarrationRoutes,

@@ -14,5 +14,6 @@ export async function warmUpCaches(corpus: Corpus): Promise<void> {
   }
   findPromptViolation(SAMPLE_TEXT);
   await corpus.retrieveCandidates({ queries: [SAMPLE_TEXT], language: 'en' });
+  await corpus.checkQuote({ text: SAMPLE_TEXT, language: 'en' });
   await getVoiceActivityModel();
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getSampleLabel } from '@companion/sample-photos/sample-content';
 import { getSamplePhoto } from '@companion/sample-photos/sample-photos';
+import { getQuranEvidence } from '@companion/scripture/quran-text';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createAiService } from '../../mobile/src/adapters/ai-service';
 import { createApiClient } from '../../mobile/src/adapters/http/api-client';
@@ -13,7 +14,7 @@ const REPORT = { reason: 'incorrect', feature: 'halal', language: 'ur', refs: ['
 const { signal } = new AbortController();
 
 const { url, database, close } = await startTestServer({
-  environment: { REPORT_INSTALL_LIMIT: '1' },
+  environment: { REPORT_INSTALL_LIMIT: '1', QUOTE_CHECK_INSTALL_LIMIT: '1' },
 });
 afterAll(close);
 
@@ -43,6 +44,26 @@ describe('a halal scan', () => {
   it('rejects a file that is no image with invalid_image', async () => {
     await expect(readIngredients({ base64: 'AAAA' })).rejects.toMatchObject({
       code: 'invalid_image',
+    });
+  });
+});
+
+describe('a quote check', () => {
+  const evidence = getQuranEvidence('quran:2:153', 'so');
+  const request = { text: evidence.arabicText, language: 'so' };
+
+  it('returns the verse in the user’s language', async () => {
+    expect(await createInstall().checkQuote(request, signal)).toEqual({
+      results: [{ status: 'found', text: request.text, source: { kind: 'quran', evidence } }],
+    });
+  });
+
+  it('beyond the limit is rejected', async () => {
+    const install = createInstall();
+    await install.checkQuote(request, signal);
+
+    await expect(install.checkQuote(request, signal)).rejects.toMatchObject({
+      code: 'rate_limited',
     });
   });
 });

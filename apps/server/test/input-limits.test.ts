@@ -53,6 +53,7 @@ describe.each(POST_PATHS)('%s', (path) => {
 it.each([
   ['/v1/chat', 'photoContext', 6000, 'a'.repeat(6001)],
   ['/v1/chat', 'history', 12, Array(100_000).fill({})],
+  ['/v1/quote-check', 'text', 2000, 'a'.repeat(2001)],
   ['/v1/images', 'prompt', 500, 'a'.repeat(501)],
   ['/v1/narration', 'storyId', 32, 'a'.repeat(33)],
   ['/v1/purchases', 'purchaseToken', 16_384, 'a'.repeat(16_385)],

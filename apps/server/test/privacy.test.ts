@@ -74,6 +74,7 @@ const BODIES_BY_PATH = {
     language: 'en',
     imageBase64,
   })),
+  '/v1/quote-check': [{ text: `${MARKER} ${MARKER} ${MARKER}`, language: 'en' }],
   '/v1/images': [{ prompt: MARKER, style: 'geometric' }],
   '/v1/narration': [{ storyId: 'adam', pageIndex: 0, language: 'en' }],
   '/v1/purchases': [{ store: 'google_play', productId: 'gems_50', purchaseToken: MARKER }],

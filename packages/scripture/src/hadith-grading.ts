@@ -17,6 +17,11 @@ function parseRating(grade: string): Rating {
   return /mursal/i.test(grade) ? 'weak' : 'unrated';
 }
 
+/** False when no grader rates the report, or all who do accept it. */
+export function hasWeakGrade(grades: HadithGrade[]): boolean {
+  return grades.some(({ grade }) => ['weak', 'fabricated'].includes(parseRating(grade)));
+}
+
 /**
  * One grader's mark is enough: doubtful words must not be attributed to the Prophet. The absence of
  * a mark proves nothing, because most graders rate only the chain.

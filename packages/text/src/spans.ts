@@ -25,3 +25,11 @@ export function getSpanAt<Item extends Span>(spans: Item[], offset: number): Ite
   }
   throw new RangeError(`offset ${offset} is outside all ${spans.length} spans`);
 }
+
+/** Returns the span of each match of `pattern`, which must be global. */
+export function findSpans(text: string, pattern: RegExp): Span[] {
+  return [...text.matchAll(pattern)].map(({ 0: match, index }) => ({
+    start: index,
+    end: index + match.length,
+  }));
+}

@@ -1,10 +1,6 @@
-import { gradeHadith } from '@companion/scripture/hadith-grading';
-import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
+import { MAX_QUOTE_LENGTH, type QuoteResult } from '@companion/contracts/quote-check';
 import { z } from 'zod';
-import { readHadithRows } from '../../../apps/server/src/corpus/import/read-hadith';
-import { createQuotationVerifier } from '../../../apps/server/src/corpus/quotations';
-import { createVerseMatcher } from '../../../apps/server/src/corpus/verse-matching';
-import { getCorpusDirectory } from '../../repository-paths';
+import { openFullCorpus } from '../../full-corpus';
 import { computeRate, type EvaluationSuite } from '../evaluation-suite';
 
 const recordSchema = z.object({
@@ -12,24 +8,36 @@ const recordSchema = z.object({
   kind: z.enum(['quran', 'hadith']),
   isAuthentic: z.boolean().optional(),
 });
+type QuotationRecord = z.infer<typeof recordSchema>;
 
-/** The label says that the wording exists, not that it is sound, so weak hadith are searched too. */
-export const suite: EvaluationSuite<z.infer<typeof recordSchema>, { isAuthentic: boolean }> = {
+interface Prediction {
+  isAuthentic: boolean;
+  /** What Check a quote shows for each quotation in the text. */
+  statuses: QuoteResult['status'][];
+}
+
+/** The label says that the wording exists, not that it is sound, so a weak report counts too. */
+function hasExactWording(result: QuoteResult, kind: QuotationRecord['kind']): boolean {
+  if (result.status === 'found') return result.source.kind === kind;
+  return kind === 'hadith' && 'isExact' in result && result.isExact;
+}
+
+export const suite: EvaluationSuite<QuotationRecord, Prediction> = {
   recordSchema,
-  createPredictor() {
-    const hadithTexts = HADITH_COLLECTIONS.flatMap((collection) =>
-      readHadithRows(getCorpusDirectory(), collection).map(({ ref, arabicText, text, grades }) => ({
-        ref,
-        arabicText,
-        englishText: text,
-        isAdmitted: gradeHadith(collection, grades) !== undefined,
-      })),
-    );
-    const { verifyQuotation } = createQuotationVerifier(hadithTexts, createVerseMatcher());
+  async createPredictor() {
+    const { corpus, close } = await openFullCorpus();
     return {
-      predict: ({ text, kind }) => ({
-        isAuthentic: verifyQuotation({ text, kind }).hasMatchingWording,
-      }),
+      async predict({ text, kind }) {
+        const { results } = await corpus.checkQuote({
+          text: text.slice(0, MAX_QUOTE_LENGTH),
+          language: 'en',
+        });
+        return {
+          isAuthentic: results.every((result) => hasExactWording(result, kind)),
+          statuses: results.map(({ status }) => status),
+        };
+      },
+      close,
     };
   },
   computeScores: (results) => ({
@@ -40,6 +48,11 @@ export const suite: EvaluationSuite<z.infer<typeof recordSchema>, { isAuthentic:
     'false accepts': computeRate(
       results.filter(({ record }) => record.isAuthentic === false),
       ({ prediction }) => prediction.isAuthentic,
+    ),
+    'authentic hadith found or close': computeRate(
+      results.filter(({ record }) => record.kind === 'hadith' && record.isAuthentic),
+      ({ prediction }) =>
+        prediction.statuses.some((status) => status !== 'not_found' && status !== 'too_short'),
     ),
   }),
 };

@@ -10,8 +10,8 @@ export const suite: EvaluationSuite<z.infer<typeof recordSchema>, { refs: string
   createPredictor() {
     const { findVerseMatches } = createVerseMatcher();
     return {
-      predict: ({ text }) => ({
-        refs: findVerseMatches(text)
+      predict: async ({ text }) => ({
+        refs: (await findVerseMatches(text))
           .sort((first, second) => getSpanLength(second) - getSpanLength(first))
           .flatMap(({ ref, otherRefs }) => [ref, ...otherRefs]),
       }),

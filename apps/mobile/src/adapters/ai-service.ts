@@ -1,3 +1,4 @@
+import { quoteCheckSchema } from '@companion/contracts/quote-check';
 import { serverInfoSchema } from '@companion/contracts/server-info';
 import type { AiService } from '../ports/ai-service';
 import { createCallService } from './call-service';
@@ -14,6 +15,8 @@ export function createAiService(apiClient: ApiClient): AiService {
     ...createCallService(apiClient),
     ...createNarrationService(apiClient),
     vision: createVisionService(apiClient),
+    checkQuote: (body, signal) =>
+      apiClient.requestJson({ path: '/v1/quote-check', body, signal }, quoteCheckSchema),
     getServerInfo: (signal) => apiClient.requestJson({ path: '/info', signal }, serverInfoSchema),
     async sendReport(body, signal) {
       await apiClient.requestBytes({ path: '/v1/reports', body, signal });

@@ -1,3 +1,4 @@
+import type { QuoteCheck, QuoteCheckRequest } from '@companion/contracts/quote-check';
 import type { ReportRequest } from '@companion/contracts/reports';
 import type { ServerInfo } from '@companion/contracts/server-info';
 import type { CallService } from './call-service';
@@ -8,6 +9,7 @@ import type { VisionService } from './vision-service';
 
 export interface AiService extends ChatService, ImageService, CallService, NarrationService {
   vision: VisionService;
+  checkQuote(request: QuoteCheckRequest, signal: AbortSignal): Promise<QuoteCheck>;
   getServerInfo(signal: AbortSignal): Promise<ServerInfo>;
   sendReport(report: ReportRequest, signal: AbortSignal): Promise<void>;
 }

@@ -22,6 +22,12 @@ async function translatePhoto() {
   await pressButton('Translate photo');
 }
 
+async function changeLanguageToFrench() {
+  await pressButton('Change language');
+  await pressControl('radio', 'Français');
+  await pressButton('Translate photo');
+}
+
 async function showSegment(segment: TranslatedSegment) {
   const { dependencies } = await renderApp({ route: '/translate' });
   jest
@@ -142,6 +148,27 @@ describe('translating a photo', () => {
       expect(await screen.findByText(VERSE.text)).toBeOnTheScreen();
     },
   );
+
+  it('translates the photo into another language', async () => {
+    await renderApp({ route: '/translate' });
+    await translatePhoto();
+
+    await changeLanguageToFrench();
+
+    expect(await screen.findByText(getQuranEvidence(VERSE.ref, 'fr').text)).toBeOnTheScreen();
+  });
+
+  it('keeps the translation after leaving a change of language that failed', async () => {
+    const { device } = await renderApp({ route: '/translate' });
+    await translatePhoto();
+    await screen.findByText(VERSE.text);
+    act(() => device.setState({ isOnline: false }));
+
+    await changeLanguageToFrench();
+    await pressButton('Close');
+
+    expect(screen.getByText(VERSE.text)).toBeOnTheScreen();
+  });
 
   it('keeps the result when saving fails', async () => {
     const { dependencies } = await renderApp({ route: '/translate' });

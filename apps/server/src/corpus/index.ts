@@ -11,6 +11,7 @@ import { getHadithFiles } from './import/read-hadith';
 import { HADITH_TRANSLATION_FILES } from './import/read-hadith-translations';
 import { createQuotationVerifier, type QuotationVerifier } from './quotations';
 import type { HadithText } from './quotations/hadith-search';
+import { createQuoteChecker, type QuoteChecker } from './quote-check';
 import { findHadith } from './search/hadith-search';
 import { createRetriever, type Retriever } from './search/retrieve-candidates';
 import { createVerseMatcher, type VerseMatcher } from './verse-matching';
@@ -25,6 +26,7 @@ export interface Corpus extends QuotationVerifier, Pick<VerseMatcher, 'findVerse
   gradeConflicts?: GradeConflicts;
   retrieveCandidates: Retriever;
   readVerseNotes: VerseNotesReader;
+  checkQuote: QuoteChecker;
   /** Resolves to undefined when `ref` is malformed, missing or not admitted. */
   getHadithEvidence: (ref: string, language: Language) => Promise<HadithEvidence | undefined>;
 }
@@ -51,7 +53,6 @@ async function listHadithTexts(database: Database): Promise<HadithText[]> {
     ref,
     arabicText,
     englishText: isSummary ? '' : text,
-    isAdmitted: true,
   }));
 }
 
@@ -59,13 +60,17 @@ async function listHadithTexts(database: Database): Promise<HadithText[]> {
 export async function prepareCorpus(database: Database, corpusDirectory: string): Promise<Corpus> {
   const gradeConflicts = await importCorpus(database, corpusDirectory);
   const verseMatcher = createVerseMatcher();
+  const verifier = createQuotationVerifier(await listHadithTexts(database), verseMatcher);
+  const getHadithEvidence: Corpus['getHadithEvidence'] = async (ref, language) =>
+    (await findHadith(database, [ref], language))[0];
   return {
     missingFiles: listMissingCorpusFiles(corpusDirectory),
     gradeConflicts,
     retrieveCandidates: await createRetriever(database),
-    getHadithEvidence: async (ref, language) => (await findHadith(database, [ref], language))[0],
+    getHadithEvidence,
     readVerseNotes: createVerseNotesReader(database, corpusDirectory),
     findVerseMatches: verseMatcher.findVerseMatches,
-    ...createQuotationVerifier(await listHadithTexts(database), verseMatcher),
+    ...verifier,
+    checkQuote: createQuoteChecker({ database, ...verseMatcher, ...verifier }, getHadithEvidence),
   };
 }

@@ -5,10 +5,14 @@ import { insertRows } from '../database/insert-rows';
 
 /**
  * 'hadith' holds the collections' English, and `hadith-<language>` the other translations, their
- * explanations and our summaries.
+ * explanations and our summaries. `wording-<language>` holds the unstemmed words of `quotable_texts`.
  */
 export type IndexName =
-  'hadith' | `hadith-${Language}` | `quran-${Language | 'ar' | 'footnotes'}` | `tafsir-${Language}`;
+  | 'hadith'
+  | `hadith-${Language}`
+  | `quran-${Language | 'ar' | 'footnotes'}`
+  | `tafsir-${Language}`
+  | `wording-${Language | 'ar'}`;
 
 /** The weight of each term of a query. */
 export type TermWeights = ReadonlyMap<string, number>;
@@ -126,4 +130,18 @@ export async function searchIndexes(
     if (score >= minScore) bestScores.set(documentId, score);
   });
   return bestScores;
+}
+
+/** A term that no document contains is absent from the result. */
+export async function countDocumentsByTerm(
+  database: Database,
+  indexName: IndexName,
+  terms: string[],
+): Promise<Map<string, number>> {
+  const { rows } = await sql<{ term: string; byte_count: number }>`
+    SELECT term, octet_length(entries) AS byte_count
+    FROM postings
+    WHERE index_name = ${indexName} AND term = ANY(${terms})
+  `.execute(database);
+  return new Map(rows.map(({ term, byte_count }) => [term, byte_count / ENTRY_BYTE_COUNT]));
 }

@@ -7,6 +7,7 @@ import type { PurchaseTables } from './migrations/003-purchases';
 import type { NarrationTables } from './migrations/004-narration';
 import type { ReportTopicTables } from './migrations/006-report-topics';
 import type { CommentaryTables } from './migrations/007-commentary';
+import type { QuotableTextTables } from './migrations/008-quotable-texts';
 import { TimeLimitedClient } from './query-timeout';
 
 export type Database = Kysely<
@@ -15,7 +16,8 @@ export type Database = Kysely<
     PurchaseTables &
     NarrationTables &
     ReportTopicTables &
-    CommentaryTables
+    CommentaryTables &
+    QuotableTextTables
 >;
 
 export interface DatabaseConnection {

@@ -2,8 +2,9 @@ import { sql, type Insertable } from 'kysely';
 import type { Database } from './database';
 import type { CorpusTables } from './migrations/002-corpus';
 import type { CommentaryTables } from './migrations/007-commentary';
+import type { QuotableTextTables } from './migrations/008-quotable-texts';
 
-type ImportedTables = CorpusTables & CommentaryTables;
+type ImportedTables = CorpusTables & CommentaryTables & QuotableTextTables;
 
 const BATCH_ROW_COUNT = 2000;
 

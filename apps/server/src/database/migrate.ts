@@ -6,6 +6,7 @@ import { purchasesMigration } from './migrations/003-purchases';
 import { narrationMigration } from './migrations/004-narration';
 import { reportTopicsMigration } from './migrations/006-report-topics';
 import { commentaryMigration } from './migrations/007-commentary';
+import { quotableTextsMigration } from './migrations/008-quotable-texts';
 
 const MIGRATIONS = {
   '001-core': coreMigration,
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '004-narration': narrationMigration,
   '006-report-topics': reportTopicsMigration,
   '007-commentary': commentaryMigration,
+  '008-quotable-texts': quotableTextsMigration,
 };
 
 /** Safe when replicas start together: the migrator holds an advisory lock. */

@@ -9,7 +9,6 @@ const SYNTHETIC_HADITH = {
   ref: 'bukhari:9001',
   englishText: 'Synthetic test row about a blue lantern.',
   arabicText: 'هذا نص تجريبي عن المصباح الأزرق',
-  isAdmitted: true,
 };
 const corpus = createQuotationVerifier([SYNTHETIC_HADITH], createVerseMatcher());
 

@@ -14,6 +14,7 @@ export interface RateLimit {
 const DEFAULT_RATE_LIMITS = {
   chat: { installPerHour: 60, ipPerHour: 1200, dailyBudget: 100_000 },
   vision: { installPerHour: 60, ipPerHour: 600, dailyBudget: 30_000 },
+  quote_check: { installPerHour: 60, ipPerHour: 600, dailyBudget: 100_000 },
   image: { installPerHour: 12, ipPerHour: 120, dailyBudget: 3000 },
   call: { installPerHour: 10, ipPerHour: 100, dailyBudget: 3000 },
   call_turn: { installPerHour: 200, ipPerHour: 2000, dailyBudget: 50_000 },

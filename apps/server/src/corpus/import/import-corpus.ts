@@ -10,6 +10,7 @@ import { TRANSLATION_FILES } from './corpus-files';
 import type { GradeConflicts } from './grade-conflicts';
 import hadeethEncLinks from './hadeethenc-links.json';
 import { importHadith } from './import-hadith';
+import { importQuotableTexts } from './import-quotable-texts';
 import { importQuran, listVerseRows } from './import-quran';
 import { importTafsir, TAFSIR_FILES } from './import-tafsir';
 import { getHadithFiles } from './read-hadith';
@@ -26,6 +27,11 @@ interface CorpusPart {
   importRows(database: Database, corpusDirectory: string): Promise<GradeConflicts | undefined>;
 }
 
+const HADITH_INPUTS: Pick<CorpusPart, 'files' | 'getBundledData'> = {
+  files: [...HADITH_COLLECTIONS.flatMap(getHadithFiles), ...HADITH_TRANSLATION_FILES],
+  getBundledData: () => [listSummarizedRefs().map(getHadithSummary), hadeethEncLinks],
+};
+
 const CORPUS_PARTS: CorpusPart[] = [
   {
     name: 'quran',
@@ -34,12 +40,8 @@ const CORPUS_PARTS: CorpusPart[] = [
     importRows: importQuran,
   },
   { name: 'tafsir', files: TAFSIR_FILES, getBundledData: () => null, importRows: importTafsir },
-  {
-    name: 'hadith',
-    files: [...HADITH_COLLECTIONS.flatMap(getHadithFiles), ...HADITH_TRANSLATION_FILES],
-    getBundledData: () => [listSummarizedRefs().map(getHadithSummary), hadeethEncLinks],
-    importRows: importHadith,
-  },
+  { name: 'hadith', ...HADITH_INPUTS, importRows: importHadith },
+  { name: 'quotable-texts', ...HADITH_INPUTS, importRows: importQuotableTexts },
 ];
 
 function computeFingerprint(part: CorpusPart, corpusDirectory: string): string {

@@ -8,18 +8,26 @@ const HONORIFICS = [
   'عليه (?:الصلاه و)?السلام',
   'عز وجل',
   '(?:تبارك و|سبحانه و)?تعالي',
-  '(?:may )?peace (?:and blessings )?be upon him',
+  '(?:may )?(?:allahs )?peace (?:and blessings )?(?:of allah )?be upon him',
+  'may allah be pleased with (?:him|her|them)',
+  'sallallahu ala[iy]hi wa ?sallam',
   'pbuh',
+  's a w',
+  's ?w ?t',
 ];
-const HONORIFIC_PATTERN = new RegExp(` (?:${HONORIFICS.join('|')})(?= )`, 'g');
+export const HONORIFIC_PATTERN = new RegExp(` (?:${HONORIFICS.join('|')})(?= )`, 'g');
 
 /** Arabic "and" and "so", which attach to the next word and vary between narrations. */
 const CONJUNCTION_PATTERN = / [وف]+(?=\S)/g;
 /** "He said", with which narrators interrupt the speech that they report. */
 const NARRATION_PATTERN = / قال(?= )/g;
 
+export const ELLIPSIS_PATTERN = /…|\.(?: ?\.){2,}/;
+/** A translator's insertion, which a quotation may keep or omit. */
+export const INSERTION_PATTERN = /\[[^\]]*\]|\([^)]*\)/g;
+
 /** Folds a text, removes its apostrophes and turns other punctuation into spaces. */
-const foldWords = createCharacterMapper((character) =>
+export const foldWords = createCharacterMapper((character) =>
   foldText(character)
     .replaceAll("'", '')
     .replace(/[^\p{L}\p{M}\p{N}]/gu, ' '),
@@ -32,4 +40,9 @@ export function normalizeWording(text: string): string {
     .replace(HONORIFIC_PATTERN, '')
     .replace(CONJUNCTION_PATTERN, ' ')
     .replace(NARRATION_PATTERN, '');
+}
+
+/** The distinct words of `text`, as terms of the `wording-<language>` postings. */
+export function listWordingTerms(text: string): string[] {
+  return [...new Set(normalizeWording(text).split(' '))].filter((term) => term !== '');
 }

@@ -7,6 +7,8 @@ const MAX_OCCURRENCE_COUNT = 200;
 export interface TextIndex<Source> {
   /** Returns the sources in which each occurrence of the words of `text` starts and ends. */
   findOccurrences(text: string): { first: Source; last: Source }[];
+  /** Returns the sources that each contain the words of all `texts`. Scans the index only once. */
+  findSourcesWithAll(texts: string[]): Source[];
 }
 
 /** Keeps the normalized texts end to end in one buffer, outside the JavaScript heap. */
@@ -32,6 +34,21 @@ export function createTextIndex<Source>(
         first: getSpanAt(spans, offset).source,
         last: getSpanAt(spans, offset + length - 1).source,
       }));
+    },
+    findSourcesWithAll(texts) {
+      const wordings = [...new Set(texts.map(normalizeWording))]
+        .filter((wording) => wording.trim() !== '')
+        .sort((first, second) => second.length - first.length);
+      const [longestWording] = wordings;
+      if (longestWording === undefined) return [];
+      const offsets = findOffsets(buffer, longestWording);
+      return [...new Set(offsets.map((offset) => getSpanAt(spans, offset)))]
+        .filter(({ start, end }) => {
+          // The space after a source's last word is the first byte of the next source.
+          const sourceBytes = buffer.subarray(start, end + 1);
+          return wordings.every((wording) => sourceBytes.includes(wording));
+        })
+        .map(({ source }) => source);
     },
   };
 }

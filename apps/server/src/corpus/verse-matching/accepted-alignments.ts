@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { distance } from 'fastest-levenshtein';
 import { alignSeed, type Alignment } from './alignment';
 import { completeEdges, trimEdges } from './edges';
@@ -6,8 +7,8 @@ import { getOccurrence, GRAM_LENGTH, type QuranIndex } from './quran-index';
 import { findSeeds, type Seed } from './seeds';
 import { getSpanAt, getSpanLength, type Span } from '@companion/text/spans';
 
-// The numeric constants are heuristics with no recorded derivation. To measure a change, run
-// `npm run evaluate -- verses`.
+// The numeric constants are estimates. They are validated together by `npm run evaluate -- verses`,
+// and no search for their best values is recorded.
 
 const WINDOW_LENGTH = 32;
 const WINDOW_STEP = 16;
@@ -28,11 +29,15 @@ const THRESHOLDS = {
 const CONCLUSIVE_SCORE = 36;
 
 /** Returns the non-overlapping alignments of `query` that are Qur'an passages, best first. */
-export function findAcceptedAlignments(index: QuranIndex, query: Query): Alignment[] {
+export async function findAcceptedAlignments(
+  index: QuranIndex,
+  query: Query,
+): Promise<Alignment[]> {
   const acceptedAlignments: Alignment[] = [];
-  for (const candidate of findCandidates(index, query)) {
+  for (const candidate of await findCandidates(index, query)) {
     const freeSpan = getFreeSpan(query, acceptedAlignments, candidate.seed);
     if (!freeSpan) continue;
+    await setImmediate();
     const { start, end } = candidate.querySpan;
     const alignment =
       start >= freeSpan.start && end <= freeSpan.end
@@ -45,7 +50,7 @@ export function findAcceptedAlignments(index: QuranIndex, query: Query): Alignme
   return acceptedAlignments;
 }
 
-function findCandidates(index: QuranIndex, query: Query): Alignment[] {
+async function findCandidates(index: QuranIndex, query: Query): Promise<Alignment[]> {
   const { skeleton } = query;
   const candidates: Alignment[] = [];
   for (let start = 0; start < skeleton.length; start += WINDOW_STEP) {
@@ -55,15 +60,19 @@ function findCandidates(index: QuranIndex, query: Query): Alignment[] {
       candidates.push(alignSeed(index, skeleton, seed, { start: 0, end: skeleton.length }));
     }
     if (end === skeleton.length) break;
+    await setImmediate();
   }
-  return candidates
-    .filter(({ score }) => score >= THRESHOLDS.standaloneVerse.minScore)
-    .map((candidate) => trimEdges(index, query, candidate))
-    .sort(
-      (first, second) =>
-        second.score - first.score ||
-        getVerseCoverage(index, second) - getVerseCoverage(index, first),
-    );
+  const trimmedCandidates: Alignment[] = [];
+  for (const candidate of candidates) {
+    if (candidate.score < THRESHOLDS.standaloneVerse.minScore) continue;
+    await setImmediate();
+    trimmedCandidates.push(trimEdges(index, query, candidate));
+  }
+  return trimmedCandidates.sort(
+    (first, second) =>
+      second.score - first.score ||
+      getVerseCoverage(index, second) - getVerseCoverage(index, first),
+  );
 }
 
 function containsSeed({ querySpan, quranSpan }: Alignment, seed: Seed): boolean {

@@ -2,8 +2,8 @@ import type { QuranIndex } from './quran-index';
 import type { Seed } from './seeds';
 import { getSpanAt, type Span } from '@companion/text/spans';
 
-// The numeric constants are heuristics with no recorded derivation. To measure a change, run
-// `npm run evaluate -- verses`.
+// The numeric constants are estimates. They are validated together by `npm run evaluate -- verses`,
+// and no search for their best values is recorded.
 
 export interface Alignment {
   seed: Seed;

@@ -1,22 +1,16 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Alignment } from './alignment';
 import type { ArabicWord } from '@companion/text/arabic-words';
 import { findSkeletonOccurrences, findWordingOccurrences } from './occurrences';
 import { findAcceptedAlignments } from './accepted-alignments';
 import { getCoveredWords, splitQueries, type Query } from './query';
+import { hasQuotationEvidence } from './quotation-evidence';
+import type { VerseMatch } from './verse-match';
 import { formatOccurrenceRef, type QuranIndex, type Occurrence } from './quran-index';
 import { getOverlapLength, getSpanLength, type Span } from '@companion/text/spans';
 
-// The numeric constants are heuristics with no recorded derivation. To measure a change, run
-// `npm run evaluate -- verses`.
-
-/** The span is in characters of the searched text. */
-export interface VerseMatch extends Span {
-  ref: string;
-  /** The other occurrences of a repeated passage. */
-  otherRefs: string[];
-  isPartial: boolean;
-  hasDifferentWording: boolean;
-}
+// The numeric constants are estimates. They are validated together by `npm run evaluate -- verses`,
+// and no search for their best values is recorded.
 
 /** Clauses of this many skeleton letters may be too short to align, but can still match exactly. */
 const MIN_SHORT_CLAUSE_LENGTH = 2;
@@ -24,25 +18,38 @@ const MAX_SHORT_CLAUSE_LENGTH = 32;
 const MIN_FRAGMENT_WORD_COUNT = 4;
 const MIN_FRAGMENT_LENGTH = 9;
 
-/** Finds every Qur'an passage in `text`, in reading order. Tolerates OCR errors. */
-export function findVerseMatches(index: QuranIndex, text: string): VerseMatch[] {
-  return splitQueries(text)
-    .flatMap((query) => matchQuery(index, query))
-    .sort((first, second) => first.start - second.start);
+/**
+ * Finds every Qur'an passage in `text`, in reading order. Tolerates OCR errors. Yields to the event
+ * loop between steps, because a dense page takes about a second.
+ */
+export async function findVerseMatches(index: QuranIndex, text: string): Promise<VerseMatch[]> {
+  const matches: VerseMatch[] = [];
+  for (const query of splitQueries(text)) {
+    await setImmediate();
+    const queryMatches = await matchQuery(index, query);
+    matches.push(...queryMatches.filter((match) => hasQuotationEvidence(text, match)));
+  }
+  return matches.sort((first, second) => first.start - second.start);
 }
 
-function matchQuery(index: QuranIndex, query: Query): VerseMatch[] {
-  const alignments = findAcceptedAlignments(index, query);
+async function matchQuery(index: QuranIndex, query: Query): Promise<VerseMatch[]> {
+  const alignments = await findAcceptedAlignments(index, query);
   const shortClauses = query.clauses.filter(
     (clause) =>
       getSpanLength(clause) >= MIN_SHORT_CLAUSE_LENGTH &&
       getSpanLength(clause) <= MAX_SHORT_CLAUSE_LENGTH &&
       alignments.every(({ querySpan }) => getOverlapLength(querySpan, clause) === 0),
   );
-  return [
-    ...alignments.map((alignment) => matchAlignment(index, query, alignment)),
-    ...shortClauses.map((clause) => matchShortClause(index, query, clause)),
-  ].filter((match) => match !== undefined);
+  const matches: (VerseMatch | undefined)[] = [];
+  for (const alignment of alignments) {
+    await setImmediate();
+    matches.push(matchAlignment(index, query, alignment));
+  }
+  for (const clause of shortClauses) {
+    await setImmediate();
+    matches.push(matchShortClause(index, query, clause));
+  }
+  return matches.filter((match) => match !== undefined);
 }
 
 function matchAlignment(

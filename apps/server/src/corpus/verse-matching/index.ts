@@ -3,15 +3,14 @@ import { getImlaiVerses } from '@companion/scripture/quran-imlai-text';
 import { getArabicVerses } from '@companion/scripture/quran-text';
 import { SURAHS } from '@companion/scripture/surahs';
 import { splitArabicWords } from '@companion/text/arabic-words';
-import { findVerseMatches, type VerseMatch } from './find-verse-matches';
+import { findVerseMatches } from './find-verse-matches';
 import { findWordingOccurrences } from './occurrences';
 import { createQuranIndex, formatOccurrenceRef, type Verse } from './quran-index';
-
-export type { VerseMatch };
+import type { VerseMatch } from './verse-match';
 
 export interface VerseMatcher {
   /** Finds every Qur'an passage in `text`, in reading order. Tolerates OCR errors. */
-  findVerseMatches: (text: string) => VerseMatch[];
+  findVerseMatches: (text: string) => Promise<VerseMatch[]>;
   /** Returns the ref of each passage that has exactly the Arabic words of `text`. */
   findExactRefs: (text: string) => string[];
 }

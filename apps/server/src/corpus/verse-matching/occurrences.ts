@@ -8,8 +8,8 @@ import {
 } from './quran-index';
 import { containsWording } from './wording';
 
-/** Bounds the work that a single common word causes. */
-const MAX_CANDIDATE_COUNT = 150;
+/** Bounds the work that a common phrase causes. Twice the 31 occurrences of the most repeated verse. */
+const MAX_CANDIDATE_COUNT = 62;
 
 function compareWholeVersesFirst(first: Occurrence, second: Occurrence): number {
   return Number(first.isPartial) - Number(second.isPartial);

@@ -12,11 +12,19 @@ export interface Query {
 /** Long enough that a stray letter from a misread verse number does not end a query. */
 const OTHER_SCRIPT_PATTERN = /(?:\p{L}\P{L}*){6}/u;
 const CLAUSE_BOUNDARY_PATTERN = /[﴾﴿«»"“”{}()[\]:.۔۝]|\n\s*\n/u;
+/** About five mushaf pages. Bounds the steps that handle a whole query without yielding. */
+const MAX_WORD_COUNT = 640;
+
+function limitWordCount(words: ArabicWord[]): ArabicWord[][] {
+  if (words.length <= MAX_WORD_COUNT) return [words];
+  const middleIndex = Math.floor(words.length / 2);
+  return [words.slice(0, middleIndex), words.slice(middleIndex)].flatMap(limitWordCount);
+}
 
 export function splitQueries(text: string): Query[] {
-  return splitAtGaps(splitArabicWords(text), text, OTHER_SCRIPT_PATTERN).map((words) =>
-    createQuery(splitAtGaps(words, text, CLAUSE_BOUNDARY_PATTERN)),
-  );
+  return splitAtGaps(splitArabicWords(text), text, OTHER_SCRIPT_PATTERN)
+    .flatMap(limitWordCount)
+    .map((words) => createQuery(splitAtGaps(words, text, CLAUSE_BOUNDARY_PATTERN)));
 }
 
 /** Returns the words that have most of their letters inside `span`. */

@@ -1,8 +1,8 @@
 import { GRAM_LENGTH, type QuranIndex } from './quran-index';
 import type { Span } from '@companion/text/spans';
 
-// The numeric constants are heuristics with no recorded derivation. To measure a change, run
-// `npm run evaluate -- verses`.
+// The numeric constants are estimates. They are validated together by `npm run evaluate -- verses`,
+// and no search for their best values is recorded.
 
 /** A gram that the query and the Qur'an share, from which an alignment is extended. */
 export interface Seed {

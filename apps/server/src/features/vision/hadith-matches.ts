@@ -1,6 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import type { HadithEvidence } from '@companion/contracts/evidence';
 import type { Language } from '@companion/contracts/language';
 import type { Corpus } from '../../corpus';
+import { findQuotedSpans, hasHadithAttribution } from '../../corpus/quotations/attributions';
 import { getOverlapLength, getSpanLength, type Span } from '@companion/text/spans';
 import type { Transcription } from './transcription';
 
@@ -8,8 +10,12 @@ export interface HadithMatch extends Span {
   evidence: HadithEvidence;
 }
 
-const QUOTED_TEXT_PATTERN = /«[^«»]+»|“[^“”]+”|"[^"]+"|\(\([^()]+\)\)/g;
-const MIN_WORD_COUNT = 3;
+// The numeric constants are estimates: there is no labelled set of photographed hadith.
+
+/** A sign such as "Do not enter the house" also occurs in some hadith, but rarely a longer one. */
+const MIN_WORD_COUNTS = { attributed: 3, unattributed: 9 };
+/** How far from a quotation its attribution may be, in characters: about one vowelled line. */
+const ATTRIBUTION_DISTANCE = 120;
 /** Wording that more hadith share is a stock phrase, such as a chain of narrators. */
 const MAX_REF_COUNT = 30;
 /** Hadith quote the Qur'an, and a quotation that is mostly a verse is the verse. */
@@ -25,24 +31,35 @@ export async function findHadithMatches(
   language: Language,
 ): Promise<HadithMatch[]> {
   const candidates = segments
-    .flatMap((segment) => [...(segment.isHadith ? [segment] : []), ...findQuotedSpans(segment)])
+    .flatMap((segment) => listCandidates(text, segment))
     .filter((span) => getCoveredShare(span, verseSpans) <= MAX_VERSE_SHARE)
     .slice(0, MAX_CANDIDATE_COUNT);
 
   const matches: HadithMatch[] = [];
   for (const { start, end } of candidates) {
     if (getCoveredShare({ start, end }, matches) > 0) continue;
+    await setImmediate();
     const evidence = await findEvidence(corpus, text.slice(start, end), language);
     if (evidence) matches.push({ start, end, evidence });
   }
   return matches;
 }
 
-function findQuotedSpans(segment: Span & { text: string }): Span[] {
-  return [...segment.text.matchAll(QUOTED_TEXT_PATTERN)].map(({ 0: quotation, index }) => ({
-    start: segment.start + index,
-    end: segment.start + index + quotation.length,
-  }));
+function listCandidates(text: string, segment: Transcription['segments'][number]): Span[] {
+  const quotedSpans = findQuotedSpans(segment.text)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ start, end }) => ({ start: segment.start + start, end: segment.start + end }));
+  return [...(segment.isHadith ? [segment] : []), ...quotedSpans].filter(({ start, end }) => {
+    const quotation = text.slice(start, end);
+    const wordCount = quotation.match(/[\p{L}\p{M}]+/gu)?.length ?? 0;
+    if (wordCount < MIN_WORD_COUNTS.attributed) return false;
+    // The model can recognize the Arabic of a hadith, whereas a translation has no fixed wording.
+    const isRecognized = segment.isHadith && !/\p{sc=Latin}/u.test(quotation);
+    if (isRecognized || wordCount >= MIN_WORD_COUNTS.unattributed) return true;
+    return hasHadithAttribution(
+      text.slice(Math.max(0, start - ATTRIBUTION_DISTANCE), end + ATTRIBUTION_DISTANCE),
+    );
+  });
 }
 
 function getCoveredShare(span: Span, otherSpans: Span[]): number {
@@ -55,8 +72,6 @@ async function findEvidence(
   text: string,
   language: Language,
 ): Promise<HadithEvidence | undefined> {
-  const wordCount = text.match(/[\p{L}\p{M}]+/gu)?.length ?? 0;
-  if (wordCount < MIN_WORD_COUNT) return undefined;
   const { refs } = corpus.verifyQuotation({ text, kind: 'hadith' });
   const [ref] = refs;
   return ref && refs.length <= MAX_REF_COUNT ? corpus.getHadithEvidence(ref, language) : undefined;

@@ -3,10 +3,11 @@ import type { Corpus } from '../../corpus';
 import type { DraftDescription } from '../../models/vision-model';
 
 /** The matched verses come first, where truncation spares them and chat retrieves them by ref. */
-export function formatPhotoContext(corpus: Corpus, draft: DraftDescription): string {
-  const verseNames = corpus
-    .findVerseMatches(draft.transcription.slice(0, MAX_PHOTO_CONTEXT_LENGTH))
-    .map(({ ref }) => ref.replace('quran:', 'Quran '));
+export async function formatPhotoContext(corpus: Corpus, draft: DraftDescription): Promise<string> {
+  const matches = await corpus.findVerseMatches(
+    draft.transcription.slice(0, MAX_PHOTO_CONTEXT_LENGTH),
+  );
+  const verseNames = matches.map(({ ref }) => ref.replace('quran:', 'Quran '));
   const textByHeading = {
     'Verses in the photo': verseNames.join(', '),
     Description: draft.description,

@@ -19,7 +19,7 @@ const TASK_HANDLERS: Record<VisionRequest['task'], (job: VisionJob) => Promise<V
     return isEmpty ? NO_LEGIBLE_TEXT : { event: 'ingredients', data: { ...reading, ingredients } };
   },
   async describe({ corpus, model, jpeg, signal }) {
-    const photoContext = formatPhotoContext(corpus, await model.describeImage(jpeg, signal));
+    const photoContext = await formatPhotoContext(corpus, await model.describeImage(jpeg, signal));
     return photoContext === '' ? NO_LEGIBLE_TEXT : { event: 'describe', data: { photoContext } };
   },
 };

@@ -1,3 +1,4 @@
+import { convertLocalDigits } from '@companion/text/local-digits';
 import { getOverlapLength, type Span } from '@companion/text/spans';
 import type { DraftSegment } from '../../models/vision-model';
 
@@ -9,7 +10,7 @@ export interface Transcription {
 
 export function createTranscription(drafts: DraftSegment[]): Transcription {
   const transcription: Transcription = { text: '', segments: [] };
-  for (const draft of drafts.filter(({ text }) => hasLetters(text))) {
+  for (const draft of drafts.filter(({ text }) => isPrintedContent(text))) {
     const start = transcription.text.length;
     transcription.segments.push({ ...draft, start, end: start + draft.text.length });
     transcription.text += `${draft.text}\n\n`;
@@ -17,22 +18,34 @@ export function createTranscription(drafts: DraftSegment[]): Transcription {
   return transcription;
 }
 
-/** Returns the parts of each segment that hold words and lie outside all `matches`. */
+/** Returns the segments that no match touches, and what the matches leave of the others. */
 export function findUnmatchedSpans({ text, segments }: Transcription, matches: Span[]): Span[] {
-  let spans = segments.map(({ start, end }) => ({ start, end }));
-  for (const match of matches) spans = spans.flatMap((span) => subtractSpan(span, match));
-  return spans.filter(({ start, end }) => hasLetters(text.slice(start, end)));
+  return segments.flatMap((segment) => {
+    let spans = [{ start: segment.start, end: segment.end }];
+    const segmentMatches = matches.filter((match) => getOverlapLength(match, segment) > 0);
+    if (segmentMatches.length === 0) return spans;
+    for (const match of segmentMatches) spans = spans.flatMap((span) => subtractSpan(span, match));
+    return spans.filter(({ start, end }) => isMeaningfulRemainder(text.slice(start, end)));
+  });
 }
 
-/** Returns the model's translation of a segment when `span` holds all the words of that segment. */
+/**
+ * Returns the model's translation of a segment when `span` holds all the words of that segment. A
+ * time, date or phone number is copied instead, so that the model cannot alter it.
+ */
 export function findDraftTranslation(
   { text, segments }: Transcription,
   span: Span,
 ): string | undefined {
-  const segment = segments.find((candidate) =>
-    subtractSpan(candidate, span).every(({ start, end }) => !hasLetters(text.slice(start, end))),
+  const spanText = text.slice(span.start, span.end);
+  if (!hasLetters(spanText)) return convertLocalDigits(spanText.trim());
+
+  const segment = segments.find((candidate) => getOverlapLength(candidate, span) > 0);
+  if (!segment || !hasLetters(segment.translation)) return undefined;
+  const hasRemainder = subtractSpan(segment, span).some(({ start, end }) =>
+    isMeaningfulRemainder(text.slice(start, end)),
   );
-  return segment && hasLetters(segment.translation) ? segment.translation : undefined;
+  return hasRemainder ? undefined : segment.translation;
 }
 
 function subtractSpan(span: Span, removedSpan: Span): Span[] {
@@ -43,6 +56,17 @@ function subtractSpan(span: Span, removedSpan: Span): Span[] {
   ].filter(({ start, end }) => start < end);
 }
 
+/** Unicode classes the basmala ligature as a symbol. */
 function hasLetters(text: string): boolean {
-  return /\p{L}/u.test(text);
+  return /[\p{L}﷽]/u.test(text);
+}
+
+/** False for an ornament, with or without a verse number in it. */
+function isPrintedContent(text: string): boolean {
+  return hasLetters(text) || (/\p{N}/u.test(text) && !/[﴾﴿۝]/.test(text));
+}
+
+/** Beside a passage, a single number of up to three digits is its verse number. */
+function isMeaningfulRemainder(text: string): boolean {
+  return hasLetters(text) || /\p{N}{4}|\p{N}\P{N}+\p{N}/u.test(text);
 }

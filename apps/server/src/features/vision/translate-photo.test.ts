@@ -15,7 +15,6 @@ const VERSE = getQuranEvidence('quran:2:153', 'so');
 const SECOND_VERSE = getQuranEvidence('quran:13:28', 'so');
 const COMMENTARY = 'هذه فقرة تجريبية من نشرة المسجد';
 const ADMITTED_TEXT = 'نص مصطنع لاختبار الرواية المقبولة';
-const WEAK_TEXT = 'عبارة مصطنعة لاختبار الرواية الضعيفة';
 const HADITH: HadithEvidence = {
   ref: 'bukhari:9001',
   arabicText: ADMITTED_TEXT,
@@ -30,10 +29,8 @@ const HADITH_TEXTS = [
   {
     ref: HADITH.ref,
     arabicText: `${ADMITTED_TEXT} ${VERSE.arabicText}`,
-    englishText: '',
-    isAdmitted: true,
+    englishText: 'A synthetic row: do not enter the house.',
   },
-  { ref: 'tirmidhi:9002', arabicText: WEAK_TEXT, englishText: '', isAdmitted: false },
 ];
 
 const modelServer = await startMockModelServer();
@@ -132,7 +129,8 @@ it('shows a verse that a hadith quotes as the verse alone', async () => {
 });
 
 it.each([
-  ['a weak hadith', createDraft(WEAK_TEXT, true)],
+  ['a quoted sign whose words a hadith has', createDraft('"Do not enter the house"')],
+  ['such a sign that the model calls a hadith', createDraft('Do not enter the house', true)],
   ['text that the model calls a hadith', createDraft(COMMENTARY, true)],
   ['text for which the model proposes a ref', { ...createDraft(COMMENTARY), ref: VERSE.ref }],
 ])('gives no reference to %s', async (_, draft) => {
@@ -141,6 +139,38 @@ it.each([
   expect(segments).toEqual([
     { kind: 'text', sourceText: draft.text, machineTranslation: 'Draft translation' },
   ]);
+});
+
+it('gives a reference to a short English hadith that the page attributes', async () => {
+  const { segments } = await requestTranslation([
+    createDraft('The Prophet said:'),
+    createDraft('Do not enter the house', true),
+  ]);
+
+  expect(segments).toMatchObject([{ kind: 'text' }, { kind: 'hadith', evidence: HADITH }]);
+});
+
+it.each([
+  ['13:30', '13:30'],
+  ['٢٠٢٧/٠٢/٠٨', '2027/02/08'],
+  ['+44 20 7946 0000', '+44 20 7946 0000'],
+  ['999', '999'],
+])('keeps the line %s, which has no letters', async (sourceText, machineTranslation) => {
+  const { segments } = await requestTranslation([createDraft(sourceText), createDraft(COMMENTARY)]);
+
+  expect(segments).toEqual([
+    { kind: 'text', sourceText, machineTranslation },
+    { kind: 'text', sourceText: COMMENTARY, machineTranslation: 'Draft translation' },
+  ]);
+});
+
+it.each([
+  ['keeps a time', '\n13:30', ['quran', 'text']],
+  ['drops a verse number', ' (153)', ['quran']],
+])('%s in the segment of a verse', async (_, suffix, expectedKinds) => {
+  const { segments } = await requestTranslation([createDraft(VERSE.arabicText + suffix)]);
+
+  expect(segments.map(({ kind }) => kind)).toEqual(expectedKinds);
 });
 
 it('reports model_error when the model omits a requested translation', async () => {

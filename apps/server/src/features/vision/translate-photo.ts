@@ -12,13 +12,14 @@ import {
 import type { VisionJob } from './vision-job';
 
 /** The brackets and verse number that a removed passage leaves at the edges of its neighbours. */
-const ORPHANED_PUNCTUATION_PATTERN = /^(?:[﴿۝]\p{N}+|[\s﴾﴿«»“”"})۝.,،])+|[\s﴾﴿«»“”"{(]+$/gu;
+const ORPHANED_PUNCTUATION_PATTERN =
+  /^(?:[﴿۝]\p{N}+|[\s﴾﴿«»“”"})۝.,،])+|(?<![\s﴾﴿«»“”"{(])[\s﴾﴿«»“”"{(]+$/gu;
 
 /** Returns the segments in reading order, or none when the photo has no legible text. */
 export async function translatePhoto(job: VisionJob): Promise<TranslatedSegment[]> {
   const { corpus, model, jpeg, language, signal } = job;
   const transcription = createTranscription(await model.translateImage(jpeg, language, signal));
-  const verseMatches = corpus.findVerseMatches(transcription.text);
+  const verseMatches = await corpus.findVerseMatches(transcription.text);
   const hadithMatches = await findHadithMatches(corpus, transcription, verseMatches, language);
   const textSpans = findUnmatchedSpans(transcription, [...verseMatches, ...hadithMatches]);
   const translations = await translateSpans(job, transcription, [...hadithMatches, ...textSpans]);

@@ -3,5 +3,5 @@ export { SubjectsSection } from './subjects-section';
 export { TopicBookmarkButton } from './topic-bookmark-button';
 export { findLibraryAnswer } from './topic-content';
 export { TopicGroup } from './topic-list';
-export { useTopicsCitingVerse } from './use-catalog';
+export { useTopics, useTopicsCitingVerse } from './use-catalog';
 export { useMatchingTopics } from './use-matching-topics';

@@ -20,3 +20,8 @@ export function selectTopics(catalog: CatalogEntry[], topicIds: string[]): Catal
 export function useTopicsCitingVerse(surahNumber: number, verseNumber: number): CatalogEntry[] {
   return useCatalog().value?.filter((topic) => citesVerse(topic, surahNumber, verseNumber)) ?? [];
 }
+
+/** Empty while the catalog loads. */
+export function useTopics(topicIds: string[]): CatalogEntry[] {
+  return selectTopics(useCatalog().value ?? [], topicIds);
+}

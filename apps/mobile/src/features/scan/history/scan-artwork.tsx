@@ -4,12 +4,19 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { createStarPath, StarPattern } from '../../../ui';
 
-function ArtworkFrame({ children }: { children: ReactNode }): ReactNode {
+interface ArtworkProps {
+  height?: number;
+}
+
+function ArtworkFrame({
+  height = 132,
+  children,
+}: ArtworkProps & { children: ReactNode }): ReactNode {
   const { colors } = useUnistyles().theme;
   return (
     <View aria-hidden style={styles.frame}>
       <StarPattern />
-      <Svg width="100%" height={132} viewBox="0 0 280 132">
+      <Svg width="100%" height={height} viewBox="0 0 280 132">
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           {children}
           <Path
@@ -24,10 +31,10 @@ function ArtworkFrame({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** An illuminated page in a viewfinder, beside its translation. */
-export function PageArtwork(): ReactNode {
+export function PageArtwork(props: ArtworkProps): ReactNode {
   const { colors } = useUnistyles().theme;
   return (
-    <ArtworkFrame>
+    <ArtworkFrame {...props}>
       <Rect x={58} y={21} width={74} height={90} rx={4} fill={colors.onHero} />
       <Path
         d="M64 105V48q0-9 12-12t19-10q7 7 19 10t12 12v57z"
@@ -57,10 +64,10 @@ export function PageArtwork(): ReactNode {
 }
 
 /** A jar with a barcode in a viewfinder, beside a checked ingredient list. */
-export function LabelArtwork(): ReactNode {
+export function LabelArtwork(props: ArtworkProps): ReactNode {
   const { colors } = useUnistyles().theme;
   return (
-    <ArtworkFrame>
+    <ArtworkFrame {...props}>
       <Path
         d="M72 34h46v4q10 4 10 14v49q0 10-10 10H72q-10 0-10-10V52q0-10 10-14z"
         fill={colors.onHeroMuted}
@@ -82,6 +89,33 @@ export function LabelArtwork(): ReactNode {
           />
         </G>
       ))}
+    </ArtworkFrame>
+  );
+}
+
+/** A forwarded message in a viewfinder, beside an open book with a seal. */
+export function QuoteArtwork(props: ArtworkProps): ReactNode {
+  const { colors } = useUnistyles().theme;
+  return (
+    <ArtworkFrame {...props}>
+      <Path
+        d="M64 28h62q8 0 8 8v52q0 8-8 8H82l-14 12V96h-4q-8 0-8-8V36q0-8 8-8z"
+        fill={colors.onHero}
+      />
+      <Path
+        d="M68 57v-8q0-9 9-11v4q-4 2-4 6h4v9zm13 0v-8q0-9 9-11v4q-4 2-4 6h4v9z"
+        fill={colors.ornament}
+      />
+      <Path d="M99 54h23M69 69h53M69 82h34" stroke={colors.hero} strokeWidth={3} />
+      <Path d="M205 42q-18-10-41-6v58q23-4 41 6z" fill={colors.onHero} />
+      <Path d="M207 42q18-10 41-6v58q-23-4-41 6z" fill={colors.onHeroMuted} />
+      <Path
+        d="M173 51q12-1 23 4m-23 9q12-1 23 4m-23 9q12-1 23 4M239 51q-12-1-23 4m23 9q-12-1-23 4"
+        stroke={colors.hero}
+        strokeWidth={2.5}
+      />
+      <Path d={createStarPath(242, 94, 18)} fill={colors.ornament} />
+      <Path d="M236 94l4 5 8-10" stroke={colors.hero} strokeWidth={3} />
     </ArtworkFrame>
   );
 }

@@ -4,12 +4,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Icon, ListGroup, ListRow, Row, spacing, TabScreen, Text } from '../../../ui';
-import { LabelArtwork, PageArtwork } from './scan-artwork';
+import { LabelArtwork, PageArtwork, QuoteArtwork } from './scan-artwork';
 
 const SCANNERS = [
   { kind: 'translate', route: '/translate', Artwork: PageArtwork },
   { kind: 'halal', route: '/halal', Artwork: LabelArtwork },
+  { kind: 'quoteCheck', route: '/quote-check', Artwork: QuoteArtwork },
 ] as const;
+/** Keeps the three scanners and the history in view on a 390 × 844 screen. */
+const ARTWORK_HEIGHT = 84;
 
 export function ScanHubScreen(): ReactNode {
   const { t } = useTranslation(['scan/history', 'common']);
@@ -24,8 +27,8 @@ export function ScanHubScreen(): ReactNode {
           accessibilityHint={t(`hub.${kind}.description`)}
           onPress={() => router.navigate(route)}
         >
-          <Artwork />
-          <Row style={{ padding: spacing.lg }}>
+          <Artwork height={ARTWORK_HEIGHT} />
+          <Row style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}>
             <Column gap="xs" fills>
               <Text variant="heading">{t(`hub.${kind}.title`)}</Text>
               <Text color="textMuted">{t(`hub.${kind}.description`)}</Text>

@@ -1,13 +1,12 @@
-import { LANGUAGES } from '@companion/contracts/language';
 import Languages from 'lucide-react-native/icons/languages';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LANGUAGE_NAMES } from '../../../i18n/languages';
 import type { Photo } from '../../../ports/photos';
 import { RequestErrorNotice } from '../../../services/requests';
-import { Button, Chip, Column, LoadingState, Row, Screen, Section } from '../../../ui';
+import { Button, Column, LoadingState, Screen, Section } from '../../../ui';
 import { PhotoPreview } from '../history';
+import { LanguageChips } from './language-chips';
 import type { PhotoTranslation } from './use-photo-translation';
 
 export function LanguageStep({
@@ -54,17 +53,7 @@ export function LanguageStep({
         onPress={() => replacePhoto(undefined)}
       />
       <Section title={t('language.heading')}>
-        <Row role="radiogroup" gap="sm" wraps>
-          {LANGUAGES.map((option) => (
-            <Chip
-              key={option}
-              label={LANGUAGE_NAMES[option]}
-              language={option}
-              isSelected={option === language}
-              onPress={() => selectLanguage(option)}
-            />
-          ))}
-        </Row>
+        <LanguageChips selectedLanguage={language} onSelect={selectLanguage} />
       </Section>
     </Screen>
   );

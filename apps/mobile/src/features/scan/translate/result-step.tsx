@@ -2,26 +2,26 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Notice, Screen } from '../../../ui';
 import { PhotoPreview } from '../history';
+import { LanguageSheet } from './language-sheet';
 import { TranslationView } from './translation-view';
 import { useSaveTranslation, type TranslatedPhoto } from './use-save-translation';
 
-interface ResultStepProps extends TranslatedPhoto {
-  onChangeLanguage: () => void;
+interface ResultStepProps {
+  result: TranslatedPhoto;
+  /** Receives the translation into another language. */
+  onTranslated: (result: TranslatedPhoto) => void;
   onScanAnother: () => void;
 }
 
-export function ResultStep({
-  onChangeLanguage,
-  onScanAnother,
-  ...translatedPhoto
-}: ResultStepProps): ReactNode {
+export function ResultStep({ result, onTranslated, onScanAnother }: ResultStepProps): ReactNode {
   const { t } = useTranslation('scan/translate');
-  const { status, saveTranslation } = useSaveTranslation(translatedPhoto);
-  const { photo, language, translation } = translatedPhoto;
+  const { status, saveTranslation } = useSaveTranslation(result);
+  const { photo, language, translation } = result;
+  const [isChangingLanguage, setIsChangingLanguage] = useState(false);
 
   const footer = (
     <>
@@ -50,13 +50,20 @@ export function ResultStep({
         <IconButton
           icon={Languages}
           label={t('result.changeLanguage')}
-          onPress={onChangeLanguage}
+          onPress={() => setIsChangingLanguage(true)}
         />
       }
       footer={footer}
     >
       <TranslationView translation={translation} language={language} />
       <PhotoPreview photo={photo} />
+      {isChangingLanguage && (
+        <LanguageSheet
+          result={result}
+          onTranslated={onTranslated}
+          onClose={() => setIsChangingLanguage(false)}
+        />
+      )}
     </Screen>
   );
 }

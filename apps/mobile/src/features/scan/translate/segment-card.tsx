@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HadithEvidenceCard } from '../../../services/sources';
 import { Badge, Card, Column, Divider, Row, Text } from '../../../ui';
-import { SourceText } from './source-text';
+import { SourceText } from '../history';
 import { VerseCard } from './verse-card';
 
 interface SegmentCardProps {
@@ -16,6 +16,14 @@ interface SegmentCardProps {
 export function SegmentCard({ segment, language }: SegmentCardProps): ReactNode {
   const { t } = useTranslation('scan/translate');
   if (segment.kind === 'quran') return <VerseCard segment={segment} />;
+  // The server copies a line of digits instead of translating it.
+  if (/^\P{L}+$/u.test(segment.machineTranslation)) {
+    return (
+      <Card>
+        <SourceText text={segment.machineTranslation} />
+      </Card>
+    );
+  }
   return (
     <Column gap="sm">
       <Card>

@@ -7,21 +7,22 @@ import { usePhotoTranslation } from './use-photo-translation';
 
 export function TranslateScreen(): ReactNode {
   const photoTranslation = usePhotoTranslation();
-  const { photo, replacePhoto, request } = photoTranslation;
+  const { photo, replacePhoto, request, result, showResult } = photoTranslation;
   const { state } = request;
 
   if (!photo) return <CaptureStep onPhotoSelected={replacePhoto} />;
-  if (state.status !== 'success') return <LanguageStep {...photoTranslation} photo={photo} />;
-  if (state.output.status !== 'read') {
+  if (result) {
+    return (
+      <ResultStep
+        key={result.language}
+        result={result}
+        onTranslated={showResult}
+        onScanAnother={() => replacePhoto(undefined)}
+      />
+    );
+  }
+  if (state.status === 'success' && state.output.status !== 'read') {
     return <RetakeStep photo={photo} outcome={state.output} onPhotoSelected={replacePhoto} />;
   }
-  return (
-    <ResultStep
-      photo={photo}
-      language={state.input.language}
-      translation={state.output.result}
-      onChangeLanguage={request.reset}
-      onScanAnother={() => replacePhoto(undefined)}
-    />
-  );
+  return <LanguageStep {...photoTranslation} photo={photo} />;
 }

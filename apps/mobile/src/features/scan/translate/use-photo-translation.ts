@@ -7,6 +7,7 @@ import type { Photo } from '../../../ports/photos';
 import type { VisionInput, VisionOutcome } from '../../../ports/vision-service';
 import { defineSetting, useSetting } from '../../../services/preferences';
 import { useAiRequest, type Request } from '../../../services/requests';
+import type { TranslatedPhoto } from './use-save-translation';
 
 /** Null follows the interface language. */
 const targetLanguageSetting = defineSetting('translationLanguage', languageSchema.nullable(), null);
@@ -18,19 +19,39 @@ export interface PhotoTranslation {
   language: Language;
   selectLanguage: (language: Language) => void;
   request: Request<VisionInput, VisionOutcome<Translation>>;
+  result: TranslatedPhoto | undefined;
+  /** Also remembers the language of `result` for the next photo. */
+  showResult: (result: TranslatedPhoto) => void;
+}
+
+export function useTranslationRequest(
+  onTranslated: (result: TranslatedPhoto) => void,
+): PhotoTranslation['request'] {
+  const { aiService } = useDependencies();
+  return useAiRequest(async ({ photo, language }: VisionInput, signal) => {
+    const outcome = await aiService.vision.translateText({ photo, language, signal });
+    if (outcome.status === 'read' && !signal.aborted) {
+      onTranslated({ photo, language, translation: outcome.result });
+    }
+    return outcome;
+  });
 }
 
 export function usePhotoTranslation(): PhotoTranslation {
-  const { aiService } = useDependencies();
   const interfaceLanguage = useLanguage();
   const [targetLanguage, selectLanguage] = useSetting(targetLanguageSetting);
   const [photo, setPhoto] = useState<Photo>();
-  const request = useAiRequest((input: VisionInput, signal) =>
-    aiService.vision.translateText({ ...input, signal }),
-  );
+  const [result, setResult] = useState<TranslatedPhoto>();
+  const request = useTranslationRequest(setResult);
+
+  function showResult(newResult: TranslatedPhoto): void {
+    selectLanguage(newResult.language);
+    setResult(newResult);
+  }
 
   function replacePhoto(newPhoto: Photo | undefined): void {
     request.reset();
+    setResult(undefined);
     setPhoto(newPhoto);
   }
 
@@ -40,5 +61,7 @@ export function usePhotoTranslation(): PhotoTranslation {
     language: targetLanguage ?? interfaceLanguage,
     selectLanguage,
     request,
+    result,
+    showResult,
   };
 }

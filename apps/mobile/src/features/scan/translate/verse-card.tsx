@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QuranEvidenceCard } from '../../../services/sources';
 import { Badge, Column, Notice, Row, Text } from '../../../ui';
-import { SourceText } from './source-text';
+import { SourceText } from '../history';
 
 export function VerseCard({
   segment,

@@ -8,6 +8,7 @@ import Headphones from 'lucide-react-native/icons/headphones';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
+import Quote from 'lucide-react-native/icons/quote';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -39,6 +40,7 @@ const SECTIONS = [
       { topic: 'sent.questions', icon: MessageCircle },
       { topic: 'sent.calls', icon: Phone },
       { topic: 'sent.photos', icon: Camera },
+      { topic: 'sent.quotes', icon: Quote },
       { topic: 'sent.narration', icon: Volume2 },
       { topic: 'sent.recitation', icon: Headphones },
       { topic: 'sent.barcodes', icon: Barcode },

@@ -4,6 +4,7 @@ import { useUserLocation } from '../../../../services/location';
 import { SourceCard } from '../../../../services/sources';
 import { Section } from '../../../../ui';
 import { FindingCard } from '../../../scan/halal';
+import { QuoteCheckOffer } from '../../../scan/quote-check';
 import { SupplicationAnswerCard } from '../../../worship/adhkar';
 import { GuideGroup } from '../../../worship/guides';
 import { PrayerSummaryCard } from '../../../worship/prayer-times';
@@ -24,6 +25,8 @@ export function FeatureCardView({ card }: { card: FeatureCard }): ReactNode {
       return <QiblaCard />;
     case 'verse':
       return <SourceCard sourceRef={card.ref} />;
+    case 'quoteCheck':
+      return <QuoteCheckOffer text={card.text} />;
     case 'supplication':
       return <SupplicationAnswerCard entry={card.entry} />;
     case 'guide':

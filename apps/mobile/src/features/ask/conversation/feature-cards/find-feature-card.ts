@@ -16,6 +16,7 @@ type CardRole = 'answer' | 'fallback' | 'offer';
 export type FeatureCard = { role: CardRole } & (
   | { kind: 'prayerTimes' | 'qibla' }
   | { kind: 'verse'; ref: string }
+  | { kind: 'quoteCheck'; text: string }
   | { kind: 'supplication'; entry: ListedEntry }
   | { kind: 'guide'; selection: Guide['id' | 'group'] }
   | { kind: 'ingredient'; ingredient: IngredientAssessment }
@@ -48,6 +49,8 @@ export function findFeatureCard(
       return { kind: intent.kind, role: 'answer' };
     case 'verse':
       return { ...intent, role: 'answer' };
+    case 'quoteCheck':
+      return { kind: 'quoteCheck', role: 'offer', text };
     case 'supplication': {
       const match = matchSupplication(intent.subject);
       return (

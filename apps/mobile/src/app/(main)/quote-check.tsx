@@ -1,0 +1,1 @@
+export { QuoteCheckScreen as default } from '../../features/scan/quote-check/quote-check-screen';

@@ -1,0 +1,1 @@
+export { QuoteCheckOffer } from './quote-check-offer';
