@@ -11,6 +11,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@siteed',
   'adhan',
+  'country-to-currency',
 ];
 
 function createProject(platform, testPatterns) {

@@ -7,6 +7,7 @@ export const SUITE_LOADERS: Record<string, SuiteLoader> = {
   claims: () => import('./suites/claims'),
   halal: () => import('./suites/halal'),
   ingredients: () => import('./suites/ingredients'),
+  inheritance: () => import('./suites/inheritance'),
   'prayer-times': () => import('./suites/prayer-times'),
   quotations: () => import('./suites/quotations'),
   retrieval: () => import('./suites/retrieval'),

@@ -3,6 +3,7 @@ import type { ContentCheck } from './content-check';
 /** By the name that `npm run verify:content` takes. */
 export const CHECK_LOADERS: Record<string, () => Promise<{ verifyContent: ContentCheck }>> = {
   affirmations: () => import('./checks/affirmations'),
+  calculators: () => import('./checks/calculators'),
   guides: () => import('./checks/guides'),
   'hadith-notes': () => import('./checks/hadith-notes'),
   'hadith-summaries': () => import('./checks/hadith-summaries'),

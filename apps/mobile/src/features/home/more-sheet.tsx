@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Palette from 'lucide-react-native/icons/palette';
@@ -18,6 +19,7 @@ const SHORTCUTS = [
   { name: 'calendar', route: '/calendar', icon: CalendarDays },
   { name: 'tasbih', route: '/tasbih', icon: CircleDotDashed },
   { name: 'guides', route: '/guides', icon: GraduationCap },
+  { name: 'zakat', route: '/zakat', icon: HandCoins },
   { name: 'affirmations', route: '/affirmations', icon: Heart },
   { name: 'imageStudio', route: '/image-studio', icon: Palette },
 ] as const;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../../ports/dependencies';
 import type { Photo } from '../../../ports/photos';
 import { Column, IconButton, TabScreen } from '../../../ui';
+import { CalculatorsSection } from '../../worship/calculations';
 import { GuidesSection } from '../../worship/guides';
 import { SubjectsSection } from '../topics';
 import { Composer } from './composer';
@@ -45,6 +46,7 @@ export function AskScreen(): ReactNode {
           <ConversationsSection onSendSuggestion={startConversation} />
           <SubjectsSection />
           <GuidesSection />
+          <CalculatorsSection />
         </>
       ) : (
         <DraftMatches text={searchText} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Heart from 'lucide-react-native/icons/heart';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
@@ -27,6 +28,11 @@ export function SavedItemList(): ReactNode {
         icon={Heart}
         title={t('saved.affirmations')}
         onPress={() => router.push('/affirmations/favourites')}
+      />
+      <ListRow
+        icon={Calculator}
+        title={t('saved.calculations')}
+        onPress={() => router.push('/calculations')}
       />
       <ListRow
         icon={Images}

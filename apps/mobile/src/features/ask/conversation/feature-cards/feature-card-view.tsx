@@ -6,6 +6,7 @@ import { Section } from '../../../../ui';
 import { FindingCard } from '../../../scan/halal';
 import { QuoteCheckOffer } from '../../../scan/quote-check';
 import { SupplicationAnswerCard } from '../../../worship/adhkar';
+import { CalculatorLinks } from '../../../worship/calculations';
 import { GuideGroup } from '../../../worship/guides';
 import { PrayerSummaryCard } from '../../../worship/prayer-times';
 import type { FeatureCard } from './find-feature-card';
@@ -31,6 +32,9 @@ export function FeatureCardView({ card }: { card: FeatureCard }): ReactNode {
       return <SupplicationAnswerCard entry={card.entry} />;
     case 'guide':
       return <GuideGroup selection={[card.selection]} />;
+    case 'zakat':
+    case 'inheritance':
+      return <CalculatorLinks subject={card.kind} />;
     case 'ingredient':
       return (
         <Section title={t('cards.ingredient')}>

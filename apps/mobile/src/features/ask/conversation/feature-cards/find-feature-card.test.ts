@@ -38,6 +38,13 @@ it.each([
   expect(findFeatureCard({ text }, matchSubject)).toBeUndefined();
 });
 
+it.each([
+  ['How much zakat do I owe on £8,000?', 'zakat'],
+  ['My father left a wife and 2 sons. Who inherits?', 'inheritance'],
+])('offers a calculator for "%s"', (text, kind) => {
+  expect(findFeatureCard({ text }, matchSubject)).toEqual({ kind, role: 'offer' });
+});
+
 it('has no card for a question with a photo', () => {
   const photo = { path: 'label.jpg', width: 1, height: 1 };
 

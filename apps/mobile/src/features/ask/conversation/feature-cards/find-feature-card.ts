@@ -15,6 +15,7 @@ type CardRole = 'answer' | 'fallback' | 'offer';
 
 export type FeatureCard = { role: CardRole } & (
   | { kind: 'prayerTimes' | 'qibla' }
+  | { kind: 'zakat' | 'inheritance' }
   | { kind: 'verse'; ref: string }
   | { kind: 'quoteCheck'; text: string }
   | { kind: 'supplication'; entry: ListedEntry }
@@ -68,6 +69,9 @@ export function findFeatureCard(
         role: 'fallback',
         selection: intent.act === 'prayer' ? 'daily' : intent.act,
       };
+    case 'zakat':
+    case 'inheritance':
+      return { kind: intent.kind, role: 'offer' };
     case 'ingredient':
       return findIngredientCard(intent.subject);
     default:

@@ -1,0 +1,1 @@
+export { SavedCalculationsScreen as default } from '../../features/worship/calculations/saved-calculations-screen';

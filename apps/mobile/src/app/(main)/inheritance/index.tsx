@@ -1,0 +1,1 @@
+export { InheritanceScreen as default } from '../../../features/worship/inheritance/inheritance-screen';

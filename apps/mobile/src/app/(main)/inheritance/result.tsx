@@ -1,0 +1,1 @@
+export { InheritanceResultScreen as default } from '../../../features/worship/inheritance/inheritance-result-screen';

@@ -1,0 +1,1 @@
+export { FoodDuesScreen as default } from '../../../features/worship/zakat/food-dues-screen';

@@ -1,0 +1,1 @@
+export { ZakatScreen as default } from '../../../features/worship/zakat/zakat-screen';

@@ -1,0 +1,1 @@
+export { ZakatResultScreen as default } from '../../../features/worship/zakat/zakat-result-screen';

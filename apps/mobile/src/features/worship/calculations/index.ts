@@ -1,0 +1,1 @@
+export { CalculatorLinks, CalculatorsSection } from './calculator-links';

@@ -1,0 +1,2 @@
+export { inheritanceCalculationKind } from './record-kinds';
+export { SavedInheritanceRow } from './saved-inheritance-row';

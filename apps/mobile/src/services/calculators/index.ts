@@ -1,0 +1,12 @@
+export { AmountField, type AmountDraft } from './amount-field';
+export { AmountRow } from './amount-row';
+export { CalculateButton } from './calculate-button';
+export { createCalculationParams, useCalculationParams } from './calculation-params';
+export { CurrencyRow } from './currency-row';
+export { formatMoney, getDecimalCount } from './format-money';
+export { ResultActions } from './result-actions';
+export { RuleSources } from './rule-sources';
+export { SavedCalculationActions } from './saved-calculation-actions';
+export { SchoolChips, useSelectedSchool } from './school-chips';
+export { UnsavedCalculationGuard } from './unsaved-calculation-guard';
+export { useCurrency } from './use-currency';
