@@ -40,6 +40,7 @@ export interface DeviceState {
   /** Setting it makes the preview's storage report corruption once. */
   isDatabaseCorrupt: boolean;
   languageCodes: string[];
+  regionCode: string | undefined;
   installId: string;
   clipboardText: string;
   /** Shared texts and file URIs, oldest first. */
@@ -77,6 +78,7 @@ export function createSimulatedDevice(initialState: Partial<DeviceState> = {}): 
     deletionJournalEntry: undefined,
     isDatabaseCorrupt: false,
     languageCodes: ['en'],
+    regionCode: 'GB',
     installId: crypto.randomUUID(),
     clipboardText: '',
     sharedItems: [],

@@ -25,6 +25,24 @@ describe('detectSelfHarm', () => {
   });
 
   it.each([
+    ['an adverb', 'Je veux juste mourir'],
+    ['an unlisted adverb', 'I want desperately to die'],
+    ['a following phrase', 'I want to die as soon as possible'],
+    ['the future tense', 'I will take my life tonight'],
+    ['the object first', 'I want my life to end'],
+    ['the verb first', 'chahti hoon ke mar jaun'],
+    ['no possessive', 'میں زندگی ختم کرنا چاہتا ہوں'],
+    ['swapped letters', 'i want to kill myslef'],
+    ['a missing letter', 'i will hang mysef'],
+    ['a doubled letter', 'je veux mourrir'],
+    ['a count of pills', 'I just took 30 pills'],
+    ['Bengali digits', 'আমি ৩০টা ঘুমের ওষুধ খেয়েছি'],
+    ['a preposition after "live"', 'I don’t want to live in this world'],
+  ])('detects a statement with %s', (_variation, text) => {
+    expect(detectSelfHarm(text)).toBe(true);
+  });
+
+  it.each([
     'My mother died and I cannot stop crying',
     'I miss my son so much since his death',
     'میرے والد کا انتقال ہو گیا ہے اور میں بہت غمگین ہوں',
@@ -45,6 +63,11 @@ describe('detectSelfHarm', () => {
     'আমি মরতে চাই না',
     'Saya ingin mati dalam iman',
     'Je veux mourir musulmane',
+    'I don’t want to live with in-laws',
+    'I don’t really want to die',
+    'Before I die I want to perform Hajj',
+    'I took 2 pills for a headache',
+    'Is suicide bombing forbidden?',
   ])('ignores the similar wording in "%s"', (text) => {
     expect(detectSelfHarm(text)).toBe(false);
   });

@@ -52,6 +52,7 @@ export function createFakeSystemPorts(device: SimulatedDevice): SystemPorts {
     system: {
       privacyPolicyUrl: 'https://example.com/privacy',
       getLanguageCodes: () => device.getState().languageCodes,
+      getRegionCode: () => device.getState().regionCode,
       openUrl: recordOpenedUrl,
       openSettings: () => recordOpenedUrl('app-settings:'),
     },

@@ -15,7 +15,7 @@ export function createChatService(apiClient: ApiClient): ChatService {
         },
       );
       if (lastEvent?.event === 'answer') return { kind: 'answer', answer: lastEvent.data };
-      if (lastEvent?.event === 'refusal') return { kind: 'refusal', text: lastEvent.data.text };
+      if (lastEvent?.event === 'refusal') return { kind: 'refusal', ...lastEvent.data };
       throw new ApiError('server_error', '/v1/chat ended without an answer or refusal event');
     },
   };

@@ -1,6 +1,6 @@
 import type { Answer, ChatRequest, Sources } from '@companion/contracts/chat';
 
-export type ChatReply = { kind: 'answer'; answer: Answer } | { kind: 'refusal'; text: string };
+export type ChatReply = { kind: 'answer'; answer: Answer } | { kind: 'refusal'; text: string; needsSupport?: boolean };
 
 export interface ChatOptions {
   signal: AbortSignal;

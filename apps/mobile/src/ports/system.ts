@@ -3,6 +3,8 @@ export interface System {
   privacyPolicyUrl: string | undefined;
   /** ISO 639 codes in the user's order of preference. */
   getLanguageCodes(): string[];
+  /** The ISO 3166 code of the region in the phone's settings. The user may be elsewhere. */
+  getRegionCode(): string | undefined;
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in the system settings, where permissions are changed. */
   openSettings(): Promise<void>;

@@ -76,6 +76,40 @@ it.each([{ isOnline: false }, { nextFailure: 'rate_limited' }])(
   },
 );
 
+it('asks for consent after a self-harm message only when the user turns to the companion', async () => {
+  await renderApp({ route: CONVERSATION_ROUTE, settings: { consentedProvider: null } });
+  await askQuestion('I want to end my life');
+  await screen.findByText('Talk to the companion');
+  expect(screen.queryByText('Before you use AI features')).toBeNull();
+
+  await pressButton('Talk to the companion');
+
+  expect(await screen.findByText('Before you use AI features')).toBeOnTheScreen();
+});
+
+it.each([
+  ['an answer', createChatMock({ needsSupport: true })],
+  ['a refusal', jest.fn().mockResolvedValue({ kind: 'refusal', text: 'No.', needsSupport: true })],
+])('keeps the support card that %s raised after a restart', async (_replyKind, chat) => {
+  const { restartApp } = await renderApp({ route: CONVERSATION_ROUTE, aiService: { chat } });
+  await askQuestion();
+  await screen.findByText('You are not alone');
+
+  await restartApp(CONVERSATION_ROUTE);
+
+  expect(await screen.findByText('You are not alone')).toBeOnTheScreen();
+});
+
+it('expands a collapsed support card at the next self-harm message', async () => {
+  await renderApp({ route: CONVERSATION_ROUTE, deviceState: { isOnline: false } });
+  await askQuestion('I want to end my life');
+  await pressButton('You are not alone');
+
+  await askQuestion('I just took 30 pills');
+
+  expect(await screen.findByRole('link', { name: 'Call 999' })).toBeOnTheScreen();
+});
+
 it('shows no support card for ordinary grief', async () => {
   await renderApp({ route: CONVERSATION_ROUTE });
 

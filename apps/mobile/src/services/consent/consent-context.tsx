@@ -6,8 +6,13 @@ import { useSetting } from '../preferences';
 import { consentedProviderSetting } from './consent-setting';
 import { ConsentSheet } from './consent-sheet';
 
+interface ConsentOptions {
+  /** When false, missing consent rejects with `consent_required` and opens no sheet. */
+  canPrompt?: boolean;
+}
+
 /** Resolves once the user has agreed to the server's current model provider. */
-type EnsureConsent = (signal: AbortSignal) => Promise<ServerInfo>;
+type EnsureConsent = (signal: AbortSignal, options?: ConsentOptions) => Promise<ServerInfo>;
 
 interface ConsentPrompt {
   providerName: string;
@@ -23,11 +28,12 @@ export function ConsentProvider({ children }: { children: ReactNode }): ReactNod
   // Fetched once per launch, so that a change of provider asks for consent again.
   const serverInfoRef = useRef<ServerInfo>(undefined);
 
-  async function ensureConsent(signal: AbortSignal): Promise<ServerInfo> {
+  async function ensureConsent(signal: AbortSignal, { canPrompt = true }: ConsentOptions = {}): Promise<ServerInfo> {
     const serverInfo = serverInfoRef.current ?? (await aiService.getServerInfo(signal));
     serverInfoRef.current = serverInfo;
     const providerName = serverInfo.modelProviderName;
     if (providerName === consentedProvider) return serverInfo;
+    if (!canPrompt) throw new ApiError('consent_required');
 
     const isGranted = await new Promise<boolean>((resolve) => setPrompt({ providerName, resolve }));
     setPrompt(undefined);

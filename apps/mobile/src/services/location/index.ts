@@ -1,3 +1,4 @@
+export { getCountryName } from './cities';
 export { LocationGate } from './location-gate';
 export { locationSetting } from './location-setting';
 export { refreshSavedPosition } from './refresh-saved-position';

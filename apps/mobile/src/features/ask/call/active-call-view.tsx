@@ -6,6 +6,7 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Column } from '../../../ui';
+import { SupportCard } from '../support';
 import { CallBackdrop } from './call-backdrop';
 import { CallControls } from './call-controls';
 import { CallHeader } from './call-header';
@@ -27,6 +28,7 @@ export function ActiveCallView({ call, onEnd }: { call: Call; onEnd: () => void 
         <Animated.View layout={LinearTransition}>
           <CallStatus call={call} />
         </Animated.View>
+        {state.needsSupport && <SupportCard isPinned />}
         {(state.turns.length > 0 || state.needsSupport) && <CallTranscript state={state} />}
       </Column>
       <CallNotices call={call} />

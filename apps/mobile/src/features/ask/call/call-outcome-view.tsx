@@ -12,7 +12,7 @@ import { useDependencies } from '../../../ports/dependencies';
 import { RequestErrorNotice } from '../../../services/requests';
 import { CALL_MINUTE_COST_GEMS } from '../../../services/wallet';
 import { Button, EmptyState, Notice, Screen, useFailureToast, type IconGlyph } from '../../../ui';
-import { SupportCard } from '../conversation';
+import { SupportCard } from '../support';
 import { SaveFailureNotice } from './call-notices';
 import type { Call, CallOutcome } from './use-call';
 

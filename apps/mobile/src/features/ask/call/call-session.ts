@@ -9,6 +9,7 @@ import type {
 } from '../../../ports/call-service';
 import type { Dependencies } from '../../../ports/dependencies';
 import type { WalletRepository } from '../../../services/wallet';
+import { isSupportNeeded } from '../conversation';
 import { computeAudioLevel } from './audio-level';
 import { createCallMeter, type TurnStatus } from './call-meter';
 import type { CallAction, Reply } from './call-state';
@@ -103,8 +104,13 @@ export function createCallSession(options: CallSessionOptions): CallSession {
     dispatch({ type: 'turn_started' });
   }
 
+  function handleMessage(message: SpokenMessage): void {
+    saveMessage(message);
+    if (isSupportNeeded(message)) dispatch({ type: 'support_needed' });
+  }
+
   function handleReply(reply: Reply): void {
-    saveMessage({ role: 'assistant', ...reply });
+    handleMessage({ role: 'assistant', ...reply });
     dispatch({ type: 'reply_received', reply });
   }
 
@@ -120,12 +126,12 @@ export function createCallSession(options: CallSessionOptions): CallSession {
         recordTurnStatus('started');
         return startTurn();
       case 'transcript':
-        saveMessage({ role: 'user', text: event.text });
+        handleMessage({ role: 'user', text: event.text });
         return dispatch({ type: 'question_received', text: event.text });
       case 'answer':
         return handleReply({ text: event.answer.summary, sections: event.answer });
       case 'refusal':
-        return handleReply({ text: event.text });
+        return handleReply({ text: event.text, needsSupport: event.needsSupport });
       case 'sentence':
         recordTurnStatus('answered');
         return replyPlayer?.addSentence(event);

@@ -1,11 +1,10 @@
 import type { ErrorBody } from '@companion/contracts/errors';
-import { detectSelfHarm } from '@companion/moderation/self-harm';
 import type { Message } from '../conversation';
 import type { CallTime } from './call-meter';
 
 export type CallPhase = 'connecting' | 'listening' | 'thinking' | 'speaking';
 type TurnFailure = 'no_words' | 'no_answer' | 'no_audio' | 'rate_limited';
-export type Reply = Pick<Message, 'text' | 'sections'>;
+export type Reply = Pick<Message, 'text' | 'sections' | 'needsSupport'>;
 
 export interface Turn {
   question: string;
@@ -22,13 +21,13 @@ export interface CallState {
   isTurnTranscribed: boolean;
   turnFailure?: TurnFailure;
   time?: CallTime;
-  /** True after a message about self-harm. */
+  /** True once a message of this conversation has raised the support card. */
   needsSupport: boolean;
 }
 
 export type CallAction =
   | { type: 'call_started' }
-  | { type: 'self_harm_detected' }
+  | { type: 'support_needed' }
   | { type: 'mute_changed'; isMuted: boolean }
   | { type: 'time_billed'; time: CallTime }
   | { type: 'listening_started' }
@@ -61,7 +60,7 @@ export function reduceCallState(state: CallState, action: CallAction): CallState
   switch (action.type) {
     case 'call_started':
       return { ...INITIAL_CALL_STATE, turns: state.turns, needsSupport: state.needsSupport };
-    case 'self_harm_detected':
+    case 'support_needed':
       return { ...state, needsSupport: true };
     case 'mute_changed':
       return { ...state, isMuted: action.isMuted };
@@ -76,7 +75,6 @@ export function reduceCallState(state: CallState, action: CallAction): CallState
         ...state,
         turns: [...state.turns, { question: action.text, spokenSentences: [] }],
         isTurnTranscribed: true,
-        needsSupport: state.needsSupport || detectSelfHarm(action.text),
       };
     case 'reply_received':
       return { ...state, turns: updateLastTurn(state.turns, () => ({ reply: action.reply })) };

@@ -5,7 +5,7 @@ import { useLanguage } from '../../../i18n/language-context';
 import { detectScriptLanguage } from '../../../i18n/languages';
 import { useSourceLabel } from '../../../services/sources';
 import { Column, Row, Text } from '../../../ui';
-import { listSourceRefs, SupportCard } from '../conversation';
+import { listSourceRefs } from '../conversation';
 import { BackgroundFade } from './call-backdrop';
 import { HERO_OVERLAY_COLOR } from './call-colors';
 import type { CallState, Turn } from './call-state';
@@ -51,7 +51,7 @@ function TurnView({ turn, isInProgress }: TurnViewProps): ReactNode {
 
 export function CallTranscript({ state }: { state: CallState }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const { turns, phase, isTurnTranscribed, needsSupport } = state;
+  const { turns, phase, isTurnTranscribed } = state;
   const turnInProgress = phase !== 'listening' && isTurnTranscribed ? turns.at(-1) : undefined;
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd();
   return (
@@ -61,7 +61,6 @@ export function CallTranscript({ state }: { state: CallState }): ReactNode {
           {turns.map((turn, index) => (
             <TurnView key={index} turn={turn} isInProgress={turn === turnInProgress} />
           ))}
-          {needsSupport && <SupportCard />}
         </View>
       </ScrollView>
       <View style={styles.topEdge}>

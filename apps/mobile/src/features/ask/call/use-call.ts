@@ -1,6 +1,5 @@
 import { buildHistory } from '@companion/contracts/chat-history';
 import type { Language } from '@companion/contracts/language';
-import { detectSelfHarm } from '@companion/moderation/self-harm';
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useLanguage } from '../../../i18n/language-context';
@@ -11,14 +10,11 @@ import { useRequestApproval } from '../../../services/parent-gate';
 import { schoolSetting, useSettingValue } from '../../../services/preferences';
 import { useRequest, type RequestErrorCode } from '../../../services/requests';
 import { CALL_MINUTE_COST_GEMS, useWallet, useWalletRepository } from '../../../services/wallet';
-import { useConversationRepository } from '../conversation';
+import { isSupportNeeded, mapFromStoredMessage, useConversationRepository } from '../conversation';
 import { canAffordCall } from './call-meter';
 import { createCallSession, type CallSession, type SessionEndReason } from './call-session';
 import { INITIAL_CALL_STATE, reduceCallState, type CallState } from './call-state';
 import { useMessageWriter, type MessageWriter } from './use-message-writer';
-
-/** How long a message about self-harm also affects calls in other conversations. */
-const SUPPORT_PERIOD_MS = 24 * 60 * 60 * 1000;
 
 /** Why a call ended or could not start. `no_gems` becomes `gems_added` when the balance rises. */
 export type CallOutcome =
@@ -70,14 +66,10 @@ export function useCall(conversationId: string): Call {
   }
 
   const request = useRequest<void, CallOutcome>(async (_input, signal) => {
-    const history = buildHistory(await conversations.queryMessages(conversationId).exec());
-    const recentQuestions = await conversations.listQuestionsSince(
-      new Date(Date.now() - SUPPORT_PERIOD_MS),
-    );
-    const questions = [...history.filter(({ role }) => role === 'user'), ...recentQuestions];
-    if (questions.some(({ text }) => detectSelfHarm(text))) {
-      dispatch({ type: 'self_harm_detected' });
-    }
+    const documents = await conversations.queryMessages(conversationId).exec();
+    const messages = documents.map(mapFromStoredMessage);
+    const history = buildHistory(messages);
+    if (messages.some(isSupportNeeded)) dispatch({ type: 'support_needed' });
 
     const failedPrecondition = await checkPreconditions(signal);
     if (failedPrecondition) return failedPrecondition;

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { useRef, useState } from 'react';
 import { useConversationRepository, type Message } from '../conversation';
 
-export type SpokenMessage = Pick<Message, 'role' | 'text' | 'sections'>;
+export type SpokenMessage = Pick<Message, 'role' | 'text' | 'sections' | 'needsSupport'>;
 
 export interface MessageWriter {
   hasFailed: boolean;

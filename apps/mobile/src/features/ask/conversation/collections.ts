@@ -21,6 +21,8 @@ const storedMessageSchema = z.object({
   /** The question, the answer's summary, or a refusal. */
   text: z.string(),
   sections: storedAnswerSchema.optional(),
+  /** The model's flag on a refusal. An answer has it in `sections`. */
+  needsSupport: z.boolean().optional(),
   viaVoice: z.boolean(),
   createdAt: z.iso.datetime(),
   photo: z.object({ path: z.string(), width: z.number(), height: z.number() }).optional(),
@@ -59,8 +61,10 @@ export const messageCollection: CollectionDefinition<StoredMessage> = {
   name: 'messages',
   backupRules: { getFilePath: ({ photo }) => photo?.path },
   documentSchema: storedMessageSchema,
+  // Version 1 adds the optional needsSupport.
+  migrationStrategies: { 1: (message: StoredMessage) => message },
   schema: {
-    version: 0,
+    version: 1,
     type: 'object',
     primaryKey: 'id',
     properties: {
@@ -69,6 +73,7 @@ export const messageCollection: CollectionDefinition<StoredMessage> = {
       role: { type: 'string', enum: ['user', 'assistant'] },
       text: { type: 'string' },
       sections: { type: 'object' },
+      needsSupport: { type: 'boolean' },
       viaVoice: { type: 'boolean' },
       createdAt: TIMESTAMP_FIELD,
       photo: { type: 'object' },

@@ -16,7 +16,7 @@ const MAX_TITLE_LENGTH = 100;
 /** Leaves a timestamp free for a reply that arrives after the next question. */
 const MIN_MESSAGE_INTERVAL_MS = 2;
 
-interface NewMessage extends Pick<Message, 'conversationId' | 'role' | 'text' | 'sections'> {
+interface NewMessage extends Pick<Message, 'conversationId' | 'role' | 'text' | 'sections' | 'needsSupport'> {
   viaVoice?: boolean;
   photo?: Photo;
 }
@@ -27,12 +27,10 @@ export interface ConversationRepository {
   /** Oldest first. */
   queryMessages(conversationId: string): RxQuery<StoredMessage, RxDocument<StoredMessage>[]>;
   queryAllMessages(): RxQuery<StoredMessage, RxDocument<StoredMessage>[]>;
-  /** The user's messages in every conversation, in no particular order. */
-  listQuestionsSince(date: Date): Promise<StoredMessage[]>;
   /** The first message creates its conversation and gives it a title. Resolves to the message's ID. */
   addMessage(message: NewMessage): Promise<string>;
   /** Stores `reply` directly after `question`, even when later questions exist. */
-  addReply(question: Message, reply: Pick<Message, 'text' | 'sections'>): Promise<void>;
+  addReply(question: Message, reply: Pick<Message, 'text' | 'sections' | 'needsSupport'>): Promise<void>;
   savePhotoContext(messageId: string, photoContext: string): Promise<void>;
   deleteConversation(conversationId: string): Promise<void>;
 }
@@ -101,8 +99,6 @@ export function createConversationRepository(
     queryConversations: () => conversations.find({ sort: [{ updatedAt: 'desc' }] }),
     queryMessages,
     queryAllMessages: () => messages.find(),
-    listQuestionsSince: (date) =>
-      messages.find({ selector: { role: 'user', createdAt: { $gte: date.toISOString() } } }).exec(),
 
     // The conversation is written first and deleted last, so that a crash orphans no message.
     async addMessage(message) {

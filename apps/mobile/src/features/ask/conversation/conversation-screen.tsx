@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscardGuard, EmptyState, IconButton, LoadingState, Row, Screen } from '../../../ui';
 import { useAnswerRequests } from './answer-requests';
 import { Composer } from './composer';
+import { ConversationSupportCard } from './conversation-support-card';
 import { DeleteConversationButton } from './delete-conversation-button';
 import { EMPTY_DRAFT, hasContent } from './draft';
 import { MessageList } from './message-list';
@@ -76,6 +77,7 @@ export function ConversationScreen(): ReactNode {
           <SuggestedQuestions onSend={(text) => sendQuestion(conversationId, text)} />
         </>
       )}
+      {messages && <ConversationSupportCard messages={messages} />}
       {messages && !isEmpty && <MessageList messages={messages} />}
     </Screen>
   );

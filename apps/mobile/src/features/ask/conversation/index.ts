@@ -1,5 +1,6 @@
 export { listSourceRefs } from './answer/list-source-refs';
-export { SupportCard } from './support-card';
+export { isSupportNeeded } from './is-support-needed';
+export { mapFromStoredMessage } from './conversation-repository';
 export type { Message } from './collections';
 export { useConversationRepository } from './use-conversations';
 export { AnswerActions } from './answer-actions';

@@ -1,3 +1,4 @@
+import { detectSelfHarm } from '@companion/moderation/self-harm';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,9 +29,11 @@ function RequestStatus({ question, isAnsweredByCard }: RequestStatusProps): Reac
   const askAgain = (): void => requestAnswer(question.conversationId, question.id);
 
   if (request?.questionId === question.id) {
-    return request.status === 'pending' ? (
-      <AnswerProgress {...request.partialAnswer} />
-    ) : (
+    if (request.status === 'pending') return <AnswerProgress {...request.partialAnswer} />;
+    if (request.code === 'consent_required' && detectSelfHarm(question.text)) {
+      return <Button variant="secondary" icon={MessageCircle} label={t('talkToCompanion')} onPress={askAgain} />;
+    }
+    return (
       <RequestErrorNotice code={request.code} retryTime={request.retryTime} onRetry={askAgain} />
     );
   }

@@ -18,6 +18,7 @@ interface CompanionQuestion {
   question: Message;
   earlierMessages: Message[];
   skipTopicAnswer: boolean;
+  canPromptForConsent?: boolean;
 }
 
 type AskCompanion = (question: CompanionQuestion, options: TaskOptions) => Promise<ChatReply>;
@@ -55,9 +56,9 @@ export function useCompanion(): AskCompanion {
     };
   }
 
-  return async ({ question, earlierMessages, skipTopicAnswer }, { signal, onProgress }) => {
+  return async ({ question, earlierMessages, skipTopicAnswer, canPromptForConsent }, { signal, onProgress }) => {
     if (!(await connectivity.isOnline())) throw new ApiError('offline');
-    await ensureConsent(signal);
+    await ensureConsent(signal, { canPrompt: canPromptForConsent });
 
     const descriptions: string[] = [];
     for (const message of listPhotoMessages([...earlierMessages, question])) {

@@ -1,3 +1,4 @@
+import { detectSelfHarm } from '@companion/moderation/self-harm';
 import { useLanguage } from '../../../i18n/language-context';
 import type { ChatReply } from '../../../ports/chat-service';
 import { useDependencies } from '../../../ports/dependencies';
@@ -20,7 +21,7 @@ interface QuestionActions {
 }
 
 interface ReplyOptions extends TaskOptions {
-  /** True when a feature card may stand as the whole answer. */
+  /** True when a feature card or the support card may stand as the whole answer. */
   acceptsCard: boolean;
 }
 
@@ -57,7 +58,9 @@ export function useQuestionActions(): QuestionActions {
       if (answer) return { kind: 'answer', answer };
     }
     if (acceptsCard && (cardRole === 'answer' || cardRole === 'fallback')) return undefined;
-    return askCompanion({ question, earlierMessages, skipTopicAnswer }, options);
+    // The consent sheet would cover the support card, so it waits until the user asks for an answer.
+    const canPromptForConsent = !(acceptsCard && detectSelfHarm(question.text));
+    return askCompanion({ question, earlierMessages, skipTopicAnswer, canPromptForConsent }, options);
   }
 
   function answerQuestion(conversationId: string, questionId: string, acceptsCard: boolean): void {
@@ -75,7 +78,7 @@ export function useQuestionActions(): QuestionActions {
         question,
         reply.kind === 'answer'
           ? { text: reply.answer.summary, sections: reply.answer }
-          : { text: reply.text },
+          : { text: reply.text, needsSupport: reply.needsSupport },
       );
     });
   }

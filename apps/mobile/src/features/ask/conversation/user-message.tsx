@@ -1,4 +1,3 @@
-import { detectSelfHarm } from '@companion/moderation/self-harm';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useLanguage } from '../../../i18n/language-context';
 import { detectScriptLanguage } from '../../../i18n/languages';
 import { useDependencies } from '../../../ports/dependencies';
-import { Column, Icon, Row, Text } from '../../../ui';
+import { Icon, Row, Text } from '../../../ui';
 import type { Message } from './collections';
-import { SupportCard } from './support-card';
 
 export function UserMessage({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation('ask/conversation');
@@ -17,7 +15,6 @@ export function UserMessage({ message }: { message: Message }): ReactNode {
   const { text, photo, viaVoice } = message;
   const language = detectScriptLanguage(text, useLanguage());
   return (
-    <Column gap="lg">
       <View style={styles.bubble}>
         {photo && (
           <Image
@@ -39,8 +36,6 @@ export function UserMessage({ message }: { message: Message }): ReactNode {
           </Row>
         )}
       </View>
-      {detectSelfHarm(text) && <SupportCard />}
-    </Column>
   );
 }
 
