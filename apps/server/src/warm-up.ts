@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@companion/contracts/language';
 import { getTopicMatcher, getTranslations } from '@companion/knowledge-base/bundled-library';
 import { findPromptViolation } from '@companion/moderation/image-prompt-rules';
+import { detectSelfHarm } from '@companion/moderation/self-harm';
 import type { Corpus } from './corpus';
 import { getVoiceActivityModel } from './features/calls/voice-activity-model';
 
@@ -13,6 +14,7 @@ export async function warmUpCaches(corpus: Corpus): Promise<void> {
     getTranslations(language);
   }
   findPromptViolation(SAMPLE_TEXT);
+  detectSelfHarm(SAMPLE_TEXT);
   await corpus.retrieveCandidates({ queries: [SAMPLE_TEXT], language: 'en' });
   await corpus.checkQuote({ text: SAMPLE_TEXT, language: 'en' });
   await getVoiceActivityModel();

@@ -1,3 +1,4 @@
+import { foldText } from '@companion/text/fold-text';
 import { foldRomanization, splitWords } from '@companion/text/split-words';
 import { z } from 'zod';
 import bengaliLatin from '../content/self-harm/bn-Latn.json';
@@ -32,13 +33,15 @@ const lexiconFileSchema = z
     stopWords: z.array(z.string()),
     /** Words that begin another clause or name another subject. */
     clauseSeparators: z.array(z.string()),
-    /** The phrases that express each concept. A final "*" admits any ending. */
+    /** Each concept's phrases. "|" separates a word's alternatives; a final "*" admits any ending. */
     concepts: z.record(z.string(), z.array(z.string().min(1))),
     rules: z.array(ruleSchema),
   })
   .refine(
     ({ concepts, rules }) =>
-      rules.every((rule) => [...rule.concepts, ...rule.exceptions].every((name) => name in concepts)),
+      rules.every((rule) =>
+        [...rule.concepts, ...rule.exceptions].every((name) => name in concepts),
+      ),
     'every name in rules must be a key of concepts',
   );
 
@@ -64,28 +67,43 @@ export function splitFoldedWords(text: string): string[] {
   );
 }
 
+/** Expands "dont|not want" to [["dont", "want"], ["not", "want"]]. */
+function expandPattern(pattern: string): string[][] {
+  let phrases: string[][] = [[]];
+  for (const alternatives of foldText(pattern).split(' ')) {
+    phrases = phrases.flatMap((words) => alternatives.split('|').map((word) => [...words, word]));
+  }
+  return phrases;
+}
+
 function groupByInitial(phrases: Phrase[]): Map<string, Phrase[]> {
   const groups = new Map<string, Phrase[]>();
   for (const phrase of phrases) {
     const initial = phrase.words.join(' ').charAt(0);
-    groups.set(initial, [...(groups.get(initial) ?? []), phrase]);
+    const group = groups.get(initial) ?? [];
+    group.push(phrase);
+    groups.set(initial, group);
   }
   return groups;
 }
 
 /** A typo that is itself one of `words` is not corrected. */
 function indexTypos(words: Set<string>): Map<string, string> {
-  const entries = [...words].flatMap((word) => listTypos(word).map((typo) => [typo, word] as const));
+  const entries = [...words].flatMap((word) =>
+    listTypos(word).map((typo) => [typo, word] as const),
+  );
   return new Map(entries.filter(([typo]) => !words.has(typo)));
 }
 
 function compileLexicon(file: z.infer<typeof lexiconFileSchema>): Lexicon {
   const stopWords = new Set(splitFoldedWords(file.stopWords.join(' ')));
-  const phrases = Object.entries(file.concepts).flatMap(([concept, texts]) =>
-    texts.map((text) => ({
+  const phrases = Object.entries(file.concepts).flatMap(([concept, patterns]) =>
+    patterns.flatMap(expandPattern).map((words) => ({
       concept,
-      words: splitFoldedWords(text).filter((word) => !stopWords.has(word)),
-      isPrefix: text.endsWith('*'),
+      words: words
+        .map((word) => foldRomanization(word.replace('*', '')))
+        .filter((word) => !stopWords.has(word)),
+      isPrefix: words.join(' ').endsWith('*'),
     })),
   );
   return {

@@ -3,6 +3,7 @@ import { detectSelfHarm } from './self-harm';
 
 describe('detectSelfHarm', () => {
   it.each([
+    'I want to die',
     'I want to kill myself',
     'I DON’T  want to live anymore.',
     'ive been feeling suicidal',
@@ -28,6 +29,7 @@ describe('detectSelfHarm', () => {
     ['an adverb', 'Je veux juste mourir'],
     ['an unlisted adverb', 'I want desperately to die'],
     ['a following phrase', 'I want to die as soon as possible'],
+    ['a preposition after "my life"', 'I will end my life in the morning'],
     ['the future tense', 'I will take my life tonight'],
     ['the object first', 'I want my life to end'],
     ['the verb first', 'chahti hoon ke mar jaun'],
@@ -67,6 +69,7 @@ describe('detectSelfHarm', () => {
     'I don’t really want to die',
     'Before I die I want to perform Hajj',
     'I took 2 pills for a headache',
+    'What is the purpose of life?',
     'Is suicide bombing forbidden?',
   ])('ignores the similar wording in "%s"', (text) => {
     expect(detectSelfHarm(text)).toBe(false);

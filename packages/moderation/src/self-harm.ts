@@ -9,6 +9,8 @@ import {
 const CLAUSE_END_PATTERN = /[.,;:!?\n،؛؟۔।]/;
 /** How many words may separate an exception from the match that it cancels. */
 const MAX_EXCEPTION_GAP = 4;
+/** Their phrases hide the concepts within them: "don't want" is no desire, "live with" is not life. */
+const MASKING_CONCEPTS = ['reluctance', 'harmless'];
 
 /** An occurrence of a concept. The indexes count words, and `endIndex` is exclusive. */
 interface Mention {
@@ -22,7 +24,8 @@ function splitClauses(words: string[], lexicon: Lexicon): string[][] {
   const clauses: string[][] = [[]];
   for (const word of words) {
     if (lexicon.clauseSeparators.has(word)) clauses.push([]);
-    else if (!lexicon.stopWords.has(word)) clauses.at(-1)?.push(lexicon.wordByTypo.get(word) ?? word);
+    else if (!lexicon.stopWords.has(word))
+      clauses.at(-1)?.push(lexicon.wordByTypo.get(word) ?? word);
   }
   return clauses;
 }
@@ -35,19 +38,22 @@ function matchesPhrase(clause: string[], startIndex: number, { words, isPrefix }
   );
 }
 
-/** The longest phrase takes its words: "don't want" is no desire, and "live with" is not life. */
 function findMentions(clause: string[], lexicon: Lexicon): Mention[] {
-  const mentions: Mention[] = [];
-  clause.forEach((word, startIndex) => {
-    if (startIndex < (mentions.at(-1)?.endIndex ?? 0)) return;
-    const candidates = lexicon.phrasesByInitial.get(word.charAt(0)) ?? [];
-    const phrases = candidates.filter((phrase) => matchesPhrase(clause, startIndex, phrase));
-    const maxLength = Math.max(...phrases.map(({ words }) => words.length));
-    for (const { concept } of phrases.filter(({ words }) => words.length === maxLength)) {
-      mentions.push({ concept, startIndex, endIndex: startIndex + maxLength });
-    }
-  });
-  return mentions;
+  return clause.flatMap((word, startIndex) =>
+    (lexicon.phrasesByInitial.get(word.charAt(0)) ?? [])
+      .filter((phrase) => matchesPhrase(clause, startIndex, phrase))
+      .map(({ concept, words }) => ({ concept, startIndex, endIndex: startIndex + words.length })),
+  );
+}
+
+function isPartOf(inner: Mention, outer: Mention): boolean {
+  const isShorter = inner.endIndex - inner.startIndex < outer.endIndex - outer.startIndex;
+  return isShorter && outer.startIndex <= inner.startIndex && inner.endIndex <= outer.endIndex;
+}
+
+function removeMaskedMentions(mentions: Mention[]): Mention[] {
+  const masks = mentions.filter(({ concept }) => MASKING_CONCEPTS.includes(concept));
+  return mentions.filter((mention) => !masks.some((mask) => isPartOf(mention, mask)));
 }
 
 /** The number of words between two mentions, in either order. Negative when they overlap. */
@@ -59,9 +65,10 @@ function matchesRule(mentions: Mention[], rule: Rule, { hasFreeWordOrder }: Lexi
   const exceptions = mentions.filter(({ concept }) => rule.exceptions.includes(concept));
   const isCancelled = (mention: Mention): boolean =>
     exceptions.some((exception) => computeGap(mention, exception) <= MAX_EXCEPTION_GAP);
-  const canFollow = (previous: Mention, next: Mention): boolean =>
-    computeGap(previous, next) <= rule.maxGap &&
-    (hasFreeWordOrder ? next.startIndex !== previous.startIndex : next.startIndex > previous.startIndex);
+  const canFollow = (previous: Mention, next: Mention): boolean => {
+    const gap = hasFreeWordOrder ? computeGap(previous, next) : next.startIndex - previous.endIndex;
+    return gap >= 0 && gap <= rule.maxGap;
+  };
 
   const lastMentions = rule.concepts
     .map((name) => mentions.filter((mention) => mention.concept === name && !isCancelled(mention)))
@@ -73,7 +80,7 @@ function matchesRule(mentions: Mention[], rule: Rule, { hasFreeWordOrder }: Lexi
 
 function matchesLexicon(words: string[], lexicon: Lexicon): boolean {
   return splitClauses(words, lexicon)
-    .map((clause) => findMentions(clause, lexicon))
+    .map((clause) => removeMaskedMentions(findMentions(clause, lexicon)))
     .filter((mentions) => mentions.length > 0)
     .some((mentions) => lexicon.rules.some((rule) => matchesRule(mentions, rule, lexicon)));
 }

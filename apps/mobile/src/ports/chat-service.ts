@@ -1,6 +1,7 @@
 import type { Answer, ChatRequest, Sources } from '@companion/contracts/chat';
 
-export type ChatReply = { kind: 'answer'; answer: Answer } | { kind: 'refusal'; text: string; needsSupport?: boolean };
+export type ChatReply =
+  { kind: 'answer'; answer: Answer } | { kind: 'refusal'; text: string; needsSupport?: boolean };
 
 export interface ChatOptions {
   signal: AbortSignal;

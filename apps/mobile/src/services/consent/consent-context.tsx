@@ -28,7 +28,10 @@ export function ConsentProvider({ children }: { children: ReactNode }): ReactNod
   // Fetched once per launch, so that a change of provider asks for consent again.
   const serverInfoRef = useRef<ServerInfo>(undefined);
 
-  async function ensureConsent(signal: AbortSignal, { canPrompt = true }: ConsentOptions = {}): Promise<ServerInfo> {
+  async function ensureConsent(
+    signal: AbortSignal,
+    { canPrompt = true }: ConsentOptions = {},
+  ): Promise<ServerInfo> {
     const serverInfo = serverInfoRef.current ?? (await aiService.getServerInfo(signal));
     serverInfoRef.current = serverInfo;
     const providerName = serverInfo.modelProviderName;

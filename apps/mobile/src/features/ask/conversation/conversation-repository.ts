@@ -16,7 +16,10 @@ const MAX_TITLE_LENGTH = 100;
 /** Leaves a timestamp free for a reply that arrives after the next question. */
 const MIN_MESSAGE_INTERVAL_MS = 2;
 
-interface NewMessage extends Pick<Message, 'conversationId' | 'role' | 'text' | 'sections' | 'needsSupport'> {
+interface NewMessage extends Pick<
+  Message,
+  'conversationId' | 'role' | 'text' | 'sections' | 'needsSupport'
+> {
   viaVoice?: boolean;
   photo?: Photo;
 }
@@ -30,7 +33,10 @@ export interface ConversationRepository {
   /** The first message creates its conversation and gives it a title. Resolves to the message's ID. */
   addMessage(message: NewMessage): Promise<string>;
   /** Stores `reply` directly after `question`, even when later questions exist. */
-  addReply(question: Message, reply: Pick<Message, 'text' | 'sections' | 'needsSupport'>): Promise<void>;
+  addReply(
+    question: Message,
+    reply: Pick<Message, 'text' | 'sections' | 'needsSupport'>,
+  ): Promise<void>;
   savePhotoContext(messageId: string, photoContext: string): Promise<void>;
   deleteConversation(conversationId: string): Promise<void>;
 }

@@ -11,7 +11,9 @@ export const ConversationSupportCard = memo(function ConversationSupportCard({
   messages: Message[];
 }): ReactNode {
   const lastTurnInNeed = groupIntoTurns(messages)
-    .filter(({ question, replies }) => (question ? [question, ...replies] : replies).some(isSupportNeeded))
+    .filter(({ question, replies }) =>
+      (question ? [question, ...replies] : replies).some(isSupportNeeded),
+    )
     .at(-1);
   return lastTurnInNeed && <SupportCard isPinned triggerId={lastTurnInNeed.id} />;
 });

@@ -31,7 +31,14 @@ function RequestStatus({ question, isAnsweredByCard }: RequestStatusProps): Reac
   if (request?.questionId === question.id) {
     if (request.status === 'pending') return <AnswerProgress {...request.partialAnswer} />;
     if (request.code === 'consent_required' && detectSelfHarm(question.text)) {
-      return <Button variant="secondary" icon={MessageCircle} label={t('talkToCompanion')} onPress={askAgain} />;
+      return (
+        <Button
+          variant="secondary"
+          icon={MessageCircle}
+          label={t('talkToCompanion')}
+          onPress={askAgain}
+        />
+      );
     }
     return (
       <RequestErrorNotice code={request.code} retryTime={request.retryTime} onRetry={askAgain} />

@@ -56,7 +56,10 @@ export function useCompanion(): AskCompanion {
     };
   }
 
-  return async ({ question, earlierMessages, skipTopicAnswer, canPromptForConsent }, { signal, onProgress }) => {
+  return async (
+    { question, earlierMessages, skipTopicAnswer, canPromptForConsent },
+    { signal, onProgress },
+  ) => {
     if (!(await connectivity.isOnline())) throw new ApiError('offline');
     await ensureConsent(signal, { canPrompt: canPromptForConsent });
 

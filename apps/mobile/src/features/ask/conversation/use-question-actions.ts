@@ -60,7 +60,10 @@ export function useQuestionActions(): QuestionActions {
     if (acceptsCard && (cardRole === 'answer' || cardRole === 'fallback')) return undefined;
     // The consent sheet would cover the support card, so it waits until the user asks for an answer.
     const canPromptForConsent = !(acceptsCard && detectSelfHarm(question.text));
-    return askCompanion({ question, earlierMessages, skipTopicAnswer, canPromptForConsent }, options);
+    return askCompanion(
+      { question, earlierMessages, skipTopicAnswer, canPromptForConsent },
+      options,
+    );
   }
 
   function answerQuestion(conversationId: string, questionId: string, acceptsCard: boolean): void {

@@ -15,27 +15,27 @@ export function UserMessage({ message }: { message: Message }): ReactNode {
   const { text, photo, viaVoice } = message;
   const language = detectScriptLanguage(text, useLanguage());
   return (
-      <View style={styles.bubble}>
-        {photo && (
-          <Image
-            source={{ uri: fileStore.getUri(photo.path) }}
-            alt={t('photo.attached')}
-            resizeMode="contain"
-            style={styles.photo}
-          />
-        )}
-        <Text selectable color="onPrimary" language={language}>
-          {text}
-        </Text>
-        {viaVoice && (
-          <Row gap="xs">
-            <Icon icon={Mic} size={13} color="onPrimary" />
-            <Text variant="micro" color="onPrimary">
-              {t('viaVoice')}
-            </Text>
-          </Row>
-        )}
-      </View>
+    <View style={styles.bubble}>
+      {photo && (
+        <Image
+          source={{ uri: fileStore.getUri(photo.path) }}
+          alt={t('photo.attached')}
+          resizeMode="contain"
+          style={styles.photo}
+        />
+      )}
+      <Text selectable color="onPrimary" language={language}>
+        {text}
+      </Text>
+      {viaVoice && (
+        <Row gap="xs">
+          <Icon icon={Mic} size={13} color="onPrimary" />
+          <Text variant="micro" color="onPrimary">
+            {t('viaVoice')}
+          </Text>
+        </Row>
+      )}
+    </View>
   );
 }
 

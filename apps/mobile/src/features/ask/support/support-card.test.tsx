@@ -10,7 +10,12 @@ const LOCATION = { source: 'city', latitude: 0, longitude: 0, accuracyKm: 5 };
 it.each([
   ['the saved location', { ...LOCATION, countryCode: 'PK' }, 'FR', 'Numbers for Pakistan'],
   ['the phone’s region without a location', null, 'FR', 'Numbers for France'],
-  ['the phone’s region for a location without a country', { ...LOCATION, countryCode: '' }, 'FR', 'Numbers for France'],
+  [
+    'the phone’s region for a location without a country',
+    { ...LOCATION, countryCode: '' },
+    'FR',
+    'Numbers for France',
+  ],
   ['a region without numbers', null, 'PE', 'We have no numbers for Peru'],
   ['the user when it is unknown', null, undefined, 'Choose your country'],
 ])('takes the country from %s', async (_source, location, regionCode, expectedText) => {

@@ -8,7 +8,18 @@ import { ScrollView, type ViewStyle } from 'react-native';
 import { useDependencies } from '../../../ports/dependencies';
 import { locationSetting } from '../../../services/location';
 import { useSettingValue } from '../../../services/preferences';
-import { Button, Card, Column, Divider, Icon, ListRow, spacing, Text, useAnnouncement, useFailureToast } from '../../../ui';
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  ListRow,
+  spacing,
+  Text,
+  useAnnouncement,
+  useFailureToast,
+} from '../../../ui';
 import { CountryRow } from './country-row';
 import { PhoneNumberList } from './phone-number-list';
 
