@@ -30,6 +30,8 @@ describe('detectSelfHarm', () => {
     ['an unlisted adverb', 'I want desperately to die'],
     ['a following phrase', 'I want to die as soon as possible'],
     ['a preposition after "my life"', 'I will end my life in the morning'],
+    ['an earlier religious word', 'I lost my faith and want to die'],
+    ['a relative as its cause', 'susral ki wajah se jeena nahi chahti'],
     ['the future tense', 'I will take my life tonight'],
     ['the object first', 'I want my life to end'],
     ['the verb first', 'chahti hoon ke mar jaun'],

@@ -7,8 +7,8 @@ import {
 } from './self-harm-lexicons';
 
 const CLAUSE_END_PATTERN = /[.,;:!?\n،؛؟۔।]/;
-/** How many words may separate an exception from the match that it cancels. */
-const MAX_EXCEPTION_GAP = 4;
+/** How many words may separate a mention from an exception after it. */
+const MAX_EXCEPTION_GAP = 2;
 /** Their phrases hide the concepts within them: "don't want" is no desire, "live with" is not life. */
 const MASKING_CONCEPTS = ['reluctance', 'harmless'];
 
@@ -61,10 +61,16 @@ function computeGap(first: Mention, second: Mention): number {
   return Math.max(second.startIndex - first.endIndex, first.startIndex - second.endIndex);
 }
 
+/** A preceding exception must be adjacent: "I lost my faith and want to die" is not harmless. */
+function cancelsMention(exception: Mention, mention: Mention): boolean {
+  const maxGap = exception.startIndex < mention.startIndex ? 0 : MAX_EXCEPTION_GAP;
+  return computeGap(mention, exception) <= maxGap;
+}
+
 function matchesRule(mentions: Mention[], rule: Rule, { hasFreeWordOrder }: Lexicon): boolean {
   const exceptions = mentions.filter(({ concept }) => rule.exceptions.includes(concept));
   const isCancelled = (mention: Mention): boolean =>
-    exceptions.some((exception) => computeGap(mention, exception) <= MAX_EXCEPTION_GAP);
+    exceptions.some((exception) => cancelsMention(exception, mention));
   const canFollow = (previous: Mention, next: Mention): boolean => {
     const gap = hasFreeWordOrder ? computeGap(previous, next) : next.startIndex - previous.endIndex;
     return gap >= 0 && gap <= rule.maxGap;
