@@ -26,6 +26,7 @@ import { PhoneNumberList } from './phone-number-list';
 const HELPLINE_DIRECTORY_URL = 'https://findahelpline.com';
 const PINNED_STYLE: ViewStyle = {
   maxHeight: '66%',
+  flexShrink: 1,
   marginTop: spacing.sm,
   marginHorizontal: spacing.lg,
 };
