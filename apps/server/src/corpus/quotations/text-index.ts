@@ -1,7 +1,7 @@
 import { getSpanAt, type Span } from '@companion/text/spans';
 import { normalizeWording } from './normalize-wording';
 
-/** Bounds the work that a very common phrase causes. */
+/** Bounds the work that a very common phrase causes. An estimate, far above any hadith's narrations. */
 const MAX_OCCURRENCE_COUNT = 200;
 
 export interface TextIndex<Source> {

@@ -78,6 +78,7 @@ describe('a verse', () => {
     ['an ellipsis in place of a word', TYPED_VERSE.replace(' مع ', ' … ')],
     ['a changed word on a line of its own', TYPED_VERSE.replace(/\S+$/, '\nالنائمين')],
     ['a changed word outside quotation marks', ALTERED_VERSE.replace(/(?:\S+ ){3}\S+$/, '«$&»')],
+    ['another word before its quoted remainder', TYPED_VERSE.replace(/^\S+ (.+)/, 'نادى «$1»')],
     ['a negation added to its translation', VERSE.text.replace(' is ', ' is never ')],
   ])('is only close with %s', async (_, text) => {
     expect(await checkQuote(text)).toMatchObject([describeResult('close', VERSE.ref)]);

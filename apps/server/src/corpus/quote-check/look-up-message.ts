@@ -1,4 +1,5 @@
 import { findNamedRefs } from '@companion/scripture/find-named-refs';
+import { containsTerm } from '../quotations/attributions';
 import { lookUpText, type Lookup } from './look-up-text';
 import type { QuoteSources } from './match-quran';
 import { isVerseMatch } from './rank-matches';
@@ -25,7 +26,14 @@ function extendsBeyondParts(paragraph: Lookup, parts: Lookup[]): boolean {
   const [match] = paragraph.matches;
   if (!match) return false;
   const outerWordCount = match.sharedWordCount - Math.max(...parts.map(countSharedWords));
-  return outerWordCount > MAX_FRAMING_WORD_COUNTS[isVerseMatch(match) ? 'verse' : 'hadith'];
+  if (!isVerseMatch(match)) return outerWordCount > MAX_FRAMING_WORD_COUNTS.hadith;
+
+  // Only an attribution such as "Allah says" may stand where the verse has other words.
+  const outerText = parts.reduce((text, part) => text.replace(part.text, ' '), paragraph.text);
+  const replacesVerseWords =
+    match.comparison.source.some(({ isDifferent }) => isDifferent) &&
+    !containsTerm(outerText, 'quranSources');
+  return replacesVerseWords || outerWordCount > MAX_FRAMING_WORD_COUNTS.verse;
 }
 
 /** Looks up each paragraph whole before its parts, so that no split can hide an alteration. */

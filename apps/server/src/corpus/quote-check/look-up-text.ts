@@ -44,6 +44,7 @@ export async function lookUpText(
     matches.push(...(await matchQuran(sources, text, language)));
     if (matches.some((match) => match.isExact && isVerseMatch(match))) break;
     matches.push(...(await matchHadith(sources.database, text, language)));
+    if (matches.some(isCloseEnough)) break;
   }
   const saying = await matchSaying(text);
   // A known saying is not a misquotation of a hadith that it resembles less.

@@ -47,8 +47,11 @@ export async function matchHadith(
   const minSharedRarity = MIN_SHARED_RARITIES[language === 'ar' ? 'arabic' : 'translation'];
   const matches: SourceMatch[] = [];
   for (const row of rows) {
+    // For the longest hadith, each of these two steps takes tens of milliseconds.
     await setImmediate();
-    const alignment = alignWords(quotedWords, splitSourceWords(row.text), MIN_CLOSE_SIMILARITY);
+    const sourceWords = splitSourceWords(row.text);
+    await setImmediate();
+    const alignment = alignWords(quotedWords, sourceWords, MIN_CLOSE_SIMILARITY);
     if (!alignment || computeSharedRarity(alignment, getRarity) < minSharedRarity) continue;
     const unadmittedGrades = row.unadmitted_grades ?? undefined;
     matches.push({ ...createSourceMatch(text, row, alignment), unadmittedGrades });

@@ -4,7 +4,7 @@ import { getTranslations, listTopics } from '@companion/knowledge-base/bundled-l
 import { alignWords } from './align-words';
 import { splitQuotationWords } from './words';
 
-export interface SayingMatch {
+interface SayingMatch {
   topicId: string;
   similarity: number;
 }

@@ -17,8 +17,8 @@ export interface SourceMatch {
 }
 
 /**
- * An estimate, which allows two changed words in five. On the odd lines of the `quotations`
- * evaluation it makes 6 of the 7 authentic hadith without an exact match close.
+ * An estimate, which allows two changed words in five. It was checked on the odd lines of the
+ * `quotations` evaluation, where most authentic hadith without an exact match reach it.
  */
 export const MIN_CLOSE_SIMILARITY = 0.6;
 

@@ -6,7 +6,7 @@ import {
   type QuranSkeleton,
   type Occurrence,
 } from './quran-index';
-import { containsWording } from './wording';
+import { createWordingTest } from './wording';
 
 /** Bounds the work that a common phrase causes. Twice the 31 occurrences of the most repeated verse. */
 const MAX_CANDIDATE_COUNT = 62;
@@ -46,9 +46,10 @@ export function findWordingOccurrences(
     const ref = formatOccurrenceRef(occurrence);
     if (!occurrenceByRef.has(ref)) occurrenceByRef.set(ref, occurrence);
   }
+  const containsWording = createWordingTest(words);
   return [...occurrenceByRef.values()]
     .slice(0, MAX_CANDIDATE_COUNT)
     .filter(({ firstVerse, lastVerse }) =>
-      containsWording(index.imlai.verses.slice(firstVerse.index, lastVerse.index + 1), words),
+      containsWording(index.imlai.verses.slice(firstVerse.index, lastVerse.index + 1)),
     );
 }

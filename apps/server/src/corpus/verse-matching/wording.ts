@@ -2,14 +2,31 @@ import { splitArabicWords, type ArabicWord } from '@companion/text/arabic-words'
 import type { Verse } from './quran-index';
 
 /**
- * True when `words` are consecutive whole words of `verses`. Each word may use the spelling of
- * either script, and spaces are ignored because the scripts join words differently.
+ * The returned function is true when `words` are consecutive whole words of its verses. Each word
+ * may use the spelling of either script, and spaces are ignored because the scripts join words
+ * differently.
  */
-export function containsWording(verses: Verse[], words: ArabicWord[]): boolean {
+export function createWordingTest(words: ArabicWord[]): (verses: Verse[]) => boolean {
   const letters = words.map((word) => word.letters).join('');
-  const imlaiWords = verses.flatMap((verse) => splitArabicWords(verse.imlaiText));
-  const uthmaniWords = verses.flatMap((verse) => splitArabicWords(verse.uthmaniText));
-  const typedWords = verses.flatMap((verse) => splitArabicWords(verse.typedText));
+  // Verses that share a phrase share most of their other words too.
+  const wordsByToken = new Map<string, ArabicWord[]>();
+  const splitVerse = (text: string): ArabicWord[] =>
+    text.split(' ').flatMap((token) => {
+      const tokenWords = wordsByToken.get(token) ?? splitArabicWords(token);
+      wordsByToken.set(token, tokenWords);
+      return tokenWords;
+    });
+  return (verses) => containsLetters(verses, letters, splitVerse);
+}
+
+function containsLetters(
+  verses: Verse[],
+  letters: string,
+  splitVerse: (text: string) => ArabicWord[],
+): boolean {
+  const imlaiWords = verses.flatMap((verse) => splitVerse(verse.imlaiText));
+  const uthmaniWords = verses.flatMap((verse) => splitVerse(verse.uthmaniText));
+  const typedWords = verses.flatMap((verse) => splitVerse(verse.typedText));
   const spellingsByScript = [
     listSpellings(imlaiWords, uthmaniWords),
     listSpellings(uthmaniWords, imlaiWords),

@@ -1,7 +1,9 @@
 import type { Comparison, MarkedText } from '@companion/contracts/quote-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row, Text } from '../../../ui';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Row, Text } from '../../../ui';
 
 const SIDES = [
   { side: 'quotation', markColor: 'danger' },
@@ -17,11 +19,11 @@ export function ComparisonView({ comparison }: { comparison: Comparison }): Reac
   const { t } = useTranslation('scan/quote-check');
   const { language } = comparison;
   return (
-    <Row align="flex-start" gap="lg">
+    <Row align="stretch" gap="sm">
       {SIDES.map(({ side, markColor }) => {
         const words = joinDifferentWords(comparison[side]);
         return (
-          <Column key={side} gap="xs" fills>
+          <View key={side} style={styles.column}>
             <Text variant="micro" color="textMuted">
               {t(`comparison.${side}`)}
             </Text>
@@ -45,9 +47,19 @@ export function ComparisonView({ comparison }: { comparison: Comparison }): Reac
                 ),
               )}
             </Text>
-          </Column>
+          </View>
         );
       })}
     </Row>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  column: {
+    flex: 1,
+    gap: theme.spacing.xs,
+    padding: theme.spacing.sm,
+    borderRadius: theme.radius.md,
+    backgroundColor: theme.colors.background,
+  },
+}));

@@ -26,7 +26,7 @@ export function ResultView({ result }: { result: QuoteResult }): ReactNode {
   return (
     <Column>
       <VerdictCard result={result}>
-        {'comparison' in result ? (
+        {result.status === 'close' || ('isExact' in result && !result.isExact) ? (
           <ComparisonView comparison={result.comparison} />
         ) : (
           <SourceText text={result.text} />
