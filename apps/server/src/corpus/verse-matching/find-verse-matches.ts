@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Alignment } from './alignment';
 import type { ArabicWord } from '@companion/text/arabic-words';
-import { findSkeletonOccurrences, findWordingOccurrences } from './occurrences';
+import { createWordingSearch, findSkeletonOccurrences, type WordingSearch } from './occurrences';
 import { findAcceptedAlignments } from './accepted-alignments';
 import { getCoveredWords, splitQueries, type Query } from './query';
 import { hasQuotationEvidence } from './quotation-evidence';
@@ -23,16 +23,21 @@ const MIN_FRAGMENT_LENGTH = 9;
  * loop between steps, because a dense page takes about a second.
  */
 export async function findVerseMatches(index: QuranIndex, text: string): Promise<VerseMatch[]> {
+  const searchWording = createWordingSearch(index);
   const matches: VerseMatch[] = [];
   for (const query of splitQueries(text)) {
     await setImmediate();
-    const queryMatches = await matchQuery(index, query);
+    const queryMatches = await matchQuery(index, searchWording, query);
     matches.push(...queryMatches.filter((match) => hasQuotationEvidence(text, match)));
   }
   return matches.sort((first, second) => first.start - second.start);
 }
 
-async function matchQuery(index: QuranIndex, query: Query): Promise<VerseMatch[]> {
+async function matchQuery(
+  index: QuranIndex,
+  searchWording: WordingSearch,
+  query: Query,
+): Promise<VerseMatch[]> {
   const alignments = await findAcceptedAlignments(index, query);
   const shortClauses = query.clauses.filter(
     (clause) =>
@@ -43,33 +48,38 @@ async function matchQuery(index: QuranIndex, query: Query): Promise<VerseMatch[]
   const matches: (VerseMatch | undefined)[] = [];
   for (const alignment of alignments) {
     await setImmediate();
-    matches.push(matchAlignment(index, query, alignment));
+    matches.push(matchAlignment(index, searchWording, query, alignment));
   }
   for (const clause of shortClauses) {
     await setImmediate();
-    matches.push(matchShortClause(index, query, clause));
+    matches.push(matchShortClause(searchWording, query, clause));
   }
   return matches.filter((match) => match !== undefined);
 }
 
 function matchAlignment(
   index: QuranIndex,
+  searchWording: WordingSearch,
   query: Query,
   alignment: Alignment,
 ): VerseMatch | undefined {
   const words = getCoveredWords(query, alignment.querySpan);
-  const exactMatch = createMatch(words, findWordingOccurrences(index, words));
+  const exactMatch = createMatch(words, searchWording(words));
   if (exactMatch) return exactMatch;
   const quranLetters = index.imlai.text.slice(alignment.quranSpan.start, alignment.quranSpan.end);
   const match = createMatch(words, findSkeletonOccurrences(index.imlai, quranLetters));
   return match && { ...match, hasDifferentWording: true };
 }
 
-function matchShortClause(index: QuranIndex, query: Query, clause: Span): VerseMatch | undefined {
+function matchShortClause(
+  searchWording: WordingSearch,
+  query: Query,
+  clause: Span,
+): VerseMatch | undefined {
   const words = getCoveredWords(query, clause);
   const isFragmentAllowed =
     words.length >= MIN_FRAGMENT_WORD_COUNT && getSpanLength(clause) >= MIN_FRAGMENT_LENGTH;
-  return createMatch(words, findWordingOccurrences(index, words, { isFragmentAllowed }));
+  return createMatch(words, searchWording(words, { isFragmentAllowed }));
 }
 
 function createMatch(words: ArabicWord[], occurrences: Occurrence[]): VerseMatch | undefined {

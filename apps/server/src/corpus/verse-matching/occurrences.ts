@@ -53,3 +53,22 @@ export function findWordingOccurrences(
       containsWording(index.imlai.verses.slice(firstVerse.index, lastVerse.index + 1)),
     );
 }
+
+export type WordingSearch = (
+  words: ArabicWord[],
+  options?: { isFragmentAllowed: boolean },
+) => Occurrence[];
+
+/** Memoizes `findWordingOccurrences` for one text, which may repeat a common phrase on every line. */
+export function createWordingSearch(index: QuranIndex): WordingSearch {
+  const occurrencesByKey = new Map<string, Occurrence[]>();
+  return (words, options) => {
+    const key = JSON.stringify([
+      words.map(({ letters, skeleton }) => [letters, skeleton]),
+      options,
+    ]);
+    const occurrences = occurrencesByKey.get(key) ?? findWordingOccurrences(index, words, options);
+    occurrencesByKey.set(key, occurrences);
+    return occurrences;
+  };
+}

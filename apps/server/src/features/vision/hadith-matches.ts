@@ -4,7 +4,7 @@ import type { Language } from '@companion/contracts/language';
 import type { Corpus } from '../../corpus';
 import { findQuotedSpans, hasHadithAttribution } from '../../corpus/quotations/attributions';
 import { getOverlapLength, getSpanLength, type Span } from '@companion/text/spans';
-import type { Transcription } from './transcription';
+import { createCoverageMask, type Transcription } from './transcription';
 
 export interface HadithMatch extends Span {
   evidence: HadithEvidence;
@@ -30,14 +30,17 @@ export async function findHadithMatches(
   verseSpans: Span[],
   language: Language,
 ): Promise<HadithMatch[]> {
-  const candidates = segments
-    .flatMap((segment) => listCandidates(text, segment))
-    .filter((span) => getCoveredShare(span, verseSpans) <= MAX_VERSE_SHARE)
-    .slice(0, MAX_CANDIDATE_COUNT);
+  const verseMask = createCoverageMask(text, verseSpans);
+  const candidates: Span[] = [];
+  for (const segment of segments) {
+    await setImmediate();
+    const spans = listCandidates(text, segment);
+    candidates.push(...spans.filter((span) => getCoveredShare(span, verseMask) <= MAX_VERSE_SHARE));
+  }
 
   const matches: HadithMatch[] = [];
-  for (const { start, end } of candidates) {
-    if (getCoveredShare({ start, end }, matches) > 0) continue;
+  for (const { start, end } of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
+    if (matches.some((match) => getOverlapLength(match, { start, end }) > 0)) continue;
     await setImmediate();
     const evidence = await findEvidence(corpus, text.slice(start, end), language);
     if (evidence) matches.push({ start, end, evidence });
@@ -62,8 +65,8 @@ function listCandidates(text: string, segment: Transcription['segments'][number]
   });
 }
 
-function getCoveredShare(span: Span, otherSpans: Span[]): number {
-  const coveredLength = otherSpans.reduce((sum, other) => sum + getOverlapLength(span, other), 0);
+function getCoveredShare(span: Span, mask: Uint8Array): number {
+  const coveredLength = mask.subarray(span.start, span.end).reduce((sum, flag) => sum + flag, 0);
   return coveredLength / getSpanLength(span);
 }
 

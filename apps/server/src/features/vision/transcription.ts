@@ -1,5 +1,5 @@
 import { convertLocalDigits } from '@companion/text/local-digits';
-import { getOverlapLength, type Span } from '@companion/text/spans';
+import { findSpans, getOverlapLength, getSpanAt, type Span } from '@companion/text/spans';
 import type { DraftSegment } from '../../models/vision-model';
 
 /** The model's segments as one text, because a passage may run across several of them. */
@@ -18,14 +18,23 @@ export function createTranscription(drafts: DraftSegment[]): Transcription {
   return transcription;
 }
 
+/** Holds 1 for each character of `text` inside a span. Comparing pairs of spans would be quadratic. */
+export function createCoverageMask(text: string, spans: Span[]): Uint8Array {
+  const mask = new Uint8Array(text.length);
+  for (const { start, end } of spans) mask.fill(1, start, end);
+  return mask;
+}
+
 /** Returns the segments that no match touches, and what the matches leave of the others. */
 export function findUnmatchedSpans({ text, segments }: Transcription, matches: Span[]): Span[] {
+  const mask = createCoverageMask(text, matches);
   return segments.flatMap((segment) => {
-    let spans = [{ start: segment.start, end: segment.end }];
-    const segmentMatches = matches.filter((match) => getOverlapLength(match, segment) > 0);
-    if (segmentMatches.length === 0) return spans;
-    for (const match of segmentMatches) spans = spans.flatMap((span) => subtractSpan(span, match));
-    return spans.filter(({ start, end }) => isMeaningfulRemainder(text.slice(start, end)));
+    const flags = mask.subarray(segment.start, segment.end).join('');
+    return findSpans(flags, /0+/g)
+      .map(({ start, end }) => ({ start: segment.start + start, end: segment.start + end }))
+      .filter(
+        ({ start, end }) => !flags.includes('1') || isMeaningfulRemainder(text.slice(start, end)),
+      );
   });
 }
 
@@ -40,8 +49,8 @@ export function findDraftTranslation(
   const spanText = text.slice(span.start, span.end);
   if (!hasLetters(spanText)) return convertLocalDigits(spanText.trim());
 
-  const segment = segments.find((candidate) => getOverlapLength(candidate, span) > 0);
-  if (!segment || !hasLetters(segment.translation)) return undefined;
+  const segment = getSpanAt(segments, span.start);
+  if (!hasLetters(segment.translation)) return undefined;
   const hasRemainder = subtractSpan(segment, span).some(({ start, end }) =>
     isMeaningfulRemainder(text.slice(start, end)),
   );

@@ -1,6 +1,6 @@
 import type { TranslatedSegment } from '@companion/contracts/vision';
 import { getQuranEvidence } from '@companion/scripture/quran-text';
-import type { Span } from '@companion/text/spans';
+import { getSpanAt, type Span } from '@companion/text/spans';
 import { ApiError } from '../../http/api-error';
 import { findHadithMatches } from './hadith-matches';
 import {
@@ -70,6 +70,7 @@ async function translateSpans(
 
 function getSourceText({ text, segments }: Transcription, { start, end }: Span): string {
   const sourceText = text.slice(start, end);
-  const isWholeSegment = segments.some((segment) => segment.start === start && segment.end === end);
+  const segment = getSpanAt(segments, start);
+  const isWholeSegment = segment.start === start && segment.end === end;
   return isWholeSegment ? sourceText : sourceText.replace(ORPHANED_PUNCTUATION_PATTERN, '');
 }
