@@ -15,6 +15,7 @@ export const STEP_LOADERS: (() => Promise<{ step: GenerateStep }>)[] = [
   () => import('./steps/topic-assets'),
   () => import('./steps/topic-hadith'),
   () => import('./steps/worship-assets'),
+  () => import('./steps/halal-vocabulary'),
   () => import('./steps/cities'),
   () => import('./steps/adhan-sounds'),
   () => import('./steps/sample-photos'),

@@ -6,7 +6,7 @@ import { findPagesWithTerms, type PagesByManual } from './manual-pages';
 
 type UncheckedCitation = Omit<Citation, 'work'> & { work: string };
 
-/** A topic, a step of a guide, a rule of a calculator or a halal note. */
+/** A topic, a step of a guide or a rule of a calculator. */
 interface ItemWithPositions {
   id: string;
   positions?: Partial<Record<School, { basis?: string; citation?: UncheckedCitation }>>;

@@ -1,10 +1,18 @@
-import type { IngredientCategory, ModelIngredient } from '@companion/contracts/vision';
-import { classifyIngredients } from './classify-ingredients';
+import type {
+  IngredientCategory,
+  LabelReading,
+  ModelIngredient,
+} from '@companion/contracts/vision';
+import { classifyText } from './classify-text';
 import type { IngredientAssessment } from './ingredient-assessment';
 import { cleanLabelText } from './normalize-text';
-import { parseIngredients } from './parse-ingredients';
 import { getSeverity } from './rule-schema';
 import { extractWords } from './tokenize-label';
+
+export interface ModelReading extends Omit<LabelReading, 'transcription' | 'productName'> {
+  /** The rules whose findings the user's corrections removed, but `englishTranslation` still has. */
+  correctedRuleIds?: string[];
+}
 
 const RULE_ID_BY_CATEGORY: Record<IngredientCategory, string> = {
   // A flagged ingredient in this category contradicts itself, so it gets the evidence on doubt.
@@ -22,12 +30,12 @@ const RULE_ID_BY_CATEGORY: Record<IngredientCategory, string> = {
 };
 
 /** The normalized words of `text`, with a space on each side so that `includes` matches words. */
-function createNameKey(text: string): string {
+export function createNameKey(text: string): string {
   return ` ${extractWords(cleanLabelText(text)).join(' ')} `;
 }
 
 function findFlaggedAssessments(text: string): IngredientAssessment[] {
-  return classifyIngredients(parseIngredients(text).ingredients).filter(
+  return classifyText(text).filter(
     ({ status, ruleId }) => status !== 'halal' && ruleId !== 'unrecognized',
   );
 }
@@ -89,22 +97,14 @@ export function applyModelIngredients(
 /** Adds what the rules flag only in the English translation of the label. */
 export function applyTranslation(
   assessments: IngredientAssessment[],
-  englishTranslation: string,
+  { englishTranslation, correctedRuleIds = [] }: ModelReading,
 ): IngredientAssessment[] {
   const additions = findFlaggedAssessments(englishTranslation).filter(
     (finding) =>
+      !correctedRuleIds.includes(finding.ruleId) &&
       !assessments.some(
         ({ ruleId, status }) => ruleId === finding.ruleId && status === finding.status,
       ),
   );
   return [...assessments, ...additions];
-}
-
-/** Keeps the model's findings for the ingredients that a corrected text still names. */
-export function selectRemainingIngredients(
-  modelIngredients: ModelIngredient[],
-  correctedText: string,
-): ModelIngredient[] {
-  const textKey = createNameKey(correctedText);
-  return modelIngredients.filter(({ name }) => textKey.includes(createNameKey(name)));
 }

@@ -1,7 +1,7 @@
 import type { ModelIngredient } from '@companion/contracts/vision';
 import { describe, expect, it } from 'vitest';
-import { selectRemainingIngredients } from './apply-model-reading';
 import { assessLabel, type Label } from './assess-label';
+import { correctModelReading } from './correct-model-reading';
 
 function createIngredient(name: string, fields: Partial<ModelIngredient> = {}): ModelIngredient {
   return { name, englishName: name, status: 'halal', reason: '', category: 'permitted', ...fields };
@@ -101,6 +101,14 @@ describe('assessLabel with a model reading', () => {
     expect(result.verdict).toBe('halal');
   });
 
+  it('uses a vegan claim although the model doubts the additive', () => {
+    const ingredients = [
+      createIngredient('E471', { status: 'doubtful', category: 'doubtful_origin' }),
+    ];
+
+    expect(assessPhoto('Sugar, E471. Vegan.', { ingredients }).verdict).toBe('halal');
+  });
+
   it.each([{ isComplete: false }, { isLegible: false }])('gives no green for %o', (flags) => {
     const result = assessPhoto('sugar', { ingredients: [createIngredient('sugar')], ...flags });
 
@@ -108,10 +116,56 @@ describe('assessLabel with a model reading', () => {
   });
 });
 
-describe('selectRemainingIngredients', () => {
-  it('drops the ingredients that a correction removed', () => {
-    const ingredients = [createIngredient('Ham'), createIngredient('salt')];
+describe('assessLabel after a correction', () => {
+  const WINE = createIngredient('white wine', { status: 'haram', category: 'intoxicant' });
+  const GELATIN = createIngredient('gelatin', { status: 'doubtful', category: 'doubtful_origin' });
 
-    expect(selectRemainingIngredients(ingredients, 'graham flour, SALT')).toEqual([ingredients[1]]);
+  /** `texts` are the transcription and then each corrected text. */
+  function getVerdict(texts: string[], ingredients: ModelIngredient[], englishTranslation: string) {
+    let reading = { englishTranslation, ingredients, isComplete: true, isLegible: true };
+    let text = texts[0] ?? '';
+    for (const correctedText of texts.slice(1)) {
+      reading = correctModelReading(reading, text, correctedText);
+      text = correctedText;
+    }
+    return assessPhoto(text, reading).verdict;
+  }
+
+  it.each([
+    ['salt, white wine', 'salt, white wine vinegar', 'doubtful', WINE],
+    ['salt, white wine', 'salt, dry white wine', 'haram', WINE],
+    ['salt, white wine', 'salt', 'halal', WINE],
+    ['salt, gelatin', 'salt, fish gelatin', 'halal', GELATIN],
+    ['salt, gelatin', 'salt, gelatin (fish)', 'halal', GELATIN],
+  ])('makes "%s", corrected to "%s", %s', (text, correctedText, expectedVerdict, ingredient) => {
+    expect(getVerdict([text, correctedText], [ingredient], text)).toBe(expectedVerdict);
+  });
+
+  it('keeps the first correction after a second one', () => {
+    const texts = ['salt, white wine', 'salt', 'salt, sugar'];
+
+    expect(getVerdict(texts, [WINE], 'salt, white wine')).toBe('halal');
+  });
+
+  it('keeps a warning that only the translation reveals when another ingredient is deleted', () => {
+    const rest = 'cukrus, druska. Gali būti nedidelių kiaulienos pėdsakų.';
+    const ingredients = ['vanduo', 'cukrus', 'druska'].map((name) => createIngredient(name));
+    const translation = 'Water, sugar, salt. May contain traces of pork.';
+
+    expect(getVerdict([`vanduo, ${rest}`, rest], ingredients, translation)).toBe('doubtful');
+  });
+
+  it('keeps the finding for an edited ingredient that only the model recognizes', () => {
+    const ingredients = [createIngredient('nguruwe', { status: 'haram', category: 'pig' })];
+
+    expect(getVerdict(['salt, nguruwe', 'salt, smoked nguruwe'], ingredients, '')).toBe('haram');
+  });
+
+  it('keeps a finding that the transcription never named', () => {
+    expect(getVerdict(['salt, water', 'salt'], [WINE], '')).toBe('haram');
+  });
+
+  it('keeps nothing of the reading when the whole text is replaced', () => {
+    expect(getVerdict(['salt, water', 'oats'], [WINE], 'pork')).toBe('halal');
   });
 });

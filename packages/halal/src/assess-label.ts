@@ -1,16 +1,17 @@
-import type { LabelReading } from '@companion/contracts/vision';
-import { applyModelIngredients, applyTranslation } from './apply-model-reading';
+import { applyModelIngredients, applyTranslation, type ModelReading } from './apply-model-reading';
 import { classifyIngredients } from './classify-ingredients';
 import type { IngredientAssessment } from './ingredient-assessment';
 import { computeVerdict } from './compute-verdict';
+import { findLineBreakDoubts } from './find-line-break-doubts';
 import { parseIngredients } from './parse-ingredients';
+import { applyProductClaims, findProductClaims } from './product-claims';
 import type { HalalStatus } from './rule-schema';
 
 export interface Label {
   /** Typed, looked up, or transcribed from a photo. */
   text: string;
   /** Present when a model read the label. */
-  modelReading?: Omit<LabelReading, 'transcription' | 'productName'>;
+  modelReading?: ModelReading;
   /** The name of the product's category, when a product database files it under alcoholic drinks. */
   alcoholicCategory?: string;
 }
@@ -38,11 +39,13 @@ export function assessLabel({ text, modelReading, alcoholicCategory }: Label): L
   if (modelReading) {
     isIncomplete ||= !modelReading.isComplete || !modelReading.isLegible;
     assessments = applyModelIngredients(assessments, modelReading.ingredients);
-    assessments = applyTranslation(assessments, modelReading.englishTranslation);
+    assessments = applyTranslation(assessments, modelReading);
   }
   if (alcoholicCategory) {
     assessments.unshift({ name: alcoholicCategory, status: 'haram', ruleId: 'alcoholic-drink' });
   }
+  assessments.push(...findLineBreakDoubts(text, assessments));
+  assessments = applyProductClaims(assessments, findProductClaims(ingredients));
   return {
     verdict: computeVerdict(assessments, { isIncomplete }),
     isIncomplete,

@@ -25,6 +25,10 @@ function hasRole({ terms }: LabelItem, role: Role): boolean {
   return terms.some((term) => term.role === role);
 }
 
+function isSameStatement(item: LabelItem, other: LabelItem | undefined): boolean {
+  return item.sentenceIndex === other?.sentenceIndex && item.lineIndex === other.lineIndex;
+}
+
 /** "Free from gluten", "This product does not contain pork", "No pork", but not "No added sugar". */
 function startsFreeFromList({ terms }: LabelItem): boolean {
   const firstTerm = terms.find(({ role }) => role !== 'descriptor' && role !== 'connector');
@@ -40,7 +44,7 @@ function startsFreeFromList({ terms }: LabelItem): boolean {
 function countFreeFromItems(items: LabelItem[], firstItem: LabelItem, startIndex: number): number {
   for (let index = startIndex; index < items.length; index++) {
     const item = items[index];
-    if (item?.sentenceIndex !== firstItem.sentenceIndex || item.bracketDepth > 0) break;
+    if (!item || !isSameStatement(item, firstItem) || item.bracketDepth > 0) break;
     if (hasRole(item, 'inclusion') || item.terms.some(({ role }) => CLAUSE_BY_ROLE[role])) break;
     const conjunction = item.terms.find(({ role }) => role === 'conjunction');
     if (!conjunction) continue;
@@ -68,16 +72,16 @@ function splitPhrases(terms: TermDefinition[], initialClause: Clause): Phrase[] 
   return phrases;
 }
 
-/** A clause runs from its marker to the end of its sentence or bracket, or to the next marker. */
+/** A clause runs from its marker to the end of its sentence, line or bracket, or to the next marker. */
 export function assignClauses(items: LabelItem[]): ParsedIngredient[] {
   let clause: Clause = 'ingredient';
   let clauseDepth = 0;
   let freeFromEndIndex = 0;
 
   return items.map((item, index) => {
-    const startsSentence = item.sentenceIndex !== items[index - 1]?.sentenceIndex;
-    if (startsSentence || item.bracketDepth < clauseDepth) clause = 'ingredient';
-    if (startsSentence && startsFreeFromList(item)) {
+    const startsStatement = !isSameStatement(item, items[index - 1]);
+    if (startsStatement || item.bracketDepth < clauseDepth) clause = 'ingredient';
+    if (startsStatement && startsFreeFromList(item)) {
       // A claim that opens the label may run into the ingredients: "Free from gluten, pork and salt".
       freeFromEndIndex = index === 0 ? 0 : index + countFreeFromItems(items, item, index);
       clause = freeFromEndIndex > index ? 'ingredient' : 'statement';

@@ -1,11 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { classifyIngredients } from './classify-ingredients';
+import { classifyText } from './classify-text';
 import { computeVerdict } from './compute-verdict';
-import { parseIngredients } from './parse-ingredients';
-
-function classifyText(text: string) {
-  return classifyIngredients(parseIngredients(text).ingredients);
-}
 
 function getVerdict(text: string) {
   return computeVerdict(classifyText(text));
@@ -86,15 +81,24 @@ describe('doubtful ingredients', () => {
     expect(classifyText(text)).toMatchObject([{ status: 'doubtful', ruleId }]);
   });
 
-  it.each(['E471', 'e-471', 'E 471', 'INS 471', 'emulsifier (471)', 'ই-৪৭১', 'E٤٧١'])(
-    'identifies the additive in "%s"',
-    (text) => {
-      expect(classifyText(text).at(-1)).toMatchObject({
-        status: 'doubtful',
-        additive: { code: 'E471', origin: 'mixed' },
-      });
-    },
-  );
+  it.each([
+    'E471',
+    'e-471',
+    'E 471',
+    'INS 471',
+    'emulsifier (471)',
+    'ই-৪৭১',
+    'E٤٧١',
+    'E४७१',
+    'E๔๗๑',
+    'émulsifiant (SIN 471)',
+    'emulsifier INS no 471',
+  ])('identifies the additive in "%s"', (text) => {
+    expect(classifyText(text).at(-1)).toMatchObject({
+      status: 'doubtful',
+      additive: { code: 'E471', origin: 'mixed' },
+    });
+  });
 });
 
 describe('qualifiers', () => {

@@ -1,13 +1,11 @@
 import type { Clause, ParsedIngredient } from './assign-clauses';
-import { findProseItems } from './find-prose-items';
-import { findQualifiers } from './find-qualifiers';
+import { countStopSeparatedItems, findProseItems } from './find-prose-items';
+import { findQualifiers, hasQualifier } from './find-qualifiers';
 import type { IngredientAssessment } from './ingredient-assessment';
 import { getSeverity } from './rule-schema';
-import { getRule } from './rules';
+import { getRule, UNSPECIFIC_RULE_IDS } from './rules';
 import type { TermDefinition } from './vocabulary-schema';
 
-/** Nutrition and storage text is full of unknown words and of "fat". */
-const PROSE_RULE_IDS = new Set(['unrecognized', 'unstated-source']);
 const NAMELESS_ROLES = new Set(['descriptor', 'connector']);
 
 function selectRuleId(
@@ -27,7 +25,9 @@ function applyClause(ruleId: string, clause: Clause): string | undefined {
   if (clause === 'ingredient') return ruleId;
   const { status } = getRule(ruleId);
   if (clause === 'free-from' || status === 'halal') return undefined;
-  if (PROSE_RULE_IDS.has(ruleId) || (clause === 'trace' && ruleId === 'seafood')) return undefined;
+  // Nutrition and storage text is full of unknown words and of "fat".
+  if (UNSPECIFIC_RULE_IDS.includes(ruleId) || (clause === 'trace' && ruleId === 'seafood'))
+    return undefined;
   if (status === 'doubtful') return ruleId;
   return clause === 'trace' && ruleId === 'pig' ? 'pork-traces' : 'mentioned';
 }
@@ -49,7 +49,7 @@ function selectStrictestAssessments(assessments: IngredientAssessment[]): Ingred
   return [...byRuleId.values()];
 }
 
-function classifyIngredient(ingredient: ParsedIngredient): IngredientAssessment[] {
+function assessTerms(ingredient: ParsedIngredient): IngredientAssessment[] {
   const assessments: IngredientAssessment[] = [];
   for (const { clause, terms } of ingredient.phrases) {
     terms.forEach(({ role, additive }, termIndex) => {
@@ -60,14 +60,18 @@ function classifyIngredient(ingredient: ParsedIngredient): IngredientAssessment[
       assessments.push(additive ? { ...assessment, additive } : assessment);
     });
   }
-  return selectStrictestAssessments(assessments);
+  return assessments;
 }
 
 /**
  * True for an item that stands between two ingredients but names no substance: a misprint such as
  * "por", or a drink named by an adjective, such as "brut". The "D" of "vitamins A, D, E" is neither.
  */
-function isUnnamedIngredient(ingredients: ParsedIngredient[], index: number): boolean {
+function isUnnamedIngredient(
+  ingredients: ParsedIngredient[],
+  index: number,
+  stopSeparatedCount: number,
+): boolean {
   const [previous, item, next] = [
     ingredients[index - 1],
     ingredients[index],
@@ -75,10 +79,23 @@ function isUnnamedIngredient(ingredients: ParsedIngredient[], index: number): bo
   ];
   if (!previous || !item || item.parent || item.children.length > 0) return false;
   return (
-    previous.sentenceIndex === next?.sentenceIndex &&
+    (previous.sentenceIndex === next?.sentenceIndex || index < stopSeparatedCount) &&
     /\p{L}{2}/u.test(item.name) &&
     item.phrases.every(({ clause }) => clause === 'ingredient') &&
     item.terms.every(({ role, qualifier }) => NAMELESS_ROLES.has(role) && !qualifier)
+  );
+}
+
+/** True for a number in the position of an additive code that matches no additive: "colour 199". */
+function hasUnknownCode(item: ParsedIngredient): boolean {
+  const pattern = hasQualifier(item, 'additive-class')
+    ? /\b\d{3,4}[a-z]?$/i
+    : /^[a-z]?\d{3,4}[a-z]?$/i;
+  return (
+    pattern.test(item.name) &&
+    item.phrases.every(({ clause }) => clause === 'ingredient') &&
+    item.terms.at(-1)?.role === 'descriptor' &&
+    !item.terms.at(-2)?.additive
   );
 }
 
@@ -88,11 +105,13 @@ function isUnnamedIngredient(ingredients: ParsedIngredient[], index: number): bo
  */
 export function classifyIngredients(ingredients: ParsedIngredient[]): IngredientAssessment[] {
   const proseItems = findProseItems(ingredients);
+  const stopSeparatedCount = countStopSeparatedItems(ingredients);
   return ingredients.flatMap((ingredient, index) => {
-    const assessments: IngredientAssessment[] = isUnnamedIngredient(ingredients, index)
-      ? [{ name: ingredient.name, status: 'doubtful', ruleId: 'unrecognized' }]
-      : classifyIngredient(ingredient);
-    return assessments.filter(
+    const assessments = assessTerms(ingredient);
+    if (hasUnknownCode(ingredient) || isUnnamedIngredient(ingredients, index, stopSeparatedCount)) {
+      assessments.push({ name: ingredient.name, status: 'doubtful', ruleId: 'unrecognized' });
+    }
+    return selectStrictestAssessments(assessments).filter(
       ({ ruleId }) => ruleId !== 'unrecognized' || !proseItems.has(ingredient),
     );
   });

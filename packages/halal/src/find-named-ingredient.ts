@@ -2,10 +2,8 @@ import { classifyIngredients } from './classify-ingredients';
 import type { IngredientAssessment } from './ingredient-assessment';
 import { normalizeWord } from './normalize-text';
 import { parseIngredients } from './parse-ingredients';
+import { UNSPECIFIC_RULE_IDS } from './rules';
 import { getVocabulary } from './vocabulary';
-
-/** Words such as "stock" and "fat" name an ingredient only on a label. */
-const UNSPECIFIC_RULE_IDS = ['unrecognized', 'unstated-source'];
 
 /**
  * Assesses `text` when it is exactly one additive code or one name in the vocabulary. Unlike a

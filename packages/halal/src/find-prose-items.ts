@@ -23,6 +23,26 @@ function isRecipeContinuation({ parent, terms }: ParsedIngredient): boolean {
   return isComponent === true || terms.slice(0, 2).some(({ role }) => role === 'inclusion');
 }
 
+/** True for an item of the list proper in which every word is known and one names a substance. */
+export function isKnownIngredient({ phrases, terms }: ParsedIngredient): boolean {
+  return (
+    phrases.every(({ clause }) => clause === 'ingredient') &&
+    terms.some(({ role }) => role === 'substance') &&
+    terms.every(({ ruleId }) => ruleId !== 'unrecognized')
+  );
+}
+
+/** Returns how many items belong to a list such as "Sugar. Cocoa. Salt.", or 0 for any other list. */
+export function countStopSeparatedItems(items: ParsedIngredient[]): number {
+  const hasOtherSeparator = items.some(
+    ({ parent, phrases, sentenceIndex }, index) =>
+      !parent &&
+      phrases[0]?.clause === 'ingredient' &&
+      sentenceIndex === items[index - 1]?.sentenceIndex,
+  );
+  return hasOtherSeparator ? 0 : items.map(isKnownIngredient).lastIndexOf(true) + 1;
+}
+
 /**
  * After the sentence that holds the list: a long run of words, or anything that follows a trace
  * warning or storage advice, until the recipe continues.
@@ -35,7 +55,8 @@ function findTrailingItems(items: ParsedIngredient[]): ParsedIngredient[] {
   const listSentenceIndex = firstListItem?.sentenceIndex ?? Infinity;
   const trailingItems: ParsedIngredient[] = [];
   let hasListEnded = false;
-  for (const item of items.filter(({ sentenceIndex }) => sentenceIndex > listSentenceIndex)) {
+  for (const item of items.slice(countStopSeparatedItems(items))) {
+    if (item.sentenceIndex <= listSentenceIndex) continue;
     if (item.phrases.at(-1)?.clause !== 'ingredient') hasListEnded = true;
     else if (isRecipeContinuation(item)) hasListEnded = false;
     const isLong = item.name.split(' ').length >= MIN_PROSE_WORD_COUNT;

@@ -6,7 +6,7 @@ function isSubstance({ role }: TermDefinition): boolean {
   return role === 'substance';
 }
 
-function hasQualifier({ terms }: LabelItem, qualifier: Qualifier): boolean {
+export function hasQualifier({ terms }: LabelItem, qualifier: Qualifier): boolean {
   return terms.some((term) => term.qualifier === qualifier);
 }
 

@@ -1,12 +1,14 @@
 import { joinBrokenWords } from './join-broken-words';
 import { decomposeWord, resolveWord } from './resolve-word';
-import { getVocabulary, type Vocabulary } from './vocabulary';
+import { findDefinition, getVocabulary, type Vocabulary } from './vocabulary';
 import type { TermDefinition } from './vocabulary-schema';
 
 const UNRECOGNIZED: TermDefinition = { role: 'substance', ruleId: 'unrecognized' };
 const FRAGMENT: TermDefinition = { role: 'descriptor', ruleId: 'permitted' };
 /** Numbers, initials and two-letter Latin abbreviations name no substance. */
 const FRAGMENT_PATTERN = /^(?:\d+[a-f]?|[a-z]{1,2})$/;
+/** The bound keeps a long run of connectors linear. */
+const MAX_PHRASE_WORD_COUNT = 24;
 
 interface PhraseMatch {
   definition: TermDefinition;
@@ -16,17 +18,19 @@ interface PhraseMatch {
 function matchLongestPhrase(
   words: string[],
   startIndex: number,
-  { phrases, connectors }: Vocabulary,
+  vocabulary: Vocabulary,
 ): PhraseMatch | undefined {
-  let node = phrases;
+  let prefix = '';
   let match: PhraseMatch | undefined;
-  for (let index = startIndex; index < words.length && node.children; index++) {
+  const endIndex = Math.min(words.length, startIndex + MAX_PHRASE_WORD_COUNT);
+  for (let index = startIndex; index < endIndex; index++) {
     const word = words[index] ?? '';
-    const child = node.children.get(word);
-    if (child) {
-      node = child;
-      if (child.definition) match = { definition: child.definition, endIndex: index + 1 };
-    } else if (index === startIndex || !connectors.has(word)) {
+    const phrase = prefix + word;
+    if (vocabulary.phrases.has(phrase)) {
+      prefix = `${phrase} `;
+      const definition = findDefinition(phrase, vocabulary);
+      if (definition) match = { definition, endIndex: index + 1 };
+    } else if (index === startIndex || !vocabulary.connectors.has(word)) {
       break;
     }
   }
@@ -37,7 +41,7 @@ function matchLongestPhrase(
 function matchLeftoverWord(word: string, vocabulary: Vocabulary): TermDefinition[] {
   if (FRAGMENT_PATTERN.test(word)) return [FRAGMENT];
   const parts = decomposeWord(word, vocabulary) ?? [word];
-  return parts.map((part) => vocabulary.phrases.children?.get(part)?.definition ?? UNRECOGNIZED);
+  return parts.map((part) => findDefinition(part, vocabulary) ?? UNRECOGNIZED);
 }
 
 /** Reads normalized words from left to right, taking the longest known phrase at each position. */

@@ -102,7 +102,17 @@ describe('misread text', () => {
     expect(assessLabel({ text }).ingredients.at(-1)?.additive?.code).toBe(expectedCode);
   });
 
-  it.each(['E47', 'E4712%', 'b33r'])('doubts "%s"', (name) => {
+  it.each([
+    'E47',
+    'E 47',
+    'E4712%',
+    'SIN 47',
+    'INS 47111',
+    '4711',
+    'colour (199)',
+    'preservative 299',
+    'b33r',
+  ])('doubts "%s"', (name) => {
     expect(getVerdict(`sugar, ${name}`)).toBe('doubtful');
   });
 
@@ -134,6 +144,8 @@ describe('claims', () => {
     'cheese (milk, non-vegetarian rennet)',
     'beef (not certified halal)',
     'poulet pas halal',
+    'E471 حلال نہیں ہے',
+    'gelatin xalaal ma aha',
     'gelatin (halal or kosher)',
     'thickeners (441, plant extract)',
     'Sugar, salt. Not suitable for vegetarians.',
@@ -175,6 +187,9 @@ describe('negation', () => {
     'سور کی چربی سے پاک',
     'শূকরের চর্বি নেই',
     'Doofaar kuma jiro.',
+    '豚肉は使用していません',
+    'Alkol ve domuz ürünleri içermez',
+    'Ürünlerimizde domuz yağı ve katkıları yoktur.',
     'خالي من الكحول ومشتقات الخنزير',
   ])('flags nothing in "%s"', (sentence) => {
     expect(getVerdict(`Beans, salt. ${sentence}`)).toBe('halal');
@@ -226,4 +241,60 @@ describe('items that name no substance', () => {
       expect(getVerdict(text)).toBe('halal');
     },
   );
+});
+
+describe('separators', () => {
+  it.each([
+    ['Sugar\nAlcohol\nSpices (cinnamon, clove, ginger, nutmeg)', 'haram'],
+    ['Sugar\nAlcohol\nSpices: cinnamon, clove, ginger, nutmeg', 'haram'],
+    ['water ● sugar ● alcohol ● salt', 'haram'],
+    ['sugar\nbrut\nsalt', 'doubtful'],
+    ['1. sugar\n2. brut\n3. salt', 'doubtful'],
+    ['Keep frozen\nPork\nSalt', 'haram'],
+    ['Sugar\nSalt\nNo pork, lard or alcohol', 'halal'],
+    ['sugar, vegetable\nfat, cocoa\nbutter, salt', 'halal'],
+  ])('reads %j as %s', (text, expectedVerdict) => {
+    expect(getVerdict(text)).toBe(expectedVerdict);
+  });
+
+  it.each(['water, sugar\nalcohol, salt', 'water, fish\ngelatin, salt'])(
+    'doubts the line break in %j',
+    (text) => {
+      expect(getRuleIds(text)).toContain('line-break');
+    },
+  );
+});
+
+describe('questions', () => {
+  it.each([
+    ['E471 halal?', 'mixed-origin'],
+    ['E471 (halal)?', 'mixed-origin'],
+    ['is E471 vegan', 'mixed-origin'],
+    ['is gelatin halal?', 'gelatin'],
+    ['is gelatin halal', 'gelatin'],
+    ['is ham halal?', 'pig'],
+    ['is sugar halal or haram?', 'permitted'],
+    ['is vegetable glycerin halal?', 'stated-source'],
+    ['la gélatine est-elle halal', 'gelatin'],
+    ['gelatin halal ke', 'gelatin'],
+    ['کیا E471 حلال ہے؟', 'mixed-origin'],
+    ['E471 কি হালাল', 'mixed-origin'],
+    ['E471 ma xalaal baa', 'mixed-origin'],
+  ])('gives "%s" the rule of its ingredient, %s', (text, expectedRuleId) => {
+    expect(getRuleIds(text)).toEqual([expectedRuleId]);
+  });
+});
+
+describe('headers', () => {
+  it.each([
+    'Sudedamosios dalys',
+    'Ainesosat',
+    'Složení',
+    'Összetevők',
+    'Συστατικά',
+    'Thành phần',
+    'सामग्री',
+  ])('does not flag "%s"', (header) => {
+    expect(getVerdict(`${header}: sugar, salt`)).toBe('halal');
+  });
 });

@@ -2,6 +2,7 @@ import { assignClauses, type ParsedIngredient } from './assign-clauses';
 import { cleanLabelText } from './normalize-text';
 import { splitIngredients } from './split-ingredients';
 import { tokenizeLabel, type Token } from './tokenize-label';
+import { unwrapLines } from './unwrap-lines';
 
 export interface ParsedLabel {
   /** In printed order; the parts of a compound ingredient follow it. */
@@ -45,7 +46,7 @@ function endsMidList(
 
 export function parseIngredients(labelText: string): ParsedLabel {
   const text = cleanLabelText(labelText).trim();
-  const tokens = tokenizeLabel(text);
+  const tokens = unwrapLines(text, tokenizeLabel(text));
   const items = splitIngredients(text, tokens);
   const ingredients = assignClauses(items);
   const isCutOff =

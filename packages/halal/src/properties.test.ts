@@ -72,3 +72,77 @@ describe('assessLabel', () => {
     fc.assert(property, PARAMETERS);
   });
 });
+
+describe('changing the separators of a label', () => {
+  const INLINE_SEPARATORS = [
+    ', ',
+    '; ',
+    '، ',
+    '、',
+    ' ● ',
+    '▪',
+    ' • ',
+    ' | ',
+    ' - ',
+    ' * ',
+    ' / ',
+    '\t',
+  ];
+  const LINE_SEPARATORS = ['\n', '\r\n', '\n\n', ',\n', '\n- ', '<br>'];
+  const listedName = fc
+    .array(
+      fc.oneof(
+        substance,
+        createTermArbitrary(({ role, ruleId }) => role === 'substance' && ruleId === 'permitted'),
+        // Words that change their meaning when they join a neighbour, and words that no rule knows.
+        fc.constantFrom('sugar', 'alcohol', 'wine', 'vinegar', 'fish', 'gelatin', 'soy', 'E471'),
+        fc.constantFrom('brut', 'dried', 'zorblax', 'finely chopped smoked dried zorblax'),
+      ),
+      { minLength: 1, maxLength: 2 },
+    )
+    .map((terms) => terms.join(' '));
+  const list = fc
+    .array(fc.oneof(listedName, fc.constant('spices (cinnamon, clove, ginger, nutmeg)')), {
+      maxLength: 4,
+    })
+    .map((names) => ['water', ...names, 'salt']);
+
+  function createSeparatorsArbitrary(separators: string[]) {
+    return fc.array(fc.constantFrom(...separators), { minLength: 5, maxLength: 5 });
+  }
+
+  function getVerdict(names: string[], separators: string[]) {
+    const text = names.reduce(
+      (joined, next, index) => `${joined}${separators[index % separators.length]}${next}`,
+    );
+    return assessLabel({ text }).verdict;
+  }
+
+  it('keeps the verdict when every comma becomes another separator', () => {
+    const separator = fc.constantFrom(...INLINE_SEPARATORS, ...LINE_SEPARATORS, '. ');
+    const property = fc.property(list, separator, (names, otherSeparator) => {
+      expect(getVerdict(names, [otherSeparator])).toBe(getVerdict(names, [', ']));
+    });
+
+    fc.assert(property, PARAMETERS);
+  });
+
+  it('keeps the verdict when separators are mixed on one line', () => {
+    const separators = createSeparatorsArbitrary(INLINE_SEPARATORS);
+    const property = fc.property(list, separators, (names, mixedSeparators) => {
+      expect(getVerdict(names, mixedSeparators)).toBe(getVerdict(names, [', ']));
+    });
+
+    fc.assert(property, PARAMETERS);
+  });
+
+  it('never turns red into green when line breaks could also be wrapping', () => {
+    const separators = createSeparatorsArbitrary([', ', '\n']);
+    const property = fc.property(list, separators, (names, mixedSeparators) => {
+      fc.pre(getVerdict(names, [', ']) === 'haram');
+      expect(getVerdict(names, mixedSeparators)).toMatch(/haram|doubtful/);
+    });
+
+    fc.assert(property, { ...PARAMETERS, numRuns: 500 });
+  });
+});

@@ -18,12 +18,25 @@ function isNegationPrefix(term: TermDefinition | undefined): boolean {
   return term?.role === 'negation-prefix' || term?.role === 'free-from-marker';
 }
 
+function isClaim({ role, qualifier }: TermDefinition): boolean {
+  return CLAIM_QUALIFIERS.includes(qualifier) || CLAIM_ROLES.includes(role);
+}
+
+/** Removes what a question asks about: "is vegetable glycerin halal?" keeps its "vegetable". */
+export function removeQuestionedClaims(terms: TermDefinition[]): TermDefinition[] {
+  return terms.filter(
+    (term, index) => !term.claim && !(index === terms.length - 1 && isClaim(term)),
+  );
+}
+
 /** Removes the claim from "non-vegetarian", "not certified halal", "no halal" and "not pork free". */
 export function removeDeniedClaims(terms: TermDefinition[]): TermDefinition[] {
-  return terms.filter(({ role, qualifier }, index) => {
-    if (!CLAIM_QUALIFIERS.includes(qualifier) && !CLAIM_ROLES.includes(role)) return true;
+  // Urdu, Bengali, Somali and Turkish put the denial last.
+  if (terms.at(-1)?.role === 'denial') return terms.filter((term) => !isClaim(term));
+  return terms.filter((term, index) => {
+    if (!isClaim(term)) return true;
     const previousTerms = terms.slice(Math.max(0, index - 2), index);
-    const isDenied = previousTerms.some((term) => term.role === 'denial');
+    const isDenied = previousTerms.some(({ role }) => role === 'denial');
     return !isDenied && !isNegationPrefix(terms[index - 1]);
   });
 }
@@ -52,7 +65,8 @@ function removeTermsAfterPrefix(terms: TermDefinition[]): TermDefinition[] {
 function removeTermsBeforeSuffix(terms: TermDefinition[]): TermDefinition[] {
   const coversItem =
     terms.at(-1)?.role === 'negation-suffix' &&
-    isFlagged(terms.at(-2)) &&
+    terms.at(-2)?.role !== 'conjunction' &&
+    terms.some(isFlagged) &&
     terms
       .slice(0, -1)
       .every((term) => isFlagged(term) || ['connector', 'conjunction'].includes(term.role));

@@ -1,5 +1,10 @@
 import { findNearestWords } from './spelling-index';
-import { findFlaggedPart, splitCompound, splitUnspacedText } from './split-compound';
+import {
+  findFlaggedPart,
+  MAX_WORD_LENGTH,
+  splitCompound,
+  splitUnspacedText,
+} from './split-compound';
 import type { Vocabulary } from './vocabulary';
 
 // The numeric constants are heuristics with no recorded derivation. To measure a change, run
@@ -8,7 +13,6 @@ import type { Vocabulary } from './vocabulary';
 const ADDITIVE_CODE_PATTERN = /^e?(\d{3,4})(?!\d)([a-z]?)/;
 /** Thai, kana, Han and Hangul, which attach words to each other without spaces. */
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
-const MAX_WORD_LENGTH = 48;
 /** A shorter word that resembles a flagged one stays unrecognized: "batons" is not "bacon". */
 const MIN_FLAGGED_CORRECTION_LENGTH = 7;
 const MIN_TRANSPOSITION_LENGTH = 6;

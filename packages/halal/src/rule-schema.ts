@@ -17,33 +17,9 @@ export const ruleSchema = z.strictObject({
   evidenceRefs: z.array(z.string()).min(1),
   /** Key in manufacturer-questions.json. */
   questionId: z.string().optional(),
-  /** Key in school-notes.json. */
+  /** The library topic that holds the schools' positions. */
   schoolTopicId: z.string().optional(),
+  /** What a school's fatwa bodies say about food products. It comes from secondary sources. */
+  schoolRemarks: z.partialRecord(schoolSchema, localizedTextSchema).optional(),
 });
 export type Rule = z.infer<typeof ruleSchema>;
-
-const citationSchema = z.strictObject({
-  work: z.string(),
-  volume: z.number().int(),
-  page: z.number().int(),
-  endPage: z.number().int().optional(),
-  searchTerms: z.array(z.string()).min(2),
-});
-
-const positionSchema = z.discriminatedUnion('basis', [
-  z.strictObject({
-    basis: z.enum(['stated', 'inferred']),
-    text: localizedTextSchema,
-    citation: citationSchema,
-    /** A later or minority view from secondary sources, which `citation` does not cover. */
-    remark: localizedTextSchema.optional(),
-  }),
-  z.strictObject({ basis: z.literal('unsourced'), text: localizedTextSchema }),
-]);
-export type SchoolPosition = z.infer<typeof positionSchema>;
-
-export const schoolTopicSchema = z.strictObject({
-  title: localizedTextSchema,
-  positions: z.record(schoolSchema, positionSchema),
-});
-export type SchoolTopic = z.infer<typeof schoolTopicSchema>;

@@ -1,17 +1,16 @@
 import { localizedTextSchema } from '@companion/contracts/language';
 import { z } from 'zod';
-import manualTitles from '../content/manual-titles.json';
 import manufacturerQuestions from '../content/manufacturer-questions.json';
 import doubtfulRules from '../content/rules/doubtful.json';
 import halalRules from '../content/rules/halal.json';
 import haramRules from '../content/rules/haram.json';
-import schoolNotes from '../content/school-notes.json';
-import { ruleSchema, schoolTopicSchema } from './rule-schema';
+import { ruleSchema } from './rule-schema';
 
 const rules = { ...haramRules, ...doubtfulRules, ...halalRules };
 
 export const RULE_IDS = Object.keys(rules);
-export const SCHOOL_TOPIC_IDS = Object.keys(schoolNotes);
+/** Unknown words, and words such as "stock" and "fat", name an ingredient only within a list. */
+export const UNSPECIFIC_RULE_IDS = ['unrecognized', 'unstated-source'];
 
 /** Returns a getter that validates `records` on first use and throws for an unknown ID. */
 function createGetter<T>(name: string, schema: z.ZodType<T>, records: unknown): (id: string) => T {
@@ -25,8 +24,6 @@ function createGetter<T>(name: string, schema: z.ZodType<T>, records: unknown): 
 }
 
 export const getRule = createGetter('rule', ruleSchema, rules);
-export const getSchoolTopic = createGetter('school topic', schoolTopicSchema, schoolNotes);
-export const getManualTitle = createGetter('manual', z.string(), manualTitles);
 export const getManufacturerQuestion = createGetter(
   'question',
   localizedTextSchema,

@@ -1,5 +1,7 @@
 import type { Vocabulary } from './vocabulary';
 
+/** A longer run of letters is not analysed, because splitting it takes quadratic time. */
+export const MAX_WORD_LENGTH = 48;
 const MIN_PART_LENGTH = 4;
 const MAX_PART_COUNT = 4;
 /** German, Dutch and chemical parts that are exempt from MIN_PART_LENGTH. */
@@ -29,7 +31,7 @@ export function splitCompound(
   maxPartCount = MAX_PART_COUNT,
 ): string[] | undefined {
   if (word === '') return [];
-  if (maxPartCount === 0) return undefined;
+  if (maxPartCount === 0 || word.length > MAX_WORD_LENGTH) return undefined;
   // A word is not a compound of itself.
   const maxLength = maxPartCount === MAX_PART_COUNT ? word.length - 1 : word.length;
   for (let length = maxLength; length >= 2; length--) {

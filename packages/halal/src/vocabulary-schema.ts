@@ -16,6 +16,10 @@ const qualifierSchema = z.enum([
   'vegetarian-rennet',
   'additive-class',
   'disjunction',
+  /** "is", which makes a question of the item that it starts. */
+  'interrogative',
+  /** "certified", "JAKIM": a word that may accompany a claim about the whole product. */
+  'certification',
   'in-flavouring',
   'itemized',
   'named',
@@ -51,11 +55,16 @@ const roleSchema = z.enum([
 ]);
 export type Role = z.infer<typeof roleSchema>;
 
+const claimSchema = z.enum(['halal', 'vegetarian']);
+export type Claim = z.infer<typeof claimSchema>;
+
 const termDefinitionSchema = z.strictObject({
   role: roleSchema.default('substance'),
   ruleId: z.string().default('permitted'),
   /** What the term says about its neighbour. */
   qualifier: qualifierSchema.optional(),
+  /** What the term says about the whole product when it stands by itself. */
+  claim: claimSchema.optional(),
   /** The rule that replaces `ruleId` under a qualifier. The first key that applies wins. */
   overrides: z.partialRecord(qualifierSchema, z.string()).optional(),
 });
@@ -87,3 +96,14 @@ export const additiveSchema = z.strictObject({
   ruleId: z.string().optional(),
 });
 export type Additive = z.infer<typeof additiveSchema>;
+
+/** `Vocabulary` as JSON. */
+export interface SerializedVocabulary {
+  definitions: TermDefinition[];
+  phrases: [phrase: string, definitionIndex: number | null][];
+  connectors: string[];
+  words: string[];
+  flaggedWords: string[];
+  markerWords: string[];
+  spellingIndex: [key: string, words: string[]][];
+}

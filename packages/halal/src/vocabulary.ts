@@ -1,19 +1,14 @@
-import { createAdditiveDefinition, loadAdditives } from './additives';
-import { cleanLabelText, normalizeWord } from './normalize-text';
-import { getRule } from './rules';
-import { createSpellingIndex, type SpellingIndex } from './spelling-index';
-import { loadTermGroups } from './term-groups';
-import { extractWords } from './tokenize-label';
-import type { TermDefinition } from './vocabulary-schema';
-
-/** A node of a trie whose edges are normalized words. */
-export interface PhraseNode {
-  definition?: TermDefinition;
-  children?: Map<string, PhraseNode>;
-}
+import loadVocabulary from '../generated/load-vocabulary.cjs';
+import type { SpellingIndex } from './spelling-index';
+import type { SerializedVocabulary, TermDefinition } from './vocabulary-schema';
 
 export interface Vocabulary {
-  phrases: PhraseNode;
+  definitions: TermDefinition[];
+  /**
+   * Maps normalized words, joined by spaces and without interior connectors, to an index in
+   * `definitions`, or to null when they only start a longer phrase.
+   */
+  phrases: Map<string, number | null>;
   connectors: Set<string>;
   /** Every word of every phrase. */
   words: Set<string>;
@@ -24,90 +19,29 @@ export interface Vocabulary {
   spellingIndex: SpellingIndex;
 }
 
-interface Entry {
-  words: string[];
-  definition: TermDefinition;
-}
-
-const PLAIN_TERM_PATTERN = /^[a-zà-öø-ÿ\u0621-\u063a\u0641-\u064a ]+$/i;
-
-/** Most terms are plain words, which skip the tokenizer to shorten the first verdict. */
-function extractTermWords(term: string): string[] {
-  return PLAIN_TERM_PATTERN.test(term)
-    ? term.split(' ').map(normalizeWord)
-    : extractWords(cleanLabelText(term));
-}
-
-/** Term groups come last, so that a term replaces an additive name with the same words. */
-function loadEntries(): Entry[] {
-  const additiveEntries = loadAdditives().flatMap((additive) => {
-    const definition = createAdditiveDefinition(additive);
-    return [additive.code, additive.name].map((term) => ({
-      words: extractTermWords(term),
-      definition,
-    }));
-  });
-  const termEntries = loadTermGroups().flatMap(({ role, ruleId, qualifier, overrides, terms }) => {
-    const definition = { role, ruleId, qualifier, overrides };
-    return Object.values(terms)
-      .flat()
-      .map((term) => ({ words: extractTermWords(term), definition }));
-  });
-  return [...additiveEntries, ...termEntries];
-}
-
-function insertPhrase(
-  root: PhraseNode,
-  { words, definition }: Entry,
-  connectors: Set<string>,
-): void {
-  let node = root;
-  words.forEach((word, index) => {
-    const isInterior = index > 0 && index < words.length - 1;
-    if (isInterior && connectors.has(word)) return;
-    node.children ??= new Map();
-    const child = node.children.get(word) ?? {};
-    node.children.set(word, child);
-    node = child;
-  });
-  node.definition = definition;
-}
-
-function selectWords(
-  root: PhraseNode,
-  predicate: (definition: TermDefinition) => boolean,
-): Set<string> {
-  const entries = [...(root.children ?? [])];
-  return new Set(
-    entries
-      .filter(([, { definition }]) => definition && predicate(definition))
-      .map(([word]) => word),
-  );
-}
-
-function createVocabulary(): Vocabulary {
-  const entries = loadEntries();
-  const words = new Set(entries.flatMap((entry) => entry.words));
-  const connectors = new Set(
-    entries
-      .filter(({ definition }) => definition.role === 'connector')
-      .flatMap((entry) => entry.words),
-  );
-  const phrases: PhraseNode = {};
-  for (const entry of entries) insertPhrase(phrases, entry, connectors);
+function deserializeVocabulary(serialized: SerializedVocabulary): Vocabulary {
   return {
-    phrases,
-    connectors,
-    words,
-    flaggedWords: selectWords(phrases, ({ ruleId }) => getRule(ruleId).status !== 'halal'),
-    markerWords: selectWords(phrases, ({ role }) => /^negation-|-marker$/.test(role)),
-    spellingIndex: createSpellingIndex(words),
+    definitions: serialized.definitions,
+    phrases: new Map(serialized.phrases),
+    connectors: new Set(serialized.connectors),
+    words: new Set(serialized.words),
+    flaggedWords: new Set(serialized.flaggedWords),
+    markerWords: new Set(serialized.markerWords),
+    spellingIndex: new Map(serialized.spellingIndex),
   };
 }
 
 let vocabulary: Vocabulary | undefined;
 
 export function getVocabulary(): Vocabulary {
-  vocabulary ??= createVocabulary();
+  vocabulary ??= deserializeVocabulary(loadVocabulary() as SerializedVocabulary);
   return vocabulary;
+}
+
+export function findDefinition(
+  phrase: string,
+  { definitions, phrases }: Vocabulary,
+): TermDefinition | undefined {
+  const definitionIndex = phrases.get(phrase);
+  return typeof definitionIndex === 'number' ? definitions[definitionIndex] : undefined;
 }

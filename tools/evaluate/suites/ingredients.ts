@@ -1,5 +1,4 @@
-import { classifyIngredients } from '@companion/halal/classify-ingredients';
-import { parseIngredients } from '@companion/halal/parse-ingredients';
+import { classifyText } from '@companion/halal/classify-text';
 import { z } from 'zod';
 import type { EvaluationResult, EvaluationSuite } from '../evaluation-suite';
 
@@ -25,7 +24,7 @@ export const suite: EvaluationSuite<TextRecord, Prediction> = {
   recordSchema,
   createPredictor: () => ({
     predict: ({ ingredientsText }) => {
-      const assessments = classifyIngredients(parseIngredients(ingredientsText).ingredients);
+      const assessments = classifyText(ingredientsText);
       return {
         ingredientCount: assessments.length,
         unrecognizedNames: assessments

@@ -1,21 +1,19 @@
-import { getRule, getSchoolTopic, RULE_IDS, SCHOOL_TOPIC_IDS } from '@companion/halal/rules';
+import { getRule, RULE_IDS } from '@companion/halal/rules';
+import { getTopic } from '@companion/knowledge-base/bundled-library';
 import type { ContentCheck } from '../content-check';
-import { readManualPages } from '../manual-pages';
-import { verifyCitations } from '../verify-citations';
 import { verifyRefs } from '../verify-refs';
 
+function listTopicFailures(ruleId: string): string[] {
+  const { schoolTopicId } = getRule(ruleId);
+  if (schoolTopicId === undefined || getTopic(schoolTopicId, 'en')?.positions) return [];
+  return [`${ruleId}: schoolTopicId ${schoolTopicId} is not a library topic with positions`];
+}
+
 export const verifyContent: ContentCheck = (context) => {
-  const refs = verifyRefs(
+  const { counts, failures } = verifyRefs(
     context,
     RULE_IDS.map((id) => ({ id, refs: getRule(id).evidenceRefs })),
     { hadithSummary: 'translated' },
   );
-  const citations = verifyCitations(
-    SCHOOL_TOPIC_IDS.map((id) => ({ id, ...getSchoolTopic(id) })),
-    readManualPages(context.corpusDirectory),
-  );
-  return {
-    counts: { ...refs.counts, ...citations.counts },
-    failures: [...refs.failures, ...citations.failures],
-  };
+  return { counts, failures: [...failures, ...RULE_IDS.flatMap(listTopicFailures)] };
 };

@@ -21,12 +21,14 @@ describe('createBarcodeScanner', () => {
     expect(await createBarcodeScanner().requestPermission()).toBe(false);
   });
 
-  it('scans only product barcodes', () => {
+  it('scans only the codes that can hold a product number', () => {
     expect(renderScanner().barcodeScannerSettings?.barcodeTypes).toEqual([
       'ean13',
       'ean8',
       'upc_a',
       'upc_e',
+      'datamatrix',
+      'qr',
     ]);
   });
 

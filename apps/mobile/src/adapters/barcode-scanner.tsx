@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BarcodeScanner, ScannerViewProps } from '../ports/barcode-scanner';
 
-const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
+const SCANNER_SETTINGS: BarcodeSettings = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'datamatrix', 'qr'],
+};
 
 function ScannerView({ isTorchOn, onBarcodeScanned, onError }: ScannerViewProps): ReactElement {
   return (

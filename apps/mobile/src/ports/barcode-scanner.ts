@@ -2,8 +2,8 @@ import type { ComponentType } from 'react';
 
 export interface ScannerViewProps {
   isTorchOn: boolean;
-  /** Called repeatedly while a product barcode is in view, with the digits as the platform reports them. */
-  onBarcodeScanned: (digits: string) => void;
+  /** Called repeatedly while a barcode, DataMatrix or QR code is in view, with its raw content. */
+  onBarcodeScanned: (data: string) => void;
   /** Called when the camera cannot start. */
   onError: () => void;
 }

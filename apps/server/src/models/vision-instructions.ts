@@ -23,7 +23,7 @@ ${COMMON_INSTRUCTIONS}
 ${COMMON_INSTRUCTIONS}
 ${TRANSCRIPTION_INSTRUCTIONS}
 "result" has:
-- "transcription": the whole list with any "contains" and "may contain" statement; empty when the photo shows no legible ingredient list.
+- "transcription": the whole list with any "contains" and "may contain" statement, then, as a sentence of its own, any vegan, vegetarian or halal wording that is printed about the whole product; empty when the photo shows no legible ingredient list.
 - "englishTranslation": the transcription in English; empty when it is English already.
 - "productName": as printed, or null.
 - "isComplete": false when the list is cut off, covered or continues out of view.

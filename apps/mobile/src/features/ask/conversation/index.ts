@@ -6,3 +6,4 @@ export { useConversationRepository } from './use-conversations';
 export { AnswerActions } from './answer-actions';
 export { ShareAnswerButton } from './share-answer-button';
 export { AnswerView } from './answer/answer-view';
+export { SchoolPosition } from './answer/school-position';

@@ -4,7 +4,12 @@ import type { Language } from '@companion/contracts/language';
 import type { TopicIndex } from '@companion/knowledge-base/search/topic-index';
 import type { TopicQuery } from '@companion/knowledge-base/search/topic-matcher';
 import { createTopicAnswer } from '@companion/knowledge-base/topic-answer';
-import { localizeTopic, type Topic, type TopicText } from '@companion/knowledge-base/topic-schema';
+import {
+  localizeTopic,
+  type LocalizedTopic,
+  type Topic,
+  type TopicText,
+} from '@companion/knowledge-base/topic-schema';
 import { parseQuranRef, type VerseRange } from '@companion/scripture/source-ref';
 import { useLanguage } from '../../../i18n/language-context';
 import type { BundledContent } from '../../../ports/bundled-content';
@@ -28,13 +33,17 @@ type AnswerContent = [
   ...surahs: string[][],
 ];
 
+function getTranslationsPath(language: Language): string {
+  return `topics/${language}/translations`;
+}
+
 function listVerseRanges(topic: Topic): VerseRange[] {
   return topic.quranRefs.flatMap((ref) => parseQuranRef(ref) ?? []);
 }
 
 function listAnswerPaths(topic: Topic, language: Language): string[] {
   return [
-    `topics/${language}/translations`,
+    getTranslationsPath(language),
     'topic_hadith/evidence',
     `topic_hadith/${language}`,
     ...listVerseRanges(topic).flatMap((range) => listEvidencePaths(range, language)),
@@ -79,4 +88,18 @@ export function useTopicAnswer(topicId: string): ContentState<Answer | undefined
   const content = useContents<AnswerContent>(topic ? listAnswerPaths(topic, language) : []);
   if (!topic) return mapContent(topics, () => undefined);
   return mapContent(content, (value) => assembleAnswer(topic, language, value));
+}
+
+/** The topics without their evidence, in the order of `topicIds`. */
+export function useLocalizedTopics(topicIds: string[]): ContentState<LocalizedTopic[]> {
+  const language = useLanguage();
+  const content = useContents<[Topic[], Record<string, TopicText>]>([
+    TOPICS_PATH,
+    getTranslationsPath(language),
+  ]);
+  return mapContent(content, ([topics, translations]) =>
+    topicIds
+      .flatMap((topicId) => topics.find(({ id }) => id === topicId) ?? [])
+      .map((topic) => localizeTopic(topic, language, translations)),
+  );
 }

@@ -29,8 +29,8 @@ export function BarcodeViewfinder({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
-  function handleBarcodeScanned(digits: string): void {
-    const barcode = normalizeBarcode(digits);
+  function handleBarcodeScanned(data: string): void {
+    const barcode = normalizeBarcode(data);
     if (barcode) onBarcode(barcode);
   }
 

@@ -1,9 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
-import { Column, DiscardGuard, Row, Screen, Text } from '../../../ui';
+import { DiscardGuard, ListGroup, Screen, SwitchRow } from '../../../ui';
 import { ScanPhoto, useScanRepository } from '../history';
 import {
   correctLabel,
@@ -20,9 +18,8 @@ export function CorrectionScreen(): ReactNode {
   return <SavedResultGate>{(savedResult) => <CorrectionForm {...savedResult} />}</SavedResultGate>;
 }
 
-function CorrectionForm({ scan, result: { label } }: SavedResult): ReactNode {
+function CorrectionForm({ scan, result: { label, manufacturerAnswer } }: SavedResult): ReactNode {
   const { t } = useTranslation('scan/halal');
-  const { theme } = useUnistyles();
   const router = useRouter();
   const repository = useScanRepository();
   const [isWholeList, setIsWholeList] = useState(false);
@@ -33,7 +30,7 @@ function CorrectionForm({ scan, result: { label } }: SavedResult): ReactNode {
   });
 
   async function saveResult(result: HalalResult): Promise<void> {
-    await repository.updateScan(scan.id, createScanContent(result));
+    await repository.updateScan(scan.id, createScanContent({ ...result, manufacturerAnswer }));
     router.dismissTo(`/halal/result/${scan.id}`);
   }
 
@@ -41,17 +38,9 @@ function CorrectionForm({ scan, result: { label } }: SavedResult): ReactNode {
     <Screen layout="form" title={t('text.correct')} footer={<CheckIngredientsButton form={form} />}>
       <IngredientsField form={form} />
       {isPartialReading(label) && (
-        <Row>
-          <Column fills>
-            <Text variant="label">{t('form.wholeList')}</Text>
-          </Column>
-          <Switch
-            aria-label={t('form.wholeList')}
-            value={isWholeList}
-            trackColor={{ false: theme.colors.textMuted, true: theme.colors.primary }}
-            onValueChange={setIsWholeList}
-          />
-        </Row>
+        <ListGroup>
+          <SwitchRow title={t('form.wholeList')} isOn={isWholeList} onChange={setIsWholeList} />
+        </ListGroup>
       )}
       <ScanPhoto scan={scan} />
       <DiscardGuard hasDraft={form.hasUnsavedText} />

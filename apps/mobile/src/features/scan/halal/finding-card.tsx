@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/language-context';
 import { SourceLinks } from '../../../services/sources';
 import { Badge, Card, Column, Divider, IconButton, Row, Text, useCopyText } from '../../../ui';
-import { useVerdictLabel } from '../history';
+import { useVerdictLabel, VERDICT_APPEARANCES } from '../history';
 import type { Finding } from './group-findings';
 import { IngredientName } from './ingredient-name';
 import { LabelText } from './label-text';
-import { VERDICT_APPEARANCES } from './verdict-appearances';
 
 export function FindingCard({ finding }: { finding: Finding }): ReactNode {
   const { t } = useTranslation('scan/halal');

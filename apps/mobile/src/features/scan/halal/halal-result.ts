@@ -1,5 +1,5 @@
-import { selectRemainingIngredients } from '@companion/halal/apply-model-reading';
 import { assessLabel, type Label, type LabelAssessment } from '@companion/halal/assess-label';
+import { correctModelReading } from '@companion/halal/correct-model-reading';
 import type { HalalStatus } from '@companion/halal/rule-schema';
 import { storedHalalResultSchema, type Scan, type StoredHalalResult } from '../history';
 
@@ -11,6 +11,8 @@ interface SourcedLabel extends Label {
 export interface HalalResult extends LabelAssessment {
   label: SourcedLabel;
   verdict: HalalStatus;
+  /** The user's own note. It has no effect on `verdict`. */
+  manufacturerAnswer?: string;
 }
 
 /** Drops the fields that `storedHalalResultSchema` lacks. */
@@ -54,17 +56,11 @@ export function correctLabel(
   const correctedLabel = { ...label, text, isCorrected: label.isCorrected || text !== label.text };
   if (!label.modelReading) return correctedLabel;
 
-  const { ingredients, englishTranslation } = label.modelReading;
-  const remainingIngredients =
-    text === label.text ? ingredients : selectRemainingIngredients(ingredients, text);
   const isComplete = isWholeList || !isPartialReading(label);
   return {
     ...correctedLabel,
     modelReading: {
-      ingredients: remainingIngredients,
-      // The translation would still name an ingredient that the correction removed.
-      englishTranslation:
-        remainingIngredients.length < ingredients.length ? '' : englishTranslation,
+      ...correctModelReading(label.modelReading, label.text, text),
       isComplete,
       isLegible: isComplete,
     },

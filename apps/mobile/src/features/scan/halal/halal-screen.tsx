@@ -2,7 +2,9 @@ import { useRouter } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard, IconButton, Screen } from '../../../ui';
+import { useSetting } from '../../../services/preferences';
+import { DiscardGuard, IconButton, ListGroup, Screen, SwitchRow } from '../../../ui';
+import { autoLookupSetting } from './auto-lookup-setting';
 import { BarcodeField } from './barcode-field';
 import { BarcodeViewfinder } from './barcode-viewfinder';
 import { CheckIngredientsButton, IngredientsField } from './ingredients-form';
@@ -16,6 +18,7 @@ export function HalalScreen(): ReactNode {
   const { t } = useTranslation('scan/halal');
   const router = useRouter();
   const openBarcode = useOpenBarcode();
+  const [isAutoLookupOn, setIsAutoLookupOn] = useSetting(autoLookupSetting);
   const { mode, selectMode, photoRequest, form } = useIngredientInput('barcode');
   const footers = {
     barcode: <BarcodeField onBarcode={openBarcode} />,
@@ -37,7 +40,19 @@ export function HalalScreen(): ReactNode {
       footer={footers[mode]}
     >
       <ModePicker modes={['barcode', 'label', 'typed']} selectedMode={mode} onSelect={selectMode} />
-      {mode === 'barcode' && <BarcodeViewfinder onBarcode={openBarcode} />}
+      {mode === 'barcode' && (
+        <>
+          <BarcodeViewfinder onBarcode={openBarcode} />
+          <ListGroup>
+            <SwitchRow
+              title={t('lookup.always')}
+              subtitle={t('lookup.privacy')}
+              isOn={isAutoLookupOn}
+              onChange={setIsAutoLookupOn}
+            />
+          </ListGroup>
+        </>
+      )}
       {mode === 'label' && (
         <LabelPhotoView
           request={photoRequest}

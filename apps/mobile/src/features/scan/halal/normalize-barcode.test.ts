@@ -6,6 +6,11 @@ describe('normalizeBarcode', () => {
     ['UPC-A', '042100005264'],
     ['EAN-13', '0042100005264'],
     ['GTIN-14', '00042100005264'],
+    ['GS1 DataMatrix', '01000421000052641727123110AB12'],
+    ['prefixed GS1 DataMatrix', ']d20100042100005264'],
+    ['batch-first GS1 DataMatrix', '10AB12\u001d0100042100005264'],
+    ['printed GS1', '(01)00042100005264(17)271231'],
+    ['GS1 Digital Link', 'https://example.com/food/01/00042100005264/10/AB12?17=271231'],
     ['spaced', ' 0 42100-00526 4 '],
     ['Urdu-digit', '۰۴۲۱۰۰۰۰۵۲۶۴'],
     ['Bengali-digit', '০৪২১০০০০৫২৬৪'],
@@ -26,10 +31,15 @@ describe('normalizeBarcode', () => {
     expect(normalizeBarcode(text)).toBe('96385074');
   });
 
-  it.each(['', '12345', '042100005265', '04210000526a', '10042100005261'])(
-    'rejects "%s"',
-    (text) => {
-      expect(normalizeBarcode(text)).toBeUndefined();
-    },
-  );
+  it.each([
+    '',
+    '12345',
+    '042100005265',
+    '04210000526a',
+    '10042100005261',
+    '0100042100005265',
+    'https://example.com/offer/042100005264',
+  ])('rejects "%s"', (text) => {
+    expect(normalizeBarcode(text)).toBeUndefined();
+  });
 });

@@ -1,5 +1,18 @@
 import { cleanLabelText } from '@companion/halal/normalize-text';
 
+/** Application identifier 01 in a GS1 Digital Link: "https://example.com/01/09506000134352/10/A1". */
+const DIGITAL_LINK_PATTERN = /^https?:\/\/[^?#]*\/01\/(\d{8}|\d{12,14})(?:[/?#]|$)/i;
+/**
+ * Identifier 01 in a GS1 element string: in brackets, after a separator control character, or at
+ * the start, where a scanner may prefix a symbology identifier such as "]d2".
+ */
+const ELEMENT_STRING_PATTERN = /(?:\(01\)|\p{Cc}01|^(?:\][a-z]\d)?01)(\d{14})/iu;
+
+/** Returns the product number inside a GS1 DataMatrix or QR code, and any other text unchanged. */
+function extractProductNumber(text: string): string {
+  return (DIGITAL_LINK_PATTERN.exec(text) ?? ELEMENT_STRING_PATTERN.exec(text))?.[1] ?? text;
+}
+
 /** GS1 check: from the right, the digits are weighted 1, 3, 1, … and sum to a multiple of ten. */
 function hasValidCheckDigit(digits: string): boolean {
   const sum = [...digits]
@@ -30,7 +43,7 @@ function listInterpretations(digits: string): string[] {
  * Returns undefined when the length or the check digit is wrong.
  */
 export function normalizeBarcode(text: string): string | undefined {
-  const digits = cleanLabelText(text).replace(/[\s-]/g, '');
+  const digits = extractProductNumber(cleanLabelText(text).trim()).replace(/[\s-]/g, '');
   if (!/^(?:\d{8}|\d{12}|0?\d{13})$/.test(digits)) return undefined;
   const code = listInterpretations(digits).find(hasValidCheckDigit);
   return code?.padStart(13, '0').slice(-13).replace(/^0{5}/, '');

@@ -1,6 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RequestErrorCode } from '../../../services/requests';
 import { Button, Notice, Text } from '../../../ui';
@@ -12,9 +12,19 @@ function getFailureKey(code: RequestErrorCode): FailureKey {
   return code === 'offline' || code === 'rate_limited' ? code : 'other';
 }
 
-export function OnlineLookup({ barcode }: { barcode: string }): ReactNode {
+interface OnlineLookupProps {
+  barcode: string;
+  startsOnMount: boolean;
+}
+
+export function OnlineLookup({ barcode, startsOnMount }: OnlineLookupProps): ReactNode {
   const { t } = useTranslation('scan/halal');
   const { state, start } = useOnlineLookup(barcode);
+  const startLookup = useEffectEvent(() => start());
+  useEffect(() => {
+    if (startsOnMount) startLookup();
+  }, [startsOnMount]);
+
   let failureKey: FailureKey | undefined;
   if (state.status === 'error') failureKey = getFailureKey(state.code);
   if (state.status === 'success' && state.output !== 'saved') failureKey = state.output;

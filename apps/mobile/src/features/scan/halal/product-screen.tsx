@@ -2,7 +2,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import Barcode from 'lucide-react-native/icons/barcode';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSettingValue } from '../../../services/preferences';
 import { Badge, DiscardGuard, Row, Screen } from '../../../ui';
+import { autoLookupSetting } from './auto-lookup-setting';
 import { CheckIngredientsButton, IngredientsField } from './ingredients-form';
 import { LabelIntroduction } from './label-introduction';
 import { LabelPhotoView } from './label-photo-view';
@@ -17,6 +19,7 @@ export function ProductScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ barcode: string; rescan?: string }>();
   const barcode = normalizeBarcode(parameters.barcode);
   const { mode, selectMode, photoRequest, form } = useIngredientInput('label', barcode);
+  const isAutoLookupOn = useSettingValue(autoLookupSetting);
   if (!barcode) return <Redirect href="/halal" />;
 
   const purpose = parameters.rescan ? 'rescan' : 'unknown';
@@ -38,7 +41,7 @@ export function ProductScreen(): ReactNode {
         <IngredientsField form={form} />
       ) : (
         <LabelPhotoView request={photoRequest} introduction={introduction}>
-          <OnlineLookup barcode={barcode} />
+          <OnlineLookup barcode={barcode} startsOnMount={isAutoLookupOn && purpose === 'unknown'} />
         </LabelPhotoView>
       )}
       <DiscardGuard hasDraft={form.hasUnsavedText} />

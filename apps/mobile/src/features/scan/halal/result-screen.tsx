@@ -12,12 +12,20 @@ import { FindingCard } from './finding-card';
 import { groupFindings } from './group-findings';
 import { IngredientTextSection } from './ingredient-text-section';
 import { NotesSection } from './notes-section';
+import { ProductNotes } from './product-notes';
 import { SavedResultGate, type SavedResult } from './saved-result-gate';
-import { SchoolNotesCard } from './school-notes-card';
+import { SchoolNotesSection } from './school-notes-section';
 import { VerdictPanel } from './verdict-panel';
 
 export function ResultScreen(): ReactNode {
-  return <SavedResultGate>{(savedResult) => <ResultView {...savedResult} />}</SavedResultGate>;
+  // A correction changes the key, so that the view starts again at the verdict.
+  return (
+    <SavedResultGate>
+      {({ scan, result }) => (
+        <ResultView key={JSON.stringify(result.label)} scan={scan} result={result} />
+      )}
+    </SavedResultGate>
+  );
 }
 
 function ResultView({ scan, result }: SavedResult): ReactNode {
@@ -28,7 +36,7 @@ function ResultView({ scan, result }: SavedResult): ReactNode {
   const ruleIds =
     result.verdict === 'halal' ? ['permitted'] : flaggedFindings.map(({ ruleId }) => ruleId);
   const rules = ruleIds.map(getRule);
-  const topicIds = [...new Set(rules.flatMap(({ schoolTopicId }) => schoolTopicId ?? []))];
+  const hasSchoolNotes = rules.some(({ schoolTopicId }) => schoolTopicId !== undefined);
   const leadingRefs = [...new Set(rules.flatMap(({ evidenceRefs }) => evidenceRefs.slice(0, 1)))];
   const isOnline = result.label.source === 'online';
   const textSection = <IngredientTextSection scan={scan} result={result} />;
@@ -72,13 +80,8 @@ function ResultView({ scan, result }: SavedResult): ReactNode {
           ))}
         </Section>
       )}
-      {topicIds.length > 0 && (
-        <Section title={t('schools.title')}>
-          {topicIds.map((topicId) => (
-            <SchoolNotesCard key={topicId} topicId={topicId} />
-          ))}
-        </Section>
-      )}
+      <ProductNotes scan={scan} result={result} />
+      {hasSchoolNotes && <SchoolNotesSection ingredients={result.ingredients} />}
       <NotesSection findings={findings.filter(({ status }) => status === 'halal')} />
       {!isOnline && textSection}
       <ScanPhoto scan={scan} />

@@ -1,13 +1,9 @@
-import { getVocabulary } from '@companion/halal/vocabulary';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { createHalalResult } from './halal-result';
 import type { InputMode } from './mode-picker';
 import { useIngredientsForm, type IngredientsForm } from './use-ingredients-form';
 import { useLabelPhoto, type LabelPhotoRequest } from './use-label-photo';
 import { useSaveResult } from './use-save-result';
-
-/** Longer than a screen transition, which building the vocabulary would interrupt. */
-const VOCABULARY_PRELOAD_DELAY_MS = 500;
 
 interface IngredientInput {
   mode: InputMode;
@@ -24,13 +20,6 @@ export function useIngredientInput(initialMode: InputMode, barcode?: string): In
     createResult: (text) => createHalalResult({ source: 'typed', text }),
     saveResult: useSaveResult(barcode),
   });
-
-  // Builds the vocabulary while the user reads the pack. A barcode from the history needs none.
-  useEffect(() => {
-    if (mode === 'barcode') return undefined;
-    const timer = setTimeout(getVocabulary, VOCABULARY_PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [mode]);
 
   function selectMode(nextMode: InputMode): void {
     // A late reading would otherwise open its result over whatever the user does next.

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatDate } from '../../../i18n/format-date';
 import { useLanguage } from '../../../i18n/language-context';
+import { schoolSetting, useSettingValue } from '../../../services/preferences';
 import {
   Card,
   Column,
@@ -14,20 +15,23 @@ import {
   TONE_COLORS,
   type Tone,
 } from '../../../ui';
-import { useVerdictLabel } from '../history';
+import { useVerdictLabel, VERDICT_APPEARANCES } from '../history';
 import { LabelText } from './label-text';
+import { OwnSchoolPositions } from './own-school-positions';
 import type { SavedResult } from './saved-result-gate';
-import { VERDICT_APPEARANCES } from './verdict-appearances';
+import { listSchoolTopicIds } from './school-findings';
 
 /** `children` is an action, drawn beside the product's name and the date. */
 export function VerdictPanel({
   scan,
-  result: { verdict },
+  result: { verdict, ingredients },
   children,
-}: SavedResult & { children: ReactNode }): ReactNode {
+}: SavedResult & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation('scan/halal');
   const getVerdictLabel = useVerdictLabel();
   const language = useLanguage();
+  const school = useSettingValue(schoolSetting);
+  const hasSchoolPosition = verdict === 'doubtful' && listSchoolTopicIds(ingredients).length > 0;
   const { tone, icon } = VERDICT_APPEARANCES[verdict];
   const { foreground } = TONE_COLORS[tone];
   const verdictName = getVerdictLabel(verdict);
@@ -46,6 +50,9 @@ export function VerdictPanel({
             <Text variant="caption">{t(`verdicts.${verdict}`)}</Text>
           </Column>
         </Row>
+        {hasSchoolPosition && school !== 'all' && (
+          <OwnSchoolPositions school={school} ingredients={ingredients} />
+        )}
       </View>
       <View style={styles.details}>
         <Column gap="none" align="flex-start" fills>
@@ -62,6 +69,7 @@ export function VerdictPanel({
 
 const styles = StyleSheet.create((theme) => ({
   badge: (tone: Tone) => ({
+    gap: theme.spacing.lg,
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.xl,
     backgroundColor: theme.colors[TONE_COLORS[tone].background],

@@ -33,6 +33,11 @@ const scanSchema = scanContentSchema.and(
 );
 export type Scan = z.infer<typeof scanSchema>;
 
+/** True for a halal check of a list of which a part is missing. */
+export function isIncompleteScan(scan: Scan): boolean {
+  return scan.kind === 'halal' && scan.details.isIncomplete;
+}
+
 export const scanCollection: CollectionDefinition<Scan> = {
   name: 'scans',
   backupRules: { getFilePath: ({ imagePath }) => imagePath },

@@ -8,3 +8,4 @@ export { storedHalalResultSchema, type StoredHalalResult } from './stored-halal-
 export { mapFromStoredTranslation, mapToStoredTranslation } from './stored-translation';
 export { useScan, useScanRepository } from './use-scans';
 export { useVerdictLabel } from './use-verdict-label';
+export { VERDICT_APPEARANCES } from './verdict-appearances';

@@ -1,17 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactNode } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../../database/use-live-query';
-import { Button, EmptyState, LoadingState, Screen, spacing } from '../../../ui';
+import { Button, EmptyState, LoadingState, Screen, TextField } from '../../../ui';
 import { ScanRow } from './scan-row';
+import { createScanSearch } from './scan-search';
 import { useScanRepository } from './use-scans';
 
 export function ScanHistoryScreen(): ReactNode {
   const { t } = useTranslation('scan/history');
   return (
-    <Screen title={t('history.title')} layout="bare">
+    <Screen title={t('history.title')} layout="fixed">
       <ScanList />
     </Screen>
   );
@@ -21,6 +23,9 @@ function ScanList(): ReactNode {
   const { t } = useTranslation('scan/history');
   const router = useRouter();
   const scans = useLiveQuery(useScanRepository().queryScans());
+  const [query, setQuery] = useState('');
+  const searchScans = useMemo(() => createScanSearch(scans ?? []), [scans]);
+  const matchingScans = searchScans(useDeferredValue(query));
 
   if (!scans) return <LoadingState />;
   if (scans.length === 0) {
@@ -35,11 +40,30 @@ function ScanList(): ReactNode {
     );
   }
   return (
-    <FlashList
-      data={scans}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ScanRow scan={item} />}
-      contentContainerStyle={{ padding: spacing.lg }}
-    />
+    <>
+      <TextField
+        isLabelHidden
+        label={t('history.search')}
+        placeholder={t('history.search')}
+        returnKeyType="search"
+        value={query}
+        onChangeText={setQuery}
+      />
+      {matchingScans.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          title={t('history.notFound')}
+          message={t('history.notFoundHint')}
+        />
+      ) : (
+        <FlashList
+          data={matchingScans}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ScanRow scan={item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../../ports/dependencies';
 import { Button, IconButton, Sheet, Text, useCopyText, useFailureToast } from '../../../ui';
-import type { Scan } from './collections';
+import { isIncompleteScan, type Scan } from './collections';
 import { useScanRepository } from './use-scans';
 
 interface ScanMenuProps {
@@ -43,6 +43,7 @@ function ScanSheet({
     const lines = [
       scan.title,
       t(`verdicts.${scan.verdict}`),
+      isIncompleteScan(scan) && t('history.incomplete'),
       scan.sourceText,
       t('menu.notCertified'),
     ];

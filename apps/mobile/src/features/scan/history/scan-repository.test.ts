@@ -42,6 +42,38 @@ it('replaces the scan and the image of a barcode that is scanned again', async (
   expect([...files.keys()]).toEqual([scan.imagePath]);
 });
 
+describe('an incomplete rescan', () => {
+  async function rescanProduct(verdict: 'doubtful' | 'haram') {
+    const { repository } = await createRepository();
+    const product = { ...LABEL_SCAN, barcode: '1' };
+    const completeScan = await repository.saveScan({ ...product, verdict: 'doubtful' });
+    await (
+      await repository.queryScan(completeScan.id).exec(true)
+    ).patch({ createdAt: '2020-01-01T00:00:00.000Z' });
+    const details = { ...LABEL_SCAN.details, ingredients: [], verdict, isIncomplete: true };
+    const incompleteScan = await repository.saveScan({ ...product, verdict, details });
+    return { repository, completeScan, incompleteScan };
+  }
+
+  it('leaves the barcode with its complete result', async () => {
+    const { repository, completeScan } = await rescanProduct('doubtful');
+
+    expect((await repository.findScanByBarcode('1'))?.id).toBe(completeScan.id);
+  });
+
+  it('takes over the barcode when it finds something worse', async () => {
+    const { repository, incompleteScan } = await rescanProduct('haram');
+
+    expect((await repository.findScanByBarcode('1'))?.id).toBe(incompleteScan.id);
+  });
+
+  it('keeps the complete result in the history', async () => {
+    const { repository } = await rescanProduct('haram');
+
+    expect(await repository.queryScans().exec()).toHaveLength(2);
+  });
+});
+
 it('keeps scans that have another barcode or none', async () => {
   const { repository } = await createRepository();
 

@@ -1,16 +1,18 @@
+import { getSeverity } from '@companion/halal/rule-schema';
 import type { RxDatabase, RxDocument, RxQuery } from 'rxdb/plugins/core';
 import { getCollection, purgeRemovedDocuments } from '../../../database/collection-definition';
 import type { Cryptography } from '../../../ports/cryptography';
 import type { FileStore } from '../../../ports/file-store';
 import type { Photo } from '../../../ports/photos';
-import { scanCollection, type Scan, type ScanContent } from './collections';
+import { isIncompleteScan, scanCollection, type Scan, type ScanContent } from './collections';
 
 export interface ScanRepository {
   /** Newest first. */
   queryScans(): RxQuery<Scan, RxDocument<Scan>[]>;
   queryScan(id: string): RxQuery<Scan, RxDocument<Scan> | null>;
+  /** The newest scan, unless it is incomplete and no stricter than the complete one before it. */
   findScanByBarcode(barcode: string): Promise<Scan | undefined>;
-  /** Replaces an earlier scan that has the same barcode. */
+  /** Replaces an earlier scan that has the same barcode, but never a complete by an incomplete one. */
   saveScan(content: ScanContent & { photo?: Photo }): Promise<Scan>;
   updateScan(id: string, changes: Partial<ScanContent>): Promise<void>;
   /** Also deletes the image file. */
@@ -19,6 +21,11 @@ export interface ScanRepository {
 
 function getImagePath(id: string): string {
   return `scans/${id}.jpg`;
+}
+
+function selectCurrentScan([newest, previous]: Scan[]): Scan | undefined {
+  if (!newest?.verdict || !previous?.verdict || !isIncompleteScan(newest)) return newest;
+  return getSeverity(newest.verdict) > getSeverity(previous.verdict) ? newest : previous;
 }
 
 export function createScanRepository(
@@ -36,18 +43,22 @@ export function createScanRepository(
     await purgeRemovedDocuments(collection);
   }
 
-  async function deleteReplacedScans({ id, barcode }: Scan): Promise<void> {
+  async function deleteReplacedScans(scan: Scan): Promise<void> {
+    const { id, barcode } = scan;
     if (barcode === undefined) return;
     const documents = await collection.find({ selector: { barcode, id: { $ne: id } } }).exec();
-    for (const document of documents) await deleteScan(document.id);
+    for (const document of documents) {
+      const isKept = isIncompleteScan(scan) && !isIncompleteScan(document.toMutableJSON());
+      if (!isKept) await deleteScan(document.id);
+    }
   }
 
   return {
     queryScans: () => collection.find({ sort: [{ createdAt: 'desc' }, { id: 'desc' }] }),
     queryScan: (id) => collection.findOne(id),
     async findScanByBarcode(barcode) {
-      const query = collection.findOne({ selector: { barcode }, sort: [{ createdAt: 'desc' }] });
-      return (await query.exec())?.toMutableJSON();
+      const query = collection.find({ selector: { barcode }, sort: [{ createdAt: 'desc' }] });
+      return selectCurrentScan((await query.exec()).map((document) => document.toMutableJSON()));
     },
     async saveScan({ photo, ...content }) {
       const id = cryptography.createUuid();

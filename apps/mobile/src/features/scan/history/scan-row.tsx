@@ -1,9 +1,6 @@
 import { useRouter } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
@@ -14,14 +11,9 @@ import { detectScriptLanguage } from '../../../i18n/languages';
 import { useDependencies } from '../../../ports/dependencies';
 import { useSourceLabel } from '../../../services/sources';
 import { Badge, Card, Column, Icon, Row, spacing, Text, Touchable } from '../../../ui';
-import type { Scan } from './collections';
+import { isIncompleteScan, type Scan } from './collections';
 import { ScanMenu } from './scan-menu';
-
-const VERDICT_APPEARANCES = {
-  halal: { tone: 'success', icon: CircleCheck },
-  doubtful: { tone: 'warning', icon: TriangleAlert },
-  haram: { tone: 'danger', icon: CircleX },
-} as const;
+import { VERDICT_APPEARANCES } from './verdict-appearances';
 
 export function ScanRow({ scan }: { scan: Scan }): ReactNode {
   const { t } = useTranslation('scan/history');
@@ -54,6 +46,11 @@ export function ScanRow({ scan }: { scan: Scan }): ReactNode {
                 {formatDate(createdAt, language)}
               </Text>
             </Row>
+            {isIncompleteScan(scan) && (
+              <Text variant="caption" color="warning">
+                {t('history.incomplete')}
+              </Text>
+            )}
           </Column>
         </Touchable>
         <ScanMenu key={id} scan={scan} />

@@ -8,6 +8,7 @@ const storedModelReadingSchema = z.object({
   englishTranslation: z.string(),
   isComplete: z.boolean(),
   isLegible: z.boolean(),
+  correctedRuleIds: z.array(z.string()).optional(),
   ingredients: z.array(
     z.object({
       name: z.string(),
@@ -42,5 +43,6 @@ export const storedHalalResultSchema = z.object({
   verdict: storedStatusSchema,
   isIncomplete: z.boolean(),
   ingredients: z.array(storedIngredientSchema),
+  manufacturerAnswer: z.string().optional(),
 });
 export type StoredHalalResult = z.infer<typeof storedHalalResultSchema>;
