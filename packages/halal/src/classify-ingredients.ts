@@ -90,7 +90,7 @@ function isUnnamedIngredient(
 function hasUnknownCode(item: ParsedIngredient): boolean {
   const pattern = hasQualifier(item, 'additive-class')
     ? /\b\d{3,4}[a-z]?$/i
-    : /^[a-z]?\d{3,4}[a-z]?$/i;
+    : /^[a-z]?\d{2,3}[\dl][a-z]?$/i;
   return (
     pattern.test(item.name) &&
     item.phrases.every(({ clause }) => clause === 'ingredient') &&

@@ -105,6 +105,8 @@ describe('misread text', () => {
   it.each([
     'E47',
     'E 47',
+    'colour (E 1 2)',
+    'emulsifier (soy lecithin, 47l)',
     'E4712%',
     'SIN 47',
     'INS 47111',
@@ -248,6 +250,9 @@ describe('separators', () => {
     ['Sugar\nAlcohol\nSpices (cinnamon, clove, ginger, nutmeg)', 'haram'],
     ['Sugar\nAlcohol\nSpices: cinnamon, clove, ginger, nutmeg', 'haram'],
     ['water ● sugar ● alcohol ● salt', 'haram'],
+    ['water *sugar *alcohol', 'haram'],
+    ['water–sugar–alcohol', 'haram'],
+    ['water   sugar   alcohol', 'haram'],
     ['sugar\nbrut\nsalt', 'doubtful'],
     ['1. sugar\n2. brut\n3. salt', 'doubtful'],
     ['Keep frozen\nPork\nSalt', 'haram'],

@@ -36,44 +36,41 @@ function isClaimWording({ claim, qualifier, role }: TermDefinition): boolean {
   return claim !== undefined || qualifier === 'certification';
 }
 
-function isDenial(term: TermDefinition | undefined): boolean {
-  return term?.role === 'denial' || term?.role === 'negation-prefix';
+function isDenial({ role }: TermDefinition): boolean {
+  return role === 'denial' || role === 'negation-prefix';
 }
 
-/** The denial can lie in a neighbouring item: "Not⏎suitable for vegans", "Vegan - no". */
-function isDenied(items: ParsedIngredient[], index: number): boolean {
-  const nextTerms = items[index + 1]?.terms ?? [];
-  return [
-    items[index - 1]?.terms.at(-1),
-    ...(items[index]?.terms ?? []),
-    nextTerms.length === 1 ? nextTerms[0] : undefined,
-  ].some(isDenial);
+/** True for an item that may deny or restrict what follows: "Not suitable for coeliacs, vegans". */
+function mayRestrictClaim({ terms, isFootnote }: ParsedIngredient): boolean {
+  return isFootnote || terms.some((term) => isDenial(term) || term.ruleId === 'unrecognized');
 }
 
-/** In "chicken, halal, gelatin" the word describes its neighbour. */
-function isInsideList(items: ParsedIngredient[], item: ParsedIngredient): boolean {
+/** The claims of an item that says nothing else. Any words may follow "certified by". */
+function listStatedClaims({ terms, children }: ParsedIngredient): Claim[] {
+  const markerIndex = terms.findIndex(({ role }) => role === 'statement-marker');
+  const leadingTerms = markerIndex >= 0 ? terms.slice(0, markerIndex) : terms;
+  const wording = [...leadingTerms, ...children.flatMap((child) => child.terms)];
+  if (!wording.every(isClaimWording) || terms.some(isDenial)) return [];
+  return terms.slice(0, leadingTerms.length + 1).flatMap(({ claim }) => claim ?? []);
+}
+
+function describesProduct(item: ParsedIngredient, items: ParsedIngredient[]): boolean {
+  if (item.parent || item.isFootnote || item.phrases[0]?.clause !== 'ingredient') return false;
   const sentence = items.filter(({ sentenceIndex }) => sentenceIndex === item.sentenceIndex);
-  const index = sentence.indexOf(item);
-  return (
-    sentence.slice(0, index).some(isKnownIngredient) &&
-    sentence.slice(index).some(isKnownIngredient)
-  );
+  const itemsBefore = sentence.slice(0, sentence.indexOf(item));
+  const itemsAfter = sentence.slice(itemsBefore.length + 1);
+  // The second condition finds "Vegan - no".
+  if (itemsBefore.some(mayRestrictClaim) || itemsAfter[0]?.terms.every(isDenial)) return false;
+  if (item.phrases.at(-1)?.clause === 'statement') return true;
+  // In "chicken, halal, gelatin" the word describes its neighbour.
+  return !(itemsBefore.some(isKnownIngredient) && itemsAfter.some(isKnownIngredient));
 }
 
 /** Finds the claims that stand by themselves: "Vegan", "Halal certified by JAKIM". */
 export function findProductClaims(items: ParsedIngredient[]): Claim[] {
-  return items.flatMap((item, index) => {
-    const { terms, parent, children, isFootnote } = item;
-    // Any words may follow "certified by" or "suitable for vegans".
-    const markerIndex = terms.findIndex(({ role }) => role === 'statement-marker');
-    const hasMarker = markerIndex >= 0;
-    const leadingTerms = hasMarker ? terms.slice(0, markerIndex) : terms;
-    const claims = terms.slice(0, leadingTerms.length + 1).flatMap(({ claim }) => claim ?? []);
-    if (claims.length === 0 || parent || isFootnote) return [];
-    if (isDenied(items, index)) return [];
-    if (!hasMarker && isInsideList(items, item)) return [];
-    const wording = [...leadingTerms, ...children.flatMap((child) => child.terms)];
-    return wording.every(isClaimWording) ? claims : [];
+  return items.flatMap((item) => {
+    const claims = listStatedClaims(item);
+    return claims.length > 0 && describesProduct(item, items) ? claims : [];
   });
 }
 

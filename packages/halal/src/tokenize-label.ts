@@ -21,12 +21,13 @@ const CODE = String.raw`(?:${CODE_PREFIX}|no)[ .\-–]{0,3}(\d{3,4})(?!\d| ?%)([
 /** "E47l", "El 20", "E 4 7 1", or a code with too few or too many digits. */
 const MISREAD_CODE = String.raw`e(?=[ \-]?[ilo]{0,2} ?\d)([ \-]?[\dilo](?: ?[\dilo]){2}(?! ?%)|\d+)${WORD_END}`;
 /** "E 47", "INS 47111". It must end its item, because "e" and "sin" are also words. */
-const MALFORMED_CODE = String.raw`(?:${CODE_PREFIX})[ \-–]{0,3}(\d+)(?= ?(?:$|[^\p{L}\p{N} %٪°.,]|[.,](?!\d)))`;
+const MALFORMED_CODE = String.raw`(?:${CODE_PREFIX})[ \-–]{0,3}(\d(?: ?\d)*)(?= ?(?:$|[^\p{L}\p{N} %٪°.,]|[.,](?!\d)))`;
 /** "alc. 4.5% vol", "5% ABV". */
 const STRENGTH = String.raw`(?:alc\.? ?)?(\d{1,2}(?:[.,]\d{1,2})?) ?% ?(?:alc\.?[ /]{0,3}vol|vol|abv|alc)${WORD_END}`;
 const QUANTITY = [
   `${ZERO_PERCENT} ?${ALCOHOL}|${ALCOHOL}:? ?${ZERO_PERCENT}`,
-  String.raw`\d{1,6}(?:[.,]\d{1,4})? ?(?:[%٪°]|(?:${UNITS})${WORD_END})`,
+  // "47l" is a misread code, not 47 litres.
+  String.raw`(?!\d\dl)\d{1,6}(?:[.,]\d{1,4})? ?(?:[%٪°]|(?:${UNITS})${WORD_END})`,
   // The number of a line in a numbered list.
   String.raw`(?<=^|\n)\d{1,2}[.)](?= )`,
   // Without a unit, "2,471" is a number and an additive.
@@ -43,7 +44,9 @@ const SEPARATOR = [
   // Arrows, dot operators, shapes, dingbats, and the private-use bullets of word processors.
   String.raw`[\u2190-\u21ff∙⋅\u2500-\u27bf\u2b00-\u2bff\ue000-\uf8ff]`,
   // Inside or beside a word these are hyphens, footnote marks and conjunctions.
-  String.raw`(?<=\s)[\p{Pd}−*/+~>]+(?=\s)`,
+  String.raw`(?<=\s)[\p{Pd}−*/+~>°]+(?=\s)|(?<=\s)#(?= ?\p{L})`,
+  // "water -sugar", "water*sugar", and the gap between two columns.
+  String.raw`(?<=\s)[\p{Pd}*](?=\p{L})|(?<=\p{L}{3})[*–](?=\p{L}{3})|(?<=\p{L}) {3,}(?=\p{L})`,
 ].join('|');
 
 /** The capture groups are in the order that `readToken` destructures them. */
@@ -96,7 +99,7 @@ function readToken(match: RegExpExecArray): Token | undefined {
   if (word) return { kind: 'word', value: normalizeWord(word), start, end };
   if (code) return { kind: 'word', value: `e${code}${suffix?.toLowerCase() ?? ''}`, start, end };
   if (misreadCode) return { kind: 'word', value: `e${correctDigits(misreadCode)}`, start, end };
-  if (malformedCode) return { kind: 'word', value: `e${malformedCode}`, start, end };
+  if (malformedCode) return { kind: 'word', value: `e${correctDigits(malformedCode)}`, start, end };
   if (strength && isAlcoholic(strength)) return { kind: 'word', value: 'abv', start, end };
   if (strength || quantity) return undefined;
   if (open) return { kind: 'open', value: text, start, end };

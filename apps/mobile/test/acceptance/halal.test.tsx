@@ -147,7 +147,7 @@ describe('typed ingredients, offline', () => {
     await pressButton('Check another product');
     await checkText('sugar, E471');
     await pressButton(/Product name/);
-    await enterText('Product name', 'Corner shop toffee');
+    await enterText('Name it to find it again', 'Corner shop toffee');
     await pressButton('Save');
     await screen.findAllByText('Corner shop toffee');
     await restartApp('/scan-history');
@@ -161,7 +161,7 @@ describe('typed ingredients, offline', () => {
   it("keeps the manufacturer's answer through a correction", async () => {
     await typeIngredients('sugar, E471');
     await pressButton(/Manufacturer's answer/);
-    await enterText("Manufacturer's answer", 'It is from palm oil.');
+    await enterText('Record what they told you', 'It is from palm oil.');
     await pressButton('Save');
     await screen.findByText('It is from palm oil.');
 

@@ -37,6 +37,7 @@ export function ProductNotes({ scan, result }: SavedResult): ReactNode {
       {editedField === 'name' && (
         <TextEntrySheet
           title={t('product.name')}
+          placeholder={t('product.addName')}
           initialText={scan.title ?? ''}
           maxLength={MAX_NAME_LENGTH}
           saveText={(title) => repository.updateScan(scan.id, { title })}
@@ -47,6 +48,7 @@ export function ProductNotes({ scan, result }: SavedResult): ReactNode {
         <TextEntrySheet
           isMultiline
           title={t('product.answer')}
+          placeholder={t('product.addAnswer')}
           hint={t('product.answerHint')}
           initialText={result.manufacturerAnswer ?? ''}
           maxLength={MAX_ANSWER_LENGTH}

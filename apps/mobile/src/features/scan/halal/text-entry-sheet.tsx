@@ -4,6 +4,7 @@ import { Button, Sheet, Text, TextField } from '../../../ui';
 
 interface TextEntrySheetProps {
   title: string;
+  placeholder: string;
   hint?: string;
   initialText: string;
   maxLength: number;
@@ -16,6 +17,7 @@ interface TextEntrySheetProps {
 /** Closing the sheet saves too, so that a stray tap loses no text. */
 export function TextEntrySheet({
   title,
+  placeholder,
   hint,
   initialText,
   maxLength,
@@ -41,7 +43,8 @@ export function TextEntrySheet({
       <TextField
         autoFocus
         isLabelHidden
-        label={title}
+        label={placeholder}
+        placeholder={placeholder}
         value={text}
         maxLength={maxLength}
         multiline={isMultiline}
