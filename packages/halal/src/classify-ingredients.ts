@@ -94,7 +94,7 @@ function hasUnknownCode(item: ParsedIngredient): boolean {
   return (
     pattern.test(item.name) &&
     item.phrases.every(({ clause }) => clause === 'ingredient') &&
-    item.terms.at(-1)?.role === 'descriptor' &&
+    item.terms.at(-1)?.role !== 'substance' &&
     !item.terms.at(-2)?.additive
   );
 }
