@@ -1,7 +1,8 @@
 import { foldText } from '@companion/text/fold-text';
 
 /** Allergen markup, soft hyphens, the Arabic tatweel, and zero-width, direction and emoji controls. */
-const INVISIBLE_PATTERN = /[_\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
+const INVISIBLE_PATTERN =
+  /(?<!\s)_|_(?!\s)|[\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]|<br ?\/?>|<\/(?:li|p)>/gi;
 const HTML_BULLET_PATTERN = /&(?:bull|middot);/g;
 const HTML_PATTERN = /&(?:[a-z]{2,6}|#\d{2,4});|<\/?[a-z]{1,6} ?\/?>/g;

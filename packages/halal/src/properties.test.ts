@@ -75,6 +75,9 @@ describe('assessLabel', () => {
 
 describe('changing the separators of a label', () => {
   const INLINE_SEPARATORS = [
+    ' _ ',
+    ' ^ ',
+    ' § ',
     ', ',
     '; ',
     '، ',

@@ -44,7 +44,7 @@ const SEPARATOR = [
   // Arrows, dot operators, shapes, dingbats, and the private-use bullets of word processors.
   String.raw`[\u2190-\u21ff∙⋅\u2500-\u27bf\u2b00-\u2bff\ue000-\uf8ff]`,
   // Inside or beside a word these are hyphens, footnote marks and conjunctions.
-  String.raw`(?<=\s)[\p{Pd}−*/+~>°]+(?=\s)|(?<=\s)#(?= ?\p{L})`,
+  String.raw`(?<=\s)[\p{Pd}\p{So}−*/+~<>_^@§¶†‡]+(?=\s)|(?<=\s)#(?= ?\p{L})`,
   // "water -sugar", "water*sugar", and the gap between two columns.
   String.raw`(?<=\s)[\p{Pd}*](?=\p{L})|(?<=\p{L}{3})[*–](?=\p{L}{3})|(?<=\p{L}) {3,}(?=\p{L})`,
 ].join('|');
