@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { handleTasksInBackground } from '../../src/shell/notification-tasks';
 import { renderApp } from '../render-app';
 import { pressButton, pressControl } from '../user-actions';
@@ -111,6 +112,18 @@ describe('the schedule', () => {
     await waitFor(() =>
       expect(device.getState().pendingNotifications[0].id).toBe('prayer.dhuhr.2027-01-09'),
     );
+  });
+
+  it('has no prayers from the start of a pause for menstruation to its end', async () => {
+    const { device } = await openWithReminders('/reminders');
+    await act(async () => router.push('/tracker'));
+
+    await pressControl('switch', 'Pause for menstruation');
+    await waitFor(() => expect(device.getState().pendingNotifications).toEqual([]));
+    await act(async () => router.back());
+    await pressControl('switch', 'Pause for menstruation');
+
+    await expectPending(device, { id: DHUHR_ID });
   });
 
   it('is cancelled by Delete all data', async () => {

@@ -2,6 +2,7 @@ import { listUpcomingReminders, type PrayerReminder } from '@companion/prayer/pr
 import { readSetting } from '../../../services/preferences';
 import type { Reminder, ReminderSource } from '../../../services/reminders';
 import { formatTime, readScheduleOptions, translateTimeName } from '../prayer-times';
+import { readIsPaused, trackerPauseKind } from '../tracker';
 import {
   reminderPreferencesSetting,
   remindersEnabledSetting,
@@ -17,8 +18,12 @@ const ROUTES: Record<PrayerReminder['type'], Reminder['route']> = {
   eveningAdhkar: '/adhkar/evening',
 };
 
+/** The pause for menstruation stops the reminders to pray and to fast. */
+const TYPES_DURING_PAUSE: PrayerReminder['type'][] = ['morningAdhkar', 'eveningAdhkar'];
+
 /** The reminders whose times follow from the prayer times. */
 export const prayerReminderSource: ReminderSource = {
+  recordKinds: [trackerPauseKind],
   async listReminders({ database, i18n, now }) {
     if (!(await readSetting(database, remindersEnabledSetting))) return [];
     const options = await readScheduleOptions(database);
@@ -28,7 +33,11 @@ export const prayerReminderSource: ReminderSource = {
     const { cityName, latitude, longitude } = options.location;
     const city = cityName ?? `${latitude.toFixed(1)}°, ${longitude.toFixed(1)}°`;
     const preferences = await readSetting(database, reminderPreferencesSetting);
-    return listUpcomingReminders(now, options, preferences).map((reminder) => {
+    const isPaused = await readIsPaused(database);
+    const reminders = listUpcomingReminders(now, options, preferences).filter(
+      ({ type }) => !isPaused || TYPES_DURING_PAUSE.includes(type),
+    );
+    return reminders.map((reminder) => {
       const { id, type, time, kind } = reminder;
       const prayer = translateTimeName(reminder.prayerName, i18n);
       return {

@@ -20,6 +20,7 @@ import {
   useToast,
 } from '../../../ui';
 import { PrayerDayGate, type PrayerDay } from '../prayer-times';
+import { PauseSwitch, useTrackerPause } from '../tracker';
 import { LimitNotice } from './limit-notice';
 import { PrayerAlertList } from './prayer-alert-list';
 import { reminderPreferencesSetting, resolveAlert } from './reminder-settings';
@@ -84,6 +85,7 @@ function TestButton(): ReactNode {
 function ReminderSettings({ prayerDay }: { prayerDay: PrayerDay }): ReactNode {
   const { t } = useTranslation('worship/reminders');
   const [isEnabled, setEnabled] = useRemindersEnabled();
+  const { isPaused } = useTrackerPause();
   return (
     <>
       <ListGroup>
@@ -97,11 +99,12 @@ function ReminderSettings({ prayerDay }: { prayerDay: PrayerDay }): ReactNode {
       </ListGroup>
       {isEnabled && (
         <>
+          {isPaused && <PauseSwitch />}
           <DeliveryNotices />
           <PrayerAlertList />
           <TestButton />
           <ExtraReminders />
-          <LimitNotice prayerDay={prayerDay} />
+          {!isPaused && <LimitNotice prayerDay={prayerDay} />}
           <Text variant="caption" color="textMuted" isCentered>
             {t('silentModeNote')}
           </Text>

@@ -1,14 +1,13 @@
 import { addDays, listWeekDates } from '@companion/prayer/calendar-date';
-import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/language-context';
-import { Chip, ListGroup, Row, Screen, SwitchRow, Text } from '../../../ui';
+import { Chip, ListGroup, Row, Screen, Text } from '../../../ui';
 import { formatCalendarDate, formatDateRange, PeriodHeader, useToday } from '../prayer-times';
 import { MakeUpCounts } from './make-up-counts';
 import { MonthOverview } from './month-overview';
+import { PauseSwitch } from './pause-switch';
 import { usePrayerMarks } from './prayer-marks';
-import { useTrackerPause } from './use-tracker-pause';
 import { WeekTable } from './week-table';
 
 const VIEWS = ['week', 'month'] as const;
@@ -36,7 +35,6 @@ function WeekOverview(): ReactNode {
 export function TrackerScreen(): ReactNode {
   const { t } = useTranslation('worship/tracker');
   const [selectedView, setSelectedView] = useState<(typeof VIEWS)[number]>('week');
-  const { isPaused, togglePause } = useTrackerPause();
   return (
     <Screen title={t('title')}>
       <Row role="radiogroup" gap="sm">
@@ -50,15 +48,7 @@ export function TrackerScreen(): ReactNode {
         ))}
       </Row>
       {selectedView === 'week' ? <WeekOverview /> : <MonthOverview />}
-      <ListGroup>
-        <SwitchRow
-          icon={Pause}
-          title={t('pause.title')}
-          subtitle={t('pause.subtitle')}
-          isOn={isPaused}
-          onChange={togglePause}
-        />
-      </ListGroup>
+      <PauseSwitch />
       <MakeUpCounts />
       <Text variant="caption" color="textMuted" isCentered>
         {t('privacy')}

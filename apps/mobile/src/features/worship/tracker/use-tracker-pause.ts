@@ -2,6 +2,7 @@ import { formatIsoDate, type CalendarDate } from '@companion/prayer/calendar-dat
 import { useRecords, useRecordStore } from '../../../database/records';
 import { useFailureToast } from '../../../ui';
 import { useToday } from '../prayer-times';
+import { findCurrentPause } from './current-pause';
 import { trackerPauseKind } from './record-kinds';
 
 interface TrackerPause {
@@ -15,11 +16,14 @@ export function useTrackerPause(): TrackerPause {
   const showFailure = useFailureToast();
   const today = formatIsoDate(useToday());
   const pauses = useRecords(trackerPauseKind) ?? [];
-  const currentPause = pauses.find(({ value }) => value.lastDate === null);
+  const currentPause = findCurrentPause(pauses);
 
   function isPausedOnDate(date: CalendarDate): boolean {
     const isoDate = formatIsoDate(date);
-    return pauses.some(({ ref, value }) => ref <= isoDate && isoDate <= (value.lastDate ?? today));
+    return pauses.some((pause) => {
+      const lastDate = pause === currentPause ? today : (pause.value.lastDate ?? pause.ref);
+      return pause.ref <= isoDate && isoDate <= lastDate;
+    });
   }
 
   function saveToggle(): Promise<void> {
