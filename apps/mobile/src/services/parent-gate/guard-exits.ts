@@ -5,7 +5,7 @@ export function guardExits(
   dependencies: Dependencies,
   requestExit: () => Promise<boolean>,
 ): Dependencies {
-  const { sharing, system } = dependencies;
+  const { notifications, sharing, system } = dependencies;
 
   async function runIfApproved(action: () => Promise<void>): Promise<void> {
     if (await requestExit()) await action();
@@ -13,6 +13,10 @@ export function guardExits(
 
   return {
     ...dependencies,
+    notifications: {
+      ...notifications,
+      openSettings: (obstacle) => runIfApproved(() => notifications.openSettings(obstacle)),
+    },
     sharing: {
       shareText: (text) => runIfApproved(() => sharing.shareText(text)),
       shareFile: (uri, mimeType) => runIfApproved(() => sharing.shareFile(uri, mimeType)),
