@@ -1,5 +1,5 @@
 import { z } from 'zod';
 import { defineSetting } from '../../../services/preferences';
 
-/** Off by default, because a lookup sends the barcode to a third party. */
-export const autoLookupSetting = defineSetting('halalAutoLookup', z.boolean(), false);
+/** Consent to send barcodes to a third party, so it is off by default and left out of backups. */
+export const autoLookupSetting = defineSetting('device.halalAutoLookup', z.boolean(), false);
