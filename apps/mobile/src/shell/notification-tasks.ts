@@ -42,7 +42,10 @@ export function handleTasksInBackground(dependencies: Dependencies): void {
   }
 
   dependencies.notifications.addTaskHandler(async (task) => {
-    sessionPromise ??= openSession();
+    sessionPromise ??= openSession().catch((error: unknown) => {
+      sessionPromise = undefined;
+      throw error;
+    });
     await runNotificationTask(task, await sessionPromise);
   });
 }

@@ -70,6 +70,16 @@ it.each([
   expect(soundOptions.sound).toBe(expectedNames[Platform.OS]);
 });
 
+it('cancels all notifications only after a running schedule has ended', async () => {
+  const notifications = createNotifications();
+
+  await Promise.all([notifications.schedule([NOTIFICATION], LABELS), notifications.cancelAll()]);
+
+  expect(notifee.cancelAllNotifications.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+    notifee.createTriggerNotification.mock.invocationCallOrder.at(-1),
+  );
+});
+
 it("lists the platform's own obstacles", async () => {
   notifee.getNotificationSettings.mockResolvedValue({
     authorizationStatus: AuthorizationStatus.AUTHORIZED,

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import type { Notifications } from '../../ports/notifications';
@@ -11,6 +12,8 @@ const ANDROID_MAX_PENDING_COUNT = 400;
 
 export function createNotifications(): Notifications {
   const permissionListeners = new Set<() => void>();
+  // `schedule` makes one native call for each notification, so `cancelAll` must wait for the last.
+  const enqueueChange = pLimit(1);
   return {
     ...listenToNotificationEvents(),
     maxPendingCount: Platform.OS === 'ios' ? IOS_MAX_PENDING_COUNT : ANDROID_MAX_PENDING_COUNT,
@@ -26,8 +29,9 @@ export function createNotifications(): Notifications {
     listObstacles,
     openSettings,
     listPendingIds: () => notifee.getTriggerNotificationIds(),
-    schedule: scheduleNotifications,
+    schedule: (notifications, labels) =>
+      enqueueChange(scheduleNotifications, notifications, labels),
     cancelPending: (ids) => notifee.cancelTriggerNotifications(ids),
-    cancelAll: () => notifee.cancelAllNotifications(),
+    cancelAll: () => enqueueChange(() => notifee.cancelAllNotifications()),
   };
 }
