@@ -31,6 +31,6 @@ export { spacing, TOUCH_TARGET_SIZE } from './theme/tokens';
 export { TONE_COLORS, type Tone } from './theme/tones';
 export { useFailureToast, useToast } from './toast';
 export { Touchable } from './touchable';
-export { useAnnouncement } from './use-announcement';
+export { useAnnouncement, useChangeAnnouncement } from './use-announcement';
 export { useCopyText } from './use-copy-text';
 export { useFormatBytes } from './use-format-bytes';

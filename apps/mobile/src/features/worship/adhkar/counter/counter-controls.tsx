@@ -2,7 +2,15 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeroPanel, IconButton, Row, spacing, Text, Touchable } from '../../../../ui';
+import {
+  HeroPanel,
+  IconButton,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+  useChangeAnnouncement,
+} from '../../../../ui';
 
 const PANEL_STYLE = { alignItems: 'center', gap: 0, padding: spacing.md } as const;
 
@@ -23,6 +31,8 @@ export function CounterControls({
 }: CounterControlsProps): ReactNode {
   const { t } = useTranslation('worship/adhkar');
   const countText = t('position', { number: repeatCount, total: targetCount });
+  useChangeAnnouncement(countText);
+
   return (
     <Row gap="sm">
       <IconButton
@@ -34,7 +44,6 @@ export function CounterControls({
       />
       <Touchable
         aria-label={`${t('tapToCount')}: ${countText}`}
-        aria-live="polite"
         style={{ flex: 1 }}
         onPress={onCount}
       >

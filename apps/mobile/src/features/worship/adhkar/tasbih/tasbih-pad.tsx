@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../../i18n/language-context';
-import { HeroPanel, Text, Touchable } from '../../../../ui';
+import { HeroPanel, Text, Touchable, useChangeAnnouncement } from '../../../../ui';
 import type { Tasbih } from '../record-kinds';
 import { BEAD_COUNT, BeadRing } from './bead-ring';
 
@@ -15,13 +15,10 @@ export function TasbihPad({ tasbih, onPress }: { tasbih: Tasbih; onPress: () => 
   const ringLength = roundLength ?? BEAD_COUNT;
   const round = Math.max(1, Math.ceil(count / ringLength));
   const countInRound = count - (round - 1) * ringLength;
+  useChangeAnnouncement(String(count));
+
   return (
-    <Touchable
-      aria-label={`${t('tapToCount')}: ${count}`}
-      aria-live="polite"
-      style={{ flex: 1 }}
-      onPress={onPress}
-    >
+    <Touchable aria-label={`${t('tapToCount')}: ${count}`} style={{ flex: 1 }} onPress={onPress}>
       <HeroPanel style={PANEL_STYLE}>
         <BeadRing fraction={countInRound / ringLength} />
         <Text
