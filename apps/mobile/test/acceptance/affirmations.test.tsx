@@ -105,7 +105,7 @@ describe('sharing', () => {
     await pressButton('Share as image');
 
     expect(device.getState().sharedItems).toEqual([
-      dependencies.fileStore.getUri('affirmations/patience-quran-2-153.png'),
+      dependencies.fileStore.getUri('shared/affirmation.png'),
     ]);
   });
 });

@@ -1,8 +1,8 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDependencies } from '../../ports/dependencies';
 import { Button, Column, EmptyState, ProgressBar } from '../../ui';
+import { useKeepScreenAwake } from '../../ui/use-keep-screen-awake';
 import { CalligraphyCanvas } from './calligraphy-canvas';
 import type { TypesettingJob } from './use-typesetting';
 
@@ -36,9 +36,8 @@ export function GenerationProgress({
   onCancel,
 }: GenerationProgressProps): ReactNode {
   const { t } = useTranslation(['image-studio', 'common']);
-  const { keepAwake } = useDependencies();
   // Generation can exceed the screen timeout, and iOS drops the connection of a locked app.
-  useEffect(() => keepAwake.acquireLock(), [keepAwake]);
+  useKeepScreenAwake();
 
   // Not in the footer, where the second tap of a double tap on "Generate" would land on it.
   const cancelButton = <Button variant="secondary" label={t('common:cancel')} onPress={onCancel} />;

@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../../database/use-live-query';
-import { Card, EmptyState, LoadingState, Screen, spacing, TextField } from '../../../ui';
+import { Card, EmptyState, LoadingState, Screen, SearchField, spacing } from '../../../ui';
 import type { Conversation } from './collections';
 import { ConversationRow } from './conversation-row';
 import { createConversationSearch } from './conversation-search';
@@ -58,14 +58,7 @@ export function ConversationsScreen(): ReactNode {
   const query = useDeferredValue(text.trim());
   return (
     <Screen title={t('conversations.title')} layout="fixed">
-      <TextField
-        isLabelHidden
-        label={t('conversations.search')}
-        placeholder={t('conversations.search')}
-        returnKeyType="search"
-        value={text}
-        onChangeText={setText}
-      />
+      <SearchField label={t('conversations.search')} value={text} onChangeText={setText} />
       {!conversations && <LoadingState />}
       {conversations && query === '' && <ConversationList conversations={conversations} />}
       {conversations && query !== '' && (

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder } from '../../../services/content';
-import { EmptyState, IconButton, ListGroup, ListRow, Screen, TextField } from '../../../ui';
+import { EmptyState, IconButton, ListGroup, ListRow, Screen, SearchField } from '../../../ui';
 import { SUBJECT_ICONS } from './subject-icons';
 import { TopicGroup } from './topic-list';
 import { useCatalog } from './use-catalog';
@@ -57,14 +57,7 @@ export function LibraryScreen(): ReactNode {
         />
       }
     >
-      <TextField
-        isLabelHidden
-        label={t('search')}
-        placeholder={t('search')}
-        returnKeyType="search"
-        value={text}
-        onChangeText={setText}
-      />
+      <SearchField label={t('search')} value={text} onChangeText={setText} />
       {query === '' ? <SubjectList /> : <SearchResults query={query} />}
     </Screen>
   );

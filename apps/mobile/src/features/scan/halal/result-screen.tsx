@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportButton } from '../../../services/requests';
 import { SourceCard } from '../../../services/sources';
-import { Button, Notice, Screen, Section, Text } from '../../../ui';
+import { Button, closeScreen, Notice, Screen, Section, Text } from '../../../ui';
 import { ScanMenu, ScanPhoto } from '../history';
 import { FindingCard } from './finding-card';
 import { groupFindings } from './group-findings';
@@ -41,15 +41,10 @@ function ResultView({ scan, result }: SavedResult): ReactNode {
   const isOnline = result.label.source === 'online';
   const textSection = <IngredientTextSection scan={scan} result={result} />;
 
-  function closeResult(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace('/halal');
-  }
-
   return (
     <Screen
       title={t('result.title')}
-      headerAction={<ScanMenu scan={scan} onDeleted={closeResult} />}
+      headerAction={<ScanMenu scan={scan} onDeleted={() => closeScreen('/halal')} />}
       footer={
         <Button label={t('result.checkAnother')} onPress={() => router.dismissTo('/halal')} />
       }

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveQuery } from '../../../database/use-live-query';
-import { Button, EmptyState, LoadingState, Screen, TextField } from '../../../ui';
+import { Button, EmptyState, LoadingState, Screen, SearchField } from '../../../ui';
 import { ScanRow } from './scan-row';
 import { createScanSearch } from './scan-search';
 import { useScanRepository } from './use-scans';
@@ -41,14 +41,7 @@ function ScanList(): ReactNode {
   }
   return (
     <>
-      <TextField
-        isLabelHidden
-        label={t('history.search')}
-        placeholder={t('history.search')}
-        returnKeyType="search"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label={t('history.search')} value={query} onChangeText={setQuery} />
       {matchingScans.length === 0 ? (
         <EmptyState
           icon={SearchX}

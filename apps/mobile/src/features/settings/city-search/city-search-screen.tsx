@@ -21,8 +21,8 @@ import {
   EmptyState,
   ListRow,
   Screen,
+  SearchField,
   Text,
-  TextField,
   useFailureToast,
 } from '../../../ui';
 import { DeviceLocationButton } from './device-location-button';
@@ -79,16 +79,12 @@ export function CitySearchScreen(): ReactNode {
       footer={<DeviceLocationButton onLocate={selectLocation} />}
     >
       <View style={styles.searchField}>
-        <TextField
+        <SearchField
           label={t('searchLabel')}
-          placeholder={t('searchLabel')}
-          isLabelHidden
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_QUERY_LENGTH}
           autoFocus
-          autoCorrect={false}
-          returnKeyType="search"
         />
       </View>
       <FlashList

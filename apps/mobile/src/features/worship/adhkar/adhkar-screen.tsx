@@ -9,7 +9,16 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/language-context';
 import { ContentPlaceholder } from '../../../services/content';
-import { EmptyState, ListGroup, ListRow, Row, Screen, Section, Text, TextField } from '../../../ui';
+import {
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  SearchField,
+  Section,
+  Text,
+} from '../../../ui';
 import { DailySetTile } from './daily-set-tile';
 import { EntryGroup } from './entry-group';
 import { OccasionGroup } from './occasion-group';
@@ -73,15 +82,7 @@ export function AdhkarScreen(): ReactNode {
   const query = useDeferredValue(text.trim());
   return (
     <Screen title={t('title')}>
-      <TextField
-        isLabelHidden
-        label={t('search')}
-        placeholder={t('search')}
-        returnKeyType="search"
-        autoCorrect={false}
-        value={text}
-        onChangeText={setText}
-      />
+      <SearchField label={t('search')} value={text} onChangeText={setText} />
       <AdhkarContent query={query} />
     </Screen>
   );

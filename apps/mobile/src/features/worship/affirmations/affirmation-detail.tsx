@@ -6,7 +6,16 @@ import { View } from 'react-native';
 import { useLanguage } from '../../../i18n/language-context';
 import { useDependencies } from '../../../ports/dependencies';
 import { SourceCard } from '../../../services/sources';
-import { HeroPanel, Icon, IconButton, Row, Text, useFailureToast, LiveText } from '../../../ui';
+import {
+  HeroPanel,
+  Icon,
+  IconButton,
+  LiveText,
+  Row,
+  Text,
+  useFailureToast,
+  useShareView,
+} from '../../../ui';
 import type { Affirmation } from './affirmation-schema';
 import { EMOTION_ICONS } from './emotion-icons';
 import { FavouriteButton } from './favourite-button';
@@ -15,20 +24,15 @@ import { useAttribution } from './use-attribution';
 export function AffirmationDetail({ affirmation }: { affirmation: Affirmation }): ReactNode {
   const { t } = useTranslation('worship/affirmations');
   const language = useLanguage();
-  const { fileStore, sharing, viewCapture } = useDependencies();
+  const { sharing } = useDependencies();
   const showFailure = useFailureToast();
   const attribution = useAttribution(affirmation);
   const cardRef = useRef<View>(null);
+  const shareImage = useShareView(cardRef, 'affirmation.png');
   const { id, emotion, text, ref: sourceRef } = affirmation;
 
   async function shareText(): Promise<void> {
     await sharing.shareText(`${text[language]}\n\n${attribution}`);
-  }
-
-  async function shareImage(): Promise<void> {
-    const path = `affirmations/${id}.png`;
-    await fileStore.writeFile(path, await viewCapture.captureView(cardRef));
-    await sharing.shareFile(fileStore.getUri(path), 'image/png');
   }
 
   return (
@@ -58,7 +62,7 @@ export function AffirmationDetail({ affirmation }: { affirmation: Affirmation })
           variant="secondary"
           icon={ImageIcon}
           label={t('shareImage')}
-          onPress={() => void shareImage().catch(showFailure)}
+          onPress={shareImage}
         />
       </Row>
       <SourceCard key={id} sourceRef={sourceRef} />

@@ -2,21 +2,16 @@ import {
   selectSchoolSteps,
   type LocalizedStep,
 } from '@companion/knowledge-base/guides/localized-guide';
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { schoolSetting, useSettingValue } from '../../../services/preferences';
-import { Button, IconButton, Row, Screen, StepProgress } from '../../../ui';
+import { Button, closeScreen, IconButton, Row, Screen, StepProgress } from '../../../ui';
 import { useKeepScreenAwake } from '../../../ui/use-keep-screen-awake';
 import { StepListSheet } from './step-list-sheet';
 import { StepView } from './step-view';
-
-function closeGuide(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/guides');
-}
 
 interface GuidePagerProps {
   title: string;
@@ -52,7 +47,7 @@ export function GuidePager({ title, allSteps }: GuidePagerProps): ReactNode {
       <Button
         label={t(nextStep ? 'next' : 'finish')}
         style={{ flex: 1 }}
-        onPress={nextStep ? () => setGuideIndex(nextStep.guideIndex) : closeGuide}
+        onPress={nextStep ? () => setGuideIndex(nextStep.guideIndex) : () => closeScreen('/guides')}
       />
     </Row>
   );

@@ -4,7 +4,7 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLiveQuery } from '../../../../database/use-live-query';
 import {
@@ -17,6 +17,7 @@ import {
   Row,
   Screen,
 } from '../../../../ui';
+import { useIsCompact } from '../../common';
 import { isPlaced } from '../city-plan';
 import type { MosqueDesign } from '../collections';
 import { EMPTY_GRID } from '../mosque-grid';
@@ -28,9 +29,6 @@ import { PartHint } from './part-hint';
 import { ToolPanel } from './tool-panel';
 import { useMosqueEditor } from './use-mosque-editor';
 
-/** Below this window height, full-size tools would shrink the cells under a touch target. */
-const MIN_REGULAR_HEIGHT = 760;
-
 interface EditorProps {
   initialDesign: MosqueDesign;
   isInCity: boolean;
@@ -40,7 +38,7 @@ function Editor({ initialDesign, isInCity }: EditorProps): ReactNode {
   const { t } = useTranslation(['play/mosque-builder', 'common']);
   const editor = useMosqueEditor(initialDesign, isInCity);
   const { state, dispatch, autosave } = editor;
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsCompact();
   return (
     <Screen
       title={editor.displayName}

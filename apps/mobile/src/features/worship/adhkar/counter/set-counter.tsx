@@ -1,12 +1,19 @@
 import type { LocalizedOccasion } from '@companion/knowledge-base/supplications/localized-supplication';
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 import { useDependencies } from '../../../../ports/dependencies';
 import type { HapticEffect } from '../../../../ports/haptics';
-import { Button, EmptyState, Screen, spacing, StepProgress, useAnnouncement } from '../../../../ui';
+import {
+  Button,
+  closeScreen,
+  EmptyState,
+  Screen,
+  spacing,
+  StepProgress,
+  useAnnouncement,
+} from '../../../../ui';
 import { useKeepScreenAwake } from '../../../../ui/use-keep-screen-awake';
 import { EntryCard } from '../entry-card';
 import { setProgressKind, type SetProgress } from '../record-kinds';
@@ -49,10 +56,7 @@ export function SetCounter({ occasion, initialProgress }: SetCounterProps): Reac
     return (
       <Screen title={occasion.title}>
         <EmptyState icon={Check} title={t('counter.complete')} message={t('counter.accepted')}>
-          <Button
-            label={t('common:done')}
-            onPress={() => (router.canGoBack() ? router.back() : router.replace('/adhkar'))}
-          />
+          <Button label={t('common:done')} onPress={() => closeScreen('/adhkar')} />
           <Button variant="plain" label={t('counter.previous')} onPress={openPrevious} />
         </EmptyState>
       </Screen>

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Screen, spacing, TextField } from '../../../../ui';
+import { Screen, SearchField, spacing } from '../../../../ui';
 import { RecitationBar } from '../recitation-bar';
 import { SearchResults } from '../search/search-results';
 import { BookmarksTab } from './bookmarks-tab';
@@ -25,16 +25,11 @@ export function QuranScreen(): ReactNode {
   return (
     <Screen title={t('title')} layout="bare">
       <View style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>
-        <TextField
+        <SearchField
           label={t('search.label')}
-          placeholder={t('search.label')}
-          isLabelHidden
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_QUERY_LENGTH}
-          autoCorrect={false}
-          clearButtonMode="always"
-          returnKeyType="search"
         />
       </View>
       {deferredQuery === '' ? (

@@ -1,10 +1,10 @@
 import { getSurah } from '@companion/scripture/surahs';
 import { getVerseId, getVerseKey } from '@companion/scripture/verse-ids';
 import { Stack, useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useDependencies } from '../../../../ports/dependencies';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useBookmarks } from '../../../../services/bookmarks';
 import { Screen } from '../../../../ui';
+import { useKeepScreenAwake } from '../../../../ui/use-keep-screen-awake';
 import { ListenSheet, MiniPlayer, usePlayFromVerse, useRecitedPosition } from '../../recitation';
 import { MushafView } from '../mushaf/mushaf-view';
 import { lookUpVerse } from '../open-reader';
@@ -34,7 +34,6 @@ export function Reader({
   onSavePosition,
   footer,
 }: ReaderProps): ReactNode {
-  const { keepAwake } = useDependencies();
   const { getName } = useSurahLabels();
   const isFocused = useIsFocused();
   const isLookup = purpose === 'lookup';
@@ -54,7 +53,7 @@ export function Reader({
   );
   const surah = getSurah(getVerseKey(verseId).surahNumber);
 
-  useEffect(() => (isFocused ? keepAwake.acquireLock() : undefined), [isFocused, keepAwake]);
+  useKeepScreenAwake();
 
   function goToVerse(verseNumber: number): void {
     const targetVerseId = getVerseId({ surahNumber: surah.number, verseNumber });

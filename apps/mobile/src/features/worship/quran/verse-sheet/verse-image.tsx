@@ -4,25 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDependencies } from '../../../../ports/dependencies';
 import { ContentPlaceholder } from '../../../../services/content';
-import { Button, Column, HeroPanel, Row, Text, useFailureToast } from '../../../../ui';
+import {
+  Button,
+  Column,
+  HeroPanel,
+  Row,
+  Text,
+  useFailureToast,
+  useShareView,
+} from '../../../../ui';
 import { useShareableVerse } from './use-shareable-verse';
-
-/** Each image replaces the last. The receiving app can still be reading it when the share sheet closes. */
-const IMAGE_PATH = 'shared/verse.png';
 
 /** The verse as the picture that will be shared, below the buttons that share it. */
 export function VerseImage({ verseId }: { verseId: number }): ReactNode {
   const { t } = useTranslation('worship/quran');
-  const { fileStore, sharing, viewCapture } = useDependencies();
+  const { sharing } = useDependencies();
   const showFailure = useFailureToast();
   const viewRef = useRef<View>(null);
+  const shareImage = useShareView(viewRef, 'verse.png');
   const state = useShareableVerse(verseId);
   if (state.status !== 'ready') return <ContentPlaceholder state={state} />;
-
-  async function shareImage(): Promise<void> {
-    await fileStore.writeFile(IMAGE_PATH, await viewCapture.captureView(viewRef));
-    await sharing.shareFile(fileStore.getUri(IMAGE_PATH), 'image/png');
-  }
 
   const { arabicText, text, language, translator, label, plainText } = state.value;
   const textProps = { isCentered: true, allowFontScaling: false };
@@ -38,7 +39,7 @@ export function VerseImage({ verseId }: { verseId: number }): ReactNode {
         <Button
           icon={ImageIcon}
           label={t('verse.shareImage')}
-          onPress={() => void shareImage().catch(showFailure)}
+          onPress={shareImage}
           style={{ flexGrow: 1 }}
         />
       </Row>
