@@ -61,7 +61,7 @@ function waitForText() {
   );
 }
 
-/** Renders `element` with the app's providers and no navigator, so it must not contain a `Screen`. */
+/** Renders `element` with the app's providers and no navigator, which the real `Screen` needs. */
 export async function renderComponent(element: React.ReactNode, options: RenderAppOptions = {}) {
   const testDevice = await createTestDevice(options);
   render(

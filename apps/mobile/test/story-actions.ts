@@ -1,5 +1,7 @@
 import { loadStoryPages } from '@companion/stories/story-pages';
 import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { FAKE_NARRATION_DURATION_MS } from '../dev/fakes/narration-service';
 import { renderApp } from './render-app';
 import { pressButton } from './user-actions';
@@ -36,4 +38,14 @@ export async function startNarration() {
 
 export async function advanceTime(durationMs = FAKE_NARRATION_DURATION_MS) {
   await act(async () => jest.advanceTimersByTime(durationMs));
+}
+
+export async function swipePage(event: object) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('page-turn'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, velocityX: 0, ...event },
+    ]),
+  );
 }

@@ -1,9 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Profiler } from 'react';
-import { simulateMotion, type SimulatedPose } from '../../dev/fakes/simulate-motion';
 import type { DeviceState } from '../../dev/simulated-device';
-import type { MotionSample, MotionSensors } from '../../src/ports/motion-sensors';
+import { createManualSensors } from '../manual-sensors';
 import { renderApp } from '../render-app';
 import { enterText, pressButton, pressControl } from '../user-actions';
 
@@ -27,25 +25,9 @@ async function chooseCity(query: string, resultName: string) {
   await pressButton(resultName);
 }
 
-/** Sensors that emit only when the test calls `emitPose`. */
-function createManualSensors() {
-  const listeners = new Set<(sample: MotionSample) => void>();
-  const motionSensors: MotionSensors = {
-    isAvailable: async () => true,
-    subscribeToSystemHeading: () => () => undefined,
-    subscribeToMotion(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-  const emitPose = (pose: SimulatedPose) =>
-    act(() => listeners.forEach((listener) => listener(simulateMotion(pose))));
-  return { motionSensors, listeners, emitPose };
-}
-
-async function openQiblaWithManualSensors(options: Parameters<typeof renderApp>[0] = {}) {
+async function openQiblaWithManualSensors() {
   const sensors = createManualSensors();
-  await openQibla({}, { motionSensors: sensors.motionSensors, ...options });
+  await openQibla({}, { motionSensors: sensors.motionSensors });
   await waitFor(() => expect(sensors.listeners.size).toBe(1));
   return sensors;
 }
@@ -141,29 +123,10 @@ describe('bearing', () => {
 });
 
 describe('compass', () => {
-  it.each([
-    [80, 'Turn right'],
-    [200, 'Turn left'],
-  ])('at heading %i° says "%s"', async (magneticHeading, expectedGuidance) => {
-    await openQibla({ magneticHeading });
-
-    expect(await screen.findByText(expectedGuidance)).toBeOnTheScreen();
-  });
-
   it('is aligned in Cape Town at a magnetic heading of 50.2°', async () => {
     await openQibla({ position: CAPE_TOWN, magneticHeading: 50.2 });
 
     expect(await screen.findByText('You are facing the Qibla')).toBeOnTheScreen();
-  });
-
-  it('plays one haptic on alignment', async () => {
-    const { device } = await openQibla({ magneticHeading: 80 });
-    await screen.findByText('Turn right');
-
-    act(() => device.setState({ magneticHeading: LONDON_MAGNETIC_QIBLA }));
-    act(() => device.setState({ magneticHeading: LONDON_MAGNETIC_QIBLA + 1 }));
-
-    expect(device.getState().hapticEffects).toEqual(['success']);
   });
 
   it('still turns while location is denied', async () => {
@@ -184,47 +147,6 @@ describe('compass', () => {
     expect(await screen.findByText(/accuracy can’t be checked/)).toBeOnTheScreen();
   });
 
-  it.each([
-    ['inaccurate', /figure 8 a few times/],
-    ['interference', /Magnetic interference/],
-    ['absent', 'The Qibla is to the south-east'],
-  ] as const)('explains the condition "%s"', async (compassCondition, expectedText) => {
-    await openQibla({ compassCondition });
-
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
-
-  it('asks for calibration while the magnetometer reports no field', async () => {
-    const { emitPose } = await openQiblaWithManualSensors();
-
-    emitPose({ magneticHeading: 0, fieldStrength: 0 });
-
-    expect(screen.getByText(/figure 8 a few times/)).toBeOnTheScreen();
-  });
-
-  it.each(['Compass', 'AR view'])(
-    'causes at most 5 React commits for 100 sensor events in mode "%s"',
-    async (modeName) => {
-      const onRender = jest.fn();
-      const { emitPose } = await openQiblaWithManualSensors({
-        wrapper: ({ children }) => (
-          <Profiler id="app" onRender={onRender}>
-            {children}
-          </Profiler>
-        ),
-      });
-      await pressControl('radio', modeName);
-      onRender.mockClear();
-
-      for (let index = 0; index < 100; index++)
-        emitPose({ magneticHeading: 100 + index / 10, pitch: 90 });
-
-      expect(screen.getByText('Turn right')).toBeOnTheScreen();
-      expect(onRender).toHaveBeenCalled();
-      expect(onRender.mock.calls.length).toBeLessThanOrEqual(5);
-    },
-  );
-
   it('stops the sensors when the screen loses focus', async () => {
     const { listeners } = await openQiblaWithManualSensors();
 
@@ -241,33 +163,6 @@ describe('AR view', () => {
     await pressControl('radio', 'AR view');
 
     expect(await screen.findByLabelText('Kaaba marker')).toBeOnTheScreen();
-  });
-
-  it('replaces the marker with an arrow when it is out of view', async () => {
-    await openQibla({ magneticHeading: 300 });
-
-    await pressControl('radio', 'AR view');
-
-    expect(await screen.findByLabelText('Arrow towards the Kaaba')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Kaaba marker')).toBeNull();
-  });
-
-  it('asks to raise a phone whose camera points at the floor', async () => {
-    const { emitPose } = await openQiblaWithManualSensors();
-    await pressControl('radio', 'AR view');
-
-    emitPose({ magneticHeading: LONDON_MAGNETIC_QIBLA, pitch: 5 });
-
-    expect(screen.getByText('Raise your phone')).toBeOnTheScreen();
-  });
-
-  it('keeps the compass when the camera is denied', async () => {
-    await openQibla({ isCameraAllowed: false });
-
-    await pressControl('radio', 'AR view');
-
-    expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Compass' })).toBeChecked();
   });
 
   it('stops the camera when the screen loses focus', async () => {

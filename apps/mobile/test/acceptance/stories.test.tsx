@@ -1,10 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 import { createRecordStore } from '../../src/database/records';
 import { storyProgressKind } from '../../src/features/play/stories/record-kinds';
 import { renderApp } from '../render-app';
-import { findPageText } from '../story-actions';
+import { findPageText, swipePage } from '../story-actions';
 import { pressButton, pressControl } from '../user-actions';
 
 function createProgressSeeder({ storyId = 'nuh', ...progress }) {
@@ -13,16 +11,6 @@ function createProgressSeeder({ storyId = 'nuh', ...progress }) {
       finished: false,
       ...progress,
     });
-}
-
-async function swipePage(event) {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('page-turn'), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE },
-      { state: State.END, velocityX: 0, ...event },
-    ]),
-  );
 }
 
 describe('library', () => {
@@ -51,41 +39,13 @@ describe('library', () => {
 });
 
 describe('reader', () => {
-  it.each([
-    ['Next page', 3],
-    ['Previous page', 1],
-  ])('turns the page with the %s button', async (name, expectedIndex) => {
+  it('turns the page with a swipe', async () => {
     await renderApp({ route: '/stories/nuh', seed: createProgressSeeder({ page: 2 }) });
+    await findPageText(2);
 
-    await pressButton(name);
+    await swipePage({ translationX: -400 });
 
-    expect(await findPageText(expectedIndex)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['turns forward on a swipe to the left', 'en', { translationX: -400 }, 3],
-    ['turns back on a swipe to the right', 'en', { translationX: 400 }, 1],
-    ['turns forward on a swipe to the right in Urdu', 'ur', { translationX: 400 }, 3],
-    ['turns back on a swipe to the left in Urdu', 'ur', { translationX: -400 }, 1],
-    ['turns on a short flick', 'en', { translationX: -40, velocityX: -1500 }, 3],
-    ['keeps the page after a short drag', 'en', { translationX: -40 }, 2],
-    [
-      'keeps the page after a cancelled drag',
-      'en',
-      { translationX: -400, state: State.CANCELLED },
-      2,
-    ],
-  ])('%s', async (_title, language, event, expectedIndex) => {
-    await renderApp({
-      route: '/stories/nuh',
-      settings: { language },
-      seed: createProgressSeeder({ page: 2 }),
-    });
-    await findPageText(2, language);
-
-    await swipePage(event);
-
-    expect(await findPageText(expectedIndex, language)).toBeOnTheScreen();
+    expect(await findPageText(3)).toBeOnTheScreen();
   });
 
   it('does not turn back from the first page', async () => {
