@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@companion/contracts/language';
+import { GUIDE_STEPS } from '@companion/knowledge-base/guides/bundled-guides';
 import {
   localizeOccasions,
   localizeSupplication,
@@ -22,9 +23,15 @@ export const verifyContent: ContentCheck = (context) => {
       (language) => localizeSupplication(supplication, language).translation === '',
     ).map((language) => `${supplication.id}: has no translation in ${language}`),
   ]);
-  const unlistedFailures = SUPPLICATIONS.filter(
-    ({ id }) => !entries.some(({ supplication }) => supplication.id === id),
-  ).map(({ id }) => `${id}: is in no occasion`);
+  const listedIds = [
+    ...entries.map(({ supplication }) => supplication.id),
+    ...GUIDE_STEPS.flatMap(({ recitations }) =>
+      recitations.map(({ variant }) => variant?.supplicationId),
+    ),
+  ];
+  const unlistedFailures = SUPPLICATIONS.filter(({ id }) => !listedIds.includes(id)).map(
+    ({ id }) => `${id}: is neither in an occasion nor a guide step's variant`,
+  );
   const countFailures = entries
     .filter(({ count, refs }) => !isCountStated(count, refs, context.hadithByRef))
     .map(

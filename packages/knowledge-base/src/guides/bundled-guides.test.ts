@@ -56,6 +56,20 @@ describe.each(SCHOOLS)('the daily prayers in the %s school', (school) => {
 
 describe('differences between the schools', () => {
   it.each([
+    ['maliki', 'quran:1:2-7'],
+    ['shafii', 'quran:1:1-7'],
+  ] as const)(
+    'recites al-Fatiha in the daily prayers of the %s school as %s',
+    (school, expectedRef) => {
+      const refs = DAILY_PRAYERS.flatMap(({ guideId }) => listSteps(guideId, school))
+        .filter(({ id }) => id.startsWith('fatiha'))
+        .map(({ recitations }) => recitations[0]?.supplication.ref);
+
+      expect(new Set(refs)).toEqual(new Set([expectedRef]));
+    },
+  );
+
+  it.each([
     ['hanafi', ['bowing']],
     ['maliki', ['qunut-before-bowing', 'bowing']],
     ['shafii', ['bowing', 'qunut-after-bowing']],

@@ -48,14 +48,18 @@ function getTopicPosition(topicId: string, school: School, language: Language): 
 }
 
 function listRecitations(step: GuideStep, usage: StepUsage, language: Language): StepRecitation[] {
-  const recitations = usage.surahId
+  const recitations: GuideStep['recitations'] = usage.surahId
     ? [...step.recitations, { supplicationId: usage.surahId, count: 1 }]
     : step.recitations;
   return recitations
-    .map(({ supplicationId, count, schools = SCHOOLS }) => ({
+    .map(({ supplicationId, count, schools = SCHOOLS, variant }) => ({
       supplication: localizeSupplication(getSupplication(supplicationId), language),
       count,
       schools: (usage.schools ?? SCHOOLS).filter((school) => schools.includes(school)),
+      variant: variant && {
+        school: variant.school,
+        supplication: localizeSupplication(getSupplication(variant.supplicationId), language),
+      },
     }))
     .filter(({ schools }) => schools.length > 0);
 }

@@ -76,6 +76,8 @@ export const guideStepSchema = z.strictObject({
       supplicationId: idSchema,
       count: z.int().positive().default(1),
       schools: schoolsSchema,
+      /** Replaces the words for a user of `school`. The view of all four schools omits it. */
+      variant: z.strictObject({ school: schoolSchema, supplicationId: idSchema }).optional(),
     }),
   ),
   /** The library's topics whose positions the step shows, so that the two cannot disagree. */

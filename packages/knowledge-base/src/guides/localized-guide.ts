@@ -8,6 +8,7 @@ export interface StepRecitation {
   supplication: LocalizedSupplication;
   count: number;
   schools: readonly School[];
+  variant?: { school: School; supplication: LocalizedSupplication };
 }
 
 export interface StepPosition {
@@ -38,6 +39,12 @@ export interface GuideSummary extends Pick<Guide, 'id' | 'group'> {
   summary: string;
 }
 
+function applyVariant({ variant, ...recitation }: StepRecitation, school: School): StepRecitation {
+  return variant?.school === school
+    ? { ...recitation, supplication: variant.supplication }
+    : recitation;
+}
+
 /** Removes the steps, words and positions of the other schools. */
 export function selectSchoolSteps(
   steps: LocalizedStep[],
@@ -49,7 +56,9 @@ export function selectSchoolSteps(
     .map((step) => ({
       ...step,
       schools: [preference],
-      recitations: step.recitations.filter(({ schools }) => schools.includes(preference)),
+      recitations: step.recitations
+        .filter(({ schools }) => schools.includes(preference))
+        .map((recitation) => applyVariant(recitation, preference)),
       positions: step.positions.filter(({ school }) => school === preference),
     }));
 }

@@ -18,7 +18,7 @@ const ENTRIES = listEntries(localizeOccasions('en'));
 const RECITATIONS = SUPPLICATIONS.map((supplication) => ({
   ...localizeSupplication(supplication, 'en'),
   entries: ENTRIES.filter((entry) => entry.supplication.id === supplication.id),
-}));
+})).filter(({ entries }) => entries.length > 0);
 
 /** The app shows a source that is not a ref as it is. */
 function formatSource({ ref, citation }: LocalizedSupplication): string {
