@@ -9,9 +9,11 @@ const WORD_SEPARATOR_PATTERN = /[\s,،(/-]+/;
 /** As in "District of Columbia, United States". */
 const MAX_AREA_WORD_COUNT = 5;
 
+/** From this length exact matches precede prefix matches. A shorter key is usually unfinished. */
+const MIN_COMPLETE_KEY_LENGTH = 4;
+
 /**
- * Exact matches precede prefix matches. Within each group a city's score is its population times
- * the weight of its best match.
+ * A city's score is its population times the weight of its best match.
  * Alternate names weigh far less because many are historical: Chittagong was once "Islamabad".
  */
 const MATCH_KINDS = [
@@ -37,17 +39,21 @@ function searchNames(name: string): City[] {
   const nameIndex = cityData.nameIndexLoaders[key.charAt(0)]?.();
   if (!nameIndex) return [];
 
-  const matches = new Map<number, { city: City; isExact: boolean; score: number }>();
+  const matches = new Map<number, { city: City; isComplete: boolean; score: number }>();
   for (const { field, isExact, weight } of MATCH_KINDS) {
     const linePrefix = isExact ? `\n${key}\t` : `\n${key}`;
+    const isComplete = isExact && key.length >= MIN_COMPLETE_KEY_LENGTH;
     for (const rowIndex of findRowIndexes(nameIndex[field], linePrefix)) {
       if (matches.has(rowIndex)) continue;
       const city = getCity(rowIndex);
-      matches.set(rowIndex, { city, isExact, score: city.populationInThousands * weight });
+      matches.set(rowIndex, { city, isComplete, score: city.populationInThousands * weight });
     }
   }
   return [...matches.values()]
-    .sort((left, right) => Number(right.isExact) - Number(left.isExact) || right.score - left.score)
+    .sort(
+      (left, right) =>
+        Number(right.isComplete) - Number(left.isComplete) || right.score - left.score,
+    )
     .slice(0, MAX_RESULT_COUNT)
     .map(({ city }) => city);
 }
