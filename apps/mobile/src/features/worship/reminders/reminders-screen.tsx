@@ -10,6 +10,7 @@ import { useSetting, useSettingValue } from '../../../services/preferences';
 import { DeliveryNotices, scheduleTestNotification } from '../../../services/reminders';
 import {
   Button,
+  EmptyState,
   ListGroup,
   ListRow,
   Screen,
@@ -97,7 +98,7 @@ function ReminderSettings({ prayerDay }: { prayerDay: PrayerDay }): ReactNode {
           onChange={setEnabled}
         />
       </ListGroup>
-      {isEnabled && (
+      {isEnabled ? (
         <>
           {isPaused && <PauseSwitch />}
           <DeliveryNotices />
@@ -109,6 +110,10 @@ function ReminderSettings({ prayerDay }: { prayerDay: PrayerDay }): ReactNode {
             {t('silentModeNote')}
           </Text>
         </>
+      ) : (
+        <EmptyState icon={BellRing} title={t('offer.title')} message={t('offer.message')}>
+          <Button label={t('offer.accept')} onPress={() => setEnabled(true)} />
+        </EmptyState>
       )}
     </>
   );
