@@ -3,9 +3,16 @@ import { toUtcMidnight, type CalendarDate } from '@companion/prayer/calendar-dat
 import { getDateTimeFormat } from '@companion/prayer/date-time-format';
 import type { ScheduleEntry } from '@companion/prayer/prayer-schedule';
 
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
 /** An undefined `timeZone` selects the device's. */
 export function formatTime(time: Date, language: string, timeZone: string | undefined): string {
-  return getDateTimeFormat(language, { hour: 'numeric', minute: '2-digit', timeZone }).format(time);
+  const text = getDateTimeFormat(language, { hour: 'numeric', minute: '2-digit', timeZone }).format(
+    time,
+  );
+  // Without the isolate, a right-to-left paragraph displays "6:24 AM" as "AM 6:24".
+  return language === 'ur' ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}` : text;
 }
 
 /** Omits "AM" and "PM", which the prayer's name implies, and marks an estimate with an asterisk. */

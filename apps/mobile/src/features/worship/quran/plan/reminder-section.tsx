@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../../i18n/language-context';
 import { DeliveryNotices, useNotificationPermission } from '../../../../services/reminders';
 import { Chip, Row, Section } from '../../../../ui';
+import { formatTime } from '../../prayer-times';
 
 const HOURS = [5, 7, 9, 14, 17, 19, 21];
 
@@ -32,10 +33,7 @@ export function ReminderSection({ selectedHour, onSelect }: ReminderSectionProps
         {HOURS.map((hour) => (
           <Chip
             key={hour}
-            label={new Date(2000, 0, 1, hour).toLocaleTimeString(language, {
-              hour: 'numeric',
-              minute: '2-digit',
-            })}
+            label={formatTime(new Date(2000, 0, 1, hour), language, undefined)}
             isSelected={hour === selectedHour}
             onPress={() => selectHour(hour)}
           />
