@@ -48,6 +48,16 @@ describe('home', () => {
     expect(screen.getByText('1 Ramadan 1448 AH')).toBeOnTheScreen();
   });
 
+  it('stops offering the adhkar before sleep two hours before Fajr', async () => {
+    jest.useFakeTimers({ now: new Date('2027-02-20T03:27Z') });
+    await renderApp(OFFLINE);
+    await screen.findByText('Adhkar before sleep');
+
+    await act(() => jest.advanceTimersByTimeAsync(4 * 60_000));
+
+    expect(screen.queryByText('Adhkar before sleep')).not.toBeOnTheScreen();
+  });
+
   it('changes the affirmation at local midnight', async () => {
     jest.useFakeTimers({ now: new Date(2027, 0, 7, 23, 58) });
     await renderApp(OFFLINE);

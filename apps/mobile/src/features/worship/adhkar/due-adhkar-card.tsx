@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@companion/prayer/durations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,15 @@ const SET_IDS_BY_PERIOD: Partial<Record<PrayerDay['periodStart']['name'], DueSet
   maghrib: 'evening',
   isha: 'sleep',
 };
+
+/** This close to Fajr the user has probably just woken, as for suhoor. */
+const WAKING_WINDOW_MS = 2 * HOUR_MS;
+
+function findDueSetId({ periodStart, periodEnd, now }: PrayerDay): DueSetId | undefined {
+  const isNearFajr =
+    periodEnd.name === 'fajr' && periodEnd.time.getTime() - now.getTime() < WAKING_WINDOW_MS;
+  return isNearFajr ? undefined : SET_IDS_BY_PERIOD[periodStart.name];
+}
 
 function DueSetCard({ setId }: { setId: DueSetId }): ReactNode {
   const { t } = useTranslation('worship/adhkar');
@@ -34,6 +44,6 @@ function DueSetCard({ setId }: { setId: DueSetId }): ReactNode {
 
 /** The daily set of the current part of the day, until it is complete. */
 export function DueAdhkarCard({ prayerDay }: { prayerDay: PrayerDay }): ReactNode {
-  const setId = SET_IDS_BY_PERIOD[prayerDay.periodStart.name];
+  const setId = findDueSetId(prayerDay);
   return setId && <DueSetCard setId={setId} />;
 }

@@ -8,13 +8,19 @@ import { QuoteCheckOffer } from '../../../scan/quote-check';
 import { SupplicationAnswerCard } from '../../../worship/adhkar';
 import { CalculatorLinks } from '../../../worship/calculations';
 import { GuideGroup } from '../../../worship/guides';
-import { PrayerSummaryCard } from '../../../worship/prayer-times';
+import { FastingCard, PrayerSummaryCard, usePrayerDay } from '../../../worship/prayer-times';
 import type { FeatureCard } from './find-feature-card';
 import { QiblaCard } from './qibla-card';
 
 function PrayerTimesCard(): ReactNode {
   useUserLocation({ mayPrompt: false });
-  return <PrayerSummaryCard />;
+  const prayerDay = usePrayerDay();
+  return (
+    <>
+      <PrayerSummaryCard />
+      {prayerDay && <FastingCard prayerDay={prayerDay} />}
+    </>
+  );
 }
 
 export function FeatureCardView({ card }: { card: FeatureCard }): ReactNode {
@@ -31,7 +37,11 @@ export function FeatureCardView({ card }: { card: FeatureCard }): ReactNode {
     case 'supplication':
       return <SupplicationAnswerCard entry={card.entry} />;
     case 'guide':
-      return <GuideGroup selection={[card.selection]} />;
+      return (
+        <Section title={t('cards.guide')}>
+          <GuideGroup selection={[card.selection]} />
+        </Section>
+      );
     case 'zakat':
     case 'inheritance':
       return <CalculatorLinks subject={card.kind} />;
