@@ -1,3 +1,4 @@
+export { ArabicLabel } from './arabic-label';
 export { Badge } from './badge';
 export { Button, IconButton } from './button';
 export { Card } from './card';

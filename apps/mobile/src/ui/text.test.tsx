@@ -12,3 +12,13 @@ it('allows no line break before a pause mark', () => {
 
   expect(screen.toJSON().children).toEqual(['أ\u00a0\u06da ب']);
 });
+
+it.each([
+  [13, 'Outfit_400Regular'],
+  ['Lahore', 'Outfit_400Regular'],
+  ['13 رمضان', 'NotoNastaliqUrdu_400Regular'],
+])('sets the Urdu text %j in %s, from right to left', (text, expectedFamily) => {
+  render(<Text language="ur">{text}</Text>);
+
+  expect(screen.root).toHaveStyle({ fontFamily: expectedFamily, writingDirection: 'rtl' });
+});

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLanguage } from '../i18n/language-context';
-import { getDirection, type TextLanguage } from '../i18n/languages';
+import { getDirection, type Direction, type TextLanguage } from '../i18n/languages';
 import { localizeDigits } from '../i18n/localize-digits';
 import type { ColorName } from './theme/themes';
 import { getFontStyle, getOverhangStyle, type FontOptions } from './theme/typography';
@@ -38,6 +38,18 @@ function localizeChildren(children: ReactNode, language: TextLanguage): ReactNod
   );
 }
 
+function isLatinOnly(children: ReactNode): boolean {
+  return Children.toArray(children).every(
+    (child) =>
+      typeof child === 'number' || (typeof child === 'string' && !/\p{Script=Arabic}/u.test(child)),
+  );
+}
+
+/** The Urdu typeface's digits and Latin letters sit below the centre of badges, grids and rows. */
+function selectTypefaceLanguage(language: TextLanguage, children: ReactNode): TextLanguage {
+  return language === 'ur' && isLatinOnly(children) ? 'en' : language;
+}
+
 /** `language` selects the typeface, direction and digits; it defaults to the interface language. */
 export function Text({
   variant = 'body',
@@ -51,25 +63,27 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const interfaceLanguage = useLanguage();
-  const font = { language: language ?? interfaceLanguage, variant, weight, scale };
+  const textLanguage = language ?? interfaceLanguage;
+  const font = { language: selectTypefaceLanguage(textLanguage, children), variant, weight, scale };
   return (
     <NativeText
-      accessibilityLanguage={font.language}
+      accessibilityLanguage={textLanguage}
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[styles.text(font, color, isCentered), style]}
+      style={[styles.text(font, getDirection(textLanguage), color, isCentered), style]}
     >
-      {localizeChildren(children, font.language)}
+      {localizeChildren(children, textLanguage)}
     </NativeText>
   );
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  text: (font: FontOptions, color: ColorName, isCentered: boolean) => ({
+  text: (font: FontOptions, direction: Direction, color: ColorName, isCentered: boolean) => ({
     ...getFontStyle(font),
     ...getOverhangStyle(font, runtime.fontScale),
     color: theme.colors[color],
-    direction: getDirection(font.language),
+    direction,
+    writingDirection: direction,
     // Native text treats 'left' as the start edge of its own direction.
     textAlign: isCentered ? 'center' : 'left',
     includeFontPadding: false,

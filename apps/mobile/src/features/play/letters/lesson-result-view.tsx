@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, HeroPanel, Row, Screen, Text, useAnnouncement } from '../../../ui';
+import { ArabicLabel, Button, HeroPanel, Row, Screen, Text, useAnnouncement } from '../../../ui';
 import { ResultEmblem, StarRating } from '../common';
 import { LESSONS, type Lesson } from './lessons';
 
@@ -45,9 +45,9 @@ export function LessonResultView({
         <Text role="heading" variant="title" color="onHero" isCentered>
           {t('complete')}
         </Text>
-        <Text language="ar" variant="title" color="onHeroMuted" isCentered>
+        <ArabicLabel variant="title" color="onHeroMuted" isCentered>
           {lesson.items.map(({ arabic }) => arabic).join('، ')}
-        </Text>
+        </ArabicLabel>
       </HeroPanel>
     </Screen>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Card, Row, spacing, Text } from '../../../ui';
+import { ArabicLabel, Card, Row, spacing, Text } from '../../../ui';
 import { StarRating } from '../common';
 import { LESSONS, type Lesson } from './lessons';
 
@@ -28,9 +28,9 @@ export function LessonTile({
       style={{ flexGrow: 1, flexBasis: '40%' }}
     >
       <View style={styles.preview}>
-        <Text language="ar" variant="lead" color="primary" isCentered>
+        <ArabicLabel variant="lead" color="primary" isCentered>
           {previewItems.map(({ arabic }) => arabic).join(' ')}
-        </Text>
+        </ArabicLabel>
       </View>
       <Row gap="xs" justify="space-between" wraps style={{ padding: spacing.md }}>
         <Text variant="label">{title}</Text>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/language-context';
 import { SourceLinks } from '../../../services/sources';
-import { Card, Column, Row, spacing, Text } from '../../../ui';
+import { ArabicLabel, Card, Column, Row, spacing, Text } from '../../../ui';
 import { findExampleWord } from './lessons';
 import { getLetterForms, joinsNextLetter, LETTER_POSITIONS } from './letter-forms';
 
@@ -19,15 +19,9 @@ export function LetterDetails({ letter }: { letter: string }): ReactNode {
         <Row gap="xs" align="flex-start" style={{ direction: 'rtl' }}>
           {LETTER_POSITIONS.map((position) => (
             <Column key={position} accessible gap="none" fills>
-              <Text
-                language="ar"
-                variant="title"
-                color="primary"
-                allowFontScaling={false}
-                isCentered
-              >
+              <ArabicLabel variant="title" color="primary" allowFontScaling={false} isCentered>
                 {forms[position]}
-              </Text>
+              </ArabicLabel>
               <Text variant="caption" color="textMuted" isCentered>
                 {t(`positions.${position}`)}
               </Text>
@@ -48,9 +42,7 @@ export function LetterDetails({ letter }: { letter: string }): ReactNode {
               <Text color="textMuted">{word.description[language]}</Text>
               <SourceLinks sourceRefs={[word.ref]} />
             </Column>
-            <Text language="ar" variant="title">
-              {word.arabic}
-            </Text>
+            <ArabicLabel variant="title">{word.arabic}</ArabicLabel>
           </Row>
         </Card>
       )}

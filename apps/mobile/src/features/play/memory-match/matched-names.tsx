@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../../i18n/language-context';
 import { SourceLinks } from '../../../services/sources';
-import { Card, Column, Row, spacing, Text } from '../../../ui';
+import { ArabicLabel, Card, Column, Row, spacing, Text } from '../../../ui';
 import type { CardPair } from './card-pair';
 import { NAMES_OF_ALLAH } from './names-of-allah';
 
@@ -17,9 +17,9 @@ export function MatchedNames({ pairs }: { pairs: CardPair[] }): ReactNode {
           <Text color="textMuted">{entry.meaning[language]}</Text>
           <SourceLinks sourceRefs={[entry.ref]} />
         </Column>
-        <Text language="ar" variant="title" color="primary">
+        <ArabicLabel variant="title" color="primary">
           {entry.arabic}
-        </Text>
+        </ArabicLabel>
       </Row>
     </Card>
   ));

@@ -35,9 +35,11 @@ export function TemplateSection(): ReactNode {
                 </View>
               )}
             </View>
-            <Text variant="label" isCentered style={styles.caption}>
-              {t(`templates.${id}`)}
-            </Text>
+            <View style={styles.caption}>
+              <Text variant="label" isCentered>
+                {t(`templates.${id}`)}
+              </Text>
+            </View>
           </Card>
         ))}
       </Row>

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Column, Icon, StarBadge, Text, Touchable } from '../../../../ui';
+import { ArabicLabel, Column, Icon, StarBadge, Text, Touchable } from '../../../../ui';
 
 /** In a narrower window, at the default font size, a second name makes the first one wrap. */
 const MIN_WIDTH_FOR_ARABIC_TITLE = 300;
@@ -52,9 +52,9 @@ export function NumberedRow({
         </Text>
       </Column>
       {showsArabicTitle && (
-        <Text language="ar" scale={0.95} color={titleColor} maxFontSizeMultiplier={1.2}>
+        <ArabicLabel scale={0.95} color={titleColor} maxFontSizeMultiplier={1.2}>
           {arabicTitle}
-        </Text>
+        </ArabicLabel>
       )}
     </Touchable>
   );

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder, useContents } from '../../../../services/content';
-import { EmptyState, spacing, LiveText } from '../../../../ui';
+import { Column, EmptyState, spacing, LiveText } from '../../../../ui';
 import { BrowseList } from '../browse/browse-list';
 import { PartRow } from '../browse/part-row';
 import { SurahRow } from '../browse/surah-row';
@@ -46,9 +46,11 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
       ))}
       {indexes.status !== 'ready' && <ContentPlaceholder state={indexes} />}
       {results.length > 0 && (
-        <LiveText variant="caption" color="textMuted" style={{ marginBottom: spacing.sm }}>
-          {t('verseCount', { count: results.length })}
-        </LiveText>
+        <Column style={{ marginBottom: spacing.sm }}>
+          <LiveText variant="caption" color="textMuted">
+            {t('verseCount', { count: results.length })}
+          </LiveText>
+        </Column>
       )}
       {indexes.status === 'ready' && surahs.length + parts.length + results.length === 0 && (
         <EmptyState

@@ -4,7 +4,7 @@ import { hasBasmalaHeading, type Surah } from '@companion/scripture/surahs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArabicVerses } from '../../../../services/content';
-import { Column, HeroPanel, spacing, Text } from '../../../../ui';
+import { ArabicLabel, Column, HeroPanel, spacing, Text } from '../../../../ui';
 import { useSurahLabels } from '../use-surah-labels';
 
 interface SurahHeaderProps {
@@ -22,9 +22,9 @@ export function SurahHeader({ surah, languages, textScale }: SurahHeaderProps): 
     <Column gap="sm" style={{ padding: spacing.lg, paddingBottom: 0 }}>
       <HeroPanel style={{ paddingVertical: spacing.md }}>
         <Column gap="none">
-          <Text language="ar" variant="title" color="onHero" isCentered>
+          <ArabicLabel variant="title" color="onHero" isCentered>
             {surah.arabicName}
-          </Text>
+          </ArabicLabel>
           <Text variant="caption" color="onHeroMuted" isCentered>
             {getDetails(surah)}
           </Text>

@@ -2,7 +2,7 @@ import type { Language } from '@companion/contracts/language';
 import type { Surah } from '@companion/scripture/surahs';
 import { getVerseId } from '@companion/scripture/verse-ids';
 import { useMemo, useState, type ReactNode } from 'react';
-import { spacing, Text } from '../../../../ui';
+import { Column, spacing, Text } from '../../../../ui';
 import { limitHighlight, type ReaderViewProps } from '../reader/view-props';
 import { usePagination } from '../use-editions';
 import { usePositionLabels } from '../use-position-labels';
@@ -81,14 +81,11 @@ export function VerseList({
           <ArabicParagraph {...rowProps} verses={row} />
         )}
         {pageStarts.includes(endVerseId) && (
-          <Text
-            variant="micro"
-            color="textMuted"
-            isCentered
-            style={{ paddingVertical: spacing.md }}
-          >
-            {getPageLabel(endVerseId - 1)}
-          </Text>
+          <Column style={{ paddingVertical: spacing.md }}>
+            <Text variant="micro" color="textMuted" isCentered>
+              {getPageLabel(endVerseId - 1)}
+            </Text>
+          </Column>
         )}
         {endVerseId === nextSurahVerseId && (
           <SurahFooter
