@@ -7,7 +7,7 @@ import { spacing } from './theme/tokens';
 /** The position in a sequence, for the top of a screen with the `bare` layout. */
 export function StepProgress({ label, fraction }: { label: string; fraction: number }): ReactNode {
   return (
-    <Row style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.xs }}>
+    <Row style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }}>
       <Column fills>
         <ProgressBar label={label} fraction={fraction} />
       </Column>

@@ -19,9 +19,9 @@ function markRightToLeft(text: string): string {
   return text.replace(/^(?=[^\p{L}\n]*\p{Script=Latin})/gmu, RIGHT_TO_LEFT_MARK);
 }
 
-/** A no-break space keeps a pause mark on the line of the word that it follows. */
+/** A no-break space keeps a pause or end-of-verse mark on the line of the word that it follows. */
 function attachPauseMarks(text: string): string {
-  return text.replace(/ (?=[\u06d6-\u06dc])/g, '\u00a0');
+  return text.replace(/ (?=[\u06d6-\u06dd])/g, '\u00a0');
 }
 
 const TEXT_FORMATTERS: Partial<Record<TextLanguage, (text: string) => string>> = {

@@ -14,6 +14,8 @@ const CAIRO = {
   countryCode: 'EG',
 };
 
+afterEach(() => jest.useRealTimers());
+
 async function renderLibraryAnswer() {
   const chat = createChatMock({ summary: 'The companion’s answer.' });
   const app = await renderApp({ route: '/ask', aiService: { chat } });
@@ -107,6 +109,15 @@ it('answers "Which way is the Qibla?" with a card and no request', async () => {
   await screen.findByRole('button', { name: 'Ask the companion instead' });
   expect(screen.getByText('136° from north')).toBeOnTheScreen();
   expect(chat).not.toHaveBeenCalled();
+});
+
+it('answers "When is iftar?" with the time that remains', async () => {
+  jest.useFakeTimers({ now: new Date('2027-02-20T17:00Z') });
+  await renderApp({ route: '/ask' });
+
+  await askQuestion('When is iftar?');
+
+  expect(await screen.findByText('Iftar in 27 min')).toBeOnTheScreen();
 });
 
 it('bookmarks a topic that was found by its subject', async () => {

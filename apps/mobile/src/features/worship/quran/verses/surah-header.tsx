@@ -19,7 +19,7 @@ export function SurahHeader({ surah, languages, textScale }: SurahHeaderProps): 
   const { getDetails } = useSurahLabels();
   const basmala = useArabicVerses(1).value?.[0];
   return (
-    <Column gap="sm" style={{ padding: spacing.lg, paddingBottom: 0 }}>
+    <Column gap="sm" style={{ padding: spacing.lg, paddingBottom: spacing.sm }}>
       <HeroPanel style={{ paddingVertical: spacing.md }}>
         <Column gap="none">
           <ArabicLabel variant="title" color="onHero" isCentered>
