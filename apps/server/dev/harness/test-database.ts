@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { dropDatabase, ensureDatabase } from '../local-database';
 import { prepareCorpus, type Corpus } from '../../src/corpus';
@@ -32,17 +32,23 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   };
 }
 
+/** Differs between checkouts, and changes with the name or content of any migration. */
+function computeSchemaHash(): string {
+  const directoryUrl = new URL('../../src/database/migrations/', import.meta.url);
+  const hash = createHash('sha256');
+  for (const fileName of readdirSync(directoryUrl).sort()) {
+    const fileUrl = new URL(fileName, directoryUrl);
+    hash.update(fileUrl.href).update(readFileSync(fileUrl));
+  }
+  return hash.digest('hex').slice(0, 12);
+}
+
 /**
  * The corpus without corpus files. Tests only read it, so they share one database that outlives
  * the run and is imported once for each version of the schema.
  */
 export async function openSharedCorpus(): Promise<{ corpus: Corpus; close: () => Promise<void> }> {
-  const migrationUrl = new URL('../../src/database/migrations/002-corpus.ts', import.meta.url);
-  const schemaHash = createHash('sha256')
-    .update(migrationUrl.href)
-    .update(readFileSync(migrationUrl))
-    .digest('hex');
-  const url = await ensureDatabase(`companion_test_corpus_${schemaHash.slice(0, 12)}`);
+  const url = await ensureDatabase(`companion_test_corpus_${computeSchemaHash()}`);
   const { database, pool } = await connectDatabase(url);
   await migrateDatabase(database);
   return { corpus: await prepareCorpus(database, EMPTY_CORPUS_DIRECTORY), close: () => pool.end() };

@@ -5,9 +5,9 @@ import type { CoreTables } from './migrations/001-core';
 import type { CorpusTables } from './migrations/002-corpus';
 import type { PurchaseTables } from './migrations/003-purchases';
 import type { NarrationTables } from './migrations/004-narration';
-import type { ReportTopicTables } from './migrations/006-report-topics';
-import type { CommentaryTables } from './migrations/007-commentary';
-import type { QuotableTextTables } from './migrations/008-quotable-texts';
+import type { ReportTopicTables } from './migrations/005-report-topics';
+import type { CommentaryTables } from './migrations/006-commentary';
+import type { QuotableTextTables } from './migrations/007-quotable-texts';
 import { TimeLimitedClient } from './query-timeout';
 
 export type Database = Kysely<

@@ -1,8 +1,8 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from './database';
 import type { CorpusTables } from './migrations/002-corpus';
-import type { CommentaryTables } from './migrations/007-commentary';
-import type { QuotableTextTables } from './migrations/008-quotable-texts';
+import type { CommentaryTables } from './migrations/006-commentary';
+import type { QuotableTextTables } from './migrations/007-quotable-texts';
 
 type ImportedTables = CorpusTables & CommentaryTables & QuotableTextTables;
 

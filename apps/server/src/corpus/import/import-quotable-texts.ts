@@ -4,7 +4,7 @@ import { HADITH_COLLECTIONS } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { insertRows } from '../../database/insert-rows';
-import type { QuotableTextTables } from '../../database/migrations/008-quotable-texts';
+import type { QuotableTextTables } from '../../database/migrations/007-quotable-texts';
 import { replaceIndex } from '../postings';
 import { listWordingTerms } from '../quotations/normalize-wording';
 import { listMissingFiles } from './corpus-files';
