@@ -37,6 +37,7 @@ it.each([
 it.each([
   ['8,000', '8000', ENGLISH_MONEY],
   ['8.000', '8000', FRENCH_MONEY],
+  ['1234.567', '1234.567', ENGLISH_MONEY],
   ['11.664', '11.664', ENGLISH_WEIGHT],
   ['11,664', '11.664', FRENCH_WEIGHT],
 ])('reads "%s" as %s in the format %o', (text, decimal, format) => {
@@ -52,6 +53,17 @@ it.each([
   expect(parseAmount(text, format)).toEqual({
     status: 'ambiguous',
     asInteger: '1234',
+    asDecimal: `${text}0`,
+  });
+});
+
+it.each([
+  ['1500,000', ENGLISH_MONEY],
+  ['1500.000', FRENCH_MONEY],
+])('offers both readings of the partly grouped "%s" in the format %o', (text, format) => {
+  expect(parseAmount(text, format)).toEqual({
+    status: 'ambiguous',
+    asInteger: '1500000',
     asDecimal: `${text}0`,
   });
 });

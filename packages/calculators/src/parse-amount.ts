@@ -19,7 +19,7 @@ const CURRENCY_PREFIX = /^(\p{Sc}|rs\.?|rm|tk\.?|k?sh\.?)\s*/iu;
 const CURRENCY_SUFFIX = /\s*(\p{Sc}|\/[-=]|rs\.?|tk\.?|টাকা|روپے)$/iu;
 /** Groups of three, or the South Asian groups of two before the last three. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
-const SINGLE_SEPARATOR_BEFORE_THREE_DIGITS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
+const SINGLE_SEPARATOR_BEFORE_THREE_DIGITS = /^([1-9]\d*)([.,])(\d{3})$/;
 
 function normalizeText(text: string): string {
   return convertLocalDigits(text.normalize('NFKC'))
@@ -59,7 +59,9 @@ export function parseAmount(typedText: string, format: AmountFormat): ParsedAmou
   if (head && tail) {
     // "1,234" is read only when the language and the kind of amount suggest the same reading.
     const isDecimalSeparator = separator === format.decimalSeparator;
-    if (isDecimalSeparator !== format.hasThreeDecimals) {
+    // "1000,000" is not grouped correctly, but may still mean a million.
+    const isDecimalLikely = format.hasThreeDecimals || head.length > 3;
+    if (isDecimalSeparator !== isDecimalLikely) {
       return { status: 'ambiguous', asInteger: head + tail, asDecimal: `${text}0` };
     }
     return isDecimalSeparator ? createAmount(head, tail) : createAmount(head + tail);
