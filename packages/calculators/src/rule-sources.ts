@@ -6,14 +6,14 @@ import zakatRules from '../content/zakat-rules.json';
 
 const ruleSourceSchema = z.strictObject({
   quranRefs: z.array(z.string()),
-  /** The library topic that explains the rule. */
+  /** The library topic that explains the rule. Content verification keeps their citations equal. */
   topicId: z.string().optional(),
   positions: z.partialRecord(
     schoolSchema,
     z.strictObject({ basis: z.enum(['stated', 'inferred']), citation: citationSchema }),
   ),
 });
-type RuleSource = z.infer<typeof ruleSourceSchema>;
+export type RuleSource = z.infer<typeof ruleSourceSchema>;
 
 const RULES = { ...zakatRules, ...inheritanceRules };
 export type RuleId = keyof typeof RULES;
