@@ -1,9 +1,5 @@
-import {
-  MAX_DEADLINE_SECONDS,
-  parseVariables,
-  serverVariablesSchema,
-  type Environment,
-} from '../../apps/server/src/config';
+import { MAX_DEADLINE_SECONDS, serverVariablesSchema } from '../../apps/server/src/config';
+import { parseVariables, type Environment } from '../../apps/server/src/environment';
 import { parseModelConfig, type ModelPrefix } from '../../apps/server/src/models/model-config';
 import { describeFailure } from './describe-failure';
 import { MODEL_CHECKS } from './model-checks';

@@ -1,6 +1,10 @@
 import type { Citation } from '@companion/knowledge-base/citation';
 import { getOverlapLength } from '@companion/text/spans';
-import { normalizeManualText, type PagesByManual } from '../verify-content/manual-pages';
+import {
+  normalizeManualText,
+  selectCitedPages,
+  type PagesByManual,
+} from '../verify-content/manual-pages';
 
 export interface PassageWord {
   text: string;
@@ -48,13 +52,10 @@ function highlightTerms(words: string[], searchTerms: string[]): PassageWord[] {
 }
 
 export function findCitedPassage(citation: Citation, pagesByManual: PagesByManual): CitedPassage {
-  const { work, volume, page, endPage = page, searchTerms } = citation;
-  const pageWords = (pagesByManual.get(work) ?? [])
-    .filter(
-      (candidate) =>
-        candidate.volume === volume && candidate.page >= page && candidate.page <= endPage,
-    )
-    .flatMap(({ markdown }) => splitPageWords(markdown));
+  const { work, searchTerms } = citation;
+  const pageWords = selectCitedPages(pagesByManual.get(work) ?? [], citation).flatMap(
+    ({ markdown }) => splitPageWords(markdown),
+  );
   const words = highlightTerms(pageWords, searchTerms);
   const start = Math.max(
     0,

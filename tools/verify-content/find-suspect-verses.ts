@@ -1,4 +1,5 @@
 import { splitWords } from '@companion/text/split-words';
+import { INSERTION_PATTERN } from '../../apps/server/src/corpus/quotations/normalize-wording';
 
 /** Limits on a verse's length over the length that the other editions predict. */
 const LENGTH_RATIO = { min: 0.63, max: 1.8 };
@@ -11,7 +12,6 @@ const MAX_UNRELATED_SIMILARITY = 0.3;
 const MIN_DUPLICATE_WORD_COUNT = 8;
 const KEY_WORD_COUNT = 4;
 
-const GLOSS_PATTERN = /\([^)]*\)|\[[^\]]*\]/g;
 const STRAY_CHARACTER_PATTERN = /[<>_&#@\ufffd]|\p{L}\d|[\u0621-\u06d3\p{sc=Bengali}]\P{L}*[a-z]/u;
 
 export interface SuspectVerse {
@@ -54,13 +54,15 @@ function findImplausibleLengths(verses: string[], otherEditions: string[][]): Su
     return edition.map(({ length }) => length * scale);
   });
   return verses.flatMap((text, index): SuspectVerse[] => {
-    const lengths = predictions.map((edition) => edition[index] ?? 0).sort((a, b) => a - b);
+    const lengths = predictions
+      .map((edition) => edition[index] ?? 0)
+      .sort((left, right) => left - right);
     const medianLength = lengths[Math.floor(lengths.length / 2)] ?? 0;
     const computeRatio = ({ length }: string): number =>
       (length + LENGTH_SMOOTHING) / (medianLength + LENGTH_SMOOTHING);
     const verseId = index + 1;
     if (text !== '' && computeRatio(text) < LENGTH_RATIO.min) return [{ verseId, reason: 'short' }];
-    const isLong = computeRatio(text.replace(GLOSS_PATTERN, '')) > LENGTH_RATIO.max;
+    const isLong = computeRatio(text.replace(INSERTION_PATTERN, '')) > LENGTH_RATIO.max;
     return isLong ? [{ verseId, reason: 'long' }] : [];
   });
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { Citation } from '@companion/knowledge-base/citation';
 import { normalizeArabic } from '@companion/text/arabic-normalization';
 import { MANUAL_IDS, type ManualId } from '@companion/knowledge-base/manuals';
 
@@ -57,4 +58,13 @@ export function readManualPages(corpusDirectory: string): PagesByManual {
 export function findPagesWithTerms(pages: ManualPage[], searchTerms: string[]): ManualPage[] {
   const normalizedTerms = searchTerms.map(normalizeManualText);
   return pages.filter(({ text }) => normalizedTerms.every((term) => text.includes(term)));
+}
+
+export function selectCitedPages(
+  pages: ManualPage[],
+  { volume, page: firstPage, endPage = firstPage }: Omit<Citation, 'work'>,
+): ManualPage[] {
+  return pages.filter(
+    (page) => page.volume === volume && page.page >= firstPage && page.page <= endPage,
+  );
 }

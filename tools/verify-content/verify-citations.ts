@@ -2,7 +2,7 @@ import { SCHOOLS, type School } from '@companion/contracts/school';
 import type { Citation } from '@companion/knowledge-base/citation';
 import { MANUAL_IDS, MANUALS } from '@companion/knowledge-base/manuals';
 import type { CheckResult } from './content-check';
-import { findPagesWithTerms, type PagesByManual } from './manual-pages';
+import { findPagesWithTerms, selectCitedPages, type PagesByManual } from './manual-pages';
 
 type UncheckedCitation = Omit<Citation, 'work'> & { work: string };
 
@@ -19,9 +19,10 @@ const NUR_AL_IDAH_SUPPLEMENT = { firstPage: 117, lastPage: 158 };
 
 function findCitationFailure(
   school: School,
-  { work, volume, page, endPage = page, searchTerms }: UncheckedCitation,
+  citation: UncheckedCitation,
   pagesByManual: PagesByManual,
 ): string | undefined {
+  const { work, page, endPage = page, searchTerms } = citation;
   const manualId = MANUAL_IDS.find((id) => id === work && MANUALS[id].school === school);
   if (!manualId) return 'is not a manual of that school';
 
@@ -30,9 +31,7 @@ function findCitationFailure(
     return 'is in a modern supplement';
 
   const matchingPages = findPagesWithTerms(pagesByManual.get(manualId) ?? [], searchTerms);
-  const isLocated = matchingPages.some(
-    (match) => match.volume === volume && match.page >= page && match.page <= endPage,
-  );
+  const isLocated = selectCitedPages(matchingPages, citation).length > 0;
   if (!isLocated) return 'does not contain all of searchTerms';
   if (matchingPages.length > MAX_MATCHING_PAGE_COUNT) {
     return `has searchTerms that occur on ${matchingPages.length} pages, more than ${MAX_MATCHING_PAGE_COUNT}`;

@@ -2,7 +2,7 @@ import type { Citation } from '@companion/knowledge-base/citation';
 import type { Supplication } from '@companion/knowledge-base/supplications/supplication-schema';
 import { normalizeArabic } from '@companion/text/arabic-normalization';
 import type { CheckContext } from './content-check';
-import { normalizeManualText, type PagesByManual } from './manual-pages';
+import { normalizeManualText, selectCitedPages, type PagesByManual } from './manual-pages';
 
 /** In normalized Arabic. */
 const COUNT_PATTERNS: Record<number, RegExp> = {
@@ -28,9 +28,7 @@ function formatVowelledWords(text: string): string {
 
 /** The manuals have no vowel signs. */
 function readCitedText(citation: Citation, pagesByManual: PagesByManual): string {
-  const { work, volume, page: firstPage, endPage = firstPage } = citation;
-  return (pagesByManual.get(work) ?? [])
-    .filter((page) => page.volume === volume && page.page >= firstPage && page.page <= endPage)
+  return selectCitedPages(pagesByManual.get(citation.work) ?? [], citation)
     .map(({ text }) => text)
     .join(' ');
 }

@@ -1,4 +1,4 @@
-import type { Environment } from '../src/config';
+import type { Environment } from '../src/environment';
 import type { Metrics } from '../src/metrics/metrics';
 import { listConfiguredPrefixes } from '../src/models/model-config';
 import { createModelFactories, type Models } from '../src/models/model-factories';

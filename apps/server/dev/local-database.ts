@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { parseVariable } from '../src/config';
 import { connectDatabase, type Database } from '../src/database/database';
+import { parseVariable } from '../src/environment';
 import { StartupError } from '../src/startup-error';
 
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';

@@ -1,8 +1,6 @@
 import { languageSchema, type Language } from '@companion/contracts/language';
 import { z } from 'zod';
-import { StartupError } from './startup-error';
-
-export type Environment = Record<string, string | undefined>;
+import { parseVariables, type Environment } from './environment';
 
 export interface ServerConfig {
   databaseUrl: string;
@@ -68,21 +66,6 @@ export const serverVariablesSchema = z.object({
   NARRATION_DEADLINE_SECONDS: createDurationSchema(120),
 });
 
-/** Throws a StartupError that names each missing or invalid variable. Empty means unset. */
-export function parseVariables<Output>(
-  schema: z.ZodType<Output>,
-  environment: Environment,
-): Output {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(variables);
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
-    return name in variables ? `${name} is invalid: ${message}` : `${name} is required`;
-  });
-  throw new StartupError(problems.join('\n'));
-}
-
 export function parseServerConfig(environment: Environment): ServerConfig {
   const variables = parseVariables(serverVariablesSchema, environment);
   return {
@@ -109,12 +92,4 @@ export function parseServerConfig(environment: Environment): ServerConfig {
       narration: variables.NARRATION_DEADLINE_SECONDS,
     },
   };
-}
-
-export function parseVariable<Output>(
-  name: string,
-  schema: z.ZodType<Output>,
-  environment: Environment,
-): Output {
-  return parseVariables(z.object({ [name]: schema }), environment)[name] as Output;
 }

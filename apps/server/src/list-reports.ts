@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { parseVariable } from './config';
 import { connectDatabase } from './database/database';
+import { parseVariable } from './environment';
 import { listReports } from './features/reports/list-reports';
 import { exitOnStartupError } from './startup-error';
 

@@ -1,8 +1,9 @@
 import { createDevModels } from '../dev/create-dev-models';
 import { createFakePurchaseVerifiers } from '../dev/fakes/purchase-verifiers';
-import { parseServerConfig, type Environment } from '../src/config';
+import { parseServerConfig } from '../src/config';
 import { createServer } from '../src/create-server';
 import type { Database } from '../src/database/database';
+import type { Environment } from '../src/environment';
 import { createMetrics, type Metrics } from '../src/metrics/metrics';
 import type { Models } from '../src/models/model-factories';
 import { parseRateLimits } from '../src/rate-limits/rate-limit-config';

@@ -1,4 +1,5 @@
 import { parseQuranRef } from '@companion/scripture/source-ref';
+import { containsVerse } from '@companion/scripture/verse-ids';
 import type { LocalizedTopic } from './topic-schema';
 
 /** What a list of topics shows, without the cost of loading their text. */
@@ -17,10 +18,5 @@ export function createCatalogEntry(topic: LocalizedTopic): CatalogEntry {
 export function citesVerse(topic: CatalogEntry, surahNumber: number, verseNumber: number): boolean {
   return topic.quranRefs
     .map(parseQuranRef)
-    .some(
-      (range) =>
-        range?.surahNumber === surahNumber &&
-        range.firstVerse <= verseNumber &&
-        verseNumber <= range.lastVerse,
-    );
+    .some((range) => range && containsVerse(range, { surahNumber, verseNumber }));
 }

@@ -3,8 +3,7 @@ import type { Language } from '@companion/contracts/language';
 import editions from '../generated/quran/editions.json';
 import type { VerseRange } from './source-ref';
 import { containsVerse, type VerseKey } from './verse-ids';
-
-const END_OF_VERSE_MARK = '\u06dd';
+import { END_OF_VERSE_MARK } from './verse-words';
 
 /** Translator, publisher and version, which the publisher requires beside its text. */
 export function getTranslatorCredit(language: Language): string {

@@ -70,6 +70,15 @@ export function parseSourceRef(text: string): SourceRef | undefined {
   return parseQuranRef(text) ?? parseHadithRef(text);
 }
 
+/** Returns "muslim:376" for "muslim:376c", and any other `ref` unchanged. */
+export function removeNarrationLetter(ref: string): string {
+  return ref.replace(/(:\d+)[a-z]$/, '$1');
+}
+
+export function listVerseNumbers({ firstVerse, lastVerse }: VerseRange): number[] {
+  return Array.from({ length: lastVerse - firstVerse + 1 }, (_, offset) => firstVerse + offset);
+}
+
 /** Returns "2:255" or "2:1-5". */
 export function formatVerseRange({ surahNumber, firstVerse, lastVerse }: VerseRange): string {
   const start = `${surahNumber}:${firstVerse}`;

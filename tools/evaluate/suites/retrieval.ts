@@ -1,7 +1,6 @@
 import { languageSchema } from '@companion/contracts/language';
-import { parseQuranRef } from '@companion/scripture/source-ref';
+import { parseQuranRef, removeNarrationLetter } from '@companion/scripture/source-ref';
 import { z } from 'zod';
-import { removeNarrationLetter } from '../../../apps/server/src/corpus/search/hadith-search';
 import { sharesVerse } from '../../../apps/server/src/corpus/search/select-verse-ranges';
 import { openFullCorpus } from '../../full-corpus';
 import { computeRate, type EvaluationResult, type EvaluationSuite } from '../evaluation-suite';

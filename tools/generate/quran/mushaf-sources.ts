@@ -1,11 +1,10 @@
 import type { MushafScript } from '@companion/scripture/mushaf-format';
+import { END_OF_VERSE_MARK } from '@companion/scripture/verse-words';
 import { z } from 'zod';
 import {
   listMissingFiles,
   readCorpusFile,
 } from '../../../apps/server/src/corpus/import/corpus-files';
-
-const END_OF_VERSE_MARK = '\u06dd';
 
 export const MUSHAF_FILES = {
   madani: {

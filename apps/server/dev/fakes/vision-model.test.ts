@@ -3,7 +3,7 @@ import { getSamplePhoto } from '@companion/sample-photos/sample-photos';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { prepareImage } from '../../src/features/vision/prepare-image';
-import { ModelRefusalError } from '../../src/models/chat-model';
+import { ModelRefusalError } from '../../src/models/model-refusal-error';
 import { createFakeVisionModel } from './vision-model';
 
 const { signal } = new AbortController();

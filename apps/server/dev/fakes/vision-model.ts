@@ -8,7 +8,7 @@ import {
 } from '@companion/sample-photos/sample-content';
 import { getSamplePhoto } from '@companion/sample-photos/sample-photos';
 import sharp from 'sharp';
-import { ModelRefusalError } from '../../src/models/chat-model';
+import { ModelRefusalError } from '../../src/models/model-refusal-error';
 import type { VisionModel } from '../../src/models/vision-model';
 
 const THUMBNAIL_SIDE = 32;

@@ -7,7 +7,7 @@ import {
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import type { Environment } from '../../src/config';
+import type { Environment } from '../../src/environment';
 import type { ModelConfig, ModelPrefix } from '../../src/models/model-config';
 
 export interface MockRequest {

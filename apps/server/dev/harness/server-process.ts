@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { parseEnv } from 'node:util';
 import rootPackage from '../../../../package.json';
 import { buildServer } from '../../build/build-server';
-import type { Environment } from '../../src/config';
+import type { Environment } from '../../src/environment';
 import { MODEL_PREFIXES } from '../../src/models/model-config';
 import { listMissingCorpusFiles } from '../../src/corpus';
 import { startMockModelServer, type MockModelServer } from './mock-model-server';

@@ -2,7 +2,7 @@ import { formatVerseRange, parseQuranRef, type VerseRange } from '@companion/scr
 import type { Database } from '../database/database';
 import { readFootnotes } from './import/import-quran';
 
-/** Resolves to the English notes that explain the verses of `ref`. Users never see them. */
+/** Resolves to the English tafsir and footnotes on the verses of `ref`, for the models. */
 export type VerseNotesReader = (ref: string) => Promise<string[]>;
 
 async function readTafsirNotes(

@@ -1,17 +1,18 @@
-import { parseQuranRef } from '@companion/scripture/source-ref';
+import {
+  listVerseNumbers,
+  parseQuranRef,
+  removeNarrationLetter,
+} from '@companion/scripture/source-ref';
 
 function listVerseRefs(ref: string): string[] {
   const range = parseQuranRef(ref);
   if (!range) return [ref];
-  return Array.from(
-    { length: range.lastVerse - range.firstVerse + 1 },
-    (_value, index) => `quran:${range.surahNumber}:${range.firstVerse + index}`,
-  );
+  return listVerseNumbers(range).map((verseNumber) => `quran:${range.surahNumber}:${verseNumber}`);
 }
 
 /** A hadith number without a letter, such as muslim:376, stands for any of its narrations. */
 function listCoveredRefs(candidateRef: string): string[] {
-  return [...listVerseRefs(candidateRef), candidateRef.replace(/(?<=:\d+)[a-z]$/, '')];
+  return [...listVerseRefs(candidateRef), removeNarrationLetter(candidateRef)];
 }
 
 /** Returns a function that lists the candidates which together hold a ref; none unless they do. */

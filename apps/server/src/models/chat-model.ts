@@ -5,10 +5,9 @@ import { Allow, parse as parsePartialJson } from 'partial-json';
 import type { z } from 'zod';
 import type { ModelConfig } from './model-config';
 import { ApiError } from '../http/api-error';
+import { ModelRefusalError } from './model-refusal-error';
 import { applyExtraBody, createOpenAiClient, toModelError } from './openai-client';
-import { ModelRefusalError, streamCompletion, type UsageListener } from './stream-completion';
-
-export { ModelRefusalError };
+import { streamCompletion, type UsageListener } from './stream-completion';
 
 export interface JsonRequest<Output> {
   /** Names the task and its schema, such as "search_queries". */

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { respondWithCompletion } from '../../dev/harness/mock-chat-completion';
 import { respondWithJson, startMockModelServer } from '../../dev/harness/mock-model-server';
 import { createMetrics } from '../metrics/metrics';
-import { ModelRefusalError } from './chat-model';
 import { createModelFactories } from './model-factories';
+import { ModelRefusalError } from './model-refusal-error';
 
 const PATH = '/chat/completions';
 const REQUEST = {

@@ -1,4 +1,5 @@
-import { ModelRefusalError, type ChatModel } from './chat-model';
+import type { ChatModel } from './chat-model';
+import { ModelRefusalError } from './model-refusal-error';
 
 /** Long enough that the later model calls of the same answer do not wait for the primary again. */
 const PRIMARY_COOLDOWN_MS = 60_000;

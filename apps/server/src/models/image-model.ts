@@ -1,7 +1,7 @@
 import { BadRequestError } from 'openai';
 import type { ModelConfig } from './model-config';
 import { ApiError } from '../http/api-error';
-import { ModelRefusalError } from './chat-model';
+import { ModelRefusalError } from './model-refusal-error';
 import { applyExtraBody, createOpenAiClient, toModelError } from './openai-client';
 
 export interface ImageModel {

@@ -1,11 +1,6 @@
 import { z } from 'zod';
-import {
-  createDurationSchema,
-  parseVariable,
-  parseVariables,
-  serverVariablesSchema,
-  type Environment,
-} from '../config';
+import { createDurationSchema, serverVariablesSchema } from '../config';
+import { parseVariable, parseVariables, type Environment } from '../environment';
 
 /** The models that the production server requires. */
 export const MODEL_PREFIXES = ['CHAT', 'VISION', 'IMAGE', 'TRANSCRIPTION', 'SPEECH'] as const;

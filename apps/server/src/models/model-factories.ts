@@ -1,4 +1,4 @@
-import type { Environment } from '../config';
+import type { Environment } from '../environment';
 import type { Metrics } from '../metrics/metrics';
 import { createOpenAiChatModel, type ChatModel } from './chat-model';
 import { createFallbackChatModel } from './fallback-chat-model';

@@ -1,13 +1,7 @@
 import type OpenAI from 'openai';
 import type { ChatCompletionCreateParamsStreaming, CompletionUsage } from 'openai/resources';
 import { ApiError } from '../http/api-error';
-
-export class ModelRefusalError extends Error {
-  /** `text` is empty when the provider's content filter stopped the output. */
-  constructor(readonly text: string) {
-    super('model refused the request');
-  }
-}
+import { ModelRefusalError } from './model-refusal-error';
 
 /** Receives the token counts of each completion whose server reports them. */
 export type UsageListener = (usage: CompletionUsage) => void;

@@ -2,8 +2,9 @@ import type { Language } from '@companion/contracts/language';
 import { labelReadingSchema, type LabelReading } from '@companion/contracts/vision';
 import { z } from 'zod';
 import type { ModelConfig } from './model-config';
-import { createOpenAiChatModel, ModelRefusalError, type JsonRequest } from './chat-model';
+import { createOpenAiChatModel, type JsonRequest } from './chat-model';
 import { getLanguageName } from './language-name';
+import { ModelRefusalError } from './model-refusal-error';
 import type { UsageListener } from './stream-completion';
 import { VISION_INSTRUCTIONS } from './vision-instructions';
 
@@ -54,7 +55,7 @@ export function createOpenAiVisionModel(config: ModelConfig, onUsage?: UsageList
       schema: z.object({ refusal: z.string().nullable(), result: resultSchema }),
     };
     const { refusal, result } = await chatModel.generateJson(request, signal);
-    if (refusal?.trim()) throw new ModelRefusalError(refusal);
+    if (refusal?.trim()) throw new ModelRefusalError(refusal, 'output');
     return result;
   }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseVariable, type Environment } from '../config';
+import { parseVariable, type Environment } from '../environment';
 
 export interface RateLimit {
   installPerHour: number;

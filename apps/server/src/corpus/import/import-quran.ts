@@ -33,7 +33,7 @@ export function listVerseRows(): CorpusTables['verses'][] {
   ).map((verse, id) => ({ id, ...verse }));
 }
 
-/** The English translator's footnotes name subjects that a verse only implies. They are never shown. */
+/** The English translator's footnotes name subjects that a verse only implies. */
 export function readFootnotes(corpusDirectory: string): string[][] {
   if (listMissingFiles(corpusDirectory, [TRANSLATION_FILES.en]).length > 0) return [];
   const surahs = readCorpusFile(corpusDirectory, TRANSLATION_FILES.en, verseFileSchema);

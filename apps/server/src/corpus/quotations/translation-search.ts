@@ -2,13 +2,9 @@ import { LANGUAGES, type Language } from '@companion/contracts/language';
 import { getTranslatedVerses } from '@companion/scripture/quran-text';
 import { formatQuranRef } from '@companion/scripture/source-ref';
 import { SURAHS } from '@companion/scripture/surahs';
+import type { VerseKey } from '@companion/scripture/verse-ids';
 import { INSERTION_PATTERN } from './normalize-wording';
 import { createTextIndex, type TextIndex } from './text-index';
-
-interface VerseKey {
-  surahNumber: number;
-  verseNumber: number;
-}
 
 /** The returned function lists the passages whose published translation contains a wording. */
 export function createTranslationSearch(): (text: string) => string[] {

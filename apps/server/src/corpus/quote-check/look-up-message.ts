@@ -11,7 +11,7 @@ const MAX_QUOTATION_COUNT = 6;
  * How many words outside the quotation marks may match the source without being part of the
  * quotation. Estimates: one word by chance, and for a hadith also its narrator and introduction.
  */
-const MAX_FRAMING_WORD_COUNTS = { verse: 1, hadith: 10 };
+const MAX_OUTER_WORD_COUNTS = { verse: 1, hadith: 10 };
 
 function countSharedWords({ matches }: Lookup): number {
   return matches[0]?.sharedWordCount ?? 0;
@@ -26,14 +26,14 @@ function extendsBeyondParts(paragraph: Lookup, parts: Lookup[]): boolean {
   const [match] = paragraph.matches;
   if (!match) return false;
   const outerWordCount = match.sharedWordCount - Math.max(...parts.map(countSharedWords));
-  if (!isVerseMatch(match)) return outerWordCount > MAX_FRAMING_WORD_COUNTS.hadith;
+  if (!isVerseMatch(match)) return outerWordCount > MAX_OUTER_WORD_COUNTS.hadith;
 
   // Only an attribution such as "Allah says" may stand where the verse has other words.
   const outerText = parts.reduce((text, part) => text.replace(part.text, ' '), paragraph.text);
   const replacesVerseWords =
     match.comparison.source.some(({ isDifferent }) => isDifferent) &&
     !containsTerm(outerText, 'quranSources');
-  return replacesVerseWords || outerWordCount > MAX_FRAMING_WORD_COUNTS.verse;
+  return replacesVerseWords || outerWordCount > MAX_OUTER_WORD_COUNTS.verse;
 }
 
 /** Looks up each paragraph whole before its parts, so that no split can hide an alteration. */

@@ -25,7 +25,7 @@ export interface QuoteSources extends QuotationVerifier, VerseMatcher {
 }
 
 /** Consecutive verses, one to a line. */
-interface Passage extends VerseRange {
+interface VerseRangeText extends VerseRange {
   text: string;
   language: TextLanguage;
 }
@@ -34,7 +34,11 @@ interface Passage extends VerseRange {
 const CANDIDATE_COUNT = 8;
 
 /** Returns `range` in each script of `language`, with at least `margin` characters on each side. */
-function listPassages(range: VerseRange, language: TextLanguage, margin: number): Passage[] {
+function listRangeTexts(
+  range: VerseRange,
+  language: TextLanguage,
+  margin: number,
+): VerseRangeText[] {
   const { surahNumber } = range;
   const editions =
     language === 'ar'
@@ -61,24 +65,28 @@ function listPassages(range: VerseRange, language: TextLanguage, margin: number)
   });
 }
 
-/** `hasExactLetters` says that `text` is known to differ from `passage` in spelling at most. */
-function matchPassage(text: string, passage: Passage, hasExactLetters: boolean): SourceMatch[] {
-  const isArabic = passage.language === 'ar';
+/** `hasExactLetters` says that `text` is known to differ from `rangeText` in spelling at most. */
+function matchRangeText(
+  text: string,
+  rangeText: VerseRangeText,
+  hasExactLetters: boolean,
+): SourceMatch[] {
+  const isArabic = rangeText.language === 'ar';
   const alignment = alignWords(
     isArabic ? splitQuranWords(text) : splitQuotationWords(text),
-    isArabic ? splitQuranWords(passage.text) : splitSourceWords(passage.text),
+    isArabic ? splitQuranWords(rangeText.text) : splitSourceWords(rangeText.text),
     hasExactLetters ? 0 : MIN_CLOSE_SIMILARITY,
   );
   if (!alignment) return [];
 
   const getVerseNumber = (offset: number): number =>
-    passage.firstVerse + passage.text.slice(0, offset).split('\n').length - 1;
+    rangeText.firstVerse + rangeText.text.slice(0, offset).split('\n').length - 1;
   const sharedSpan = getSourceSpan(
     alignment.pairs.filter(({ quoted, source }) => quoted?.stem === source?.stem),
   );
   const firstVerse = getVerseNumber(sharedSpan.start);
   const lastVerse = getVerseNumber(sharedSpan.end);
-  const ref = formatQuranRef(hasExactLetters ? passage : { ...passage, firstVerse, lastVerse });
+  const ref = formatQuranRef(hasExactLetters ? rangeText : { ...rangeText, firstVerse, lastVerse });
   // Words that were added at an edge have no counterpart in the neighbouring verse.
   const pairs = alignment.pairs.map((pair) => {
     const verseNumber = pair.source ? getVerseNumber(pair.source.start) : firstVerse;
@@ -91,11 +99,11 @@ function matchPassage(text: string, passage: Passage, hasExactLetters: boolean):
     if (!isArabic || !quoted || quoted.key !== source?.key) return false;
     return hasVowelConflict(
       text.slice(quoted.start, quoted.end),
-      passage.text.slice(source.start, source.end),
+      rangeText.text.slice(source.start, source.end),
     );
   }
 
-  return [createSourceMatch(text, { ...passage, ref }, { ...alignment, pairs }, isDifferent)];
+  return [createSourceMatch(text, { ...rangeText, ref }, { ...alignment, pairs }, isDifferent)];
 }
 
 async function findSimilarRanges(
@@ -131,7 +139,7 @@ function findExactRanges(
   return refs.slice(0, CANDIDATE_COUNT).flatMap((ref) => parseQuranRef(ref) ?? []);
 }
 
-/** Returns the passages whose text in `language` is close to `text`. */
+/** Returns the verse ranges whose text in `language` is close to `text`. */
 export async function matchQuran(
   sources: QuoteSources,
   text: string,
@@ -143,8 +151,8 @@ export async function matchQuran(
   const matches: SourceMatch[] = [];
   for (const range of ranges) {
     await setImmediate();
-    const [closestScriptMatch] = listPassages(range, language, isKnownWording ? 0 : text.length)
-      .flatMap((passage) => matchPassage(text, passage, isKnownWording && language === 'ar'))
+    const [closestScriptMatch] = listRangeTexts(range, language, isKnownWording ? 0 : text.length)
+      .flatMap((rangeText) => matchRangeText(text, rangeText, isKnownWording && language === 'ar'))
       .sort((first, second) => second.similarity - first.similarity);
     if (closestScriptMatch) matches.push(closestScriptMatch);
   }

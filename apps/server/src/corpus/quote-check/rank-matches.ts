@@ -1,4 +1,8 @@
-import { HADITH_COLLECTIONS, parseHadithRef } from '@companion/scripture/source-ref';
+import {
+  HADITH_COLLECTIONS,
+  parseHadithRef,
+  removeNarrationLetter,
+} from '@companion/scripture/source-ref';
 import type { SourceMatch } from './source-match';
 
 /**
@@ -29,7 +33,7 @@ function getCollectionIndex({ ref }: SourceMatch): number {
 /** Best first. Ties go to an admitted hadith, then to a source in `citedRefs`, then by collection. */
 export function rankMatches(matches: SourceMatch[], citedRefs: string[]): SourceMatch[] {
   const isCited = ({ ref }: SourceMatch): boolean =>
-    citedRefs.includes(ref) || citedRefs.includes(ref.replace(/[a-z]$/, ''));
+    citedRefs.includes(ref) || citedRefs.includes(removeNarrationLetter(ref));
   return matches.toSorted(
     (first, second) =>
       computeScore(second) - computeScore(first) ||

@@ -42,7 +42,7 @@ function isCitation(text: string): boolean {
 }
 
 /** Replaces citations, and the formulas around a recitation, by paragraph breaks. */
-function removeFraming(message: string): string {
+function removeCitationsAndFormulas(message: string): string {
   const removeCitation = (text: string): string => (isCitation(text) ? '\n\n' : text);
   let text = message
     .replace(BRACKETED_END_PATTERN, removeCitation)
@@ -75,7 +75,7 @@ function splitAtScriptChanges(text: string): string[] {
 /** Returns the paragraphs of a forwarded message, each in one script and without its citation. */
 export function splitMessage(message: string): string[] {
   const paragraphs = selectCheckable(
-    removeFraming(message)
+    removeCitationsAndFormulas(message)
       .split(/\n\s*\n/)
       .flatMap(splitAtScriptChanges),
   );

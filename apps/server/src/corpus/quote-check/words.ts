@@ -43,7 +43,7 @@ export function joinSpans(spans: Span[]): Span {
   return { start: spans[0]?.start ?? 0, end: spans.at(-1)?.end ?? 0 };
 }
 
-function splitWords(text: string, insertionSpans: Span[]): Word[] {
+function splitWeightedWords(text: string, insertionSpans: Span[]): Word[] {
   const optionalSpans = [
     ...insertionSpans,
     ...findSpans(text, VERSE_NUMBER_PATTERN),
@@ -60,12 +60,12 @@ function splitWords(text: string, insertionSpans: Span[]): Word[] {
 }
 
 export function splitQuotationWords(text: string): Word[] {
-  return splitWords(text, []);
+  return splitWeightedWords(text, []);
 }
 
 /** A quotation may omit the translator's insertions. */
 export function splitSourceWords(text: string): Word[] {
-  return splitWords(text, findSpans(text, INSERTION_PATTERN));
+  return splitWeightedWords(text, findSpans(text, INSERTION_PATTERN));
 }
 
 /** For the Arabic of the Qur'an, in which no word or conjunction is optional. */

@@ -4,6 +4,7 @@ import { localizeHadith } from '@companion/scripture/localize-hadith';
 import {
   NARRATION_LETTERS,
   parseHadithRef,
+  removeNarrationLetter,
   type HadithCollection,
 } from '@companion/scripture/source-ref';
 import { sql } from 'kysely';
@@ -70,10 +71,6 @@ export async function findHadith(
     .map(({ evidence, translation }) =>
       localizeHadith({ ...evidence, translation: translation ?? undefined }, language),
     );
-}
-
-export function removeNarrationLetter(ref: string): string {
-  return ref.replace(/[a-z]$/, '');
 }
 
 interface HadithCandidates {

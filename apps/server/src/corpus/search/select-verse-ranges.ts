@@ -1,4 +1,9 @@
-import { formatQuranRef, parseQuranRef, type VerseRange } from '@companion/scripture/source-ref';
+import {
+  formatQuranRef,
+  listVerseNumbers,
+  parseQuranRef,
+  type VerseRange,
+} from '@companion/scripture/source-ref';
 import { sumScores, type RefScores } from './ref-scores';
 
 // The numeric constants are heuristics with no recorded derivation. To measure a change, run
@@ -13,10 +18,6 @@ function getVerseScore(verseScores: RefScores, surahNumber: number, verse: numbe
   return verseScores.get(formatQuranRef({ surahNumber, firstVerse: verse, lastVerse: verse })) ?? 0;
 }
 
-function listVerses({ firstVerse, lastVerse }: VerseRange): number[] {
-  return Array.from({ length: lastVerse - firstVerse + 1 }, (_, offset) => firstVerse + offset);
-}
-
 export function sharesVerse(left: VerseRange, right: VerseRange): boolean {
   return (
     left.surahNumber === right.surahNumber &&
@@ -26,7 +27,7 @@ export function sharesVerse(left: VerseRange, right: VerseRange): boolean {
 }
 
 function splitIntoVerseRanges(range: VerseRange): VerseRange[] {
-  return listVerses(range)
+  return listVerseNumbers(range)
     .filter((_, offset) => offset % MAX_RANGE_VERSE_COUNT === 0)
     .map((firstVerse) => ({
       surahNumber: range.surahNumber,
@@ -44,7 +45,7 @@ function extendVerseRange(
   const { surahNumber, firstVerse, lastVerse } = verseRange;
   const previousScore = getVerseScore(verseScores, surahNumber, firstVerse - 1);
   const nextScore = getVerseScore(verseScores, surahNumber, lastVerse + 1);
-  const isFull = listVerses(verseRange).length >= MAX_RANGE_VERSE_COUNT;
+  const isFull = listVerseNumbers(verseRange).length >= MAX_RANGE_VERSE_COUNT;
   if (isFull || Math.max(previousScore, nextScore) <= minScore) return verseRange;
 
   const extension =
@@ -67,7 +68,7 @@ export function selectVerseRanges(
 ): VerseRange[] {
   const curatedCandidates = sumScores(curatedScores).flatMap(([ref, curatedScore]) =>
     parseVerseRanges(ref).map((verseRange) => {
-      const scores = listVerses(verseRange).map((verse) =>
+      const scores = listVerseNumbers(verseRange).map((verse) =>
         getVerseScore(verseScores, verseRange.surahNumber, verse),
       );
       return { verseRange, score: curatedScore + Math.max(...scores) };

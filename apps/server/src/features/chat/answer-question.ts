@@ -2,10 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ChatEvent, ChatRequest, Sources } from '@companion/contracts/chat';
 import type { AnswerDependencies, AnswerOptions } from './answer-job';
 import { describeCandidates } from './describe-candidates';
-import { readVerseNotes, requestPlan, retrieveCandidates } from './find-candidates';
+import { readVerseNotes, retrieveCandidates } from './find-candidates';
 import { generateAnswer } from './generate-answer';
 import { answerFromLibrary, findAnsweringTopic } from './library-answer';
 import { DEFAULT_PLAN } from './prompts/plan-request';
+import { requestPlan } from './request-plan';
 
 function createSourcesEvent({ quran, hadith }: Sources): ChatEvent {
   return { event: 'sources', data: { quran, hadith } };
@@ -39,9 +40,7 @@ export async function* answerQuestion(
 
   const needsPlan =
     receivedRequest.photoContext || !firstCandidates.topics.some((match) => match.isStrongMatch);
-  const plan = needsPlan
-    ? await requestPlan(dependencies, receivedRequest, options.signal)
-    : DEFAULT_PLAN;
+  const plan = needsPlan ? await requestPlan(dependencies, receivedRequest, options) : DEFAULT_PLAN;
   const request = plan.isAboutPhoto ? receivedRequest : omitEarlierPhoto(receivedRequest);
   const candidates = needsPlan ? await retrieveCandidates(corpus, request, plan) : firstCandidates;
   const sourcesEvent = createSourcesEvent(candidates);

@@ -3,8 +3,7 @@ import { findNamedRefs } from '@companion/scripture/find-named-refs';
 import { parseQuranRef } from '@companion/scripture/source-ref';
 import type { Candidates, Corpus } from '../../corpus';
 import { ApiError } from '../../http/api-error';
-import type { AnswerDependencies } from './answer-job';
-import { createPlanRequest, DEFAULT_PLAN, type AnswerPlan } from './prompts/plan-request';
+import { DEFAULT_PLAN, type AnswerPlan } from './prompts/plan-request';
 import { mergeShortSurahs } from './short-surahs';
 
 const MAX_PLANNED_QUERY_COUNT = 3;
@@ -50,26 +49,4 @@ export async function readVerseNotes(
       verses.map(async ({ ref }) => [ref, await corpus.readVerseNotes(ref)] as const),
     ),
   );
-}
-
-/** Resolves to DEFAULT_PLAN when the model fails or exceeds `config.planTimeoutMs`. */
-export async function requestPlan(
-  { models, config }: AnswerDependencies,
-  request: ChatRequest,
-  signal: AbortSignal,
-): Promise<AnswerPlan> {
-  // Node 20 can garbage-collect an AbortSignal.timeout that only AbortSignal.any refers to.
-  const timeoutController = new AbortController();
-  const timer = setTimeout(() => {
-    timeoutController.abort();
-  }, config.planTimeoutMs);
-  try {
-    const planSignal = AbortSignal.any([signal, timeoutController.signal]);
-    return await models.chat.generateJson(createPlanRequest(request), planSignal);
-  } catch {
-    signal.throwIfAborted();
-    return DEFAULT_PLAN;
-  } finally {
-    clearTimeout(timer);
-  }
 }

@@ -2,7 +2,7 @@ import type { ChatEvent } from '@companion/contracts/chat';
 import { VerificationError } from '../../grounding/check-claims';
 import { isSafeRefusal } from '../../grounding/exact-checks';
 import { filterVerifiedClaims } from '../../grounding/filter-verified-claims';
-import { ModelRefusalError } from '../../models/chat-model';
+import { ModelRefusalError } from '../../models/model-refusal-error';
 import type { AnswerJob } from './answer-job';
 import { finishIncompleteAnswer, finishVerifiedAnswer, isSupportNeeded } from './finish-answer';
 import { getNotice } from './notices';

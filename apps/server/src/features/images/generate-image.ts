@@ -3,7 +3,7 @@ import type { ImageEvent, ImageRefusalReason, ImageRequest } from '@companion/co
 import sharp from 'sharp';
 import { createEmptyContext } from '../../grounding/claim';
 import { isSafeRefusal } from '../../grounding/exact-checks';
-import { ModelRefusalError } from '../../models/chat-model';
+import { ModelRefusalError } from '../../models/model-refusal-error';
 import { toModelError } from '../../models/openai-client';
 import type { ServerContext } from '../../server-context';
 import { buildImagePrompt } from './build-image-prompt';

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import type { StoreName } from '@companion/contracts/purchases';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { z } from 'zod';
-import { parseVariables, type Environment } from '../../config';
+import { parseVariables, type Environment } from '../../environment';
 import { ApiError } from '../../http/api-error';
 import { createAppStoreVerifier } from './app-store-verifier';
 import { createGooglePlayVerifier } from './google-play-verifier';

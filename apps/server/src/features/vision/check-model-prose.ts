@@ -1,7 +1,8 @@
 import type { ModelIngredient } from '@companion/contracts/vision';
-import { createEmptyContext } from '../../grounding/claim';
+import { createEmptyContext, type Claim } from '../../grounding/claim';
 import { isSafeRefusal } from '../../grounding/exact-checks';
 import { filterVerifiedClaims } from '../../grounding/filter-verified-claims';
+import type { ModelRefusalError } from '../../models/model-refusal-error';
 import type { VisionJob } from './vision-job';
 
 // Only the model's own words are checked. A transcription or translation keeps what the photo says.
@@ -28,6 +29,14 @@ export async function verifyReasons(
 }
 
 /** Returns an empty text, for which the app has its own message, unless `text` may be shown. */
-export function checkRefusal(text: string, { corpus, language }: VisionJob): string {
-  return isSafeRefusal(text, createEmptyContext(language), corpus) ? text : '';
+export async function checkRefusal(
+  { text, source }: ModelRefusalError,
+  job: VisionJob,
+): Promise<string> {
+  const { corpus, language, signal, log } = job;
+  const context = createEmptyContext(language);
+  if (source === 'provider') return isSafeRefusal(text, context, corpus) ? text : '';
+  const claim: Claim = { type: 'sentence', text, sourceIds: [] };
+  const [verifiedClaim] = await filterVerifiedClaims(job, [claim], { context, signal, log });
+  return verifiedClaim?.text ?? '';
 }

@@ -1,5 +1,5 @@
 import type { VisionEvent, VisionRequest } from '@companion/contracts/vision';
-import { ModelRefusalError } from '../../models/chat-model';
+import { ModelRefusalError } from '../../models/model-refusal-error';
 import { checkRefusal, verifyReasons } from './check-model-prose';
 import { formatPhotoContext } from './photo-context';
 import { translatePhoto } from './translate-photo';
@@ -32,6 +32,6 @@ export async function runVisionTask(
     return await TASK_HANDLERS[task](job);
   } catch (error) {
     if (!(error instanceof ModelRefusalError)) throw error;
-    return { event: 'refusal', data: { text: checkRefusal(error.text, job) } };
+    return { event: 'refusal', data: { text: await checkRefusal(error, job) } };
   }
 }

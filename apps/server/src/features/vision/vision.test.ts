@@ -165,13 +165,19 @@ describe('outcomes', () => {
   });
 
   it.each([
-    ['provider', respondWithCompletion('Not this photo.', { isRefusal: true })],
-    ['output schema', respondWithCompletion({ refusal: 'Not this photo.', result: [] })],
+    ['provider', respondWithCompletion('Sawirkan maya.', { isRefusal: true })],
+    ['output schema', respondWithCompletion({ refusal: 'Sawirkan maya.', result: [] })],
   ])('relays a refusal from the %s verbatim', async (_, handler) => {
     expect(await runTask('translate', handler)).toEqual({
       event: 'refusal',
-      data: { text: 'Not this photo.' },
+      data: { text: 'Sawirkan maya.' },
     });
+  });
+
+  it('withholds a refusal from the output schema that fails verification', async () => {
+    const handler = respondWithCompletion({ refusal: 'Prophet: sawirro maya.', result: [] });
+
+    expect(await runTask('translate', handler)).toEqual({ event: 'refusal', data: { text: '' } });
   });
 
   it.each([

@@ -1,3 +1,5 @@
+import { stemWord } from '@companion/knowledge-base/search/stem-word';
+import { isStopWord } from '@companion/knowledge-base/search/stop-words';
 import { splitWords } from '@companion/text/split-words';
 
 /** A few hadith run to several pages, which would crowd a small model's context. */
@@ -6,20 +8,24 @@ const MAX_EXCERPT_WORD_COUNT = 280;
 const OPENING_WORD_COUNT = 30;
 /** About two sentences. */
 const WINDOW_WORD_COUNT = 40;
-/** Words are compared by this many letters, which drops most endings and most stop words. */
-const STEM_LENGTH = 4;
 
 function listStems(text: string): string[] {
   return splitWords(text)
-    .filter((word) => word.length >= STEM_LENGTH)
-    .map((word) => word.slice(0, STEM_LENGTH));
+    .filter((word) => !isStopWord(word, 'en'))
+    .map((word) => stemWord(word, 'en'));
 }
 
 /** The index of the word around which the most terms of `query` occur, rare ones weighing more. */
 function findBestMatchIndex(words: string[], query: string): number {
   const queryStems = new Set(listStems(query));
+  const matchingStemsByWord = new Map(
+    [...new Set(words)].map((word) => [
+      word,
+      listStems(word).filter((stem) => queryStems.has(stem)),
+    ]),
+  );
   const matches = words.flatMap((word, index) =>
-    listStems(word).flatMap((stem) => (queryStems.has(stem) ? { stem, index } : [])),
+    (matchingStemsByWord.get(word) ?? []).map((stem) => ({ stem, index })),
   );
   const matchCounts = new Map<string, number>();
   for (const { stem } of matches) matchCounts.set(stem, (matchCounts.get(stem) ?? 0) + 1);
