@@ -1,4 +1,5 @@
 import path from 'node:path';
+import pLimit from 'p-limit';
 import { computeSha256, type ManifestEntry } from '../../apps/server/src/corpus/corpus-manifest';
 import { writeFileAtomically } from '../atomic-file';
 
@@ -69,21 +70,25 @@ export async function downloadCorpus(
   corpusDirectory: string,
   options: DownloadOptions,
 ): Promise<string[]> {
-  const queue = [...entries];
+  const limitConcurrency = pLimit(CONCURRENT_DOWNLOAD_COUNT);
   const failures: string[] = [];
+  let isCancelled = false;
+  let skippedCount = 0;
 
-  async function drainQueue(): Promise<void> {
-    for (let entry = queue.shift(); entry; entry = queue.shift()) {
-      try {
-        await downloadFile(entry, corpusDirectory, options);
-      } catch (error) {
-        failures.push(`${entry.path}: ${describeError(error)}`);
-        const cancelledCount = error instanceof ResponseError ? 0 : queue.splice(0).length;
-        if (cancelledCount > 0) failures.push(`${cancelledCount} more files were not attempted`);
-      }
+  async function attemptDownload(entry: ManifestEntry): Promise<void> {
+    if (isCancelled) {
+      skippedCount += 1;
+      return;
+    }
+    try {
+      await downloadFile(entry, corpusDirectory, options);
+    } catch (error) {
+      failures.push(`${entry.path}: ${describeError(error)}`);
+      if (!(error instanceof ResponseError)) isCancelled = true;
     }
   }
 
-  await Promise.all(Array.from({ length: CONCURRENT_DOWNLOAD_COUNT }, drainQueue));
+  await Promise.all(entries.map((entry) => limitConcurrency(attemptDownload, entry)));
+  if (skippedCount > 0) failures.push(`${skippedCount} more files were not attempted`);
   return failures;
 }
