@@ -80,6 +80,19 @@ it('cancels all notifications only after a running schedule has ended', async ()
   );
 });
 
+it('reports a tap on a later notification with the same ID', async () => {
+  const listener = jest.fn();
+  createNotifications().subscribeToTaps(listener);
+
+  for (const time of ['2099-01-07T14:00Z', '2099-01-19T14:00Z']) {
+    await emitBackgroundEvent(EventType.PRESS, {
+      notification: { id: 'renewal', data: { route: '/', time } },
+    });
+  }
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 it("lists the platform's own obstacles", async () => {
   notifee.getNotificationSettings.mockResolvedValue({
     authorizationStatus: AuthorizationStatus.AUTHORIZED,

@@ -19,7 +19,7 @@ export function listenToNotificationEvents(): NotificationEvents {
   let taskHandlers: NotificationTaskHandler[] = [];
   let tapListener: ((route: string) => void) | undefined;
   let undeliveredRoute: string | undefined;
-  let lastTappedId: string | undefined;
+  const handledTapKeys = new Set<string>();
 
   async function runTask(task: NotificationTask): Promise<void> {
     await taskHandlers.at(-1)?.(task).catch(console.warn);
@@ -33,9 +33,11 @@ export function listenToNotificationEvents(): NotificationEvents {
 
   /** A tap that launches the app arrives both as an event and as the initial notification. */
   function handleTap(notification: Notification | undefined): void {
-    const route = notification?.data?.route;
-    if (typeof route !== 'string' || notification?.id === lastTappedId) return;
-    lastTappedId = notification?.id;
+    const { route, time } = notification?.data ?? {};
+    // The test and the renewal notification reuse their IDs.
+    const tapKey = JSON.stringify([notification?.id, time]);
+    if (typeof route !== 'string' || handledTapKeys.has(tapKey)) return;
+    handledTapKeys.add(tapKey);
     undeliveredRoute = route;
     deliverRoute();
   }

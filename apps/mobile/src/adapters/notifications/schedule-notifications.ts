@@ -24,7 +24,7 @@ const IOS_SOUND_OPTIONS: Record<NotificationSound, { sound?: string }> = {
 
 /** The library rejects an option whose value is undefined, so unused options are omitted. */
 function toLibraryNotification(
-  { id, title, body, sound, route, hasPrayedAction }: ScheduledNotification,
+  { id, time, title, body, sound, route, hasPrayedAction }: ScheduledNotification,
   labels: NotificationLabels,
 ): Notification {
   const prayedAction = { title: labels.prayedAction, pressAction: { id: PRAYED_ACTION_ID } };
@@ -32,7 +32,7 @@ function toLibraryNotification(
     id,
     title,
     body,
-    data: { route },
+    data: { route, time: time.toISOString() },
     android: {
       channelId: CHANNELS[sound].id,
       smallIcon: ANDROID_ICON_NAME,
