@@ -73,9 +73,15 @@ export function VerseActions({
           label={t('common:copy')}
           onPress={verse && (() => copyVerse(verse.plainText))}
         />
-        <ActionButton icon={Share2} label={t('common:share')} onPress={onShare} />
         {!isChildMode && (
-          <ActionButton icon={MessageCircle} label={t('common:tabs.ask')} onPress={askAboutVerse} />
+          <>
+            <ActionButton icon={Share2} label={t('common:share')} onPress={onShare} />
+            <ActionButton
+              icon={MessageCircle}
+              label={t('common:tabs.ask')}
+              onPress={askAboutVerse}
+            />
+          </>
         )}
       </Row>
     </Card>
