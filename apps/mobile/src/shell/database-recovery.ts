@@ -12,7 +12,7 @@ import { openDatabase } from './open-database';
 export type RecoveryChoice = 'restore_backup' | 'start_afresh';
 
 /** No backup holds the gems, so they are copied whenever the corruption has spared their table. */
-async function salvageWallet(dependencies: Dependencies): Promise<Wallet> {
+async function readWalletFromCorruptDatabase(dependencies: Dependencies): Promise<Wallet> {
   const database = await createDatabase(dependencies, [walletCollection]);
   try {
     return walletSchema.parse(await createWalletRepository(database).getWallet());
@@ -26,7 +26,7 @@ export async function replaceCorruptDatabase(
   dependencies: Dependencies,
   choice: RecoveryChoice,
 ): Promise<void> {
-  const wallet = await salvageWallet(dependencies).catch(() => undefined);
+  const wallet = await readWalletFromCorruptDatabase(dependencies).catch(() => undefined);
   await dependencies.databaseStorage.quarantineFiles();
 
   const database = await openDatabase(dependencies);

@@ -31,14 +31,14 @@ function startScheduling(
   dependencies: Dependencies,
 ): () => void {
   /** Saving a new position changes a setting, which reschedules. */
-  async function correctForTravel(): Promise<void> {
+  async function refreshReminderPosition(): Promise<void> {
     if (await readSetting(database, remindersEnabledSetting)) {
       await refreshSavedPosition(database, dependencies.location);
     }
   }
 
   function refreshReminders(): void {
-    Promise.all([scheduler.recreateSchedule(), correctForTravel()]).catch(console.warn);
+    Promise.all([scheduler.recreateSchedule(), refreshReminderPosition()]).catch(console.warn);
   }
 
   const recordChanges = getCollection(database, recordCollection).$.pipe(
@@ -52,7 +52,7 @@ function startScheduling(
   });
   const unsubscribeFromPermission =
     dependencies.notifications.subscribeToPermissionResults(refreshReminders);
-  correctForTravel().catch(console.warn);
+  refreshReminderPosition().catch(console.warn);
 
   return () => {
     changeSubscription.unsubscribe();

@@ -10,10 +10,10 @@ export const ConversationSupportCard = memo(function ConversationSupportCard({
 }: {
   messages: Message[];
 }): ReactNode {
-  const lastTurnInNeed = groupIntoTurns(messages)
+  const lastSupportTurn = groupIntoTurns(messages)
     .filter(({ question, replies }) =>
       (question ? [question, ...replies] : replies).some(isSupportNeeded),
     )
     .at(-1);
-  return lastTurnInNeed && <SupportCard isPinned triggerId={lastTurnInNeed.id} />;
+  return lastSupportTurn && <SupportCard isPinned triggerId={lastSupportTurn.id} />;
 });

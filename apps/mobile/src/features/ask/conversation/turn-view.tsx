@@ -26,7 +26,7 @@ function RequestStatus({ question, isAnsweredByCard }: RequestStatusProps): Reac
   const { t } = useTranslation(['ask/conversation', 'common']);
   const { requestAnswer } = useQuestionActions();
   const request = useAnswerRequests().requests[question.conversationId];
-  const askAgain = (): void => requestAnswer(question.conversationId, question.id);
+  const requestReply = (): void => requestAnswer(question.conversationId, question.id);
 
   if (request?.questionId === question.id) {
     if (request.status === 'pending') return <AnswerProgress {...request.partialAnswer} />;
@@ -36,15 +36,19 @@ function RequestStatus({ question, isAnsweredByCard }: RequestStatusProps): Reac
           variant="secondary"
           icon={MessageCircle}
           label={t('talkToCompanion')}
-          onPress={askAgain}
+          onPress={requestReply}
         />
       );
     }
     return (
-      <RequestErrorNotice code={request.code} retryTime={request.retryTime} onRetry={askAgain} />
+      <RequestErrorNotice
+        code={request.code}
+        retryTime={request.retryTime}
+        onRetry={requestReply}
+      />
     );
   }
-  const buttonProps = { isDisabled: request?.status === 'pending', onPress: askAgain };
+  const buttonProps = { isDisabled: request?.status === 'pending', onPress: requestReply };
   return isAnsweredByCard ? (
     <Button variant="secondary" icon={MessageCircle} label={t('askCompanion')} {...buttonProps} />
   ) : (

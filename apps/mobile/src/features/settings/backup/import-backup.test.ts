@@ -50,7 +50,7 @@ async function listAllDocuments(database, excludedNames = []) {
 }
 
 /** An archive with correct checksums, a valid first batch, and then `entries`. */
-function craftArchive(entries, formatVersion = 1) {
+function buildArchive(entries, formatVersion = 1) {
   return captureArchive(async (file) => {
     const writer = createArchiveWriter(file, nodeCryptography);
     await writer.addJson(HEADER_ENTRY_NAME, { formatVersion });
@@ -64,12 +64,12 @@ function craftArchive(entries, formatVersion = 1) {
   });
 }
 
-function craftBatch(name, documents, version = 0) {
-  return craftArchive({ 'collections/second.json': { name, version, documents } });
+function buildBatch(name, documents, version = 0) {
+  return buildArchive({ 'collections/second.json': { name, version, documents } });
 }
 
-function craftCounter(changes) {
-  return craftBatch('records', [
+function buildCounter(changes) {
+  return buildBatch('records', [
     {
       id: 'counter:a',
       kind: 'counter',
@@ -171,35 +171,35 @@ describe('an invalid archive', () => {
     [
       'an entry that leaves the file store',
       'damaged',
-      () => craftArchive({ 'files/../SQLite/a.jpg': 0 }),
+      () => buildArchive({ 'files/../SQLite/a.jpg': 0 }),
     ],
-    ['an absolute entry', 'damaged', () => craftArchive({ '/data/a.jpg': 0 })],
+    ['an absolute entry', 'damaged', () => buildArchive({ '/data/a.jpg': 0 })],
     [
       'a document whose path leaves the file store',
       'damaged',
-      () => craftBatch('generated_images', [{ ...IMAGE, filePath: '../install-id' }]),
+      () => buildBatch('generated_images', [{ ...IMAGE, filePath: '../install-id' }]),
     ],
     [
       'a document whose ID leaves the file store',
       'damaged',
-      () => craftBatch('generated_images', [{ ...IMAGE, id: '../../a' }]),
+      () => buildBatch('generated_images', [{ ...IMAGE, id: '../../a' }]),
     ],
     [
       'an invalid document',
       'damaged',
-      () => craftBatch('generated_images', [{ ...IMAGE, prompt: 1 }]),
+      () => buildBatch('generated_images', [{ ...IMAGE, prompt: 1 }]),
     ],
     [
       'a setting that is not JSON',
       'damaged',
-      () => craftBatch('settings', [{ key: 'language', json: '{' }]),
+      () => buildBatch('settings', [{ key: 'language', json: '{' }]),
     ],
-    ['an invalid record', 'damaged', () => craftCounter({ value: 'many' })],
-    ['a later format', 'newer_version', () => craftArchive({}, 2)],
-    ['a later collection version', 'newer_version', () => craftBatch('scans', [], 99)],
-    ['a later record version', 'newer_version', () => craftCounter({ version: 1 })],
-    ['an unknown record kind', 'newer_version', () => craftCounter({ kind: 'addedLater' })],
-    ['a wallet', 'newer_version', () => craftBatch('wallet', [{ id: 'wallet', gems: 999 }])],
+    ['an invalid record', 'damaged', () => buildCounter({ value: 'many' })],
+    ['a later format', 'newer_version', () => buildArchive({}, 2)],
+    ['a later collection version', 'newer_version', () => buildBatch('scans', [], 99)],
+    ['a later record version', 'newer_version', () => buildCounter({ version: 1 })],
+    ['an unknown record kind', 'newer_version', () => buildCounter({ kind: 'addedLater' })],
+    ['a wallet', 'newer_version', () => buildBatch('wallet', [{ id: 'wallet', gems: 999 }])],
   ])('with %s is rejected as %s and changes nothing', async (_case, code, createBytes) => {
     const { database, files, importBytes } = await createPhone();
 
@@ -257,7 +257,7 @@ describe('an older archive', () => {
     };
     const { database, importBytes } = await createPhone([kind]);
 
-    await importBytes(await craftCounter());
+    await importBytes(await buildCounter());
 
     expect(await listDocuments(database, 'records')).toMatchObject([
       { version: 1, value: { count: 1 } },
@@ -269,7 +269,7 @@ describe('an older archive', () => {
       { name: 'completedSurah', schema: z.object({}) },
     ]);
 
-    await importBytes(await craftBatch('surahProgress', [{ id: '1', completedAt: TIMESTAMP }]));
+    await importBytes(await buildBatch('surahProgress', [{ id: '1', completedAt: TIMESTAMP }]));
 
     expect(await listDocuments(database, 'records')).toMatchObject([{ id: 'completedSurah:1' }]);
   });
@@ -286,7 +286,7 @@ describe('merging', () => {
     const store = createRecordStore(database, counterKind);
     await store.saveRecord('a', 5);
 
-    await importBytes(await craftCounter({ updatedAt }));
+    await importBytes(await buildCounter({ updatedAt }));
 
     expect(await store.findRecord('a')).toMatchObject({ value: expectedValue });
   });
@@ -295,7 +295,7 @@ describe('merging', () => {
     const { database, importBytes } = await createPhone();
     await database.settings.insert({ key: 'theme', json: '"sand"' });
 
-    await importBytes(await craftArchive({}));
+    await importBytes(await buildArchive({}));
 
     expect(await listDocuments(database, 'settings')).toEqual([{ key: 'theme', json: '"sand"' }]);
   });
@@ -305,7 +305,7 @@ describe('merging', () => {
     const keys = ['consentedProvider', 'device.parentGate', 'device.childMode'];
 
     await importBytes(
-      await craftBatch(
+      await buildBatch(
         'settings',
         keys.map((key) => ({ key, json: 'true' })),
       ),

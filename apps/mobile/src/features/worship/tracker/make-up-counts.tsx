@@ -1,5 +1,4 @@
 import { PRAYER_NAMES } from '@companion/prayer/prayer-names';
-import { convertLocalDigits } from '@companion/text/local-digits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecord, useRecordStore } from '../../../database/records';
@@ -16,15 +15,8 @@ import {
   useFailureToast,
 } from '../../../ui';
 import { translateTimeName } from '../prayer-times';
+import { parseMakeUpCount } from './parse-make-up-count';
 import { makeUpCountKind, MAX_MAKE_UP_COUNT } from './record-kinds';
-
-const GROUP_SEPARATOR_PATTERN = /[\s,٬.](?=\d{3}$)/;
-
-/** Accepts local digits and a thousands separator. Returns undefined for anything else. */
-export function parseMakeUpCount(text: string): number | undefined {
-  const digits = convertLocalDigits(text).trim().replace(GROUP_SEPARATOR_PATTERN, '');
-  return /^\d+$/.test(digits) && Number(digits) <= MAX_MAKE_UP_COUNT ? Number(digits) : undefined;
-}
 
 interface CountSheetProps {
   title: string;

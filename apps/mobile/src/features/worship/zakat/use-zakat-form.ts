@@ -15,7 +15,12 @@ import {
 } from '../../../services/calculators';
 import { useSetting } from '../../../services/preferences';
 import { zakatCalculationKind } from './record-kinds';
-import { findPriceTimestamp, rememberPrices, restorePrices, type ZakatDraft } from './zakat-draft';
+import {
+  findPriceTimestamp,
+  createSavedPrices,
+  restorePrices,
+  type ZakatDraft,
+} from './zakat-draft';
 import { metalPricesSetting } from './zakat-settings';
 
 export interface ZakatForm {
@@ -39,11 +44,11 @@ export function useZakatForm(): ZakatForm {
   const [id] = useState(() => cryptography.createUuid());
   const [currency, setCurrency] = useCurrency(template?.currency);
   const [pricesByCurrency, setPricesByCurrency] = useSetting(metalPricesSetting);
-  const rememberedPrices = pricesByCurrency[currency];
+  const savedPrices = pricesByCurrency[currency];
   const [initialDraft] = useState<ZakatDraft>(() => ({
     amounts: template?.input.amounts ?? EMPTY_AMOUNTS,
     holdings: template?.input.holdings.map((holding, key) => ({ ...holding, key })) ?? [],
-    ...restorePrices(currency, rememberedPrices),
+    ...restorePrices(currency, savedPrices),
   }));
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -64,7 +69,7 @@ export function useZakatForm(): ZakatForm {
     const calculatedAt = new Date().toISOString();
     setPricesByCurrency({
       ...pricesByCurrency,
-      [currency]: rememberPrices(input, rememberedPrices, calculatedAt),
+      [currency]: createSavedPrices(input, savedPrices, calculatedAt),
     });
     router.push({
       pathname: '/zakat/result',
@@ -82,7 +87,7 @@ export function useZakatForm(): ZakatForm {
     metalsWithoutPrice: METALS.filter(
       (metal) => isPriceRequired(metal, draft) && draft.prices[metal] === '0',
     ),
-    getPriceTimestamp: (metal) => findPriceTimestamp(metal, draft, rememberedPrices),
+    getPriceTimestamp: (metal) => findPriceTimestamp(metal, draft, savedPrices),
     changeCurrency,
     updateDraft,
     submitForm,

@@ -1,7 +1,7 @@
 import type { Metal, WeightUnit } from '@companion/calculators/zakat/metals';
 import type { AmountName, Holding, ZakatInput } from '@companion/calculators/zakat/zakat-input';
 import type { AmountDraft } from '../../../services/calculators';
-import type { RememberedPrices } from './zakat-settings';
+import type { SavedPrices } from './zakat-settings';
 
 export interface HoldingDraft extends Omit<Holding, 'weight' | 'hallmark'> {
   key: number;
@@ -23,40 +23,37 @@ export interface ZakatDraft extends PricesDraft {
 
 const LOCAL_UNIT_BY_CURRENCY: Record<string, WeightUnit> = { PKR: 'tola', BDT: 'bhori' };
 
-export function restorePrices(
-  currency: string,
-  remembered: RememberedPrices | undefined,
-): PricesDraft {
+export function restorePrices(currency: string, savedPrices: SavedPrices | undefined): PricesDraft {
   return {
     prices: {
-      gold: remembered?.metals.gold.price ?? '0',
-      silver: remembered?.metals.silver.price ?? '0',
+      gold: savedPrices?.metals.gold.price ?? '0',
+      silver: savedPrices?.metals.silver.price ?? '0',
     },
-    priceUnit: remembered?.unit ?? LOCAL_UNIT_BY_CURRENCY[currency] ?? 'gram',
-    nisabMetal: remembered?.nisabMetal ?? 'silver',
+    priceUnit: savedPrices?.unit ?? LOCAL_UNIT_BY_CURRENCY[currency] ?? 'gram',
+    nisabMetal: savedPrices?.nisabMetal ?? 'silver',
   };
 }
 
-/** Returns undefined unless the draft still has the remembered price of `metal`. */
+/** Returns undefined unless the draft still has the saved price of `metal`. */
 export function findPriceTimestamp(
   metal: Metal,
   draft: PricesDraft,
-  remembered: RememberedPrices | undefined,
+  savedPrices: SavedPrices | undefined,
 ): string | undefined {
-  if (remembered?.unit !== draft.priceUnit) return undefined;
-  const { price, enteredAt } = remembered.metals[metal];
+  if (savedPrices?.unit !== draft.priceUnit) return undefined;
+  const { price, enteredAt } = savedPrices.metals[metal];
   return price !== '0' && price === draft.prices[metal] ? enteredAt : undefined;
 }
 
 /** An unchanged price keeps its date, so that an old one does not look current. */
-export function rememberPrices(
+export function createSavedPrices(
   input: ZakatInput,
-  remembered: RememberedPrices | undefined,
+  savedPrices: SavedPrices | undefined,
   timestamp: string,
-): RememberedPrices {
-  const createEntry = (metal: Metal): RememberedPrices['metals'][Metal] => ({
+): SavedPrices {
+  const createEntry = (metal: Metal): SavedPrices['metals'][Metal] => ({
     price: input.prices[metal],
-    enteredAt: findPriceTimestamp(metal, input, remembered) ?? timestamp,
+    enteredAt: findPriceTimestamp(metal, input, savedPrices) ?? timestamp,
   });
   return {
     unit: input.priceUnit,

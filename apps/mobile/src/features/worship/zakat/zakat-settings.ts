@@ -4,17 +4,17 @@ import { METALS, WEIGHT_UNITS } from '@companion/calculators/zakat/metals';
 import { z } from 'zod';
 import { defineSetting } from '../../../services/preferences';
 
-const rememberedPricesSchema = z.object({
+const savedPricesSchema = z.object({
   unit: z.enum(WEIGHT_UNITS),
   nisabMetal: z.enum(METALS),
   metals: z.record(z.enum(METALS), z.object({ price: decimalSchema, enteredAt: z.iso.datetime() })),
 });
-export type RememberedPrices = z.infer<typeof rememberedPricesSchema>;
+export type SavedPrices = z.infer<typeof savedPricesSchema>;
 
 /** By currency. */
 export const metalPricesSetting = defineSetting(
   'zakat.metalPrices',
-  z.record(currencySchema, rememberedPricesSchema),
+  z.record(currencySchema, savedPricesSchema),
   {},
 );
 

@@ -1,13 +1,11 @@
 import { LANGUAGES } from '@companion/contracts/language';
 import { MUSHAF_SCRIPTS } from '@companion/scripture/mushaf-format';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../../i18n/language-context';
 import { LANGUAGE_NAMES } from '../../../../i18n/languages';
 import { useSetting } from '../../../../services/preferences';
-import { Chip, Column, IconButton, OptionList, Row, Sheet, Text } from '../../../../ui';
+import { Chip, Column, ListGroup, OptionList, Row, Sheet, StepperRow, Text } from '../../../../ui';
 import {
   mushafScriptSetting,
   secondTranslationSetting,
@@ -32,30 +30,21 @@ function TextSizeStepper(): ReactNode {
   const { t } = useTranslation('worship/quran');
   const language = useLanguage();
   const [sizePercent, setSizePercent] = useSetting(textSizeSetting);
-  const { min, max, step } = TEXT_SIZE_PERCENT;
   return (
-    <Row>
-      <Column fills>
+    <ListGroup>
+      <StepperRow
+        {...TEXT_SIZE_PERCENT}
+        value={sizePercent}
+        decreaseLabel={t('reader.smaller')}
+        increaseLabel={t('reader.larger')}
+        onChange={setSizePercent}
+      >
         <Text variant="label">{t('reader.textSize')}</Text>
-      </Column>
-      <IconButton
-        variant="secondary"
-        icon={Minus}
-        label={t('reader.smaller')}
-        isDisabled={sizePercent <= min}
-        onPress={() => setSizePercent(sizePercent - step)}
-      />
-      <Text variant="label">
-        {(sizePercent / 100).toLocaleString(language, { style: 'percent' })}
-      </Text>
-      <IconButton
-        variant="secondary"
-        icon={Plus}
-        label={t('reader.larger')}
-        isDisabled={sizePercent >= max}
-        onPress={() => setSizePercent(sizePercent + step)}
-      />
-    </Row>
+        <Text variant="caption" color="textMuted">
+          {(sizePercent / 100).toLocaleString(language, { style: 'percent' })}
+        </Text>
+      </StepperRow>
+    </ListGroup>
   );
 }
 

@@ -42,7 +42,7 @@ export function Reader({
   const playFromVerse = usePlayFromVerse();
   const [wordMask, setAreWordsHidden] = useWordMask();
   const [verseId, setVerseId] = useFollowedVerseId(initialVerseId, recitedPosition.verseId);
-  const [soughtVerseId, setSoughtVerseId] = useState(isLookup ? initialVerseId : undefined);
+  const [jumpVerseId, setJumpVerseId] = useState(isLookup ? initialVerseId : undefined);
   const [selectedVerseId, setSelectedVerseId] = useState<number>();
   const [openSheet, setOpenSheet] = useState<'goToVerse' | 'display' | 'listen'>();
   const savePosition = usePositionSaver(verseId, onSavePosition);
@@ -58,7 +58,7 @@ export function Reader({
   function goToVerse(verseNumber: number): void {
     const targetVerseId = getVerseId({ surahNumber: surah.number, verseNumber });
     setOpenSheet(undefined);
-    setSoughtVerseId(targetVerseId);
+    setJumpVerseId(targetVerseId);
     setVerseId(targetVerseId);
   }
 
@@ -78,7 +78,7 @@ export function Reader({
   const viewProps: ReaderViewProps = {
     verseId,
     onVerseIdChange: setVerseId,
-    highlightedVerseId: selectedVerseId ?? recitedPosition.verseId ?? soughtVerseId,
+    highlightedVerseId: selectedVerseId ?? recitedPosition.verseId ?? jumpVerseId,
     highlightedWordIndex: selectedVerseId === undefined ? recitedPosition.wordIndex : undefined,
     wordMask,
     bookmarkedRefs,
@@ -109,7 +109,7 @@ export function Reader({
         <MushafView {...viewProps} />
       ) : (
         <VerseView
-          key={soughtVerseId}
+          key={jumpVerseId}
           {...viewProps}
           hasTranslation={viewSelection.view === 'translation'}
           onSurahComplete={savePosition}

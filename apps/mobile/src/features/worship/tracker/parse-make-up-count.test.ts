@@ -1,4 +1,4 @@
-import { parseMakeUpCount } from './make-up-counts';
+import { parseMakeUpCount } from './parse-make-up-count';
 
 it.each(['1825', ' 1,825 ', '1 825', '১৮২৫', '۱۸۲۵'])('reads "%s" as 1825', (text) => {
   expect(parseMakeUpCount(text)).toBe(1825);
