@@ -1,6 +1,5 @@
-import { isNumber } from '@companion/text/split-words';
-import MiniSearch, { type SearchResult } from 'minisearch';
-import { MINI_SEARCH_OPTIONS, type TopicIndex } from './topic-index';
+import { createTermLookup } from './term-lookup';
+import { computeTermShares, type IndexedTerm, type TopicIndex } from './topic-index';
 
 export interface RankingQuery {
   terms: string[];
@@ -27,136 +26,171 @@ export interface RankedTopic {
   omittedTermShare: number;
   /** How many of the query's terms occur nowhere in the topic. */
   missingTermCount: number;
+  /**
+   * The greatest salience of a query term that the topic has only in its answer. In "Can I eat a
+   * cat?", "eat" is what is asked, and the topic on a cat's purity only mentions it.
+   */
+  answerTermSalience: number;
   /** The sum of the weights of the query's terms. It is low for a vague query. */
   queryWeight: number;
 }
 
 export type TopicRanker = (query: RankingQuery) => RankedTopic[];
 
-type VariantComparison = Pick<RankedTopic, 'similarity' | 'variantCoverage' | 'omittedTermShare'>;
+interface VariantComparison extends Pick<RankedTopic, 'similarity' | 'variantCoverage'> {
+  terms: string[];
+}
 
-interface TermLookup {
+interface QueryTerm {
+  matches: IndexedTerm[];
   weight: number;
-  hitsByTopic: Map<string, SearchResult>;
+  salience: number;
+  /** Multiplies the BM25 scores of `matches`. */
+  scoreFactor: number;
+}
+
+interface Candidate {
+  topicIndex: number;
+  bm25Score: number;
 }
 
 // To measure a change to these, run `npm run evaluate -- topics`.
-const SCORE_WEIGHTS = { bm25: 0.4, coverage: 0.3, similarity: 0.3 };
-const BM25_PARAMETERS = { k: 2.5, b: 0.5, d: 0 };
-const QUESTION_FIELD_BOOST = 2;
-const BODY_TERM_CREDIT = 0.5;
+const SCORE_WEIGHTS = { bm25: 0.3, coverage: 0.4, centroidSimilarity: 0.3 };
+const ANSWER_TERM_CREDIT = 0.5;
 const CONTEXT_TERM_FACTOR = 0.5;
-const MIN_FUZZY_TERM_LENGTH = 5;
+const INEXACT_MATCH_FACTOR = 0.4;
 
 /** Bounds the time that a long question takes. */
-const MAX_TERM_COUNT = 40;
+const MAX_TERM_COUNT = 60;
 const CANDIDATE_COUNT = 30;
 
 function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-function sumWeights(lookups: TermLookup[]): number {
-  return sumValues(lookups.map(({ weight }) => weight));
-}
-
-/** 1 for a term of the topic's questions, less for one that only its answer uses. */
-function getFieldCredit(hit: SearchResult | undefined): number {
-  if (!hit) return 0;
-  return Object.values(hit.match).flat().includes('questions') ? 1 : BODY_TERM_CREDIT;
-}
-
-function computeCoverage(lookups: TermLookup[], topicId: string): number {
-  if (lookups.length === 0) return 0;
-  const coveredWeights = lookups.map(
-    ({ weight, hitsByTopic }) => weight * getFieldCredit(hitsByTopic.get(topicId)),
-  );
-  return sumValues(coveredWeights) / sumWeights(lookups);
+function sumWeights(queryTerms: QueryTerm[]): number {
+  return sumValues(queryTerms.map(({ weight }) => weight));
 }
 
 /** The topics with the highest BM25 scores, best first. */
-function selectCandidates(lookups: TermLookup[]): [topicId: string, bm25Score: number][] {
-  const scores = new Map<string, number>();
-  for (const { hitsByTopic } of lookups) {
-    hitsByTopic.forEach(({ score }, id) => scores.set(id, (scores.get(id) ?? 0) + score));
+function selectCandidates(queryTerms: QueryTerm[]): Candidate[] {
+  const totals = new Map<number, number>();
+  for (const { matches, scoreFactor } of queryTerms) {
+    for (const { topicIndexes, scores } of matches) {
+      topicIndexes.forEach((topicIndex, index) => {
+        totals.set(topicIndex, (totals.get(topicIndex) ?? 0) + scoreFactor * (scores[index] ?? 0));
+      });
+    }
   }
-  return [...scores].sort(([, left], [, right]) => right - left).slice(0, CANDIDATE_COUNT);
+  return [...totals]
+    .map(([topicIndex, bm25Score]) => ({ topicIndex, bm25Score }))
+    .sort((left, right) => right.bm25Score - left.bm25Score)
+    .slice(0, CANDIDATE_COUNT);
+}
+
+function getTermShare({ matches }: QueryTerm, termShares: Map<string, number>): number {
+  return Math.max(0, ...matches.map(({ term }) => termShares.get(term) ?? 0));
+}
+
+/** The cosine similarity of the query and the mean of a topic's questions. */
+function computeCentroidSimilarity(
+  queryTerms: QueryTerm[],
+  termShares: Map<string, number>,
+): number {
+  const dotProduct = sumValues(queryTerms.map((queryTerm) => getTermShare(queryTerm, termShares)));
+  return dotProduct / (Math.hypot(...termShares.values()) * Math.sqrt(queryTerms.length));
 }
 
 export function createTopicRanker(index: TopicIndex): TopicRanker {
-  const miniSearch = MiniSearch.loadJS(index.miniSearch, MINI_SEARCH_OPTIONS);
-  const termWeights = new Map(index.termWeights);
-  const unknownTermWeight = Math.log(1 + miniSearch.documentCount);
+  const lookUpTerm = createTermLookup(index.terms);
+  const termWeights = new Map(index.terms.map(({ term, weight }) => [term, weight]));
+  const unknownTermWeight = Math.log(1 + index.topics.length);
   const getWeight = (term: string): number => termWeights.get(term) ?? unknownTermWeight;
 
-  /** A term that no topic has may be a typo, unless it is short or a number. */
-  function lookUpTerm(term: string, { isPrefix = false, factor = 1 }): TermLookup {
-    const isUnknown = !termWeights.has(term) && !isNumber(term);
-    const hits = miniSearch.search(term, {
-      boost: { questions: QUESTION_FIELD_BOOST },
-      boostTerm: () => factor,
-      bm25: BM25_PARAMETERS,
-      prefix: isUnknown && isPrefix,
-      fuzzy: isUnknown && term.length >= MIN_FUZZY_TERM_LENGTH && 1,
-      // A typo rarely changes the first letter, whereas another word often differs only there.
-      filter: ({ terms }) => terms.some((match) => match[0] === term[0]),
-    });
+  function createQueryTerm(term: string, { isPrefix = false, factor = 1 }): QueryTerm {
+    const matches = lookUpTerm(term, isPrefix);
     return {
-      weight: factor * getWeight(hits[0]?.terms[0] ?? term),
-      hitsByTopic: new Map(hits.map((hit) => [hit.id as string, hit])),
+      matches,
+      weight: factor * (matches[0]?.weight ?? unknownTermWeight),
+      salience: matches[0]?.salience ?? 0,
+      scoreFactor: factor * (termWeights.has(term) ? 1 : INEXACT_MATCH_FACTOR),
     };
   }
 
-  function compareVariants(lookups: TermLookup[], topicId: string): VariantComparison {
-    const variants = (index.variantsByTopic[topicId] ?? []).map((variant) => variant.split(' '));
-    const queryWeight = sumWeights(lookups);
-    const hits = lookups.flatMap(({ weight, hitsByTopic }) => {
-      const hit = hitsByTopic.get(topicId);
-      return hit ? { weight, matchedTerms: hit.terms } : [];
-    });
-    let closest = { similarity: 0, variantCoverage: 0, terms: [] as string[] };
+  function findClosestVariant(
+    variants: string[][],
+    questionTerms: QueryTerm[],
+    queryWeight: number,
+  ): VariantComparison {
+    let closest: VariantComparison = { similarity: 0, variantCoverage: 0, terms: [] };
     for (const terms of variants) {
       const sharedWeight = sumValues(
-        hits.map(({ weight, matchedTerms }) => {
-          const sharedTerm = matchedTerms.find((term) => terms.includes(term));
-          return sharedTerm ? Math.min(weight, getWeight(sharedTerm)) : 0;
-        }),
+        questionTerms.map(({ weight, matches }) =>
+          Math.min(weight, matches.find(({ term }) => terms.includes(term))?.weight ?? 0),
+        ),
       );
       const variantCoverage = sharedWeight / sumValues(terms.map(getWeight));
       const similarity = Math.sqrt((variantCoverage * sharedWeight) / queryWeight);
       if (similarity > closest.similarity) closest = { similarity, variantCoverage, terms };
     }
+    return closest;
+  }
 
-    const { terms, ...comparison } = closest;
-    const omittedTermCounts = terms
-      .filter((term) => !hits.some(({ matchedTerms }) => matchedTerms.includes(term)))
-      .map((term) => variants.filter((variant) => variant.includes(term)).length);
-    return { ...comparison, omittedTermShare: Math.max(0, ...omittedTermCounts) / variants.length };
+  /** `relativeBm25Score` is 1 for the best candidate. */
+  function scoreTopic(
+    topicIndex: number,
+    queryTerms: QueryTerm[],
+    relativeBm25Score: number,
+  ): RankedTopic {
+    const topic = index.topics[topicIndex];
+    if (!topic) throw new RangeError(`topicIndex ${topicIndex} is outside index.topics`);
+    const variants = topic.variants.map((variant) => variant.split(' '));
+    const termShares = computeTermShares(variants);
+
+    const foundTerms = queryTerms.filter(({ matches }) =>
+      matches.some(({ topicIndexes }) => topicIndexes.includes(topicIndex)),
+    );
+    const questionTerms = foundTerms.filter((term) => getTermShare(term, termShares) > 0);
+    const answerTerms = foundTerms.filter((term) => !questionTerms.includes(term));
+    const queryWeight = sumWeights(queryTerms);
+    const queryCoverage =
+      (sumWeights(questionTerms) + ANSWER_TERM_CREDIT * sumWeights(answerTerms)) / queryWeight;
+
+    const closestVariant = findClosestVariant(variants, questionTerms, queryWeight);
+    const omittedTerms = closestVariant.terms.filter(
+      (term) => !questionTerms.some(({ matches }) => matches.some((match) => match.term === term)),
+    );
+    return {
+      topicId: topic.id,
+      score:
+        SCORE_WEIGHTS.bm25 * relativeBm25Score +
+        SCORE_WEIGHTS.coverage * queryCoverage +
+        SCORE_WEIGHTS.centroidSimilarity * computeCentroidSimilarity(queryTerms, termShares),
+      queryCoverage,
+      similarity: closestVariant.similarity,
+      variantCoverage: closestVariant.variantCoverage,
+      omittedTermShare: Math.max(0, ...omittedTerms.map((term) => termShares.get(term) ?? 0)),
+      missingTermCount: queryTerms.length - foundTerms.length,
+      answerTermSalience: Math.max(0, ...answerTerms.map(({ salience }) => salience)),
+      queryWeight,
+    };
   }
 
   return ({ terms, contextTerms = [], isPartial = false }) => {
-    const lookups = [...new Set([...terms, ...contextTerms])].slice(0, MAX_TERM_COUNT).map((term) =>
-      lookUpTerm(term, {
-        isPrefix: isPartial && term === terms.at(-1),
-        factor: terms.includes(term) ? 1 : CONTEXT_TERM_FACTOR,
-      }),
-    );
-    const queryWeight = sumWeights(lookups);
-    const candidates = selectCandidates(lookups);
-    const bestBm25Score = candidates[0]?.[1] ?? 1;
-
+    const queryTerms = [...new Set([...terms, ...contextTerms])]
+      .slice(0, MAX_TERM_COUNT)
+      .map((term) =>
+        createQueryTerm(term, {
+          isPrefix: isPartial && term === terms.at(-1),
+          factor: terms.includes(term) ? 1 : CONTEXT_TERM_FACTOR,
+        }),
+      );
+    const candidates = selectCandidates(queryTerms);
+    const bestBm25Score = candidates[0]?.bm25Score ?? 1;
     return candidates
-      .map(([topicId, bm25Score]) => {
-        const queryCoverage = computeCoverage(lookups, topicId);
-        const comparison = compareVariants(lookups, topicId);
-        const score =
-          (SCORE_WEIGHTS.bm25 * bm25Score) / bestBm25Score +
-          SCORE_WEIGHTS.coverage * queryCoverage +
-          SCORE_WEIGHTS.similarity * comparison.similarity;
-        const missingTerms = lookups.filter(({ hitsByTopic }) => !hitsByTopic.has(topicId));
-        const missingTermCount = missingTerms.length;
-        return { topicId, score, queryCoverage, ...comparison, missingTermCount, queryWeight };
-      })
+      .map(({ topicIndex, bm25Score }) =>
+        scoreTopic(topicIndex, queryTerms, bm25Score / bestBm25Score),
+      )
       .sort((left, right) => right.score - left.score);
   };
 }

@@ -1,5 +1,5 @@
 import type { Language } from '@companion/contracts/language';
-import MiniSearch, { type AsPlainObject, type Options } from 'minisearch';
+import MiniSearch from 'minisearch';
 import {
   getEnglishText,
   listBodyTexts,
@@ -9,15 +9,30 @@ import {
 import { stemWord } from './stem-word';
 import { createTermExtractor, type Lexicon, type TermExtractor } from './term-extractor';
 
+export interface IndexedTopic {
+  id: string;
+  /** The space-separated terms of its title and of each question. */
+  variants: string[];
+}
+
+export interface IndexedTerm {
+  term: string;
+  /** The inverse document frequency. */
+  weight: number;
+  /** The greatest share of one topic's variants that has the term: high for "wudu", low for "old". */
+  salience: number;
+  /** The topics that have the term, as indexes into `TopicIndex.topics`. */
+  topicIndexes: number[];
+  /** The term's BM25 score in each topic of `topicIndexes`. */
+  scores: number[];
+}
+
 /** The search data of one language, as JSON. It covers the English text too. */
 export interface TopicIndex {
   language: Language;
   lexicons: Lexicon[];
-  miniSearch: AsPlainObject;
-  /** The inverse document frequency of every indexed term. */
-  termWeights: [term: string, weight: number][];
-  /** By topic ID, the space-separated terms of its title and of each question. */
-  variantsByTopic: Record<string, string[]>;
+  topics: IndexedTopic[];
+  terms: IndexedTerm[];
 }
 
 interface TopicTerms {
@@ -25,12 +40,9 @@ interface TopicTerms {
   body: string[];
 }
 
-/** The fields hold terms that are already extracted. */
-export const MINI_SEARCH_OPTIONS: Options = {
-  fields: ['questions', 'body'],
-  tokenize: (text) => text.split(' '),
-  processTerm: (term) => term,
-};
+// To measure a change to these, run `npm run generate`, then `npm run evaluate -- topics`.
+const BM25_PARAMETERS = { k: 2.5, b: 0.5, d: 0 };
+const QUESTION_FIELD_BOOST = 2;
 
 /** These change what a question asks, so they count for a topic only where its questions use them. */
 const QUESTION_ONLY_WORDS = ['before', 'after', 'without', 'why', 'who', 'where', 'meaning'];
@@ -42,17 +54,45 @@ function extractTopicTerms(text: TopicText, extractTerms: TermExtractor): TopicT
   };
 }
 
-function computeTermWeights(documents: TopicTerms[]): TopicIndex['termWeights'] {
-  const documentCounts = new Map<string, number>();
-  for (const { variants, body } of documents) {
-    for (const term of new Set([...variants.flat(), ...body])) {
-      documentCounts.set(term, (documentCounts.get(term) ?? 0) + 1);
-    }
+function roundToHundredths(value: number): number {
+  return Number(value.toFixed(2));
+}
+
+/** By term, the share of `variants` that has it. */
+export function computeTermShares(variants: string[][]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const terms of variants) {
+    for (const term of terms) counts.set(term, (counts.get(term) ?? 0) + 1);
   }
-  return [...documentCounts].map(([term, count]) => [
-    term,
-    Number(Math.log(1 + documents.length / count).toFixed(2)),
-  ]);
+  return new Map([...counts].map(([term, count]) => [term, count / variants.length]));
+}
+
+/** Stores MiniSearch's results for every term, which load much faster than its own index. */
+function indexTerms(documents: TopicTerms[]): IndexedTerm[] {
+  const miniSearch = new MiniSearch({
+    fields: ['questions', 'body'],
+    tokenize: (text) => text.split(' '),
+    processTerm: (term) => term,
+    searchOptions: { boost: { questions: QUESTION_FIELD_BOOST }, bm25: BM25_PARAMETERS },
+  });
+  documents.forEach(({ variants, body }, id) => {
+    miniSearch.add({ id, questions: variants.flat().join(' '), body: body.join(' ') });
+  });
+  const termShares = documents.map(({ variants }) => computeTermShares(variants));
+  const terms = new Set(documents.flatMap(({ variants, body }) => [...variants.flat(), ...body]));
+
+  return [...terms].map((term) => {
+    const hits = miniSearch.search(term);
+    const topicIndexes = hits.map(({ id }) => id as number);
+    const shares = topicIndexes.map((topicIndex) => termShares[topicIndex]?.get(term) ?? 0);
+    return {
+      term,
+      weight: roundToHundredths(Math.log(1 + documents.length / hits.length)),
+      salience: roundToHundredths(Math.max(...shares)),
+      topicIndexes,
+      scores: hits.map(({ score }) => roundToHundredths(score)),
+    };
+  });
 }
 
 /** Takes seconds on a phone, so it runs at generation time. The last of `lexicons` is English. */
@@ -74,20 +114,13 @@ export function buildTopicIndex(
     };
   });
 
-  const miniSearch = new MiniSearch(MINI_SEARCH_OPTIONS);
-  for (const { id, variants, body } of documents) {
-    miniSearch.add({ id, questions: variants.flat().join(' '), body: body.join(' ') });
-  }
   return {
     language,
     lexicons,
-    miniSearch: miniSearch.toJSON(),
-    termWeights: computeTermWeights(documents),
-    variantsByTopic: Object.fromEntries(
-      documents.map(({ id, variants }) => [
-        id,
-        [...new Set(variants.map((terms) => terms.sort().join(' ')))].filter(Boolean),
-      ]),
-    ),
+    topics: documents.map(({ id, variants }) => ({
+      id,
+      variants: [...new Set(variants.map((terms) => terms.sort().join(' ')))].filter(Boolean),
+    })),
+    terms: indexTerms(documents),
   };
 }

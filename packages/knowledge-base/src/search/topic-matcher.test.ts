@@ -22,6 +22,9 @@ describe('a strong match', () => {
     ['en', 'is a morgage haram', 'trade-mortgage'],
     ['ur', 'کیا سونے کے زیورات پر زکوٰۃ فرض ہے؟', 'zakat-jewellery'],
     ['fr', 'Puis-je lire le Coran pendant mes règles ?', 'menstruation-quran'],
+    ['ur', 'کیا فرماتے ہیں مفتیان کرام کہ انشورنس کروانا کیسا ہے', 'trade-insurance'],
+    ['en', 'roze mein toothpaste kar sakte hain', 'fasting-cleaning-teeth'],
+    ['ms', 'berapa kadar fitrah', 'zakat-al-fitr-amount'],
   ])('is found for a %s user’s "%s"', (language, question, topicId) => {
     expect(findBestMatch(question, { language })).toMatchObject({ topicId, isStrongMatch: true });
   });
@@ -40,6 +43,8 @@ describe('a strong match', () => {
     ['en', 'Is root beer haram?'],
     ['en', 'Does sleeping under hypnosis break wudu?'],
     ['en', 'prayer'],
+    ['en', 'Can men wear makeup?'],
+    ['ur', 'کیا بلی کھانا حلال ہے؟'],
     ['fr', 'Quelles sont les règles du hajj ?'],
   ])('is not found for the %s near miss "%s"', (language, question) => {
     expect(findBestMatch(question, { language })?.isStrongMatch).toBeFalsy();

@@ -39,7 +39,8 @@ const STRONG_MATCH_LIMITS = {
   minQueryCoverage: 0.7,
   minVariantCoverage: 0.6,
   maxOmittedTermShare: 0.6,
-  minScoreMargin: 0.12,
+  maxAnswerTermSalience: 0.7,
+  minScoreMargin: 0.18,
 };
 
 function isSameQuestion(topic: RankedTopic | undefined): boolean {
@@ -52,6 +53,7 @@ function isConclusive([best, second]: RankedTopic[]): boolean {
   const limits = STRONG_MATCH_LIMITS;
   const coversQuestion =
     best.missingTermCount === 0 &&
+    best.answerTermSalience < limits.maxAnswerTermSalience &&
     best.queryCoverage >= limits.minQueryCoverage &&
     best.queryWeight >= limits.minQueryWeight;
   const isNarrower =
