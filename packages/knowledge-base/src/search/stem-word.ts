@@ -5,7 +5,8 @@ type RewriteRule = [pattern: RegExp, replacement: string];
 // Snowball has no stemmer for Urdu, Bengali, Malay or Somali, nor for romanized spelling. Each
 // lookbehind or lookahead below is the length of the shortest stem that its rule may leave.
 
-const DOUBLED_LETTER_RULE: RewriteRule = [/([a-z])\1+/g, '$1'];
+/** Keeps "ee" and "oo", so that "cheese" is not "chess" and "good" is not "god". */
+const DOUBLED_LETTER_RULE: RewriteRule = [/([a-df-np-z])\1+/g, '$1'];
 
 const ENGLISH_RULES: RewriteRule[] = [
   [/(?<=...)ie[sd]$/, 'y'],
@@ -55,7 +56,7 @@ const RULES_BY_LANGUAGE: Record<Language, RewriteRule[]> = {
     [/^(?:[mp]eng|[mp]e[mn]|me|[bpt]er|di)(?=....)/, ''],
   ],
   so: [
-    DOUBLED_LETTER_RULE,
+    [/([a-z])\1+/g, '$1'],
     [/ey/g, 'ay'],
     [/(?<=...)[kgtdh]?(?:ayg|ayd|is|ed|od)[aiu]$/, ''],
     [/(?<=...)(?:[kgtdh][aiu]|a?ys?[aou]|t?ay|[ai]n|[aeiou])$/, ''],

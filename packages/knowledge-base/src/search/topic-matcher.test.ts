@@ -50,6 +50,10 @@ describe('a strong match', () => {
     expect(findBestMatch(question, { language })?.isStrongMatch).toBeFalsy();
   });
 
+  it('is not found when two topics have a question with the same terms', () => {
+    expect(findBestMatch('What do I do if I make a mistake in prayer?').isStrongMatch).toBe(false);
+  });
+
   it('is not found for a question with a photo', () => {
     expect(findBestMatch(SLEEP_QUESTION, { hasPhoto: true })).toMatchObject({
       topicId: 'wudu-sleep',

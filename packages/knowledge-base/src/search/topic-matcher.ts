@@ -39,16 +39,16 @@ const STRONG_MATCH_LIMITS = {
   minQueryCoverage: 0.7,
   minVariantCoverage: 0.6,
   maxOmittedTermShare: 0.6,
-  maxAnswerTermSalience: 0.7,
+  maxAnswerTermSalience: 0.5,
   minScoreMargin: 0.18,
 };
 
-function isSameQuestion(topic: RankedTopic | undefined): boolean {
-  return topic !== undefined && topic.similarity > 0.99;
+function isSameQuestion(topic: RankedTopic): boolean {
+  return topic.similarity > 0.99;
 }
 
 /** True when the best topic has every term of the question, is no narrower, and leads the next. */
-function isConclusive([best, second]: RankedTopic[]): boolean {
+function isConclusive([best, ...others]: RankedTopic[]): boolean {
   if (!best) return false;
   const limits = STRONG_MATCH_LIMITS;
   const coversQuestion =
@@ -60,8 +60,8 @@ function isConclusive([best, second]: RankedTopic[]): boolean {
     best.variantCoverage < limits.minVariantCoverage ||
     best.omittedTermShare >= limits.maxOmittedTermShare;
   const hasLead =
-    !isSameQuestion(second) &&
-    (isSameQuestion(best) || best.score - (second?.score ?? 0) >= limits.minScoreMargin);
+    !others.some(isSameQuestion) &&
+    (isSameQuestion(best) || best.score - (others[0]?.score ?? 0) >= limits.minScoreMargin);
   return coversQuestion && !isNarrower && hasLead;
 }
 
