@@ -47,6 +47,7 @@ test('empties the gallery and resets the balance with Delete all data', async ({
   await page.getByRole('button', { name: 'Delete everything' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Get started' }).click();
+  await page.getByRole('button', { name: 'More' }).click();
   await page.getByRole('button', { name: /Image studio/ }).click();
 
   await expect(page.getByText('No images yet')).toBeVisible();
