@@ -15,7 +15,7 @@ export function ExpandButton({ isExpanded, onChange }: ExpandButtonProps): React
     <Button
       variant="plain"
       icon={isExpanded ? ChevronUp : ChevronDown}
-      label={t(isExpanded ? 'showLess' : 'showAll')}
+      label={t(isExpanded ? 'showLess' : 'showMore')}
       aria-expanded={isExpanded}
       onPress={() => onChange(!isExpanded)}
       style={{ marginVertical: -spacing.sm }}
