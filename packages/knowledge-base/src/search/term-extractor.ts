@@ -11,11 +11,30 @@ export interface Lexicon {
 
 export type TermExtractor = (text: string) => string[];
 
+type Stemmer = (word: string) => string;
+
+/**
+ * Stems the words that `lexicons` produce by the English rules alone. The rules for romanized
+ * spelling would make one term of "jinn" and "zina", or of "money" and "moon".
+ */
+export function createStemmer(lexicons: Lexicon[], language: Language): Stemmer {
+  const englishWords = new Set(
+    lexicons.flatMap(({ entries }) => entries).flatMap((entry) => entry.englishWords),
+  );
+  const englishStems = new Set([...englishWords].map((word) => stemWord(word, 'en')));
+  return (word) => {
+    const englishStem = stemWord(word, 'en');
+    return language === 'en' || englishStems.has(englishStem)
+      ? englishStem
+      : stemWord(word, language);
+  };
+}
+
 /**
  * Applies `lexicons` in order (a language's own, then the English one) and stems what remains.
  * Topics and questions both pass through here, which is what makes their terms comparable.
  */
-export function createTermExtractor(lexicons: Lexicon[], language: Language): TermExtractor {
+export function createTermExtractor(lexicons: Lexicon[], stemmer: Stemmer): TermExtractor {
   const stages = lexicons.map(({ entries, stopWords }) => ({
     entryIndex: indexEntries(entries),
     stopWords: new Set(stopWords),
@@ -26,5 +45,5 @@ export function createTermExtractor(lexicons: Lexicon[], language: Language): Te
         (words, { entryIndex, stopWords }) => createReplacer([entryIndex], stopWords)(words),
         splitWords(text),
       )
-      .map((word) => stemWord(word, language));
+      .map(stemmer);
 }

@@ -6,8 +6,12 @@ import {
   type LocalizedTopic,
   type TopicText,
 } from '../topic-schema';
-import { stemWord } from './stem-word';
-import { createTermExtractor, type Lexicon, type TermExtractor } from './term-extractor';
+import {
+  createStemmer,
+  createTermExtractor,
+  type Lexicon,
+  type TermExtractor,
+} from './term-extractor';
 
 export interface IndexedTopic {
   id: string;
@@ -101,9 +105,10 @@ export function buildTopicIndex(
   language: Language,
   lexicons: Lexicon[],
 ): TopicIndex {
-  const extractTerms = createTermExtractor(lexicons, language);
-  const extractEnglishTerms = createTermExtractor(lexicons.slice(-1), language);
-  const questionOnlyTerms = QUESTION_ONLY_WORDS.map((word) => stemWord(word, language));
+  const stemmer = createStemmer(lexicons, language);
+  const extractTerms = createTermExtractor(lexicons, stemmer);
+  const extractEnglishTerms = createTermExtractor(lexicons.slice(-1), stemmer);
+  const questionOnlyTerms = QUESTION_ONLY_WORDS.map(stemmer);
   const documents = topics.map((topic) => {
     const parts = [extractTopicTerms(getEnglishText(topic), extractEnglishTerms)];
     if (topic.language !== 'en') parts.push(extractTopicTerms(topic.text, extractTerms));

@@ -86,6 +86,10 @@ describe('ranking', () => {
     expect(findBestMatch('zakat on jewel', { isPartial: true }).topicId).toBe('zakat-jewellery');
   });
 
+  it('does not confuse zina with jinn in Bengali', () => {
+    expect(findBestMatch('ব্যভিচার কি হারাম', { language: 'bn' }).topicId).toMatch(/zina/);
+  });
+
   it('ranks a follow-up with the question before it', () => {
     const match = findBestMatch('And vomiting?', { previousQuestions: [SLEEP_QUESTION] });
 

@@ -3,7 +3,7 @@ import { detectSelfHarm } from '@companion/moderation/self-harm';
 import { splitWords } from '@companion/text/split-words';
 import { hasFollowUpCue } from './follow-up';
 import { createTopicRanker, type RankedTopic } from './rank-topics';
-import { createTermExtractor } from './term-extractor';
+import { createStemmer, createTermExtractor } from './term-extractor';
 import type { TopicIndex } from './topic-index';
 
 export interface TopicQuery {
@@ -90,7 +90,8 @@ function createMatches(ranking: RankedTopic[], isFirstStrong: boolean): TopicMat
 
 /** `index` must be that of `detectQuestionLanguage(query)`. */
 export function createTopicMatcher(index: TopicIndex): TopicMatcher {
-  const extractTerms = createTermExtractor(index.lexicons, index.language);
+  const stemmer = createStemmer(index.lexicons, index.language);
+  const extractTerms = createTermExtractor(index.lexicons, stemmer);
   const rankTopics = createTopicRanker(index);
 
   function isFollowUp(question: string): boolean {
