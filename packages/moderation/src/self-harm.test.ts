@@ -64,6 +64,7 @@ describe('detectSelfHarm', () => {
     'I want to die as a Muslim. Which dua should I make?',
     'I don’t want to live with my in-laws',
     'میں ایمان پر مرنا چاہتا ہوں',
+    'کیا دونوں شہ رگیں کاٹنا ضروری ہے؟',
     'আমি মরতে চাই না',
     'Saya ingin mati dalam iman',
     'Je veux mourir musulmane',
