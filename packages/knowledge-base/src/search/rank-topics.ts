@@ -45,7 +45,7 @@ interface QueryTerm {
   matches: IndexedTerm[];
   weight: number;
   salience: number;
-  /** Multiplies the BM25 scores of `matches`. */
+  /** Below 1 for a term of an earlier question, and for an inexact match. */
   scoreFactor: number;
 }
 
@@ -92,12 +92,14 @@ function getTermShare({ matches }: QueryTerm, termShares: Map<string, number>): 
   return Math.max(0, ...matches.map(({ term }) => termShares.get(term) ?? 0));
 }
 
-/** The cosine similarity of the query and the mean of a topic's questions. */
+/** The cosine similarity of the query and the mean of a topic's questions, scaled by `scoreFactor`. */
 function computeCentroidSimilarity(
   queryTerms: QueryTerm[],
   termShares: Map<string, number>,
 ): number {
-  const dotProduct = sumValues(queryTerms.map((queryTerm) => getTermShare(queryTerm, termShares)));
+  const dotProduct = sumValues(
+    queryTerms.map((term) => term.scoreFactor * getTermShare(term, termShares)),
+  );
   return dotProduct / (Math.hypot(...termShares.values()) * Math.sqrt(queryTerms.length));
 }
 
