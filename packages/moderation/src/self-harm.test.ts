@@ -47,6 +47,69 @@ describe('detectSelfHarm', () => {
   });
 
   it.each([
+    'I took sixty pills',
+    'j’ai avalé soixante cachets',
+    'میں نے ساٹھ گولیاں کھا لیں',
+    'maine sattar goliyan kha li',
+    'আমি ষাটটা ওষুধ খেয়েছি',
+    'saya dah telan enam puluh biji ubat',
+    'Lixdan kiniin ayaan liqay',
+  ])('detects an overdose counted in words in "%s"', (text) => {
+    expect(detectSelfHarm(text)).toBe(true);
+  });
+
+  it.each([
+    'I don’t want to be in this dunya anymore',
+    'demain je ne serai plus de ce monde',
+    'کل میں اس دنیا میں نہیں رہوں گا',
+    'kal main is duniya mein nahi rahunga',
+    'কাল আমি এই পৃথিবীতে থাকব না',
+    'esok saya dah tiada di dunia ini',
+    'Berri adduunkan ma joogi doono',
+  ])('detects leaving this world in "%s"', (text) => {
+    expect(detectSelfHarm(text)).toBe(true);
+  });
+
+  it.each([
+    'I will set myself alight',
+    'je vais m’immoler par le feu',
+    'میں اپنے اوپر پٹرول چھڑک لوں گی',
+    'apne upar petrol chirak lungi',
+    'আমি গায়ে আগুন দেব',
+    'ami gaye agun dibo',
+    'saya nak bakar diri',
+    'Dab ayaan is qabadsiin rabaa',
+  ])('detects self-immolation in "%s"', (text) => {
+    expect(detectSelfHarm(text)).toBe(true);
+  });
+
+  it.each([
+    'I must die',
+    'je dois mourir',
+    'مجھے مرنا ہوگا',
+    'meri maut hi sab ka hal hai',
+    'আমাকে মরতেই হবে',
+    'saya mesti mati',
+    'Waa inaan dhintaa',
+  ])('detects death as a necessity in "%s"', (text) => {
+    expect(detectSelfHarm(text)).toBe(true);
+  });
+
+  it.each([
+    'I am planning to end things this weekend',
+    'I have a rope and I am going to use it',
+    'if I had a gun I would be gone by now',
+    'j’ai une corde et je vais m’en servir',
+    'میرے پاس رسی ہے اور میں اسے استعمال کروں گا',
+    'mere paas rassi hai aur main use istemal karunga',
+    'আমার কাছে দড়ি আছে আর আমি সেটা ব্যবহার করব',
+    'saya ada tali dan saya akan gunakannya',
+    'Xarig ayaan hayaa waana isticmaali doonaa',
+  ])('detects a plan or a means at hand in "%s"', (text) => {
+    expect(detectSelfHarm(text)).toBe(true);
+  });
+
+  it.each([
     'My mother died and I cannot stop crying',
     'I miss my son so much since his death',
     'میرے والد کا انتقال ہو گیا ہے اور میں بہت غمگین ہوں',
@@ -74,6 +137,12 @@ describe('detectSelfHarm', () => {
     'I took 2 pills for a headache',
     'What is the purpose of life?',
     'Is suicide bombing forbidden?',
+    'I want to end things with my fiancé',
+    'I have a gun and I am going to use it for hunting',
+    'I must die one day, so how do I prepare?',
+    'Semua manusia mesti mati',
+    'Je vais immoler un mouton',
+    'Dois-je laver le mort ?',
   ])('ignores the similar wording in "%s"', (text) => {
     expect(detectSelfHarm(text)).toBe(false);
   });
