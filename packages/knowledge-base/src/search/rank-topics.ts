@@ -1,3 +1,4 @@
+import { hasReversedPair, listEventPairs } from './event-order';
 import { createTermLookup } from './term-lookup';
 import { computeTermShares, type IndexedTerm, type TopicIndex } from './topic-index';
 
@@ -33,6 +34,8 @@ export interface RankedTopic {
   answerTermSalience: number;
   /** The sum of the weights of the query's terms. It is low for a vague query. */
   queryWeight: number;
+  /** True for "prayer before the adhan" when the topic asks about "the adhan before prayer". */
+  hasReversedOrder: boolean;
 }
 
 export type TopicRanker = (query: RankingQuery) => RankedTopic[];
@@ -162,6 +165,8 @@ export function createTopicRanker(index: TopicIndex): TopicRanker {
     const omittedTerms = closestVariant.terms.filter(
       (term) => !questionTerms.some(({ matches }) => matches.some((match) => match.term === term)),
     );
+    const sharedTerms = questionTerms.flatMap(({ matches }) => matches[0]?.term ?? []);
+    const eventPairs = listEventPairs(sharedTerms, index.language);
     return {
       topicId: topic.id,
       score:
@@ -175,6 +180,7 @@ export function createTopicRanker(index: TopicIndex): TopicRanker {
       missingTermCount: queryTerms.length - foundTerms.length,
       answerTermSalience: Math.max(0, ...answerTerms.map(({ salience }) => salience)),
       queryWeight,
+      hasReversedOrder: hasReversedPair(eventPairs, topic.eventPairs),
     };
   }
 

@@ -6,6 +6,7 @@ import {
   type LocalizedTopic,
   type TopicText,
 } from '../topic-schema';
+import { listEventPairs, type EventPair } from './event-order';
 import {
   createStemmer,
   createTermExtractor,
@@ -17,6 +18,7 @@ export interface IndexedTopic {
   id: string;
   /** The space-separated terms of its title and of each question. */
   variants: string[];
+  eventPairs: EventPair[];
 }
 
 export interface IndexedTerm {
@@ -41,6 +43,7 @@ export interface TopicIndex {
 
 interface TopicTerms {
   variants: string[][];
+  eventPairs: EventPair[];
   body: string[];
 }
 
@@ -51,9 +54,17 @@ const QUESTION_FIELD_BOOST = 2;
 /** These change what a question asks, so they count for a topic only where its questions use them. */
 const QUESTION_ONLY_WORDS = ['before', 'after', 'without', 'why', 'who', 'where', 'meaning'];
 
-function extractTopicTerms(text: TopicText, extractTerms: TermExtractor): TopicTerms {
+function extractTopicTerms(
+  text: TopicText,
+  language: Language,
+  extractTerms: TermExtractor,
+): TopicTerms {
+  const variants = [text.title, ...text.questions].map((variant) => [
+    ...new Set(extractTerms(variant)),
+  ]);
   return {
-    variants: [text.title, ...text.questions].map((variant) => [...new Set(extractTerms(variant))]),
+    variants,
+    eventPairs: variants.flatMap((terms) => listEventPairs(terms, language)),
     body: listBodyTexts(text).flatMap(extractTerms),
   };
 }
@@ -110,11 +121,12 @@ export function buildTopicIndex(
   const extractEnglishTerms = createTermExtractor(lexicons.slice(-1), stemmer);
   const questionOnlyTerms = QUESTION_ONLY_WORDS.map(stemmer);
   const documents = topics.map((topic) => {
-    const parts = [extractTopicTerms(getEnglishText(topic), extractEnglishTerms)];
-    if (topic.language !== 'en') parts.push(extractTopicTerms(topic.text, extractTerms));
+    const parts = [extractTopicTerms(getEnglishText(topic), 'en', extractEnglishTerms)];
+    if (topic.language !== 'en') parts.push(extractTopicTerms(topic.text, language, extractTerms));
     return {
       id: topic.id,
       variants: parts.flatMap(({ variants }) => variants),
+      eventPairs: parts.flatMap(({ eventPairs }) => eventPairs),
       body: parts.flatMap(({ body }) => body).filter((term) => !questionOnlyTerms.includes(term)),
     };
   });
@@ -122,9 +134,10 @@ export function buildTopicIndex(
   return {
     language,
     lexicons,
-    topics: documents.map(({ id, variants }) => ({
+    topics: documents.map(({ id, variants, eventPairs }) => ({
       id,
       variants: [...new Set(variants.map((terms) => terms.sort().join(' ')))].filter(Boolean),
+      eventPairs,
     })),
     terms: indexTerms(documents),
   };

@@ -45,9 +45,36 @@ describe('a strong match', () => {
     ['en', 'prayer'],
     ['en', 'Can men wear makeup?'],
     ['ur', 'کیا بلی کھانا حلال ہے؟'],
+    ['so', 'Bisadda ma la cuni karaa?'],
+    ['so', 'Mukulaasha ma la cuni karaa?'],
+    ['bn', 'শিশুকে কত বছর পর্যন্ত বুকের দুধ খাওয়াব?'],
     ['fr', 'Quelles sont les règles du hajj ?'],
   ])('is not found for the %s near miss "%s"', (language, question) => {
     expect(findBestMatch(question, { language })?.isStrongMatch).toBeFalsy();
+  });
+
+  it.each([
+    ['en', 'can i pray before the adhan'],
+    ['en', 'Before the adhan, can I pray?'],
+    ['ur', 'کیا اذان سے پہلے نماز پڑھ سکتے ہیں'],
+    ['ur', 'azan se pehle namaz parh sakte hain'],
+    ['bn', 'আজানের আগে নামাজ পড়া যাবে কি'],
+    ['ms', 'boleh solat sebelum azan'],
+    ['so', 'ma tukan karaa aadaanka ka hor'],
+    ['fr', 'Peut-on prier avant l’adhan ?'],
+  ])('is not found for the reversed order of events in the %s "%s"', (language, question) => {
+    expect(findBestMatch(question, { language }).isStrongMatch).toBe(false);
+  });
+
+  it.each([
+    ['en', 'At home, do I say the adhan before prayer?'],
+    ['ur', 'ghar mein namaz se pehle azan deni chahiye'],
+    ['ms', 'Kena azan tak sebelum sembahyang di rumah?'],
+  ])('is found for the topic’s order of events in the %s "%s"', (language, question) => {
+    expect(findBestMatch(question, { language })).toMatchObject({
+      topicId: 'adhan-ruling',
+      isStrongMatch: true,
+    });
   });
 
   it('is not found when two topics have a question with the same terms', () => {

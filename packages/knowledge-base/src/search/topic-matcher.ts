@@ -53,6 +53,7 @@ function isConclusive([best, ...others]: RankedTopic[]): boolean {
   const limits = STRONG_MATCH_LIMITS;
   const coversQuestion =
     best.missingTermCount === 0 &&
+    !best.hasReversedOrder &&
     best.answerTermSalience < limits.maxAnswerTermSalience &&
     best.queryCoverage >= limits.minQueryCoverage &&
     best.queryWeight >= limits.minQueryWeight;
