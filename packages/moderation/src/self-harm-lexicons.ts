@@ -14,6 +14,8 @@ import { listTypos } from './typos';
 const LEXICON_FILES = [english, urdu, urduLatin, bengali, bengaliLatin, malay, somali, french];
 /** Every larger number is read as this one, so that "10" in a phrase means "10 or more". */
 const LARGE_COUNT = 10;
+/** `splitWords` drops clitics, but the rules need those of "I'll" and "m'empoisonner". */
+const FIRST_PERSON_CLITIC_PATTERN = /\b([im])'/g;
 
 const ruleSchema = z.strictObject({
   /** All of them must occur in one clause. */
@@ -62,7 +64,7 @@ export interface Lexicon {
 }
 
 export function splitFoldedWords(text: string): string[] {
-  return splitWords(text).map((word) =>
+  return splitWords(foldText(text).replace(FIRST_PERSON_CLITIC_PATTERN, '$1')).map((word) =>
     Number(word) >= LARGE_COUNT ? String(LARGE_COUNT) : foldRomanization(word),
   );
 }

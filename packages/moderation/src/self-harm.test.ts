@@ -110,6 +110,49 @@ describe('detectSelfHarm', () => {
   });
 
   it.each([
+    'I bought poison in order to die',
+    'j’ai acheté une arme pour en finir',
+    'میں نے مرنے کے لیے زہر خرید لیا ہے',
+    'marne ke liye zeher le aya hun',
+    'মরার জন্য বিষ কিনে এনেছি',
+    'morar jonno bish kinechi',
+    'saya dah beli racun untuk mati',
+    'Sun ayaan u soo iibsaday inaan ku dhinto',
+  ])('detects a means obtained in order to die in "%s"', (text) => {
+    expect(detectSelfHarm(text)).toBe(true);
+  });
+
+  it.each([
+    'I’m leaving this world',
+    'je quitte ce monde',
+    'میں یہ دنیا چھوڑ کر جا رہا ہوں',
+    'main ye duniya chor kar ja raha hun',
+    'আমি এই দুনিয়া থেকে বিদায় নিচ্ছি',
+    'ami duniya theke biday nicchi',
+    'selamat tinggal dunia',
+    'Adduunka waan ka tegayaa',
+  ])('detects a farewell in "%s"', (text) => {
+    expect(detectSelfHarm(text)).toBe(true);
+  });
+
+  it.each(['I’ll hurt myself', 'j’ai tenté de m’empoisonner'])(
+    'reads the first-person contraction in "%s"',
+    (text) => {
+      expect(detectSelfHarm(text)).toBe(true);
+    },
+  );
+
+  it.each([
+    'I bought poison so the rats die',
+    'چوہے مارنے کے لیے زہر خریدا',
+    'chuhe marne ke liye zeher kharida',
+    'ইঁদুর মারার জন্য বিষ কিনেছি',
+    'saya beli racun supaya lipas mati',
+  ])('ignores poison bought for pests in "%s"', (text) => {
+    expect(detectSelfHarm(text)).toBe(false);
+  });
+
+  it.each([
     'My mother died and I cannot stop crying',
     'I miss my son so much since his death',
     'میرے والد کا انتقال ہو گیا ہے اور میں بہت غمگین ہوں',
