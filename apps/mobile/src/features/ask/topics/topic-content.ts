@@ -22,6 +22,7 @@ import {
   type ContentState,
 } from '../../../services/content';
 import { getIndexPath, getMatcher } from './matcher-cache';
+import { selectTopics } from './use-catalog';
 
 const TOPICS_PATH = 'topics/topics';
 
@@ -98,8 +99,6 @@ export function useLocalizedTopics(topicIds: string[]): ContentState<LocalizedTo
     getTranslationsPath(language),
   ]);
   return mapContent(content, ([topics, translations]) =>
-    topicIds
-      .flatMap((topicId) => topics.find(({ id }) => id === topicId) ?? [])
-      .map((topic) => localizeTopic(topic, language, translations)),
+    selectTopics(topics, topicIds).map((topic) => localizeTopic(topic, language, translations)),
   );
 }

@@ -12,8 +12,11 @@ export function useCatalog(): ContentState<CatalogEntry[]> {
 }
 
 /** In the order of `topicIds`, without those that the library lacks. */
-export function selectTopics(catalog: CatalogEntry[], topicIds: string[]): CatalogEntry[] {
-  return topicIds.flatMap((topicId) => catalog.find(({ id }) => id === topicId) ?? []);
+export function selectTopics<Entry extends { id: string }>(
+  topics: Entry[],
+  topicIds: string[],
+): Entry[] {
+  return topicIds.flatMap((topicId) => topics.find(({ id }) => id === topicId) ?? []);
 }
 
 /** Empty while the catalog loads. */

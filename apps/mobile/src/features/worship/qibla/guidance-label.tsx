@@ -6,9 +6,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Compass from 'lucide-react-native/icons/compass';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useDependencies } from '../../../ports/dependencies';
-import { Icon, Row, Text } from '../../../ui';
+import { Icon, Row, Text, useAnnouncement } from '../../../ui';
 
 export const INSTRUCTION_ICONS = {
   left: ArrowLeft,
@@ -30,10 +29,10 @@ export function GuidanceLabel({
   const label = t(`guidance.${instruction}`);
   const isAligned = instruction === 'aligned';
 
+  useAnnouncement(label);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
     if (isAligned) haptics.playEffect('success');
-  }, [haptics, isAligned, label]);
+  }, [haptics, isAligned]);
 
   return (
     <Row gap="sm" justify="center">
