@@ -13,6 +13,7 @@ function getModuleKey(path: string): string {
 export function createCachedContent(
   readAssetText: (assetModule: number) => Promise<string>,
 ): BundledContent {
+  const moduleKeys = new Set(contentModules.keys());
   const cache = new LRUCache<string, { value: unknown; textLength: number }>({
     maxSize: MAX_CACHE_SIZE,
     sizeCalculation: ({ textLength }) => textLength,
@@ -24,7 +25,7 @@ export function createCachedContent(
     },
   });
   return {
-    hasFile: (path) => contentModules.keys().includes(getModuleKey(path)),
+    hasFile: (path) => moduleKeys.has(getModuleKey(path)),
     readJson: async (path) => (await cache.forceFetch(path)).value,
     getCachedJson: (path) => cache.get(path)?.value,
   };

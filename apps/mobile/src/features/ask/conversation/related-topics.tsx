@@ -11,12 +11,13 @@ export function RelatedTopics({ turn }: { turn: Turn }): ReactNode {
   const { t } = useTranslation('ask/conversation');
   const { question, replies, previousQuestions } = turn;
   const answer = replies.at(-1)?.sections;
-  const matches = useMatchingTopics(question?.text ?? '', { previousQuestions }).value ?? [];
+  // The subject of a photo question is in the photo, not in its words.
+  const isHidden = !question || question.photo || answer?.isPlainReply || answer?.needsSupport;
+  const matches =
+    useMatchingTopics(isHidden ? '' : question.text, { previousQuestions }).value ?? [];
   const shownTopics = [...(answer?.topics ?? []), ...(answer?.searchResults?.topics ?? [])];
   const topics = matches.filter((match) => !shownTopics.some(({ id }) => id === match.id));
-  // The subject of a photo question is in the photo, not in its words.
-  if (topics.length === 0 || question?.photo || answer?.isPlainReply || answer?.needsSupport)
-    return null;
+  if (topics.length === 0) return null;
   return (
     <Section title={t('relatedTopics')}>
       <TopicGroup topics={topics.slice(0, MAX_TOPIC_COUNT)} />
