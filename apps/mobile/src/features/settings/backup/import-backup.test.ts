@@ -1,53 +1,21 @@
 import { unzipSync, zipSync } from 'fflate';
 import { z } from 'zod';
-import { createPickedArchive } from '../../../../dev/fakes/archive-files';
 import { nodeCryptography } from '../../../../dev/harness/node-cryptography';
+import { captureArchive, createArchive } from '../../../../test/backup-archives';
 import {
-  captureArchive,
-  createArchive,
-  createBackupContext,
-} from '../../../../test/backup-archives';
+  counterKind,
+  createPhone,
+  IMAGE,
+  IMAGE_BYTES,
+  listAllDocuments,
+  listDocuments,
+  TIMESTAMP,
+} from '../../../../test/backup-fixtures';
 import { seedCity } from '../../../../test/mosque-grids';
-import { openTestDatabase } from '../../../../test/open-test-database';
-import { copyReleasedDatabase, getFixtureId } from '../../../../test/released-database';
 import { createRecordStore } from '../../../database/records';
 import { HEADER_ENTRY_NAME } from './archive/archive-format';
 import { createArchiveWriter } from './archive/archive-writer';
-import { exportBackup } from './export-backup';
 import { importBackup } from './import-backup';
-
-const TIMESTAMP = '2027-01-01T00:00:00.000Z';
-const IMAGE = {
-  id: 'image',
-  prompt: 'Tiles',
-  style: 'geometric',
-  filePath: 'gallery/image.jpg',
-  createdAt: TIMESTAMP,
-};
-/** Includes the signature of a ZIP data descriptor. */
-const IMAGE_BYTES = Uint8Array.of(1, 0x50, 0x4b, 7, 8, 2);
-const counterKind = { name: 'counter', schema: z.int() };
-
-async function createPhone(recordKinds = [counterKind]) {
-  const files = new Map();
-  const context = createBackupContext(await openTestDatabase(), { files, recordKinds });
-  return {
-    ...context,
-    files,
-    importBytes: (bytes) => importBackup(context, createPickedArchive(bytes)),
-  };
-}
-
-async function listDocuments(database, collectionName) {
-  return (await database.collections[collectionName].find().exec()).map((document) =>
-    document.toJSON(),
-  );
-}
-
-async function listAllDocuments(database, excludedNames = []) {
-  const names = Object.keys(database.collections).filter((name) => !excludedNames.includes(name));
-  return (await Promise.all(names.map((name) => listDocuments(database, name)))).flat();
-}
 
 /** An archive with correct checksums, a valid first batch, and then `entries`. */
 function buildArchive(entries, formatVersion = 1) {
@@ -88,80 +56,6 @@ function createImageArchive() {
     await database.generated_images.insert(IMAGE);
   });
 }
-
-describe('a backup of every collection', () => {
-  const FILE_PATHS = [
-    `messages/${getFixtureId(2)}.jpg`,
-    `scans/${getFixtureId(7)}.jpg`,
-    `gallery/${getFixtureId(11)}.png`,
-  ];
-  let archiveBytes;
-  let expectedDocuments;
-  let recordKinds;
-
-  beforeAll(async () => {
-    const databaseFiles = copyReleasedDatabase();
-    archiveBytes = await createArchive(async (database, context) => {
-      for (const path of [...FILE_PATHS, 'narration/clip.wav'])
-        await context.fileStore.writeFile(path, IMAGE_BYTES);
-      expectedDocuments = await listAllDocuments(database, ['wallet', 'settings']);
-      recordKinds = context.recordKinds;
-    }, databaseFiles);
-    databaseFiles.remove();
-  });
-
-  it('restores each document once, however often it is imported', async () => {
-    const { database, importBytes } = await createPhone(recordKinds);
-
-    await importBytes(archiveBytes);
-    await importBytes(archiveBytes);
-
-    expect(await listAllDocuments(database, ['settings'])).toEqual(expectedDocuments);
-  });
-
-  it("restores the documents' files and no others", async () => {
-    const { files, fileStore, importBytes } = await createPhone(recordKinds);
-
-    await importBytes(archiveBytes);
-
-    expect([...files.keys()]).toEqual(FILE_PATHS);
-    expect(await fileStore.readBytes(FILE_PATHS[0])).toEqual(IMAGE_BYTES);
-  });
-
-  it('contains no gems, purchases, consent or install ID', () => {
-    const text = Buffer.from(archiveBytes).toString();
-
-    expect(text).toContain('defaultSchool');
-    expect(text).not.toMatch(/gems|transaction|consent|installId/);
-  });
-
-  it('opens in another ZIP reader', () => {
-    expect(unzipSync(archiveBytes)[`files/${FILE_PATHS[0]}`]).toEqual(IMAGE_BYTES);
-  });
-});
-
-it('exports every document of a collection that needs several batches', async () => {
-  const images = Array.from({ length: 250 }, (_, index) => ({ ...IMAGE, id: String(index) }));
-  const archiveBytes = await createArchive((database) =>
-    database.generated_images.bulkInsert(images),
-  );
-  const { database, importBytes } = await createPhone();
-
-  await importBytes(archiveBytes);
-
-  expect(await database.generated_images.count().exec()).toBe(250);
-});
-
-it('counts an invalid record and a missing file as skipped', async () => {
-  const phone = await createPhone();
-  await createRecordStore(phone.database, { name: 'counter', schema: z.string() }).saveRecord(
-    'a',
-    'many',
-  );
-  await phone.database.generated_images.insert(IMAGE);
-
-  expect(await exportBackup(phone, { appendBytes() {} })).toEqual({ skippedCount: 2 });
-});
 
 describe('an invalid archive', () => {
   it.each([
